@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { assessmentSchema } from './assessment';
+import { assetSchema } from './asset';
+import { contractorSchema } from './contractor';
+import { eventSchema } from './event';
+import { territorySchema } from './geography';
+import { photoSchema } from './photo';
+import { userSchema } from './user';
+
+export const changesSchema = z.object({
+  users: z.array(userSchema),
+  contractors: z.array(contractorSchema),
+  events: z.array(eventSchema),
+  assets: z.array(assetSchema),
+  assessments: z.array(assessmentSchema),
+  photos: z.array(photoSchema),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+export const COLLECTION_NAMES = changesSchema.keyof().options;
+export type CollectionName = keyof Changes;
+
+export const changeQuerySchema = z.object({
+  since: z.string().max(512).optional(),
+});
+
+export const changePageSchema = z.object({
+  changes: changesSchema,
+  /** True when `changes` is the reader's whole visible set and replaces the replica. */
+  isSnapshot: z.boolean(),
+  territory: territorySchema,
+  nextCursor: z.string(),
+  hasMore: z.boolean(),
+  /** The number of records after this page, for a progress indicator. */
+  remainingCount: z.number(),
+});
+export type ChangePage = z.infer<typeof changePageSchema>;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  invalid_image: 400,
+  invalid_credentials: 401,
+  invalid_invite: 401,
+  invalid_token: 401,
+  account_disabled: 403,
+  forbidden: 403,
+  not_found: 404,
+  cursor_generation_changed: 410,
+  cursor_scope_changed: 410,
+  body_too_large: 413,
+  photo_too_large: 413,
+  event_closed: 422,
+  id_in_use: 422,
+  outside_territory: 422,
+  photo_limit_reached: 422,
+  start_after_end: 422,
+  too_many_attempts: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** Technical messages by field path, such as `areaCircle.radiusKm`. */
+export type FieldErrors = Record<string, string>;
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    // Not an enum: a newer server can return a code that this build does not know.
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

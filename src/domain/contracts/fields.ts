@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 5000;
+
+/** A date in the territory's calendar, as YYYY-MM-DD. String order is chronological. */
+export type CalendarDate = string;
+
+/** An instant in the format of `Date.toISOString`. String order is chronological. */
+export type Timestamp = string;
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const calendarDateSchema = z.iso
+  .date()
+  .refine(date => date >= '1900-01-01', 'must not be before 1900-01-01');
+
+/** Accepts any UTC offset and normalises the value to a `Timestamp`. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform(value => new Date(value).toISOString())
+  .refine(timestamp => timestamp >= '1900', 'year must be 1900 to 9999');
+
+/** PostgreSQL cannot store U+0000 in a text column. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(text => !text.includes('\0'), 'must not contain a NUL character');
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1);
+}
+
+/** Null and an omitted value both parse to the empty string. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string, string | null | undefined> {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform(text => text ?? '');
+}
+
+/** The fields of every record in the change feed. */
+export const syncedRecordSchema = z.object({
+  id: z.string(),
+  /** Increases on every write, so the higher of two copies of a record is the newer. */
+  changeSequence: z.number(),
+});
+export type SyncedRecord = z.infer<typeof syncedRecordSchema>;

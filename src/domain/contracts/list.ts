@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const listQuerySchema = z.object({ cursor: idSchema.optional() });
+
+export interface ListPage<Item> {
+  items: Item[];
+  /** Null on the last page. */
+  nextCursor: string | null;
+}

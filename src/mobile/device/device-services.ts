@@ -1,0 +1,33 @@
+import type { Clock } from '@standfast/domain';
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+import type { Connectivity } from './connectivity';
+import type { FileStore } from './file-store';
+import type { Geolocation } from './geolocation';
+import type { ImagePicker, ImageResizer } from './images';
+import type { KeyValueStorage } from './key-value-storage';
+import type { MapViewProps } from './map-view';
+import type { SqlDriver } from './sql-driver';
+
+/** Everything that the app needs from the device. The entry point provides it to `App`. */
+export interface DeviceServices {
+  /** An axios instance whose `baseURL` is the API address. */
+  httpClient: AxiosInstance;
+  connectivity: Connectivity;
+  sqlDriver: SqlDriver;
+  /** Encrypted storage, for credentials. */
+  secureStorage: KeyValueStorage;
+  settingsStorage: KeyValueStorage;
+  /** Files that persist until the app deletes them. */
+  documentFiles: FileStore;
+  /** Files that the operating system may delete to free space. */
+  cacheFiles: FileStore;
+  geolocation: Geolocation;
+  imagePicker: ImagePicker;
+  imageResizer: ImageResizer;
+  /** Null in a build that cannot draw a map (Android without a Google Maps key). */
+  MapView: ComponentType<MapViewProps> | null;
+  /** Opens this app's page in the system settings. */
+  openSettings: () => Promise<void>;
+  clock: Clock;
+}
