@@ -1,0 +1,15 @@
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} = require('react-native-reanimated');
+
+setUpTests();
+
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which warn on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
