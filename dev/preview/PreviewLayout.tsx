@@ -1,0 +1,36 @@
+import './preview.css';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { colors } from '../../src/mobile/config/theme';
+import type { DeviceSettingsStore } from './device/device-settings';
+import { Panel } from './panel/Panel';
+
+const MAX_PHONE_WIDTH = 600;
+
+/** The app's palette as CSS custom properties, such as `--color-primary`. */
+const COLOR_PROPERTIES = Object.fromEntries(
+  Object.entries(colors).map(([name, color]) => [`--color-${name}`, color]),
+);
+
+interface PreviewLayoutProps {
+  settings: DeviceSettingsStore;
+  /** The content of the phone's screen. */
+  children: ReactNode;
+}
+
+export function PreviewLayout({
+  settings,
+  children,
+}: PreviewLayoutProps): ReactElement {
+  const isFramed = useWindowDimensions().width > MAX_PHONE_WIDTH;
+
+  return (
+    <div
+      className={isFramed ? 'preview preview-framed' : 'preview'}
+      style={COLOR_PROPERTIES}
+    >
+      <main className="phone">{children}</main>
+      {isFramed && <Panel settings={settings} />}
+    </div>
+  );
+}
