@@ -9,6 +9,7 @@ export default defineConfig({
       'tests/sync/**/*.test.ts',
       'dev/**/*.test.ts',
     ],
+    globalSetup: 'tests/support/vitest-global-setup.ts',
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

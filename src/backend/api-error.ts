@@ -17,4 +17,23 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.status = ERROR_STATUSES[code];
   }
+
+  /** Builds the message from `fields`, so that it names each of them. */
+  static fromFields(code: ErrorCode, fields: FieldErrors): ApiError {
+    const message = Object.entries(fields)
+      .map(([fieldName, reason]) => `${fieldName}: ${reason}`)
+      .join('; ');
+    return new ApiError(code, message, fields);
+  }
+}
+
+/** Throws 404 unless `record` exists. `fieldName` is the request field that refers to it. */
+export function requireRecord<Row>(
+  record: Row | undefined,
+  fieldName = 'id',
+): Row {
+  if (record === undefined) {
+    throw ApiError.fromFields('not_found', { [fieldName]: 'record not found' });
+  }
+  return record;
 }

@@ -1,0 +1,60 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies';
+import { requireAuthentication } from './middleware/authentication.middleware';
+import {
+  rejectUnknownRoute,
+  sendErrorResponse,
+} from './middleware/error.middleware';
+import { logRequests } from './middleware/request-log.middleware';
+import { recordReceiptTime } from './middleware/request-times.middleware';
+import { createAssessmentsRouter } from './routes/assessments.routes';
+import { createAssetsRouter } from './routes/assets.routes';
+import { createAuthRouter } from './routes/auth.routes';
+import { createEventsRouter } from './routes/events.routes';
+import { createHealthRouter } from './routes/health.routes';
+import { createInviteRouter } from './routes/invite.routes';
+import { createPhotosRouter } from './routes/photos.routes';
+import { createSyncRouter } from './routes/sync.routes';
+
+const MAX_JSON_BODY_BYTES = 100 * 1024;
+
+/** At the default levels, compressing a feed page takes longer than reading it. */
+const COMPRESSION_OPTIONS = {
+  level: 2,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.proxyHopCount);
+  app.disable('etag');
+
+  app.use(recordReceiptTime(dependencies.clock));
+  app.use(logRequests(dependencies.logger));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // Phones are shared, and their HTTP cache is not separated by user.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(compression(COMPRESSION_OPTIONS));
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+  app.use('/health', createHealthRouter(dependencies));
+  app.use('/invite', createInviteRouter());
+  app.use('/auth', createAuthRouter(dependencies));
+
+  const authenticate = requireAuthentication(dependencies);
+  app.use('/events', authenticate, createEventsRouter(dependencies));
+  app.use('/assets', authenticate, createAssetsRouter(dependencies));
+  app.use('/assessments', authenticate, createAssessmentsRouter(dependencies));
+  app.use('/photos', authenticate, createPhotosRouter(dependencies));
+  app.use('/sync', authenticate, createSyncRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(sendErrorResponse);
+  return app;
+}

@@ -1,0 +1,55 @@
+import type { Timestamp } from '@standfast/domain';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+const CONNECTION_TIMEOUT_MS = 20_000;
+const LOCK_TIMEOUT_MS = 10_000;
+const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
+
+export type Database = Kysely<Tables>;
+
+function parseTimestamp(text: string): Timestamp {
+  return new Date(text).toISOString();
+}
+
+/** Makes columns arrive in the types of the API contracts. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, parseTimestamp);
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'standfast',
+    types: createTypeParsers(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A feed reader that waits for a stalled writer blocks all new writers.
+    lock_timeout: LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
+  });
+
+  // An `error` event without a listener ends the process, and the pool listens
+  // to a client only while it is idle.
+  pool.on('connect', client => {
+    client.on('error', error => {
+      logger.warn(`database connection failed: ${error.message}`);
+    });
+  });
+  pool.on('error', () => logger.debug('removed a failed idle connection'));
+  return pool;
+}
+
+/** `destroy()` on the result also ends `pool`. */
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,33 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './database';
+import * as changeFeed from './migrations/001-change-feed';
+import * as users from './migrations/002-users';
+import * as credentials from './migrations/003-credentials';
+import * as events from './migrations/004-events';
+import * as assets from './migrations/005-assets';
+import * as assessments from './migrations/006-assessments';
+import * as photos from './migrations/007-photos';
+
+/** Imported statically so that the server bundle contains them. They run in key order. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-change-feed': changeFeed,
+  '002-users': users,
+  '003-credentials': credentials,
+  '004-events': events,
+  '005-assets': assets,
+  '006-assessments': assessments,
+  '007-photos': photos,
+};
+
+/** Safe to call from several processes at once: the migrator holds an advisory lock. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  }).migrateToLatest();
+  if (error !== undefined) {
+    throw new Error('Cannot migrate the database at DATABASE_URL', {
+      cause: error,
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import { sql, type Transaction as KyselyTransaction } from 'kysely';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+export type Transaction = KyselyTransaction<Tables>;
+
+/**
+ * Runs a write. The feed's shared lock precedes every row lock; in the opposite
+ * order, two writers and a waiting feed reader would block one another.
+ * Feed readers wait for `callback`, so it must do no hashing or file I/O.
+ */
+export function runInTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async transaction => {
+    await sql`select acquire_shared_feed_lock()`.execute(transaction);
+    return callback(transaction);
+  });
+}
+
+/** Runs several reads against one snapshot of the database. */
+export function runInSnapshot<Result>(
+  database: Database,
+  callback: (snapshot: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(callback);
+}

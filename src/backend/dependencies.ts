@@ -1,0 +1,18 @@
+import type { Clock } from '@standfast/domain';
+import type { CryptoKey } from 'jose';
+import type { Logger } from 'pino';
+import type { AppConfig } from './config/config';
+import type { Database } from './database/database';
+import type { AttemptLimiters } from './security/attempt-limits';
+import type { PhotoStore } from './storage/photo-store';
+
+export interface Dependencies {
+  database: Database;
+  photoStore: PhotoStore;
+  clock: Clock;
+  logger: Logger;
+  config: AppConfig;
+  attemptLimiters: AttemptLimiters;
+  /** `config.tokenSecret`, imported once so that no request pays for the import. */
+  accessTokenKey: CryptoKey;
+}

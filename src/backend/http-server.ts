@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { AppConfig } from './config/config';
+
+/** Long enough for a photo upload over a weak signal. */
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+/** Longer than the usual 60 s of a proxy, which would otherwise reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+const SHUTDOWN_POLL_INTERVAL_MS = 50;
+
+export interface HttpServer {
+  url: string;
+  /** Stops listening and waits for the requests in flight. */
+  close: () => Promise<void>;
+}
+
+async function closeGracefully(server: Server): Promise<void> {
+  // `close` does not end a keep-alive connection that becomes idle after the call.
+  const pollTimer = setInterval(
+    () => server.closeIdleConnections(),
+    SHUTDOWN_POLL_INTERVAL_MS,
+  );
+  const timeoutTimer = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(server.close(), 'close');
+  clearInterval(pollTimer);
+  clearTimeout(timeoutTimer);
+}
+
+export async function startHttpServer(
+  listener: RequestListener,
+  { host, port }: Pick<AppConfig, 'host' | 'port'>,
+): Promise<HttpServer> {
+  const server = createServer(
+    {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
+    listener,
+  );
+  await once(server.listen(port, host), 'listening');
+
+  const address = server.address() as AddressInfo;
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
+    close: () => closeGracefully(server),
+  };
+}

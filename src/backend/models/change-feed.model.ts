@@ -1,0 +1,100 @@
+import {
+  COLLECTION_NAMES,
+  type Changes,
+  type CollectionName,
+} from '@standfast/domain';
+import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../database/database';
+import type { Tables } from '../database/tables';
+import type { Transaction } from '../database/transaction';
+import { ASSESSMENT_COLUMNS } from './assessment.model';
+import { ASSET_COLUMNS } from './asset.model';
+import { CONTRACTOR_COLUMNS } from './contractor.model';
+import { EVENT_COLUMNS } from './event.model';
+import { PHOTO_COLUMNS } from './photo.model';
+import { USER_COLUMNS } from './user.model';
+
+/**
+ * Waits for the writers in progress, and returns a value at or below which no more
+ * rows can commit. Call it outside a transaction: its lock blocks every writer.
+ */
+export async function getMaxCommittedSequence(
+  database: Database,
+): Promise<number> {
+  const { maxSequence } = await database
+    .selectNoFrom(sql<number>`get_max_committed_sequence()`.as('maxSequence'))
+    .executeTakeFirstOrThrow();
+  return maxSequence;
+}
+
+function selectAllSequences(): AliasedRawBuilder<
+  { changeSequence: number },
+  'changes'
+> {
+  const selects = COLLECTION_NAMES.map(
+    name => sql`select change_sequence from ${sql.table(name)}`,
+  );
+  const union = sql.join(selects, sql` union all `);
+  return sql<{ changeSequence: number }>`(${union})`.as('changes');
+}
+
+/** Returns the sequence of the first change that does not fit in the page after `afterSequence`. */
+export async function findNextPageStart(
+  snapshot: Transaction,
+  afterSequence: number,
+  pageSize: number,
+): Promise<number | undefined> {
+  const row = await snapshot
+    .selectFrom(selectAllSequences())
+    .select('changeSequence')
+    .where('changeSequence', '>', afterSequence)
+    .orderBy('changeSequence')
+    .offset(pageSize)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.changeSequence;
+}
+
+export async function countChanges(
+  snapshot: Transaction,
+  afterSequence: number,
+): Promise<number> {
+  const { changeCount } = await snapshot
+    .selectFrom(selectAllSequences())
+    .select(snapshot.fn.countAll<number>().as('changeCount'))
+    .where('changeSequence', '>', afterSequence)
+    .executeTakeFirstOrThrow();
+  return changeCount;
+}
+
+/** Lists the rows with `afterSequence < changeSequence <= endSequence`. */
+export async function listChanges(
+  snapshot: Transaction,
+  afterSequence: number,
+  endSequence = Number.MAX_SAFE_INTEGER,
+): Promise<Changes> {
+  const sequence = sql.ref<number>('changeSequence');
+
+  function listRows<Name extends CollectionName, Row>(
+    query: SelectQueryBuilder<Tables, Name, Row>,
+  ): Promise<Row[]> {
+    return query
+      .where(sequence, '>', afterSequence)
+      .where(sequence, '<=', endSequence)
+      .orderBy(sequence)
+      .execute();
+  }
+
+  return {
+    users: await listRows(snapshot.selectFrom('users').select(USER_COLUMNS)),
+    contractors: await listRows(
+      snapshot.selectFrom('contractors').select(CONTRACTOR_COLUMNS),
+    ),
+    events: await listRows(snapshot.selectFrom('events').select(EVENT_COLUMNS)),
+    assets: await listRows(snapshot.selectFrom('assets').select(ASSET_COLUMNS)),
+    assessments: await listRows(
+      snapshot.selectFrom('assessments').select(ASSESSMENT_COLUMNS),
+    ),
+    photos: await listRows(snapshot.selectFrom('photos').select(PHOTO_COLUMNS)),
+  };
+}

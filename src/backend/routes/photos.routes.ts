@@ -1,0 +1,57 @@
+import {
+  idParamsSchema,
+  photoInputSchema,
+  photoQuerySchema,
+} from '@standfast/domain';
+import { Router } from 'express';
+import { ApiError } from '../api-error';
+import type { Dependencies } from '../dependencies';
+import { getActor } from '../middleware/authentication.middleware';
+import { receivePhotoUpload } from '../middleware/photo-upload.middleware';
+import { getRequestTimes } from '../middleware/request-times.middleware';
+import { createPhoto, getPhotoFile } from '../services/photo.service';
+import { sendCreateResult } from './send-create-result';
+
+const PHOTO_CACHE_CONTROL = 'private, max-age=86400, immutable';
+
+export function createPhotosRouter(dependencies: Dependencies): Router {
+  const router = Router();
+  const { photoStore } = dependencies;
+
+  router.get('/:id', async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const { size } = photoQuerySchema.parse(request.query);
+    const file = await getPhotoFile(dependencies, getActor(response), id, size);
+    response
+      .set('Cache-Control', PHOTO_CACHE_CONTROL)
+      .type(file.contentType)
+      .send(file.content);
+  });
+
+  router.post(
+    '/',
+    receivePhotoUpload(photoStore.uploadDirectory),
+    async (request, response) => {
+      const uploadPath = request.file?.path;
+      if (uploadPath === undefined) {
+        throw ApiError.fromFields('invalid_input', {
+          file: 'must be a multipart/form-data part with a file name',
+        });
+      }
+      try {
+        const result = await createPhoto(
+          dependencies,
+          getActor(response),
+          { ...photoInputSchema.parse(request.body), uploadPath },
+          getRequestTimes(request, response),
+        );
+        sendCreateResult(response, result);
+      } catch (error) {
+        await photoStore.deleteUpload(uploadPath);
+        throw error;
+      }
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,9 @@
+import type { Response } from 'express';
+import type { CreateResult } from '../services/idempotency';
+
+export function sendCreateResult(
+  response: Response,
+  { record, isCreated }: CreateResult<unknown>,
+): void {
+  response.status(isCreated ? 201 : 200).json(record);
+}

@@ -1,0 +1,85 @@
+import {
+  computeSafetyStatus,
+  correctDeviceTimestamp,
+  isCapturedAfterClosing,
+  type Assessment,
+  type AssessmentInput,
+  type RequestTimes,
+  type User,
+} from '@standfast/domain';
+import { ApiError, requireRecord } from '../api-error';
+import { runInTransaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
+import {
+  findAssessment,
+  insertAssessment,
+  listRatingEvidence,
+} from '../models/assessment.model';
+import { lockAsset, updateAsset } from '../models/asset.model';
+import { lockEventForShare } from '../models/event.model';
+import { resolveRepeat, type CreateResult } from './idempotency';
+import { requireVisibleRecord } from './visibility';
+
+export async function getAssessment(
+  { database }: Dependencies,
+  actor: User,
+  id: string,
+): Promise<Assessment> {
+  return requireVisibleRecord(actor, await findAssessment(database, id));
+}
+
+/**
+ * Stores the assessment and recomputes its asset's safety status. An archived asset
+ * or a position outside the territory is accepted, because field work is never refused
+ * for a reason that the assessor cannot correct.
+ */
+export function createAssessment(
+  { database, clock }: Dependencies,
+  actor: User,
+  { previousRatedAt, ...input }: AssessmentInput,
+  requestTimes: RequestTimes,
+): Promise<CreateResult<Assessment>> {
+  const { timestamp: capturedAt, isUncertain } = correctDeviceTimestamp(
+    input.capturedAt,
+    requestTimes,
+    previousRatedAt,
+  );
+
+  return runInTransaction(database, async transaction => {
+    requireRecord(await lockAsset(transaction, input.assetId), 'assetId');
+    const event = requireRecord(
+      await lockEventForShare(transaction, input.eventId),
+      'eventId',
+    );
+
+    const record = await insertAssessment(transaction, {
+      ...input,
+      hazards: [...new Set(input.hazards)],
+      assessorId: actor.id,
+      capturedAt,
+      deviceCapturedAt: input.capturedAt,
+      isTimeUncertain: isUncertain,
+      arrivedAfterClosing: event.closedAt !== null,
+      syncedAt: requestTimes.receivedAt,
+    });
+    if (!record) {
+      const stored = await findAssessment(transaction, input.id);
+      return resolveRepeat(
+        stored?.assessorId === actor.id ? stored : undefined,
+      );
+    }
+    // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
+    if (isCapturedAfterClosing(capturedAt, event)) {
+      throw ApiError.fromFields('event_closed', {
+        eventId: `the event closed before capturedAt ${capturedAt}`,
+      });
+    }
+
+    const evidence = await listRatingEvidence(transaction, input.assetId);
+    await updateAsset(transaction, input.assetId, {
+      ...computeSafetyStatus(evidence),
+      updatedAt: clock.now().toISOString(),
+    });
+    return { record, isCreated: true };
+  });
+}

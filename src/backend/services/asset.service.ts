@@ -1,0 +1,94 @@
+import {
+  hasPermission,
+  isWithinBounds,
+  type Asset,
+  type AssetInput,
+  type AssetPatch,
+  type Bounds,
+  type ListPage,
+  type Position,
+  type User,
+} from '@standfast/domain';
+import { ApiError, requireRecord } from '../api-error';
+import { runInTransaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
+import {
+  findAsset,
+  findAssetByAuthor,
+  insertAsset,
+  lockAsset,
+  readAssetPage,
+  updateAsset,
+} from '../models/asset.model';
+import { resolveRepeat, type CreateResult } from './idempotency';
+import { requireVisibleRecord } from './visibility';
+
+function assertWithinTerritory(position: Position, bounds: Bounds): void {
+  if (!isWithinBounds(position, bounds)) {
+    throw ApiError.fromFields('outside_territory', {
+      lat: `must be from ${bounds.south} to ${bounds.north}, received ${position.lat}`,
+      lng: `must be from ${bounds.west} to ${bounds.east}, received ${position.lng}`,
+    });
+  }
+}
+
+export async function listAssets(
+  { database }: Dependencies,
+  actor: User,
+  cursor: string | undefined,
+): Promise<ListPage<Asset>> {
+  return hasPermission(actor.role, 'readRegister')
+    ? readAssetPage(database, cursor)
+    : { items: [], nextCursor: null };
+}
+
+export async function getAsset(
+  { database }: Dependencies,
+  actor: User,
+  id: string,
+): Promise<Asset> {
+  return requireVisibleRecord(actor, await findAsset(database, id));
+}
+
+export function createAsset(
+  { database, config, clock }: Dependencies,
+  actor: User,
+  input: AssetInput,
+): Promise<CreateResult<Asset>> {
+  return runInTransaction(database, async transaction => {
+    // Checked first because even an insert that conflicts uses up an asset code.
+    const stored = await findAssetByAuthor(transaction, input.id, actor.id);
+    if (stored) {
+      return resolveRepeat(stored);
+    }
+
+    assertWithinTerritory(input, config.territory.bounds);
+    const record = await insertAsset(transaction, {
+      ...input,
+      createdBy: actor.id,
+      updatedAt: clock.now().toISOString(),
+    });
+    return record
+      ? { record, isCreated: true }
+      : resolveRepeat(await findAssetByAuthor(transaction, input.id, actor.id));
+  });
+}
+
+export function editAsset(
+  { database, config, clock }: Dependencies,
+  id: string,
+  patch: AssetPatch,
+): Promise<Asset> {
+  return runInTransaction(database, async transaction => {
+    const asset = requireRecord(await lockAsset(transaction, id));
+    const { lat, lng } = { ...asset, ...patch };
+    // An asset that a change of TERRITORY_BOUNDS left outside stays editable.
+    if (lat !== asset.lat || lng !== asset.lng) {
+      assertWithinTerritory({ lat, lng }, config.territory.bounds);
+    }
+    return updateAsset(transaction, id, {
+      ...patch,
+      updatedAt: clock.now().toISOString(),
+    });
+  });
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import {
+  correctDeviceTimestamp,
+  MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  type Photo,
+  type PhotoInput,
+  type PhotoSize,
+  type RequestTimes,
+  type User,
+} from '@standfast/domain';
+import { ApiError } from '../api-error';
+import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
+import { lockAssessment } from '../models/assessment.model';
+import {
+  countPhotos,
+  findPhoto,
+  findPhotoFile,
+  insertPhoto,
+  type NewPhoto,
+} from '../models/photo.model';
+import { validateImage } from '../storage/image';
+import { resolveRepeat, type CreateResult } from './idempotency';
+import { requireVisibleRecord } from './visibility';
+
+export interface PhotoUpload extends PhotoInput {
+  /** A file in `PhotoStore.uploadDirectory`. */
+  uploadPath: string;
+}
+
+export async function getPhotoFile(
+  { database, photoStore }: Dependencies,
+  actor: User,
+  id: string,
+  size: PhotoSize,
+): Promise<{ contentType: string; content: Buffer }> {
+  const { storageKey, contentType } = requireVisibleRecord(
+    actor,
+    await findPhotoFile(database, id),
+  );
+  return { contentType, content: await photoStore.readPhoto(storageKey, size) };
+}
+
+async function attachPhoto(
+  transaction: Transaction,
+  actor: User,
+  photo: NewPhoto,
+): Promise<CreateResult<Photo>> {
+  const { assessorId } = requireVisibleRecord(
+    actor,
+    await lockAssessment(transaction, photo.ownerId),
+    'ownerId',
+  );
+
+  const record = await insertPhoto(transaction, photo);
+  if (!record) {
+    const stored = await findPhoto(transaction, photo.id);
+    return resolveRepeat(stored?.authorId === actor.id ? stored : undefined);
+  }
+  // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
+  if (assessorId !== actor.id) {
+    throw ApiError.fromFields('forbidden', {
+      ownerId: 'only the author of the assessment can add photos',
+    });
+  }
+  const photoCount = await countPhotos(transaction, photo);
+  if (photoCount > MAX_RAPID_ASSESSMENT_PHOTO_COUNT) {
+    throw ApiError.fromFields('photo_limit_reached', {
+      ownerId: `the assessment already has ${MAX_RAPID_ASSESSMENT_PHOTO_COUNT} photos`,
+    });
+  }
+  return { record, isCreated: true };
+}
+
+/** Makes the file durable before its row commits, so a confirmed photo is never missing. */
+export async function createPhoto(
+  { database, photoStore }: Dependencies,
+  actor: User,
+  { uploadPath, ...input }: PhotoUpload,
+  requestTimes: RequestTimes,
+): Promise<CreateResult<Photo>> {
+  const { format } = await validateImage(uploadPath);
+  const photo: NewPhoto = {
+    ...input,
+    authorId: actor.id,
+    // Unique per request, so that no reuse of `input.id` overwrites a stored file.
+    storageKey: `${randomUUID()}.${format}`,
+    contentType: `image/${format}`,
+    takenAt: correctDeviceTimestamp(input.takenAt, requestTimes).timestamp,
+    deviceTakenAt: input.takenAt,
+  };
+
+  let result: CreateResult<Photo> | undefined;
+  try {
+    await photoStore.savePhoto(photo.storageKey, uploadPath);
+    return await runInTransaction(database, async transaction => {
+      result = await attachPhoto(transaction, actor, photo);
+      return result;
+    });
+  } finally {
+    // A COMMIT whose connection fails may have succeeded, so the file is kept then too.
+    if (!result?.isCreated) {
+      await photoStore.deletePhoto(photo.storageKey);
+    }
+  }
+}

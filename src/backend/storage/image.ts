@@ -1,0 +1,52 @@
+import sharp, { type Sharp } from 'sharp';
+import { ApiError } from '../api-error';
+
+const IMAGE_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_PIXEL_COUNT = 50_000_000;
+const THUMBNAIL_EDGE_PIXELS = 400;
+const VALIDATION_EDGE_PIXELS = 32;
+
+function openImage(imagePath: string): Sharp {
+  // The default, 'warning', rejects usable JPEG files from some phone cameras.
+  return sharp(imagePath, {
+    failOn: 'error',
+    limitInputPixels: MAX_PIXEL_COUNT,
+  });
+}
+
+async function decodeImage(imagePath: string): Promise<string | null> {
+  const image = openImage(imagePath);
+  const { format } = await image.metadata();
+  if (!IMAGE_FORMATS.includes(format)) {
+    return null;
+  }
+  // A small output lets the decoder shrink on load while it still reads every block.
+  await image
+    .resize(VALIDATION_EDGE_PIXELS, VALIDATION_EDGE_PIXELS, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  return format;
+}
+
+/** Decodes the whole file. `format` is both a MIME subtype and a file extension. */
+export async function validateImage(
+  imagePath: string,
+): Promise<{ format: string }> {
+  const format = await decodeImage(imagePath).catch(() => null);
+  if (format === null) {
+    throw ApiError.fromFields('invalid_image', {
+      file: `must be a complete JPEG, PNG or WebP image of at most ${MAX_PIXEL_COUNT} pixels`,
+    });
+  }
+  return { format };
+}
+
+export function createThumbnail(imagePath: string): Promise<Buffer> {
+  return openImage(imagePath)
+    .autoOrient()
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .toBuffer();
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import {
+  isContractorRole,
+  type Asset,
+  type Contractor,
+  type DisasterEvent,
+} from '@standfast/domain';
+import type { Database } from '../../src/backend/database/database';
+import * as assetModel from '../../src/backend/models/asset.model';
+import * as contractorModel from '../../src/backend/models/contractor.model';
+import * as eventModel from '../../src/backend/models/event.model';
+import * as userModel from '../../src/backend/models/user.model';
+
+export const TEST_PASSWORD = 'correct-test-password';
+
+/** A hash records its own cost, so the server verifies this one quickly. */
+const MINIMUM_HASH_COST = { memoryCost: 8, timeCost: 1 };
+
+export function insertContractor(
+  database: Database,
+  overrides: Partial<Omit<Contractor, 'changeSequence'>> = {},
+): Promise<Contractor> {
+  return database
+    .insertInto('contractors')
+    .values({
+      id: randomUUID(),
+      name: 'Top End Roofing',
+      trades: ['Roofing'],
+      contactPhone: '08 5550 0100',
+      ...overrides,
+    })
+    .returning(contractorModel.CONTRACTOR_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Defaults to a coordinator with TEST_PASSWORD. A contractor role gets a new firm unless given one. */
+export async function insertUser(
+  database: Database,
+  overrides: Partial<userModel.NewUser> = {},
+): Promise<userModel.StoredUser> {
+  const { id = randomUUID(), role = 'coordinator' } = overrides;
+  const contractorId =
+    overrides.contractorId ??
+    (isContractorRole(role) ? (await insertContractor(database)).id : null);
+  return userModel.insertUser(database, {
+    id,
+    role,
+    displayName: 'Alex Nguyen',
+    email: `${id}@standfast.test`,
+    phone: '0491 570 006',
+    passwordHash: await hash(TEST_PASSWORD, MINIMUM_HASH_COST),
+    createdAt: new Date().toISOString(),
+    ...overrides,
+    contractorId,
+  });
+}
+
+/** Inserts a coordinator as the author unless `createdBy` is given. */
+export async function insertEvent(
+  database: Database,
+  overrides: Partial<eventModel.NewEvent> = {},
+): Promise<DisasterEvent> {
+  return database
+    .insertInto('events')
+    .values({
+      id: randomUUID(),
+      name: 'Cyclone Marcus',
+      type: 'cyclone',
+      startDate: '2025-03-01',
+      areaName: 'Greater Darwin',
+      createdBy: overrides.createdBy ?? (await insertUser(database)).id,
+      ...overrides,
+    })
+    .returning(eventModel.EVENT_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Inserts a coordinator as the author unless `createdBy` is given. */
+export async function insertAsset(
+  database: Database,
+  overrides: Partial<assetModel.NewAsset> = {},
+): Promise<Asset> {
+  return database
+    .insertInto('assets')
+    .values({
+      id: randomUUID(),
+      name: 'Nightcliff Primary School',
+      category: 'school',
+      criticality: 'normal',
+      addressText: 'Pandanus Street, Nightcliff',
+      lat: -12.383,
+      lng: 130.852,
+      updatedAt: new Date().toISOString(),
+      createdBy: overrides.createdBy ?? (await insertUser(database)).id,
+      ...overrides,
+    })
+    .returning(assetModel.ASSET_COLUMNS)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,30 @@
+import { randomBytes } from 'node:crypto';
+import {
+  connectToDatabaseServer,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from '../../dev/backend/database-url';
+
+export interface TestDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+async function executeOnServer(statement: string): Promise<void> {
+  const client = await connectToDatabaseServer(getDatabaseUrl());
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates an empty database on the PostgreSQL server at DATABASE_URL. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const name = `standfast_test_${randomBytes(8).toString('hex')}`;
+  await executeOnServer(`create database ${name}`);
+  return {
+    url: replaceDatabaseName(getDatabaseUrl(), name),
+    drop: () => executeOnServer(`drop database if exists ${name} with (force)`),
+  };
+}
