@@ -10,6 +10,7 @@ export default defineConfig({
       'dev/**/*.test.ts',
     ],
     globalSetup: 'tests/support/vitest-global-setup.ts',
+    expect: { poll: { timeout: 8000 } },
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

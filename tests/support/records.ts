@@ -56,6 +56,18 @@ export async function insertUser(
   });
 }
 
+export async function updateUser(
+  database: Database,
+  id: string,
+  changes: Partial<userModel.NewUser>,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .execute();
+}
+
 /** Inserts a coordinator as the author unless `createdBy` is given. */
 export async function insertEvent(
   database: Database,
@@ -76,25 +88,42 @@ export async function insertEvent(
     .executeTakeFirstOrThrow();
 }
 
+function createAssetRow(createdBy: string): assetModel.NewAsset {
+  return {
+    id: randomUUID(),
+    name: 'Nightcliff Primary School',
+    category: 'school',
+    criticality: 'normal',
+    addressText: 'Pandanus Street, Nightcliff',
+    lat: -12.383,
+    lng: 130.852,
+    updatedAt: new Date().toISOString(),
+    createdBy,
+  };
+}
+
 /** Inserts a coordinator as the author unless `createdBy` is given. */
 export async function insertAsset(
   database: Database,
   overrides: Partial<assetModel.NewAsset> = {},
 ): Promise<Asset> {
+  const createdBy = overrides.createdBy ?? (await insertUser(database)).id;
   return database
     .insertInto('assets')
-    .values({
-      id: randomUUID(),
-      name: 'Nightcliff Primary School',
-      category: 'school',
-      criticality: 'normal',
-      addressText: 'Pandanus Street, Nightcliff',
-      lat: -12.383,
-      lng: 130.852,
-      updatedAt: new Date().toISOString(),
-      createdBy: overrides.createdBy ?? (await insertUser(database)).id,
-      ...overrides,
-    })
+    .values({ ...createAssetRow(createdBy), ...overrides })
     .returning(assetModel.ASSET_COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+/** Inserts a coordinator and `assetCount` assets, and returns the ids of the assets. */
+export async function insertAssets(
+  database: Database,
+  assetCount: number,
+): Promise<string[]> {
+  const author = await insertUser(database);
+  const rows = Array.from({ length: assetCount }, () =>
+    createAssetRow(author.id),
+  );
+  await database.insertInto('assets').values(rows).execute();
+  return rows.map(row => row.id);
 }

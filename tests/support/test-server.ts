@@ -23,6 +23,10 @@ export class FakeClock implements Clock {
   advanceTime(durationMs: number): void {
     this.fixedTimeMs = this.now().getTime() + durationMs;
   }
+
+  resumeRealTime(): void {
+    this.fixedTimeMs = null;
+  }
 }
 
 export interface TestServer extends RunningServer {

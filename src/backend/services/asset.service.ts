@@ -5,6 +5,7 @@ import {
   type AssetInput,
   type AssetPatch,
   type Bounds,
+  type FieldErrors,
   type ListPage,
   type Position,
   type User,
@@ -23,12 +24,18 @@ import {
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { requireVisibleRecord } from './visibility';
 
-function assertWithinTerritory(position: Position, bounds: Bounds): void {
-  if (!isWithinBounds(position, bounds)) {
-    throw ApiError.fromFields('outside_territory', {
-      lat: `must be from ${bounds.south} to ${bounds.north}, received ${position.lat}`,
-      lng: `must be from ${bounds.west} to ${bounds.east}, received ${position.lng}`,
-    });
+function assertWithinTerritory({ lat, lng }: Position, bounds: Bounds): void {
+  const { south, north, west, east } = bounds;
+  // Each coordinate is paired with a valid one, so that only an invalid one is named.
+  const fields: FieldErrors = {};
+  if (!isWithinBounds({ lat, lng: west }, bounds)) {
+    fields.lat = `must be from ${south} to ${north}, received ${lat}`;
+  }
+  if (!isWithinBounds({ lat: south, lng }, bounds)) {
+    fields.lng = `must be from ${west} to ${east}, received ${lng}`;
+  }
+  if (Object.keys(fields).length > 0) {
+    throw ApiError.fromFields('outside_territory', fields);
   }
 }
 

@@ -1,0 +1,52 @@
+import { decodeJwt, SignJWT } from 'jose';
+import { describe } from 'vitest';
+import { expectError, it } from '../../../tests/support/api-fixtures';
+import { updateUser } from '../../../tests/support/records';
+
+describe('an access token', () => {
+  it('expires after 15 minutes', async ({ server, admin }) => {
+    server.clock.advanceTime(15 * 60 * 1000);
+
+    expectError(await admin.get('/events'), 401, 'invalid_token');
+  });
+
+  it('is rejected when signed with another secret', async ({
+    anonymous,
+    admin,
+  }) => {
+    const accessToken = await new SignJWT(decodeJwt(admin.accessToken))
+      .setProtectedHeader({ alg: 'HS256' })
+      .sign(Buffer.from('another-secret-of-at-least-32-characters'));
+
+    const response = await anonymous
+      .get('/events')
+      .auth(accessToken, { type: 'bearer' });
+
+    expectError(response, 401, 'invalid_token');
+  });
+
+  it('stops working when its user is disabled', async ({ database, admin }) => {
+    await updateUser(database, admin.user.id, { active: false });
+
+    expectError(await admin.get('/events'), 401, 'invalid_token');
+  });
+
+  it("stops working when its user's firm is disabled", async ({
+    database,
+    contractorLead,
+  }) => {
+    await database.updateTable('contractors').set({ active: false }).execute();
+
+    expectError(await contractorLead.get('/events'), 401, 'invalid_token');
+  });
+
+  it("has its user's current role", async ({ database, admin, event }) => {
+    await updateUser(database, admin.user.id, { role: 'assessor' });
+
+    expectError(
+      await admin.post(`/events/${event.id}/close`),
+      403,
+      'forbidden',
+    );
+  });
+});

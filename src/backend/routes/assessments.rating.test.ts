@@ -1,0 +1,207 @@
+import { request as requestHttp } from 'node:http';
+import { once } from 'node:events';
+import { json } from 'node:stream/consumers';
+import { describe, expect } from 'vitest';
+import { expectError, it as baseIt } from '../../../tests/support/api-fixtures';
+import { createAssessmentBody } from '../../../tests/support/api-requests';
+import {
+  listBlockedConnections,
+  openTransaction,
+} from '../../../tests/support/database-locks';
+import { findAsset, lockAsset } from '../models/asset.model';
+
+/** Returns the instant at `time` (HH:MM, UTC) on the day of these tests. */
+function createTimestamp(time: string): string {
+  return `2025-03-10T${time}:00.000Z`;
+}
+
+const NOW = createTimestamp('12:00');
+
+const it = baseIt
+  .extend(
+    'getAsset',
+    ({ database, asset }) =>
+      () =>
+        findAsset(database, asset.id),
+  )
+  .extend(
+    'postRating',
+    ({ postAssessment }) =>
+      (rating: string, time: string) =>
+        postAssessment({ rating, capturedAt: createTimestamp(time) }).expect(
+          201,
+        ),
+  );
+
+it.beforeEach(({ server }) => server.clock.setTime(NOW));
+
+describe("an asset's safety status", () => {
+  it('takes the rating, hazards and restrictions of an assessment', async ({
+    postAssessment,
+    getAsset,
+  }) => {
+    const findings = { hazards: ['liveWires'], restrictions: 'No entry' };
+
+    await postAssessment({ ...findings, rating: 'red', capturedAt: NOW });
+
+    expect(await getAsset()).toMatchObject({
+      ...findings,
+      latestRating: 'red',
+      ratedAt: NOW,
+    });
+  });
+
+  it('becomes green after a later green', async ({ postRating, getAsset }) => {
+    await postRating('red', '09:00');
+    await postRating('green', '10:00');
+
+    expect((await getAsset())?.latestRating).toBe('green');
+  });
+
+  it('stays red when an earlier green arrives late', async ({
+    postRating,
+    getAsset,
+  }) => {
+    await postRating('red', '10:00');
+    await postRating('green', '09:00');
+
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+
+  it('stays red when an earlier green is written in parallel', async ({
+    postRating,
+    getAsset,
+    database,
+    asset,
+  }) => {
+    const blocker = await openTransaction(database);
+    await lockAsset(blocker, asset.id);
+    const waitForBlockedCount = (count: number) =>
+      expect.poll(() => listBlockedConnections(database)).toHaveLength(count);
+
+    const redResponse = Promise.resolve(postRating('red', '10:00'));
+    await waitForBlockedCount(1);
+    const greenResponse = Promise.resolve(postRating('green', '09:00'));
+    await waitForBlockedCount(2);
+    await blocker.commit().execute();
+    await Promise.all([redResponse, greenResponse]);
+
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+
+  it('takes the latest of 21 parallel assessments', async ({
+    postRating,
+    getAsset,
+  }) => {
+    const requests = Array.from({ length: 21 }, (_, index) =>
+      index === 18
+        ? postRating('red', '11:00')
+        : postRating('green', `10:${index + 10}`),
+    );
+
+    await Promise.all(requests);
+
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+});
+
+describe("a phone's wrong clock", () => {
+  it('is corrected by X-Device-Time, and the raw value is kept', async ({
+    postRating,
+  }) => {
+    const response = await postRating('red', '08:00').set(
+      'X-Device-Time',
+      createTimestamp('09:00'),
+    );
+
+    expect(response.body).toMatchObject({
+      capturedAt: createTimestamp('11:00'),
+      deviceCapturedAt: createTimestamp('08:00'),
+      isTimeUncertain: false,
+    });
+  });
+
+  it('does not let an earlier green from a fast clock replace a red', async ({
+    postRating,
+    getAsset,
+  }) => {
+    await postRating('red', '10:00');
+    await postRating('green', '11:00').set(
+      'X-Device-Time',
+      createTimestamp('14:00'),
+    );
+
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+
+  it('does not let a green dated in the future replace a red', async ({
+    postRating,
+    getAsset,
+  }) => {
+    await postRating('red', '10:00');
+
+    const response = await postRating('green', '23:00');
+
+    expect(response.body).toMatchObject({
+      capturedAt: NOW,
+      isTimeUncertain: true,
+    });
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+
+  it('applies a red that is dated before the green which the phone had seen', async ({
+    postRating,
+    postAssessment,
+    getAsset,
+  }) => {
+    await postRating('green', '10:00');
+
+    await postAssessment({
+      rating: 'red',
+      capturedAt: createTimestamp('03:00'),
+      previousRatedAt: createTimestamp('10:00'),
+    });
+
+    expect((await getAsset())?.latestRating).toBe('red');
+  });
+
+  it('is not inferred from a body that takes ten minutes to arrive', async ({
+    server,
+    assessor,
+    asset,
+    event,
+  }) => {
+    const request = requestHttp(`${server.url}/assessments`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${assessor.accessToken}`,
+        'Content-Type': 'application/json',
+        'X-Device-Time': NOW,
+        Expect: '100-continue',
+      },
+    });
+    await once(request, 'continue');
+    server.clock.setTime(createTimestamp('12:10'));
+
+    request.end(
+      JSON.stringify(
+        createAssessmentBody({
+          assetId: asset.id,
+          eventId: event.id,
+          capturedAt: NOW,
+        }),
+      ),
+    );
+
+    const [response] = await once(request, 'response');
+    expect(await json(response)).toMatchObject({ capturedAt: NOW });
+  });
+
+  it('gets 400 when X-Device-Time is not a timestamp', async ({
+    postAssessment,
+  }) => {
+    const response = await postAssessment().set('X-Device-Time', 'noon');
+
+    expectError(response, 400, 'invalid_input', ['X-Device-Time']);
+  });
+});

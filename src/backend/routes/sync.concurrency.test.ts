@@ -1,0 +1,96 @@
+import { setTimeout } from 'node:timers/promises';
+import { describe, expect, vi } from 'vitest';
+import { it } from '../../../tests/support/api-fixtures';
+import { pullChangePage } from '../../../tests/support/api-requests';
+import {
+  openTransaction,
+  runUntilBlocked,
+} from '../../../tests/support/database-locks';
+import { insertAsset } from '../../../tests/support/records';
+import * as changeFeedModel from '../models/change-feed.model';
+
+const WRITER_COUNT = 8;
+const WRITES_PER_WRITER = 25;
+
+describe('the change feed with concurrent writers', () => {
+  it('sends a row that commits after a row with a higher sequence', async ({
+    database,
+    assessor,
+  }) => {
+    const slowWriter = await openTransaction(database);
+    const lateAsset = await insertAsset(slowWriter);
+    const earlyAsset = await insertAsset(database);
+
+    const { result } = await runUntilBlocked(
+      database,
+      pullChangePage(assessor),
+    );
+    await slowWriter.commit().execute();
+    const firstPage = await result;
+    const secondPage = await pullChangePage(assessor, firstPage.nextCursor);
+
+    expect([...firstPage.changes.assets, ...secondPage.changes.assets]).toEqual(
+      [lateAsset, earlyAsset],
+    );
+  });
+
+  it('skips no row while eight writers commit out of order', async ({
+    database,
+    assessor,
+  }) => {
+    const writtenIds = new Set<string>();
+    const receivedIds = new Set<string>();
+
+    async function writeAssets(commitDelayMs: number) {
+      for (let count = 0; count < WRITES_PER_WRITER; count += 1) {
+        const transaction = await database.startTransaction().execute();
+        const asset = await insertAsset(transaction, {
+          createdBy: assessor.user.id,
+        });
+        await setTimeout(commitDelayMs);
+        await transaction.commit().execute();
+        writtenIds.add(asset.id);
+      }
+    }
+
+    async function pullUntilWritersFinish() {
+      let cursor: string | undefined;
+      let isLastPull = false;
+      while (!isLastPull) {
+        isLastPull = writtenIds.size === WRITER_COUNT * WRITES_PER_WRITER;
+        const page = await pullChangePage(assessor, cursor);
+        page.changes.assets.forEach(asset => receivedIds.add(asset.id));
+        cursor = page.nextCursor;
+      }
+    }
+
+    await Promise.all([
+      pullUntilWritersFinish(),
+      ...Array.from({ length: WRITER_COUNT }, (_, index) =>
+        writeAssets(index * 5),
+      ),
+    ]);
+
+    expect(receivedIds).toEqual(writtenIds);
+  });
+
+  it("sends an assessment's asset although it is written again during the pull", async ({
+    assessor,
+    assessment,
+    postAssessment,
+  }) => {
+    const { getMaxCommittedSequence } = changeFeedModel;
+    vi.spyOn(changeFeedModel, 'getMaxCommittedSequence').mockImplementationOnce(
+      async database => {
+        const maxSequence = await getMaxCommittedSequence(database);
+        await postAssessment({ rating: 'red' });
+        return maxSequence;
+      },
+    );
+
+    const { changes } = await pullChangePage(assessor);
+
+    expect(changes.assessments).toMatchObject([assessment, { rating: 'red' }]);
+    expect(changes.assets).toMatchObject([{ latestRating: 'red' }]);
+  });
+});
