@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+import { ROLES } from '../contracts/user';
+import { hasPermission, isContractorRole } from './permissions';
+
+describe('hasPermission', () => {
+  it.for([
+    ['manageEvents', ['admin', 'coordinator']],
+    ['manageAssets', ['admin', 'coordinator']],
+    ['createAssessments', ['coordinator', 'assessor']],
+    ['readRegister', ['admin', 'coordinator', 'assessor']],
+  ] as const)('grants %s to %j', ([permission, expectedRoles]) => {
+    expect(ROLES.filter(role => hasPermission(role, permission))).toEqual(
+      expectedRoles,
+    );
+  });
+});
+
+describe('isContractorRole', () => {
+  it('is true for leads and trade staff', () => {
+    expect(ROLES.filter(isContractorRole)).toEqual([
+      'contractorLead',
+      'tradeStaff',
+    ]);
+  });
+});
