@@ -8,7 +8,7 @@ export interface TestLogin {
 }
 
 /** The password of every account in a development database. */
-export const TEST_PASSWORD = 'standfast-dev';
+export const TEST_LOGIN_PASSWORD = 'standfast-dev';
 
 export const TEST_LOGINS: Record<Role, TestLogin> = {
   admin: {

@@ -1,6 +1,6 @@
 import { ROLES, type Role } from '@standfast/domain';
 import { useState, type ReactElement } from 'react';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../test-logins';
+import { TEST_LOGINS, TEST_LOGIN_PASSWORD } from '../../test-logins';
 import { PanelIcon, type IconName } from './PanelIcon';
 import { submitSignInForm } from './submit-sign-in-form';
 
@@ -21,7 +21,7 @@ export function TestLoginSection(): ReactElement {
   function signIn(role: Role): void {
     const isSubmitted = submitSignInForm(
       TEST_LOGINS[role].email,
-      TEST_PASSWORD,
+      TEST_LOGIN_PASSWORD,
     );
     setIsFormMissing(!isSubmitted);
   }
@@ -58,7 +58,7 @@ export function TestLoginSection(): ReactElement {
             Password
             <small>The same for every login</small>
           </span>
-          <code>{TEST_PASSWORD}</code>
+          <code>{TEST_LOGIN_PASSWORD}</code>
         </div>
       </div>
     </section>

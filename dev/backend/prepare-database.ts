@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { AppConfig } from '../../src/backend/config/config';
+import type { Database } from '../../src/backend/database/database';
+import type { Dependencies } from '../../src/backend/dependencies';
+import { startServer } from '../../src/backend/start-server';
+import { connectToDatabaseServer } from './database-url';
+import { getDatabaseName } from './environment';
+
+type InsertData = (dependencies: Dependencies) => Promise<unknown>;
+
+/** Exists only during seeding, which spans many transactions. */
+const MARKER_TABLE = 'seed_in_progress';
+
+async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  const client = await connectToDatabaseServer(databaseUrl);
+  try {
+    const { rowCount } = await client.query(
+      'select from pg_database where datname = $1',
+      [databaseName],
+    );
+    if (rowCount === 0) {
+      await client.query(
+        `create database ${pg.escapeIdentifier(databaseName)}`,
+      );
+    }
+  } finally {
+    await client.end();
+  }
+}
+
+async function deleteInterruptedSeed(database: Database): Promise<void> {
+  const { rows } =
+    await sql`select from pg_tables where tablename = ${MARKER_TABLE}`.execute(
+      database,
+    );
+  if (rows.length > 0) {
+    // Every seeded table references contractors or users.
+    await sql`
+      truncate contractors, users cascade;
+      alter sequence asset_code_sequence restart;
+    `.execute(database);
+  }
+}
+
+/** Calls `insertData` if there are no users, after deleting the rows of an interrupted call. */
+export async function seedIfEmpty(
+  dependencies: Dependencies,
+  insertData: InsertData,
+): Promise<void> {
+  const { database } = dependencies;
+  await deleteInterruptedSeed(database);
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (user !== undefined) {
+    return;
+  }
+
+  await database.schema.createTable(MARKER_TABLE).ifNotExists().execute();
+  await insertData(dependencies);
+  await database.schema.dropTable(MARKER_TABLE).execute();
+}
+
+export async function prepareDatabase(
+  config: AppConfig,
+  insertData: InsertData,
+): Promise<void> {
+  await createDatabaseIfMissing(config.databaseUrl);
+  // Starting the server migrates. On a random port, no phone syncs a partial seed.
+  const server = await startServer({ ...config, port: 0 });
+  try {
+    await seedIfEmpty(server.dependencies, insertData);
+  } finally {
+    await server.close();
+  }
+}

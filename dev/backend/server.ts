@@ -1,0 +1,11 @@
+import { runCommand } from '../../src/backend/cli/run-command';
+import { loadConfig } from '../../src/backend/config/config';
+import { createLogger } from '../../src/backend/logger';
+import { startServer } from '../../src/backend/start-server';
+
+await runCommand(async () => {
+  const logger = createLogger();
+  // At 'info', a line per request would bury the output of Metro and the preview.
+  logger.level = process.env.LOG_LEVEL ?? 'warn';
+  await startServer(loadConfig(process.env), { logger });
+});

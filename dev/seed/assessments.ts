@@ -1,0 +1,81 @@
+import {
+  addDays,
+  type Asset,
+  type DisasterEvent,
+  type Timestamp,
+} from '@standfast/domain';
+import { createAssessment } from '../../src/backend/services/assessment.service';
+import type { IllustratedFindings } from './findings';
+import { pickPositionNear } from './geography';
+import { planPhotos, uploadPhotos } from './photos';
+import {
+  getDependenciesAt,
+  getTimestamp,
+  type SeedContext,
+} from './seed-context';
+
+const DAYLIGHT_HOURS = { min: 7.25, max: 18 };
+const MAX_OFFSET_FROM_ASSET_METRES = 20;
+
+export interface PlannedAssessment {
+  asset: Asset;
+  findings: IllustratedFindings;
+  /** The reading of the phone's clock. */
+  capturedAt: Timestamp;
+  /** Defaults to `capturedAt`. */
+  receivedAt?: Timestamp;
+}
+
+/** `dayIndex` counts from the event's start. A time in the future moves to the day before. */
+export function pickDaylightTime(
+  context: SeedContext,
+  event: DisasterEvent,
+  dayIndex: number,
+): Timestamp {
+  const date = addDays(event.startDate, dayIndex);
+  const hour = context.random.number.float(DAYLIGHT_HOURS);
+  const time = getTimestamp(context, date, hour);
+  return time <= context.now
+    ? time
+    : getTimestamp(context, addDays(date, -1), hour);
+}
+
+async function submitAssessment(
+  context: SeedContext,
+  event: DisasterEvent,
+  { asset, findings, capturedAt, receivedAt = capturedAt }: PlannedAssessment,
+): Promise<void> {
+  const { random } = context;
+  const { sceneNames, ...observations } = findings;
+  const assessor = random.helpers.arrayElement(context.assessors);
+  const photos = planPhotos(random, sceneNames);
+
+  const { record } = await createAssessment(
+    getDependenciesAt(context, receivedAt),
+    assessor,
+    {
+      ...observations,
+      ...pickPositionNear(random, asset, MAX_OFFSET_FROM_ASSET_METRES),
+      id: random.string.uuid(),
+      assetId: asset.id,
+      eventId: event.id,
+      type: 'rapid',
+      accuracyMetres: random.number.int({ min: 4, max: 18 }),
+      capturedAt,
+      previousRatedAt: null,
+    },
+    { sentAt: null, receivedAt },
+  );
+  await uploadPhotos(context, assessor, record, photos);
+}
+
+/** Runs concurrently: an asset's rating does not depend on the order of arrival. */
+export async function submitAssessments(
+  context: SeedContext,
+  event: DisasterEvent,
+  assessments: PlannedAssessment[],
+): Promise<void> {
+  await Promise.all(
+    assessments.map(assessment => submitAssessment(context, event, assessment)),
+  );
+}

@@ -1,0 +1,127 @@
+import type { DamageCatalogue } from './findings';
+
+export const WIND_DAMAGE: DamageCatalogue = {
+  building: [
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['roofDamage', 'fallingDebris'],
+      restrictions: 'Keep out of the east wing.',
+      note: 'Roof sheets lifted at the eastern end and the ceiling below is wet. Frame and walls are sound.',
+      sceneNames: ['liftedRoof', 'brokenWindows'],
+    },
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['fallenTrees', 'roofDamage'],
+      restrictions: 'Use the main entrance only. Stay clear of the tree.',
+      note: 'Mahogany down against the end wall. Gutter and eaves crushed, no cracking inside.',
+      sceneNames: ['treeOnBuilding'],
+    },
+    {
+      rating: 'yellow',
+      damageLevel: 1,
+      hazards: ['fallingDebris'],
+      restrictions: 'Front rooms closed until the glass is cleared.',
+      note: 'Windows on the street side broken by flying debris. The rest of the building is dry.',
+      sceneNames: ['brokenWindows'],
+    },
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['structuralDamage', 'asbestos'],
+      restrictions: 'Rear storeroom is sealed. Do not disturb broken sheeting.',
+      note: 'Cracked blockwork and broken fibre cement lining. Treat as asbestos until tested.',
+      sceneNames: ['crackedWall'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['roofDamage', 'fallingDebris', 'liveWires'],
+      restrictions: 'No entry. Keep 10 m back from the walls.',
+      note: 'Most of the roof is gone and the ceilings have come down. Wiring is exposed and not yet isolated.',
+      sceneNames: ['missingRoof', 'brokenWindows'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 4,
+      hazards: ['collapse', 'structuralDamage', 'fallingDebris'],
+      restrictions: 'No entry. Site to be fenced.',
+      note: 'End wall and roof have collapsed. The remaining walls are cracked through and unbraced.',
+      sceneNames: ['collapsedBuilding', 'crackedWall'],
+    },
+  ],
+  power: [
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['fallenTrees'],
+      restrictions: 'Authorised crews only until the fence is repaired.',
+      note: 'Tree through the perimeter fence. Transformer is undamaged and not leaking.',
+      sceneNames: ['substation'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['liveWires', 'leaning'],
+      restrictions: 'Stay 10 m from the pole and fallen lines.',
+      note: 'Incoming pole is leaning badly, with conductors on the ground. Isolation not confirmed.',
+      sceneNames: ['leaningPole', 'substation'],
+    },
+  ],
+  water: [
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['structuralDamage'],
+      restrictions:
+        'Do not climb the tank stand. Keep the tank below half full.',
+      note: 'Tank is leaking at a seam and one brace is bent. Pumps are running on the generator.',
+      sceneNames: ['leakingTank'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['groundMovement', 'floodwater'],
+      restrictions: 'No entry to the compound.',
+      note: 'Outlet main has burst and is washing out the footings. Supply needs to be shut off.',
+      sceneNames: ['burstMain', 'leakingTank'],
+    },
+  ],
+  road: [
+    {
+      rating: 'yellow',
+      damageLevel: 1,
+      hazards: ['fallenTrees'],
+      restrictions: 'One lane only, 40 km/h.',
+      note: 'Tree across the outbound lane. Pavement is intact.',
+      sceneNames: ['treeOnRoad'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['groundMovement', 'floodwater'],
+      restrictions: 'Closed to all traffic.',
+      note: 'About 15 m of pavement has washed out and the edge is still breaking away.',
+      sceneNames: ['roadWashout', 'floodedRoad'],
+    },
+  ],
+  bridge: [
+    {
+      rating: 'yellow',
+      damageLevel: 2,
+      hazards: ['floodwater', 'fallenTrees'],
+      restrictions: 'Keep to the downstream side. No heavy loads.',
+      note: 'Logs are jammed on the upstream side. No movement at the supports.',
+      sceneNames: ['debrisAtBridge'],
+    },
+    {
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['structuralDamage', 'groundMovement'],
+      restrictions: 'Closed to vehicles and pedestrians.',
+      note: 'One support is scoured and the deck has dropped at the joint.',
+      sceneNames: ['droppedSpan', 'debrisAtBridge'],
+    },
+  ],
+};
