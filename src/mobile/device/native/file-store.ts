@@ -74,18 +74,12 @@ export function createFileStore(rootDirectory: string): FileStore {
         : null;
     },
 
-    async createUploadPart(path) {
-      const absolutePath = resolvePath(path);
-      // React Native reports a missing file as a network error, which the queue would retry forever.
-      if (!(await exists(absolutePath))) {
-        throw new Error(`No file exists at path "${path}"`);
-      }
-      return {
-        uri: convertPathToUri(absolutePath),
+    createUploadPart: path =>
+      Promise.resolve({
+        uri: convertPathToUri(resolvePath(path)),
         name: path.slice(path.lastIndexOf('/') + 1),
         type: 'image/jpeg',
-      };
-    },
+      }),
 
     deletePath: path => deleteIfExists(resolvePath(path)),
   };
