@@ -17,4 +17,5 @@ export * from './rules/device-time';
 export * from './rules/distance';
 export * from './rules/event-coverage';
 export * from './rules/permissions';
+export * from './rules/rating-counts';
 export * from './rules/safety-status';

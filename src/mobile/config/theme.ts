@@ -1,3 +1,4 @@
+import type { DisasterEvent, DisplayRating } from '@standfast/domain';
 import type { TextStyle } from 'react-native';
 
 export const colors = {
@@ -121,10 +122,16 @@ export const sizes = {
   touchTarget: 48,
   chip: 40,
   iconTile: 44,
-  thumbnail: 80,
 } as const;
 
-export const iconSizes = { xs: 14, sm: 18, md: 22, lg: 28, xl: 44 } as const;
+export const iconSizes = {
+  xs: 14,
+  sm: 18,
+  md: 22,
+  lg: 28,
+  xl: 44,
+  xxl: 52,
+} as const;
 
 export const shadows = {
   card: '0 1px 3px rgba(15, 23, 42, 0.12)',
@@ -132,3 +139,26 @@ export const shadows = {
 } as const;
 
 export const PRESSED_OPACITY = 0.65;
+
+/** Limits enlarged text in headers and the tab bar, which do not scroll out of the way. */
+export const FIXED_BAR_FONT_SCALE = 1.3;
+
+export const RATING_TONES: Record<DisplayRating, Tone> = {
+  green: 'green',
+  yellow: 'yellow',
+  red: 'red',
+  unassessed: 'grey',
+};
+
+/** For bars and rings, where a lighter grey lets the rated shares stand out. */
+export const RATING_CHART_COLORS: Record<DisplayRating, string> = {
+  green: tones.green.fill,
+  yellow: tones.yellow.fill,
+  red: tones.red.fill,
+  unassessed: '#94a3b8',
+};
+
+export const EVENT_STATUS_TONES: Record<DisasterEvent['status'], Tone> = {
+  active: 'blue',
+  closed: 'grey',
+};

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTerritoryCalendar } from '../hooks/account';
+import { useDrafts } from '../hooks/assessments';
+import { formatTimestamp, joinDetails } from '../locales/formatters';
+import { useAppNavigation } from '../navigation/routes';
+import { IconTile } from './IconTile';
+import { ListCard } from './layout/ListCard';
+import { Section } from './layout/Section';
+import { ListRow } from './ListRow';
+
+export function DraftsSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const calendar = useTerritoryCalendar();
+  const { data: drafts = [] } = useDrafts();
+
+  if (drafts.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('drafts.title')}>
+      <ListCard>
+        {drafts.map(
+          ({ draft: { id, assetId, eventId, type }, assetName, updatedAt }) => (
+            <ListRow
+              key={id}
+              title={assetName ?? t('assets.unknown')}
+              subtitle={joinDetails(
+                t(`assessment.types.${type}.label`),
+                formatTimestamp(t, updatedAt, calendar),
+              )}
+              leading={<IconTile icon="pencil-outline" tone="violet" />}
+              onPress={() =>
+                navigation.navigate('RapidAssessment', { assetId, eventId })
+              }
+            />
+          ),
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '../config/icons';
+import { colors, radii, shadows, sizes, spacing } from '../config/theme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const ICON_COLORS = {
+  header: colors.textOnDark,
+  floating: colors.primary,
+  plain: colors.textSecondary,
+};
+
+interface IconButtonProps extends Action {
+  icon: IconName;
+  variant?: keyof typeof ICON_COLORS;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant = 'header',
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      hitSlop={spacing.xxs}
+      onPress={onPress}
+      style={[styles.button, styles[variant]]}
+    >
+      <Icon name={icon} color={ICON_COLORS[variant]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  header: { backgroundColor: colors.headerControl },
+  floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
+  plain: { backgroundColor: 'transparent' },
+});

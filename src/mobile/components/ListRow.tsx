@@ -1,0 +1,60 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { WrappingRow } from './layout/WrappingRow';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** `children` are pills, shown under the subtitle. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: PropsWithChildren<ListRowProps>): ReactNode {
+  const hasPills = Children.toArray(children).length > 0;
+  const rowStyle = [styles.row, hasPills && styles.topAligned];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="row">{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {hasPills && <WrappingRow style={styles.pills}>{children}</WrappingRow>}
+      </View>
+      {trailing ??
+        (onPress && <Icon name="chevron-right" color={colors.iconSecondary} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={rowStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  topAligned: { alignItems: 'flex-start' },
+  text: { flex: 1 },
+  pills: { marginTop: spacing.xs + spacing.xxs, gap: spacing.xs + spacing.xxs },
+});

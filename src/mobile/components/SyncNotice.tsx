@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTerritoryCalendar } from '../hooks/account';
+import { useSyncProblem, useSyncState } from '../hooks/sync';
+import { formatTimestamp } from '../locales/formatters';
+import { Notice } from './Notice';
+
+interface SyncNoticeProps {
+  /** Which consequence of being out of sync matters on this screen. */
+  concern: 'queuedWork' | 'staleRatings' | 'lastSync' | 'onlineWrite';
+}
+
+/** Renders nothing while sync is working. */
+export function SyncNotice({ concern }: SyncNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const calendar = useTerritoryCalendar();
+  const problem = useSyncProblem();
+  const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
+
+  if (problem === null || lastSyncedAt === null) {
+    return null;
+  }
+  if (problem === 'storage') {
+    return (
+      <Notice
+        tone="red"
+        icon="harddisk-remove"
+        title={t('sync.problems.storage')}
+        message={t('errors.device_error')}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="yellow"
+      icon="cloud-off-outline"
+      title={t(`sync.problems.${problem}`)}
+      message={t(`sync.concerns.${concern}`, {
+        time: formatTimestamp(t, lastSyncedAt, calendar),
+      })}
+    />
+  );
+}

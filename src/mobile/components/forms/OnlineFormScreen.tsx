@@ -1,0 +1,76 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../locales/error-text';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { SyncNotice } from '../SyncNotice';
+import { DiscardGuard } from './DiscardGuard';
+import { FormScreen } from './FormScreen';
+
+interface OnlineFormScreenProps<Result> {
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  formState: { isDirty: boolean; submitCount: number };
+  mutation: Pick<UseMutationResult<Result>, 'data' | 'error' | 'isPending'>;
+  onSubmit: () => Promise<void>;
+  /** Called once `DiscardGuard` is off, so it can navigate away. */
+  onSaved: (result: Result) => void;
+}
+
+/** A form that is saved by a direct call to the server. A failed save keeps the input. */
+export function OnlineFormScreen<Result>({
+  title,
+  subtitle,
+  submitLabel,
+  formState: { isDirty, submitCount },
+  mutation: { data, error, isPending },
+  onSubmit,
+  onSaved,
+  children,
+}: PropsWithChildren<OnlineFormScreenProps<Result>>): ReactNode {
+  const { t } = useTranslation();
+  const notifySaved = useEffectEvent(onSaved);
+  const isSaved = data !== undefined;
+
+  useEffect(() => {
+    if (data !== undefined) {
+      notifySaved(data);
+    }
+  }, [data]);
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={subtitle}
+      submitCount={submitCount}
+      footer={
+        <>
+          {error && (
+            <Notice
+              tone="red"
+              icon="alert-circle-outline"
+              title={t('common.notSaved')}
+              message={describeError(t, error)}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            isBusy={isPending || isSaved}
+            onPress={() => void onSubmit()}
+          />
+        </>
+      }
+    >
+      <SyncNotice concern="onlineWrite" />
+      {children}
+      <DiscardGuard hasUnsavedInput={isDirty && !isSaved} />
+    </FormScreen>
+  );
+}

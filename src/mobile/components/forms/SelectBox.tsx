@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../config/icons';
+import { colors, sizes, spacing } from '../../config/theme';
+import { AppText } from '../AppText';
+import type { Action } from '../Button';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { inputStyles } from './input-styles';
+
+interface SelectBoxProps extends Action {
+  icon: IconName;
+  value: string;
+  description?: string;
+}
+
+/** Shows a field's value, and opens the sheet or screen that changes it. */
+export function SelectBox({
+  label,
+  icon,
+  value,
+  description,
+  onPress,
+}: SelectBoxProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[inputStyles.box, styles.box]}
+    >
+      <Icon name={icon} color={colors.primaryDark} />
+      <View style={styles.text}>
+        <AppText variant="input">{value}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption">{description}</AppText>
+        )}
+      </View>
+      <Icon name="chevron-right" color={colors.iconSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../config/theme';
+import { useForceSync } from '../../hooks/sync';
+import { QueryView } from '../QueryView';
+import { Divider } from './Divider';
+import { SyncingScrollBody } from './SyncingScrollBody';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderRow: (item: Item) => ReactElement;
+  /** Shown above the rows or the empty state. */
+  notices: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** A virtualised list that looks like a `ListCard` and loads pages as it scrolls. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderRow,
+  notices,
+  emptyState,
+}: PagedListProps<Item>): ReactNode {
+  const forceSync = useForceSync();
+  const items = query.data ?? [];
+
+  if (query.isError || items.length === 0) {
+    return (
+      <SyncingScrollBody contentContainerStyle={styles.content}>
+        {notices}
+        <QueryView query={query}>{() => emptyState}</QueryView>
+      </SyncingScrollBody>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.cell,
+            index === 0 && styles.firstCell,
+            index === items.length - 1 && styles.lastCell,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.notices}>
+          {notices}
+          {/* Adds a gap after the last notice, and none when there is no notice. */}
+          <View />
+        </View>
+      }
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Cancelling a reload in progress would leave outdated rows in the earlier pages.
+      onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+      refreshing={forceSync.isPending}
+      onRefresh={() => forceSync.mutate()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: 0,
+    paddingBottom: spacing.xxl,
+  },
+  notices: { gap: spacing.md },
+  cell: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.md,
+    borderTopRightRadius: radii.md,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.md,
+    borderBottomRightRadius: radii.md,
+  },
+});

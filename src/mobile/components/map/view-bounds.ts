@@ -1,0 +1,31 @@
+import {
+  getBoundsAround,
+  isWithinBounds,
+  type AreaCircle,
+  type Bounds,
+  type Position,
+  type Territory,
+} from '@standfast/domain';
+
+const CIRCLE_MARGIN_FACTOR = 1.15;
+const SITE_RADIUS_METRES = 250;
+const DISTRICT_RADIUS_METRES = 12_000;
+
+export function getCircleViewBounds(circle: AreaCircle): Bounds {
+  return getBoundsAround(circle, circle.radiusKm * 1000 * CIRCLE_MARGIN_FACTOR);
+}
+
+/** Close enough to tell one building from the next. */
+export function getSiteViewBounds(centre: Position): Bounds {
+  return getBoundsAround(centre, SITE_RADIUS_METRES);
+}
+
+/** The district around `position`, or the whole territory when that is unknown or outside it. */
+export function getDistrictViewBounds(
+  position: Position | null,
+  territory: Territory,
+): Bounds {
+  return position && isWithinBounds(position, territory.bounds)
+    ? getBoundsAround(position, DISTRICT_RADIUS_METRES)
+    : territory.bounds;
+}

@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  colors,
+  FIXED_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../config/theme';
+import { useSession } from '../../contexts/SessionContext';
+import type { LocalPhoto } from '../../database/assessment-drafts';
+import type { PhotoCapture } from '../../hooks/photos';
+import { AppText } from '../AppText';
+import { FormField } from '../forms/FormField';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { useSheetState } from '../sheets/useSheetState';
+import { Touchable } from '../Touchable';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoThumbnail } from './PhotoThumbnail';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera-plus-outline' },
+  { source: 'gallery', icon: 'image-plus-outline' },
+] as const;
+
+interface PhotoFieldProps {
+  photos: LocalPhoto[];
+  maxCount: number;
+  capture: PhotoCapture;
+  onRemove: (photoId: string) => void;
+}
+
+export function PhotoField({
+  photos,
+  maxCount,
+  capture,
+  onRemove,
+}: PhotoFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSettings } = useSession().device;
+  const { startCapture, isCapturing, problem } = capture;
+  const sheet = useSheetState();
+  const [selectedPhoto, setSelectedPhoto] = useState<LocalPhoto>();
+
+  return (
+    <FormField
+      label={t('photos.title')}
+      hint={t('photos.countOfMax', { photoCount: photos.length, maxCount })}
+    >
+      <PhotoGrid
+        photos={photos}
+        columnCount={4}
+        onPressPhoto={index => {
+          setSelectedPhoto(photos[index]);
+          sheet.openSheet();
+        }}
+      >
+        {photos.length < maxCount &&
+          SOURCES.map(({ source, icon }) => (
+            <Touchable
+              key={source}
+              disabled={isCapturing}
+              onPress={() => startCapture(source)}
+              style={styles.sourceTile}
+            >
+              <Icon name={icon} color={colors.primary} size="lg" />
+              <AppText
+                variant="badge"
+                color={colors.primaryDark}
+                maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+              >
+                {t(`photos.${source}`)}
+              </AppText>
+            </Touchable>
+          ))}
+        {isCapturing && (
+          <View style={styles.sourceTile}>
+            <ActivityIndicator
+              aria-label={t('photos.adding')}
+              color={colors.primary}
+            />
+          </View>
+        )}
+      </PhotoGrid>
+
+      {problem && (
+        <Notice
+          tone="yellow"
+          icon="camera-off-outline"
+          title={t(`photos.problems.${problem}.title`)}
+          message={t(`photos.problems.${problem}.message`)}
+          action={
+            problem === 'cameraDenied' || problem === 'galleryDenied'
+              ? {
+                  label: t('common.openSettings'),
+                  onPress: () => void openSettings(),
+                }
+              : undefined
+          }
+        />
+      )}
+
+      {selectedPhoto && (
+        <ConfirmSheet
+          state={sheet}
+          title={t('photos.review.title')}
+          message={t('photos.review.message')}
+          confirmLabel={t('photos.review.remove')}
+          cancelLabel={t('photos.review.keep')}
+          isDestructive
+          onConfirm={() => onRemove(selectedPhoto.id)}
+        >
+          <PhotoThumbnail photoId={selectedPhoto.id} />
+        </ConfirmSheet>
+      )}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  sourceTile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primarySurface,
+  },
+});

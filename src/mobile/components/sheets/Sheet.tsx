@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../config/theme';
+import type { Action } from '../Button';
+import { TitleRow } from '../layout/TitleRow';
+import { TextButton } from '../TextButton';
+import type { SheetState } from './useSheetState';
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+    />
+  );
+}
+
+export interface SheetProps {
+  state: SheetState;
+  title: string;
+  action?: Action;
+}
+
+/** `children` render at the app's root, outside the screen's navigation and form contexts. */
+export function Sheet({
+  state,
+  title,
+  action,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { isOpen, closeSheet } = state;
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not presented prevents it from being presented again.
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      isPresentedRef.current = true;
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        closeSheet();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isOpen, closeSheet]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default, iOS would expose the whole sheet as one element.
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={() => {
+        isPresentedRef.current = false;
+        closeSheet();
+      }}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <TitleRow variant="title" title={title}>
+            {action && <TextButton {...action} />}
+          </TitleRow>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.lg, backgroundColor: colors.card },
+  handle: { backgroundColor: colors.border },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+});

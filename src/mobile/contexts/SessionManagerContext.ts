@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { SessionManager } from '../services/auth/session-manager';
+import { useRequiredContext } from './useRequiredContext';
+
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+
+export function useSessionManager(): SessionManager {
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+}

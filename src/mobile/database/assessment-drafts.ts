@@ -1,0 +1,107 @@
+import type {
+  DamageLevel,
+  Hazard,
+  Position,
+  Rating,
+  SafetyStatus,
+  Timestamp,
+} from '@standfast/domain';
+import type { LocalDatabase } from './tables';
+
+export interface CapturedPosition extends Position {
+  /** Null for a position entered by hand. */
+  accuracyMetres: number | null;
+}
+
+/** A photo whose file is in the documents directory. */
+export interface LocalPhoto {
+  id: string;
+  width: number;
+  height: number;
+  byteCount: number;
+  takenAt: Timestamp;
+}
+
+export interface AssessmentDraft {
+  /** Becomes the id of the assessment, so saving a draft twice queues it once. */
+  id: string;
+  assetId: string;
+  type: 'rapid';
+  eventId: string;
+  rating: Rating | null;
+  damageLevel: DamageLevel | null;
+  hazards: Hazard[];
+  restrictions: string;
+  note: string;
+  position: CapturedPosition | null;
+  photos: LocalPhoto[];
+  /** The asset's hazards and restrictions that the assessor has been shown. */
+  knownWarnings: Pick<SafetyStatus, 'hazards' | 'restrictions'>;
+}
+
+export async function upsertDraft(
+  database: LocalDatabase,
+  draft: AssessmentDraft,
+  now: Date,
+): Promise<void> {
+  const columns = {
+    content: JSON.stringify(draft),
+    updated_at: now.toISOString(),
+  };
+  await database
+    .insertInto('assessment_drafts')
+    .values({
+      id: draft.id,
+      asset_id: draft.assetId,
+      type: draft.type,
+      ...columns,
+    })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(columns))
+    .execute();
+}
+
+export async function findDraft(
+  database: LocalDatabase,
+  { assetId, type }: Pick<AssessmentDraft, 'assetId' | 'type'>,
+): Promise<AssessmentDraft | null> {
+  const row = await database
+    .selectFrom('assessment_drafts')
+    .select('content')
+    .where('asset_id', '=', assetId)
+    .where('type', '=', type)
+    .executeTakeFirst();
+  return row ? (JSON.parse(row.content) as AssessmentDraft) : null;
+}
+
+export interface DraftSummary {
+  draft: AssessmentDraft;
+  assetName: string | null;
+  updatedAt: Timestamp;
+}
+
+/** Most recently edited first. */
+export async function listDrafts(
+  database: LocalDatabase,
+): Promise<DraftSummary[]> {
+  const rows = await database
+    .selectFrom('assessment_drafts')
+    .leftJoin('assets', 'assets.id', 'asset_id')
+    .select(['content', 'assets.name', 'updated_at'])
+    .orderBy('updated_at', 'desc')
+    .execute();
+  return rows.map(row => ({
+    draft: JSON.parse(row.content) as AssessmentDraft,
+    assetName: row.name,
+    updatedAt: row.updated_at,
+  }));
+}
+
+export async function deleteDraft(
+  database: LocalDatabase,
+  draftId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('assessment_drafts')
+    .where('id', '=', draftId)
+    .execute();
+}

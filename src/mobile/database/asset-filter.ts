@@ -1,0 +1,94 @@
+import {
+  getLongitudeScale,
+  METRES_PER_DEGREE,
+  type AreaCircle,
+  type AssetCategory,
+  type Criticality,
+  type DisplayRating,
+  type Position,
+  type Timestamp,
+} from '@standfast/domain';
+import { sql, type RawBuilder } from 'kysely';
+
+export interface EventScope {
+  id: string;
+  areaCircle: AreaCircle | null;
+  startedAt: Timestamp;
+}
+
+/** An omitted field or an empty list matches every asset that is not archived. */
+export interface AssetFilter {
+  searchText?: string;
+  event?: EventScope | null;
+  categories?: AssetCategory[];
+  criticalities?: Criticality[];
+  ratings?: DisplayRating[];
+  isArchived?: boolean;
+}
+
+// These expressions refer to `assets`, left-joined to `overlay`.
+
+/** The SQL form of `getDistanceMetres`, in degrees and squared. */
+export function buildSquaredDistance(origin: Position): RawBuilder<number> {
+  const north = sql`(assets.lat - ${origin.lat})`;
+  const east = sql`((assets.lng - ${origin.lng}) * ${getLongitudeScale(origin)})`;
+  return sql`(${north} * ${north} + ${east} * ${east})`;
+}
+
+/** Under an event, applies the SQL form of `isGreenOlderThanEvent`. */
+export function buildDisplayRating(
+  event: AssetFilter['event'],
+): RawBuilder<DisplayRating> {
+  const rating = sql<DisplayRating>`coalesce(overlay.latest_rating, assets.latest_rating, 'unassessed')`;
+  if (!event) {
+    return rating;
+  }
+  return sql`case
+    when ${rating} = 'green' and coalesce(overlay.rated_at, assets.rated_at) < ${event.startedAt}
+    then 'unassessed' else ${rating} end`;
+}
+
+function buildEventCondition(
+  eventId: string,
+  areaCircle: AreaCircle,
+): RawBuilder<boolean> {
+  const radiusDegrees = (areaCircle.radiusKm * 1000) / METRES_PER_DEGREE;
+  return sql`(
+    ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
+    or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id)
+    or assets.id in (select asset_id from queue_items where payload ->> '$.eventId' = ${eventId})
+  )`;
+}
+
+/** `search_text` omits the same punctuation, so "a0142" finds A-0142 and "marys" finds Mary’s. */
+function splitSearchTerms(searchText: string): string[] {
+  return searchText
+    .replace(/[-'’]/g, '')
+    .split(/\s+/)
+    .filter(term => term !== '');
+}
+
+export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
+  const { searchText = '', event, categories, criticalities, ratings } = filter;
+  const conditions = [
+    sql`assets.archived = ${filter.isArchived ? 1 : 0}`,
+    ...splitSearchTerms(searchText).map(
+      term => sql`instr(assets.search_text, lower(${term})) > 0`,
+    ),
+  ];
+  if (categories?.length) {
+    conditions.push(sql`assets.category in (${sql.join(categories)})`);
+  }
+  if (criticalities?.length) {
+    conditions.push(sql`assets.criticality in (${sql.join(criticalities)})`);
+  }
+  if (ratings?.length) {
+    conditions.push(
+      sql`${buildDisplayRating(event)} in (${sql.join(ratings)})`,
+    );
+  }
+  if (event?.areaCircle) {
+    conditions.push(buildEventCondition(event.id, event.areaCircle));
+  }
+  return sql`${sql.join(conditions, sql` and `)}`;
+}

@@ -1,0 +1,91 @@
+export const REPLICA_AND_QUEUE_STATEMENTS = [
+  `create table users (
+    id text primary key,
+    change_sequence integer not null,
+    record text not null
+  )`,
+
+  `create table contractors (
+    id text primary key,
+    change_sequence integer not null,
+    record text not null
+  )`,
+
+  `create table events (
+    id text primary key,
+    change_sequence integer not null,
+    status text as (record ->> '$.status') stored,
+    start_date text as (record ->> '$.startDate') stored,
+    record text not null
+  )`,
+
+  `create table assets (
+    id text primary key,
+    change_sequence integer not null,
+    name text collate nocase as (record ->> '$.name') stored,
+    category text as (record ->> '$.category') stored,
+    criticality text as (record ->> '$.criticality') stored,
+    lat real as (record ->> '$.lat') stored,
+    lng real as (record ->> '$.lng') stored,
+    latest_rating text as (record ->> '$.latestRating') stored,
+    rated_at text as (record ->> '$.ratedAt') stored,
+    archived integer as (record ->> '$.archived') stored,
+    search_text text as (lower(replace(replace(replace(
+      (record ->> '$.name') || ' ' || (record ->> '$.code') || ' ' ||
+      coalesce(record ->> '$.externalId', '') || ' ' || (record ->> '$.addressText'),
+      '-', ''), '''', ''), '’', ''))) stored,
+    record text not null
+  )`,
+  'create index assets_name on assets (name, id)',
+
+  `create table assessments (
+    id text primary key,
+    change_sequence integer not null,
+    asset_id text as (record ->> '$.assetId') stored,
+    event_id text as (record ->> '$.eventId') stored,
+    captured_at text as (record ->> '$.capturedAt') stored,
+    record text not null
+  )`,
+  'create index assessments_asset on assessments (asset_id)',
+  'create index assessments_event on assessments (event_id, asset_id)',
+
+  `create table photos (
+    id text primary key,
+    change_sequence integer not null,
+    owner_id text as (record ->> '$.ownerId') stored,
+    record text not null
+  )`,
+  'create index photos_owner on photos (owner_id)',
+
+  `create table feed_state (
+    cursor text,
+    territory text,
+    last_synced_at text,
+    is_replica_stale integer not null default 0
+  )`,
+  'insert into feed_state default values',
+
+  `create table queue_items (
+    sequence integer primary key autoincrement,
+    id text not null unique,
+    kind text not null,
+    payload text not null,
+    asset_id text not null,
+    dependency_ids text not null,
+    status text not null default 'pending'
+      check (status in ('pending', 'failed', 'confirmed', 'replicated')),
+    attempt_count integer not null default 0,
+    last_attempt_at text,
+    error_code text
+  )`,
+  'create index queue_items_status on queue_items (status)',
+
+  `create table assessment_drafts (
+    id text primary key,
+    asset_id text not null,
+    type text not null,
+    content text not null,
+    updated_at text not null,
+    unique (asset_id, type)
+  )`,
+];

@@ -1,0 +1,49 @@
+import { Kysely, sql } from 'kysely';
+import type { SqlDriver } from '../device/sql-driver';
+import { REPLICA_AND_QUEUE_STATEMENTS } from './migrations/001-replica-and-queue';
+import { createSqliteDialect } from './sqlite-dialect';
+import type { LocalDatabase, Tables } from './tables';
+
+/** Append only. SQLite's `user_version` is the number of migrations applied. */
+const MIGRATIONS = [REPLICA_AND_QUEUE_STATEMENTS];
+
+// Kysely's Migrator uses no transaction on SQLite, so an app that is killed during
+// a migration could not open its database again.
+async function migrateDatabase(database: LocalDatabase): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    const { rows } = await sql<{
+      user_version: number;
+    }>`pragma user_version`.execute(transaction);
+    const pendingMigrations = MIGRATIONS.slice(rows[0]?.user_version);
+    if (pendingMigrations.length === 0) {
+      return;
+    }
+    for (const statement of pendingMigrations.flat()) {
+      await sql.raw(statement).execute(transaction);
+    }
+    await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(
+      transaction,
+    );
+  });
+}
+
+export function getDatabaseFileName(userId: string): string {
+  return `standfast-${userId}.sqlite`;
+}
+
+export async function openUserDatabase(
+  sqlDriver: SqlDriver,
+  userId: string,
+): Promise<LocalDatabase> {
+  const connection = await sqlDriver.openDatabase(getDatabaseFileName(userId));
+  const database = new Kysely<Tables>({
+    dialect: createSqliteDialect(connection),
+  });
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,179 @@
+import type { Timestamp } from '@standfast/domain';
+import { sql, type Selectable } from 'kysely';
+import {
+  UNSENT_STATUSES,
+  type NewQueueItem,
+  type QueuedWrite,
+  type QueueItem,
+  type QueueItemKind,
+  type QueueItemStatus,
+} from './queue-item';
+import type { LocalDatabase, Tables } from './tables';
+
+const UNATTEMPTED_COLUMNS = {
+  status: 'pending',
+  attempt_count: 0,
+  last_attempt_at: null,
+  error_code: null,
+} as const;
+
+function parseQueueItem(row: Selectable<Tables['queue_items']>): QueueItem {
+  const payload: unknown = JSON.parse(row.payload);
+  return {
+    ...({ kind: row.kind, payload } as QueuedWrite),
+    id: row.id,
+    sequence: row.sequence,
+    assetId: row.asset_id,
+    dependencyIds: JSON.parse(row.dependency_ids) as string[],
+    status: row.status,
+    attemptCount: row.attempt_count,
+    lastAttemptAt: row.last_attempt_at,
+    errorCode: row.error_code,
+  };
+}
+
+/** An item whose id is already queued is ignored. */
+export async function insertQueueItems(
+  database: LocalDatabase,
+  items: NewQueueItem[],
+): Promise<void> {
+  await database
+    .insertInto('queue_items')
+    .values(
+      items.map(item => ({
+        id: item.payload.id,
+        kind: item.kind,
+        payload: JSON.stringify(item.payload),
+        asset_id: item.assetId,
+        dependency_ids: JSON.stringify(item.dependencyIds),
+      })),
+    )
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .execute();
+}
+
+interface QueueFilter<Kind> {
+  kind?: Kind;
+  statuses?: QueueItemStatus[];
+  assetId?: string;
+  attemptedBefore?: Timestamp;
+}
+
+/** In the order in which they were queued. */
+export async function listQueueItems<Kind extends QueueItemKind>(
+  database: LocalDatabase,
+  { kind, statuses, assetId, attemptedBefore }: QueueFilter<Kind>,
+): Promise<Extract<QueueItem, { kind: Kind }>[]> {
+  let query = database
+    .selectFrom('queue_items')
+    .selectAll()
+    .orderBy('sequence');
+  if (kind) {
+    query = query.where('kind', '=', kind);
+  }
+  if (statuses) {
+    query = query.where('status', 'in', statuses);
+  }
+  if (assetId) {
+    query = query.where('asset_id', '=', assetId);
+  }
+  if (attemptedBefore) {
+    query = query.where('last_attempt_at', '<', attemptedBefore);
+  }
+  const rows = await query.execute();
+  return rows.map(parseQueueItem) as Extract<QueueItem, { kind: Kind }>[];
+}
+
+/** Photos are sent apart from records, so that uploads never delay a rating. */
+export type QueueChannel = 'records' | 'photos';
+
+/** The first pending item after `afterSequence` that has no unsent dependency. */
+export async function findNextSendableItem(
+  database: LocalDatabase,
+  channel: QueueChannel,
+  afterSequence: number,
+): Promise<QueueItem | null> {
+  const row = await database
+    .selectFrom('queue_items as item')
+    .selectAll()
+    .where('status', '=', 'pending')
+    .where('kind', channel === 'photos' ? '=' : '!=', 'photo')
+    .where('sequence', '>', afterSequence)
+    .where(
+      sql<boolean>`not exists (
+        select 1 from json_each(item.dependency_ids) as dependency_id
+        join queue_items as dependency on dependency.id = dependency_id.value
+        where dependency.status in (${sql.join(UNSENT_STATUSES)})
+      )`,
+    )
+    .orderBy('sequence')
+    .limit(1)
+    .executeTakeFirst();
+  return row ? parseQueueItem(row) : null;
+}
+
+export interface AttemptResult {
+  status: QueueItemStatus;
+  errorCode: string | null;
+}
+
+export async function recordAttempt(
+  database: LocalDatabase,
+  itemId: string,
+  result: AttemptResult,
+  now: Date,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set(eb => ({
+      status: result.status,
+      error_code: result.errorCode,
+      attempt_count: eb('attempt_count', '+', 1),
+      last_attempt_at: now.toISOString(),
+    }))
+    .where('id', '=', itemId)
+    .execute();
+}
+
+/** Makes every item that has one of `statuses` pending and due now. */
+export async function requeueItems(
+  database: LocalDatabase,
+  statuses: QueueItemStatus[],
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set(UNATTEMPTED_COLUMNS)
+    .where('status', 'in', statuses)
+    .execute();
+}
+
+export async function requeueFailedItem(
+  database: LocalDatabase,
+  { payload }: QueuedWrite,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set({ ...UNATTEMPTED_COLUMNS, payload: JSON.stringify(payload) })
+    .where('id', '=', payload.id)
+    .where('status', '=', 'failed')
+    .execute();
+}
+
+export async function markItemsReplicated(
+  database: LocalDatabase,
+  itemIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set({ status: 'replicated' })
+    .where('id', 'in', itemIds)
+    .where('status', '=', 'confirmed')
+    .execute();
+}
+
+export async function deleteQueueItems(
+  database: LocalDatabase,
+  itemIds: string[],
+): Promise<void> {
+  await database.deleteFrom('queue_items').where('id', 'in', itemIds).execute();
+}

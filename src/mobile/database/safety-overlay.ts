@@ -1,0 +1,39 @@
+import { applyAssessment, type SafetyStatus } from '@standfast/domain';
+import { listQueueItems } from './queue';
+import { OVERLAID_STATUSES } from './queue-item';
+import { getRecordsById } from './replica';
+import type { LocalDatabase } from './tables';
+
+/** By asset id, the safety status of each asset that has an assessment in the queue. */
+export type SafetyOverlay = Partial<Record<string, SafetyStatus>>;
+
+export async function getSafetyOverlay(
+  database: LocalDatabase,
+): Promise<SafetyOverlay> {
+  const items = await listQueueItems(database, {
+    kind: 'assessment',
+    statuses: OVERLAID_STATUSES,
+  });
+  const assetsById = await getRecordsById(
+    database,
+    'assets',
+    items.map(item => item.assetId),
+  );
+
+  const overlay: SafetyOverlay = {};
+  for (const { assetId, payload, status } of items) {
+    const asset = assetsById.get(assetId);
+    const isRejected = status === 'failed';
+    if (!asset || (isRejected && payload.rating === 'green')) {
+      continue;
+    }
+    // A rating that arrived after this assessment was saved may be the later one.
+    // Only the server can order the two, so until it does the more severe applies.
+    const hasConcurrentRating = asset.ratedAt !== payload.previousRatedAt;
+    overlay[assetId] = applyAssessment(overlay[assetId] ?? asset, {
+      ...payload,
+      isTimeUncertain: isRejected || hasConcurrentRating,
+    });
+  }
+  return overlay;
+}

@@ -1,0 +1,69 @@
+import type { AssetCategory, Criticality, Rating } from '@standfast/domain';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { QueueItemKind, QueueItemStatus } from './queue-item';
+
+/**
+ * A replica table stores each server record as JSON. SQLite generates its other
+ * columns from that JSON, for filtering and sorting.
+ */
+interface ReplicaTable {
+  id: string;
+  change_sequence: number;
+  record: string;
+}
+
+type WithGeneratedColumns<Columns> = ReplicaTable & {
+  [Name in keyof Columns]: GeneratedAlways<Columns[Name]>;
+};
+
+export interface Tables {
+  users: ReplicaTable;
+  contractors: ReplicaTable;
+  events: WithGeneratedColumns<{ status: string; start_date: string }>;
+  assets: WithGeneratedColumns<{
+    name: string;
+    category: AssetCategory;
+    criticality: Criticality;
+    lat: number;
+    lng: number;
+    latest_rating: Rating | null;
+    rated_at: string | null;
+    archived: number;
+    search_text: string;
+  }>;
+  assessments: WithGeneratedColumns<{
+    asset_id: string;
+    event_id: string;
+    captured_at: string;
+  }>;
+  photos: WithGeneratedColumns<{ owner_id: string }>;
+  /** Has exactly one row. */
+  feed_state: {
+    cursor: string | null;
+    territory: string | null;
+    last_synced_at: string | null;
+    is_replica_stale: number;
+  };
+  queue_items: {
+    sequence: Generated<number>;
+    id: string;
+    kind: QueueItemKind;
+    payload: string;
+    asset_id: string;
+    dependency_ids: string;
+    status: Generated<QueueItemStatus>;
+    attempt_count: Generated<number>;
+    last_attempt_at: string | null;
+    error_code: string | null;
+  };
+  assessment_drafts: {
+    id: string;
+    asset_id: string;
+    type: string;
+    content: string;
+    updated_at: string;
+  };
+}
+
+/** A user's SQLite database, or a transaction on it. */
+export type LocalDatabase = Kysely<Tables>;

@@ -1,0 +1,85 @@
+import { DAMAGE_LEVELS, HAZARDS } from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { FormField } from '../../components/forms/FormField';
+import { NumberChoice } from '../../components/forms/NumberChoice';
+import { TextField } from '../../components/forms/TextField';
+import { WrappingRow } from '../../components/layout/WrappingRow';
+import { toggleValue } from '../../components/toggle-value';
+import type { AssessmentDraft } from '../../database/assessment-drafts';
+import type { DraftErrors } from '../../hooks/draft-editor';
+import { RatingField } from './RatingField';
+
+interface FindingsFieldsProps {
+  draft: AssessmentDraft;
+  errors: DraftErrors;
+  onChange: (changes: Partial<AssessmentDraft>) => void;
+}
+
+/** The rating, entry restrictions, damage level and hazards. */
+export function FindingsFields({
+  draft,
+  errors,
+  onChange,
+}: FindingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { rating, damageLevel, hazards } = draft;
+  return (
+    <>
+      <RatingField
+        value={rating}
+        error={errors.rating?.[0]}
+        onChange={value => onChange({ rating: value })}
+      />
+      <FormField
+        label={t('assessment.damageLevel')}
+        hint={
+          damageLevel === null
+            ? t('assessment.damageScale')
+            : t(`damageLevels.${damageLevel}.label`)
+        }
+        error={errors.damageLevel?.[0]}
+      >
+        <NumberChoice
+          label={t('assessment.damageLevel')}
+          options={DAMAGE_LEVELS}
+          value={damageLevel}
+          describeOption={level => t(`damageLevels.${level}.label`)}
+          onChange={value => onChange({ damageLevel: value })}
+        />
+      </FormField>
+      {(rating === 'yellow' || rating === 'red') && (
+        <TextField
+          label={t('assessment.restrictionsQuestion')}
+          hint={t('common.optional')}
+          placeholder={t('assessment.restrictionsExample')}
+          multiline
+          value={draft.restrictions}
+          error={errors.restrictions?.[0]}
+          onChangeText={restrictions => onChange({ restrictions })}
+        />
+      )}
+      <FormField label={t('assessment.hazards')}>
+        <WrappingRow>
+          {HAZARDS.map(hazard => (
+            <Chip
+              key={hazard}
+              role="checkbox"
+              icon={
+                hazards.includes(hazard)
+                  ? 'checkbox-marked'
+                  : 'checkbox-blank-outline'
+              }
+              label={t(`hazards.${hazard}`)}
+              isSelected={hazards.includes(hazard)}
+              onPress={() =>
+                onChange({ hazards: toggleValue(hazards, hazard) })
+              }
+            />
+          ))}
+        </WrappingRow>
+      </FormField>
+    </>
+  );
+}

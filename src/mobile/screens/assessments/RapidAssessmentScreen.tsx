@@ -1,0 +1,166 @@
+import {
+  MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  type Asset,
+  type Position,
+} from '@standfast/domain';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssetLoader } from '../../components/assets/AssetLoader';
+import { FieldError } from '../../components/forms/FieldError';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { RecordLoader } from '../../components/layout/RecordLoader';
+import { Notice } from '../../components/Notice';
+import { PhotoField } from '../../components/photos/PhotoField';
+import type { AssessmentDraft } from '../../database/assessment-drafts';
+import { useEvent } from '../../hooks/account';
+import { useDraftEditor, useDraftState } from '../../hooks/draft-editor';
+import { useLocationRequest } from '../../hooks/location';
+import { usePhotoCapture } from '../../hooks/photos';
+import { joinDetails } from '../../locales/formatters';
+import type { ScreenProps } from '../../navigation/routes';
+import type { DraftEditor } from '../../services/assessments/draft-editor';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { EventField } from './EventField';
+import { FindingsFields } from './FindingsFields';
+import { PositionField } from './PositionField';
+import { PositionStatus } from './PositionStatus';
+import { SaveAssessmentButton } from './SaveAssessmentButton';
+
+interface RapidAssessmentFormProps {
+  asset: Asset;
+  editor: DraftEditor;
+  pickedPosition: Position | undefined;
+}
+
+function RapidAssessmentForm({
+  asset,
+  editor,
+  pickedPosition,
+}: RapidAssessmentFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { draft, autosaveStatus, errors } = useDraftState(editor, asset);
+  const isEventActive = useEvent(draft.eventId)?.status === 'active';
+  const capture = usePhotoCapture(
+    MAX_RAPID_ASSESSMENT_PHOTO_COUNT - draft.photos.length,
+    editor.addPhoto,
+  );
+  const { requestFix, status: locationStatus } = useLocationRequest(
+    fix => void editor.setInitialPosition(fix),
+  );
+  const [submitCount, setSubmitCount] = useState(0);
+  const visibleErrors = submitCount > 0 && errors ? errors : {};
+
+  useEffect(() => requestFix(), [requestFix]);
+
+  useEffect(() => {
+    if (pickedPosition) {
+      void editor.updateDraft({
+        position: { ...pickedPosition, accuracyMetres: null },
+      });
+    }
+  }, [editor, pickedPosition]);
+
+  function updateDraft(changes: Partial<AssessmentDraft>): void {
+    void editor.updateDraft(changes);
+  }
+
+  function validateForm(): boolean {
+    setSubmitCount(count => count + 1);
+    return errors === null && isEventActive;
+  }
+
+  return (
+    <FormScreen
+      title={t('assessment.types.rapid.label')}
+      subtitle={joinDetails(
+        asset.name,
+        autosaveStatus === 'saved' && t('drafts.savedInline'),
+      )}
+      trailing={
+        autosaveStatus !== 'untouched' && <DiscardDraftButton editor={editor} />
+      }
+      submitCount={submitCount}
+      footer={
+        <>
+          {autosaveStatus === 'failed' && (
+            <Notice
+              tone="red"
+              icon="harddisk-remove"
+              title={t('drafts.notSaved')}
+              message={t('errors.device_error')}
+            />
+          )}
+          <PositionStatus
+            asset={asset}
+            position={draft.position}
+            locationStatus={locationStatus}
+          />
+          {visibleErrors.position?.map(message => (
+            <FieldError key={message} message={message} />
+          ))}
+          <SaveAssessmentButton
+            asset={asset}
+            editor={editor}
+            isBusy={capture.isCapturing}
+            validateForm={validateForm}
+          />
+        </>
+      }
+    >
+      <FindingsFields
+        draft={draft}
+        errors={visibleErrors}
+        onChange={updateDraft}
+      />
+      <PhotoField
+        photos={draft.photos}
+        maxCount={MAX_RAPID_ASSESSMENT_PHOTO_COUNT}
+        capture={capture}
+        onRemove={photoId => void editor.removePhoto(photoId)}
+      />
+      <TextField
+        label={t('assessment.note')}
+        hint={t('common.optional')}
+        placeholder={t('assessment.noteHint')}
+        multiline
+        value={draft.note}
+        error={visibleErrors.note?.[0]}
+        onChangeText={note => updateDraft({ note })}
+      />
+      <PositionField
+        position={draft.position}
+        onChange={position => updateDraft({ position })}
+      />
+      <EventField
+        eventId={draft.eventId}
+        onChange={eventId => updateDraft({ eventId })}
+      />
+      <DiscardGuard hasUnsavedInput={autosaveStatus === 'failed'} />
+    </FormScreen>
+  );
+}
+
+export function RapidAssessmentScreen({
+  route,
+}: ScreenProps<'RapidAssessment'>): ReactNode {
+  const { t } = useTranslation();
+  const { assetId, eventId, pickedPosition } = route.params;
+  const editorQuery = useDraftEditor({ assetId, eventId });
+  return (
+    <RecordLoader title={t('assessment.types.rapid.label')} query={editorQuery}>
+      {editor => (
+        <AssetLoader assetId={assetId}>
+          {asset => (
+            <RapidAssessmentForm
+              asset={asset}
+              editor={editor}
+              pickedPosition={pickedPosition}
+            />
+          )}
+        </AssetLoader>
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,98 @@
+import { isSaferRating, type Asset } from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { Button } from '../../components/Button';
+import { SiteWarnings } from '../../components/ratings/SiteWarnings';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useSheetState } from '../../components/sheets/useSheetState';
+import { useAction } from '../../hooks/actions';
+import { useDraftState } from '../../hooks/draft-editor';
+import { useSyncProblem } from '../../hooks/sync';
+import { useAppNavigation } from '../../navigation/routes';
+import type { DraftEditor } from '../../services/assessments/draft-editor';
+import { AssetStatusBanner } from '../assets/AssetStatusBanner';
+
+interface SaveAssessmentButtonProps {
+  asset: Asset;
+  editor: DraftEditor;
+  isBusy: boolean;
+  /** Shows the form's errors, and returns true when it has none. */
+  validateForm: () => boolean;
+}
+
+/** Asks first when saving would drop a warning or make the asset look safer. */
+export function SaveAssessmentButton({
+  asset,
+  editor,
+  isBusy,
+  validateForm,
+}: SaveAssessmentButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const syncProblem = useSyncProblem();
+  const { draft, newWarnings, addNewWarnings } = useDraftState(editor, asset);
+  const saferRatingSheet = useSheetState();
+  const newWarningsSheet = useSheetState();
+
+  const submitDraft = useAction(async () => {
+    await editor.submitDraft();
+    Toast.show({
+      type: 'success',
+      text1: t('assessment.saved.title'),
+      text2: t(
+        syncProblem ? 'assessment.saved.queued' : 'assessment.saved.sending',
+      ),
+    });
+    navigation.popTo('AssetDetail', { assetId: asset.id });
+  });
+
+  function saveAssessment(): void {
+    if (!validateForm()) {
+      return;
+    }
+    if (newWarnings) {
+      newWarningsSheet.openSheet();
+    } else if (
+      draft.rating &&
+      isSaferRating(draft.rating, asset.latestRating)
+    ) {
+      saferRatingSheet.openSheet();
+    } else {
+      submitDraft.mutate();
+    }
+  }
+
+  return (
+    <>
+      <Button
+        label={t('assessment.save')}
+        isBusy={isBusy || submitDraft.isPending || submitDraft.isSuccess}
+        onPress={saveAssessment}
+      />
+      <ConfirmSheet
+        state={newWarningsSheet}
+        title={t('assessment.newWarnings.title')}
+        message={t('assessment.newWarnings.message')}
+        confirmLabel={t('assessment.newWarnings.add')}
+        onConfirm={addNewWarnings}
+      >
+        {newWarnings && <SiteWarnings {...newWarnings} />}
+      </ConfirmSheet>
+      {draft.rating && (
+        <ConfirmSheet
+          state={saferRatingSheet}
+          title={t('assessment.safer.title')}
+          message={t('assessment.safer.message')}
+          confirmLabel={t('assessment.safer.confirm', {
+            rating: t(`ratings.${draft.rating}.label`),
+          })}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={submitDraft.mutate}
+        >
+          <AssetStatusBanner asset={asset} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

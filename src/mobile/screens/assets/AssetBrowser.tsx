@@ -1,0 +1,135 @@
+import { sumRatingCounts } from '@standfast/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { AssetRow } from '../../components/assets/AssetRow';
+import { Chip } from '../../components/Chip';
+import { SearchField } from '../../components/forms/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { FilterBar } from '../../components/layout/FilterBar';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { LocationNotice } from '../../components/LocationNotice';
+import { SyncNotice } from '../../components/SyncNotice';
+import { useHasPermission } from '../../hooks/account';
+import {
+  hasCriteria,
+  useAssetPages,
+  useRatingCounts,
+  type AssetCriteria,
+} from '../../hooks/assets';
+import { useLocationRequest, useRecentFix } from '../../hooks/location';
+import { formatCount } from '../../locales/formatters';
+import { useAppNavigation } from '../../navigation/routes';
+import { NoAssets, NoMatches } from './AssetEmptyStates';
+
+interface AssetBrowserProps {
+  exit: 'back' | 'none';
+  initialCriteria?: AssetCriteria;
+  notice?: ReactNode;
+}
+
+export function AssetBrowser({
+  exit,
+  initialCriteria = {},
+  notice,
+}: AssetBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManageAssets = useHasPermission('manageAssets');
+  const [criteria, setCriteria] = useState(initialCriteria);
+  const [isNearestFirst, setIsNearestFirst] = useState(false);
+  const locationRequest = useLocationRequest();
+  const recentFix = useRecentFix();
+  const origin = isNearestFirst ? recentFix : null;
+  const assetsQuery = useAssetPages(criteria, origin);
+  const { data: counts } = useRatingCounts(criteria);
+  const isFiltered = hasCriteria(criteria);
+  const isWaitingForFix =
+    isNearestFirst && !origin && locationRequest.status === 'locating';
+
+  function toggleNearestFirst(): void {
+    if (!isNearestFirst) {
+      locationRequest.requestFix();
+    }
+    setIsNearestFirst(!isNearestFirst);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        exit={exit}
+        title={t('tabs.Assets')}
+        subtitle={
+          counts
+            ? t(isFiltered ? 'assets.foundCount' : 'assets.registerCount', {
+                total: formatCount(sumRatingCounts(counts)),
+              })
+            : t('common.loading')
+        }
+        trailing={
+          canManageAssets && (
+            <IconButton
+              icon="plus"
+              label={t('assets.add')}
+              onPress={() => navigation.navigate('AssetForm', {})}
+            />
+          )
+        }
+      >
+        <SearchField
+          label={t('assets.search')}
+          value={criteria.searchText ?? ''}
+          onChange={searchText => setCriteria({ ...criteria, searchText })}
+        />
+      </ScreenHeader>
+      <FilterBar>
+        <Chip
+          role="checkbox"
+          icon="near-me"
+          label={t(isWaitingForFix ? 'assets.locating' : 'assets.nearest')}
+          isSelected={isNearestFirst}
+          onPress={toggleNearestFirst}
+        />
+        <AssetFilterChips criteria={criteria} onChange={setCriteria} />
+        {canManageAssets && (
+          <Chip
+            role="checkbox"
+            icon="archive-outline"
+            label={t('assets.archived')}
+            isSelected={criteria.isArchived ?? false}
+            onPress={() =>
+              setCriteria({ ...criteria, isArchived: !criteria.isArchived })
+            }
+          />
+        )}
+      </FilterBar>
+      <PagedList
+        // Remounting scrolls back to the top.
+        key={JSON.stringify([criteria, isNearestFirst])}
+        query={assetsQuery}
+        renderRow={asset => <AssetRow asset={asset} origin={origin} />}
+        notices={
+          <>
+            {notice}
+            <SyncNotice concern="staleRatings" />
+            {isNearestFirst && !origin && (
+              <LocationNotice
+                request={locationRequest}
+                message={t('assets.sortedByName')}
+              />
+            )}
+          </>
+        }
+        emptyState={
+          isFiltered ? (
+            <NoMatches onClear={() => setCriteria({})} />
+          ) : (
+            <NoAssets />
+          )
+        }
+      />
+    </Screen>
+  );
+}

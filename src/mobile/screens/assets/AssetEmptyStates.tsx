@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useHasPermission } from '../../hooks/account';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('assets.noMatches.title')}
+      message={t('assets.noMatches.message')}
+      action={{ label: t('common.clearFilters'), onPress: onClear }}
+    />
+  );
+}
+
+export function NoAssets(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManageAssets = useHasPermission('manageAssets');
+  return (
+    <EmptyState
+      icon="office-building-outline"
+      title={t('assets.empty.title')}
+      message={t(
+        canManageAssets
+          ? 'assets.empty.managerMessage'
+          : 'assets.empty.message',
+      )}
+      action={
+        canManageAssets
+          ? {
+              label: t('assets.addFirst'),
+              onPress: () => navigation.navigate('AssetForm', {}),
+            }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { AssetBrowser } from './AssetBrowser';
+
+export function AssetsTabScreen(): ReactNode {
+  return <AssetBrowser exit="none" />;
+}
+
+/** The list behind a count. It leaves the filters of the Assets tab as they are. */
+export function AssetListScreen({
+  route,
+}: ScreenProps<'AssetList'>): ReactNode {
+  return <AssetBrowser exit="back" initialCriteria={route.params.criteria} />;
+}

@@ -1,0 +1,46 @@
+import type { Asset } from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RatingBanner } from '../../components/ratings/RatingBanner';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { useAssetAssessments } from '../../hooks/assessments';
+import { useUncheckedEvent } from '../../hooks/assets';
+import { useUserName } from '../../hooks/local-queries';
+import { formatTimestamp, joinDetails } from '../../locales/formatters';
+
+export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
+  const { t } = useTranslation();
+  const calendar = useTerritoryCalendar();
+  const uncheckedEvent = useUncheckedEvent(asset);
+  const { latestRating, ratedAt } = asset;
+  const source = useAssetAssessments(asset.id).data?.find(
+    assessment =>
+      assessment.capturedAt === ratedAt && assessment.rating === latestRating,
+  );
+  const assessorName = useUserName(source?.assessorId ?? null);
+
+  if (latestRating === null || ratedAt === null) {
+    return (
+      <RatingBanner
+        rating="unassessed"
+        details={t('ratings.unassessed.advice')}
+      />
+    );
+  }
+  const time = formatTimestamp(t, ratedAt, calendar);
+  if (uncheckedEvent) {
+    return (
+      <RatingBanner
+        rating="unassessed"
+        title={t('assets.notCheckedSince', { eventName: uncheckedEvent.name })}
+        details={t('assets.lastRatedSafe', { time })}
+      />
+    );
+  }
+  return (
+    <RatingBanner
+      rating={latestRating}
+      details={`${t(`ratings.${latestRating}.advice`)}\n${joinDetails(assessorName, time)}`}
+    />
+  );
+}

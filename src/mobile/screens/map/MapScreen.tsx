@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { IconButton } from '../../components/IconButton';
+import { FilterBar } from '../../components/layout/FilterBar';
+import { LocationNotice } from '../../components/LocationNotice';
+import {
+  getCircleViewBounds,
+  getDistrictViewBounds,
+} from '../../components/map/view-bounds';
+import { Notice } from '../../components/Notice';
+import { SyncNotice } from '../../components/SyncNotice';
+import { spacing } from '../../config/theme';
+import { useAccount } from '../../contexts/AccountContext';
+import { useSession } from '../../contexts/SessionContext';
+import type { MapViewHandle, MapViewProps } from '../../device/map-view';
+import { useEvent } from '../../hooks/account';
+import { useAssetPins, type AssetCriteria } from '../../hooks/assets';
+import { useLocationRequest } from '../../hooks/location';
+import { AssetBrowser } from '../assets/AssetBrowser';
+import { ClusteredMap } from './ClusteredMap';
+import { MapLegend } from './MapLegend';
+
+function AssetMap({
+  MapView,
+}: {
+  MapView: ComponentType<MapViewProps>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { territory } = useAccount();
+  const mapRef = useRef<MapViewHandle>(null);
+  const [criteria, setCriteria] = useState<AssetCriteria>({});
+  const { data: pins } = useAssetPins(criteria);
+  const circle = useEvent(criteria.eventId)?.areaCircle ?? null;
+  const locationRequest = useLocationRequest(fix =>
+    mapRef.current?.showBounds(getDistrictViewBounds(fix, territory)),
+  );
+  const { requestFix } = locationRequest;
+
+  useEffect(() => requestFix(), [requestFix]);
+
+  useEffect(() => {
+    if (circle) {
+      mapRef.current?.showBounds(getCircleViewBounds(circle));
+    }
+  }, [circle]);
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="dark-content" />}
+      <ClusteredMap
+        MapView={MapView}
+        mapRef={mapRef}
+        initialBounds={territory.bounds}
+        pins={pins}
+        circle={circle}
+      />
+      <View style={[styles.overlay, { top: insets.top }]}>
+        <FilterBar>
+          <AssetFilterChips criteria={criteria} onChange={setCriteria} />
+        </FilterBar>
+        <View style={styles.stack}>
+          <LocationNotice
+            request={locationRequest}
+            message={t('map.withoutLocation')}
+          />
+          <SyncNotice concern="staleRatings" />
+        </View>
+      </View>
+      <View style={[styles.overlay, styles.stack, styles.bottomOverlay]}>
+        <View style={styles.locateButton}>
+          <IconButton
+            variant="floating"
+            icon="crosshairs-gps"
+            label={t('map.locate')}
+            onPress={requestFix}
+          />
+        </View>
+        <MapLegend criteria={criteria} onClear={() => setCriteria({})} />
+      </View>
+    </View>
+  );
+}
+
+export function MapScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { MapView } = useSession().device;
+  if (MapView) {
+    return <AssetMap MapView={MapView} />;
+  }
+  return (
+    <AssetBrowser
+      exit="none"
+      notice={
+        <Notice
+          tone="blue"
+          icon="map-marker-off-outline"
+          title={t('map.unavailable')}
+          message={t('map.listInstead')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  bottomOverlay: { bottom: spacing.md },
+  stack: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { alignSelf: 'flex-end', marginBottom: spacing.sm },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EventSheet } from '../../components/events/EventSheet';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useSheetState } from '../../components/sheets/useSheetState';
+import { useActiveEvents } from '../../hooks/account';
+import { useDiscardFailedItem, useRetryFailedItem } from '../../hooks/sync';
+import { useAppNavigation } from '../../navigation/routes';
+import type { QueueEntry } from '../../services/sync/queue-entries';
+
+export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const activeEvents = useActiveEvents();
+  const retryItem = useRetryFailedItem();
+  const discardItem = useDiscardFailedItem();
+  const discardSheet = useSheetState();
+  const eventSheet = useSheetState();
+  const canMove =
+    entry.kind === 'assessment' &&
+    entry.errorCode === 'event_closed' &&
+    activeEvents.length > 0;
+  const closeOnSuccess = { onSuccess: () => navigation.goBack() };
+
+  return (
+    <ScreenFooter>
+      {canMove && (
+        <>
+          <Button
+            icon="calendar-arrow-right"
+            label={t('failedItem.move')}
+            onPress={eventSheet.openSheet}
+          />
+          <EventSheet
+            state={eventSheet}
+            title={t('failedItem.move')}
+            events={activeEvents}
+            selectedEventId={undefined}
+            onSelect={eventId =>
+              retryItem.mutate(
+                { kind: 'assessment', payload: { ...entry.payload, eventId } },
+                closeOnSuccess,
+              )
+            }
+          />
+        </>
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('failedItem.discard.action')}
+          onPress={discardSheet.openSheet}
+        />
+        <Button
+          variant={canMove ? 'secondary' : 'primary'}
+          label={t('failedItem.retry')}
+          isBusy={retryItem.isPending}
+          onPress={() => retryItem.mutate(entry, closeOnSuccess)}
+        />
+      </ButtonRow>
+      <ConfirmSheet
+        state={discardSheet}
+        title={t(`failedItem.discard.${entry.kind}.title`)}
+        message={t(`failedItem.discard.${entry.kind}.message`)}
+        confirmLabel={t('failedItem.discard.confirm')}
+        cancelLabel={t('failedItem.discard.keep')}
+        isDestructive
+        onConfirm={() => discardItem.mutate(entry.id, closeOnSuccess)}
+      />
+    </ScreenFooter>
+  );
+}

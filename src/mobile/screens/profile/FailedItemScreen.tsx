@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/layout/ListCard';
+import { RecordLoader } from '../../components/layout/RecordLoader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { RatingPill } from '../../components/ratings/RatingPill';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { useQueueEntry } from '../../hooks/sync';
+import { describeErrorCode } from '../../locales/error-text';
+import {
+  capitaliseText,
+  formatTimestamp,
+  joinDetails,
+} from '../../locales/formatters';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { QueueEntry } from '../../services/sync/queue-entries';
+import { FailedItemActions } from './FailedItemActions';
+import { getEntryTitle } from './QueueEntryRow';
+
+function EntryContent({ entry }: { entry: QueueEntry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const calendar = useTerritoryCalendar();
+  switch (entry.kind) {
+    case 'photo':
+      return <PhotoThumbnail photoId={entry.id} />;
+    case 'assessment':
+      return (
+        <ListCard>
+          <ListRow
+            title={entry.assetName ?? t('assets.unknown')}
+            subtitle={joinDetails(
+              capitaliseText(
+                formatTimestamp(t, entry.payload.capturedAt, calendar),
+              ),
+              t('photos.count', { count: entry.photoIds.length }),
+            )}
+            leading={<IconTile icon="clipboard-text-outline" tone="blue" />}
+            onPress={() =>
+              navigation.navigate('AssessmentDetail', {
+                assetId: entry.assetId,
+                assessmentId: entry.id,
+              })
+            }
+          >
+            <RatingPill rating={entry.payload.rating} />
+          </ListRow>
+        </ListCard>
+      );
+  }
+}
+
+export function FailedItemScreen({
+  route,
+}: ScreenProps<'FailedItem'>): ReactNode {
+  const { t } = useTranslation();
+  const entryQuery = useQueueEntry(route.params.itemId);
+  return (
+    <RecordLoader title={t('queue.title')} query={entryQuery}>
+      {entry => (
+        <Screen>
+          <ScreenHeader
+            title={getEntryTitle(t, entry)}
+            subtitle={entry.assetName ?? undefined}
+          />
+          <ScrollBody>
+            {entry.errorCode !== null && (
+              <Notice
+                tone="red"
+                icon="cloud-alert-outline"
+                title={t('failedItem.title')}
+                message={describeErrorCode(t, entry.errorCode)}
+              />
+            )}
+            <Section title={t('failedItem.keptOnPhone')}>
+              <EntryContent entry={entry} />
+            </Section>
+          </ScrollBody>
+          <FailedItemActions entry={entry} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}

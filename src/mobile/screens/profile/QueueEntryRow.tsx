@@ -1,0 +1,76 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { Pill } from '../../components/Pill';
+import { sizes } from '../../config/theme';
+import { useSyncState } from '../../hooks/sync';
+import { formatFileSize, joinDetails } from '../../locales/formatters';
+import type { QueueEntry } from '../../services/sync/queue-entries';
+
+export function getEntryTitle(t: TFunction, entry: QueueEntry): string {
+  switch (entry.kind) {
+    case 'assessment':
+      return t(`assessment.types.${entry.payload.type}.label`);
+    case 'photo':
+      return t('photos.numbered', {
+        number: entry.photoIds.indexOf(entry.id) + 1,
+        total: entry.photoIds.length,
+      });
+  }
+}
+
+function EntryStatusPill({ entry }: { entry: QueueEntry }): ReactNode {
+  const { t } = useTranslation();
+  const isUploading = useSyncState(
+    state => state.uploadingPhotoId === entry.id,
+  );
+  if (entry.status === 'failed') {
+    return <Pill tone="red" icon="alert-circle" label={t('queue.rejected')} />;
+  }
+  if (entry.isBlocked) {
+    return (
+      <Pill
+        tone="yellow"
+        icon="pause-circle-outline"
+        label={t('queue.onHold')}
+      />
+    );
+  }
+  return isUploading ? (
+    <Pill tone="blue" icon="cloud-upload-outline" label={t('queue.sending')} />
+  ) : (
+    <Pill tone="grey" icon="clock-outline" label={t('queue.waiting')} />
+  );
+}
+
+export function QueueEntryRow({
+  entry,
+  onPress,
+}: {
+  entry: QueueEntry;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isPhoto = entry.kind === 'photo';
+  return (
+    <ListRow
+      title={getEntryTitle(t, entry)}
+      subtitle={joinDetails(
+        entry.assetName,
+        isPhoto && formatFileSize(entry.payload.byteCount),
+      )}
+      leading={
+        isPhoto ? (
+          <PhotoThumbnail photoId={entry.id} size={sizes.iconTile} />
+        ) : (
+          <IconTile icon="clipboard-text-outline" tone="blue" />
+        )
+      }
+      trailing={<EntryStatusPill entry={entry} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { DEVICE_TIME_HEADER, type Clock } from '@standfast/domain';
+import type { AxiosInstance, AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import type { TokenProvider } from '../auth/token-provider';
+import { NetworkError } from './request-errors';
+import { parseResponse, sendRequest, type RequestConfig } from './send-request';
+
+const IMAGE_DOWNLOAD_TIMEOUT_MS = 120_000;
+
+type ApiRequest = Omit<RequestConfig, 'headers'> & {
+  headers?: Record<string, string>;
+};
+
+/** Sends requests as one user. */
+export interface ApiClient {
+  requestJson: <Body>(
+    request: ApiRequest,
+    schema: z.ZodType<Body>,
+  ) => Promise<Body>;
+  downloadImage: (url: string) => Promise<Uint8Array>;
+}
+
+interface ApiClientOptions {
+  httpClient: AxiosInstance;
+  tokenProvider: TokenProvider;
+  clock: Clock;
+  /** Aborts the requests in flight, and all later ones. */
+  signal: AbortSignal;
+}
+
+export function createApiClient({
+  httpClient,
+  tokenProvider,
+  clock,
+  signal,
+}: ApiClientOptions): ApiClient {
+  function sendWithToken(
+    request: ApiRequest,
+    accessToken: string,
+  ): Promise<AxiosResponse<unknown>> {
+    return sendRequest(httpClient, {
+      ...request,
+      signal,
+      headers: {
+        ...request.headers,
+        Authorization: `Bearer ${accessToken}`,
+        [DEVICE_TIME_HEADER]: clock.now().toISOString(),
+      },
+    });
+  }
+
+  async function sendAuthenticated(
+    request: ApiRequest,
+  ): Promise<AxiosResponse<unknown>> {
+    const accessToken = await tokenProvider.getAccessToken();
+    const response = await sendWithToken(request, accessToken);
+    if (response.status !== 401) {
+      return response;
+    }
+    tokenProvider.invalidateAccessToken(accessToken);
+    return sendWithToken(request, await tokenProvider.getAccessToken());
+  }
+
+  return {
+    async requestJson(request, schema) {
+      return parseResponse(await sendAuthenticated(request), schema);
+    },
+
+    async downloadImage(url) {
+      const { status, headers, data } = await sendAuthenticated({
+        url,
+        responseType: 'arraybuffer',
+        timeout: IMAGE_DOWNLOAD_TIMEOUT_MS,
+      });
+      const contentType = headers['content-type'];
+      if (
+        status !== 200 ||
+        typeof contentType !== 'string' ||
+        !contentType.startsWith('image/')
+      ) {
+        throw new NetworkError(
+          `Response from ${url} with status ${status} is not an image`,
+        );
+      }
+      return new Uint8Array(data as ArrayBuffer);
+    },
+  };
+}

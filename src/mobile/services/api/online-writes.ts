@@ -1,0 +1,78 @@
+import { assetSchema, eventSchema } from '@standfast/domain';
+import type { z } from 'zod';
+import { upsertRecords, type ReplicaRecord } from '../../database/replica';
+import type { SessionResources } from '../auth/session-resources';
+
+/** The collections that are written by a direct call to the server, not through the queue. */
+export type OnlineCollectionName = 'events' | 'assets';
+
+const ENDPOINTS: {
+  [Name in OnlineCollectionName]: {
+    route: string;
+    schema: z.ZodType<ReplicaRecord<Name>>;
+  };
+} = {
+  events: { route: '/events', schema: eventSchema },
+  assets: { route: '/assets', schema: assetSchema },
+};
+
+interface WriteRequest {
+  method: 'POST' | 'PATCH';
+  /** Relative to the collection's route. */
+  path: string;
+  data?: object;
+}
+
+/** Stores the server's response in the replica, so that it shows before the next pull. */
+export async function sendOnlineWrite<Name extends OnlineCollectionName>(
+  session: SessionResources,
+  collectionName: Name,
+  { method, path, data }: WriteRequest,
+): Promise<ReplicaRecord<Name>> {
+  const { route, schema } = ENDPOINTS[collectionName];
+  const record = await session.apiClient.requestJson(
+    { method, url: route + path, data },
+    schema,
+  );
+  await upsertRecords(session.database, collectionName, [record]);
+  session.notifyDataChange();
+  return record;
+}
+
+export interface RecordEdit<Name extends OnlineCollectionName> {
+  id: string;
+  /** The record when the form opened; null to create one. */
+  original: ReplicaRecord<Name> | null;
+  fields: Partial<ReplicaRecord<Name>>;
+}
+
+/** An edit sends only the changed fields, so it leaves another user's edit of other fields intact. */
+export async function saveRecord<Name extends OnlineCollectionName>(
+  session: SessionResources,
+  collectionName: Name,
+  { id, original, fields }: RecordEdit<Name>,
+): Promise<ReplicaRecord<Name>> {
+  // After a lost response, a repeated create returns the record as first stored.
+  // Whatever the user has changed in the form since then follows as an edit.
+  const stored =
+    original ??
+    (await sendOnlineWrite(session, collectionName, {
+      method: 'POST',
+      path: '',
+      data: { ...fields, id },
+    }));
+
+  const changedEntries = Object.entries(fields).filter(
+    ([name, value]) =>
+      JSON.stringify(value) !==
+      JSON.stringify(stored[name as keyof typeof stored]),
+  );
+  if (changedEntries.length === 0) {
+    return stored;
+  }
+  return sendOnlineWrite(session, collectionName, {
+    method: 'PATCH',
+    path: `/${id}`,
+    data: Object.fromEntries(changedEntries),
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  findingsSchema,
+  positionSchema,
+  type Timestamp,
+} from '@standfast/domain';
+import { z } from 'zod';
+import {
+  deleteDraft,
+  type AssessmentDraft,
+} from '../../database/assessment-drafts';
+import { insertQueueItems, listQueueItems } from '../../database/queue';
+import type { NewQueueItem } from '../../database/queue-item';
+import { findRecord } from '../../database/replica';
+import type { LocalDatabase } from '../../database/tables';
+import type { UserSession } from '../auth/user-session';
+
+/** The fields that a draft needs before it can be submitted. */
+export const completeDraftSchema = findingsSchema.extend({
+  position: positionSchema.extend({ accuracyMetres: z.number().nullable() }),
+});
+
+/** Keeps this phone's assessments of one asset in order, even if its clock was set back. */
+async function getCaptureTime(
+  database: LocalDatabase,
+  assetId: string,
+  now: Date,
+): Promise<Timestamp> {
+  const items = await listQueueItems(database, {
+    kind: 'assessment',
+    statuses: ['pending'],
+    assetId,
+  });
+  const earliestTimesMs = items.map(
+    item => Date.parse(item.payload.capturedAt) + 1,
+  );
+  return new Date(Math.max(now.getTime(), ...earliestTimesMs)).toISOString();
+}
+
+/** Replaces the draft with queue items for the assessment and its photos, in one transaction. */
+export async function submitAssessment(
+  session: UserSession,
+  draft: AssessmentDraft,
+): Promise<void> {
+  const { id, assetId, eventId, type } = draft;
+  const { position, ...findings } = completeDraftSchema.parse(draft);
+
+  const photoItems = draft.photos.map((photo): NewQueueItem => ({
+    kind: 'photo',
+    payload: {
+      ...photo,
+      ownerType: 'assessment',
+      ownerId: id,
+      lat: position.lat,
+      lng: position.lng,
+    },
+    assetId,
+    dependencyIds: [id],
+  }));
+
+  await session.database.transaction().execute(async transaction => {
+    const asset = await findRecord(transaction, 'assets', assetId);
+    const payload = {
+      id,
+      assetId,
+      eventId,
+      type,
+      ...findings,
+      ...position,
+      restrictions: findings.rating === 'green' ? '' : findings.restrictions,
+      capturedAt: await getCaptureTime(
+        transaction,
+        assetId,
+        session.device.clock.now(),
+      ),
+      previousRatedAt: asset?.ratedAt ?? null,
+    };
+    await insertQueueItems(transaction, [
+      { kind: 'assessment', payload, assetId, dependencyIds: [] },
+      ...photoItems,
+    ]);
+    await deleteDraft(transaction, id);
+  });
+
+  session.notifyDataChange();
+  void session.syncEngine.requestSync();
+}

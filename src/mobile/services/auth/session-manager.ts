@@ -1,0 +1,136 @@
+import type { InviteAcceptanceInput, LoginInput } from '@standfast/domain';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceServices } from '../../device/device-services';
+import { requestCredentials, revokeRefreshToken } from './auth-requests';
+import { countUnsentWork, deleteLocalData } from './local-data';
+import {
+  deleteStoredSignIn,
+  findStoredSignIn,
+  storeSignIn,
+  type StoredSignIn,
+} from './stored-sign-in';
+import type { RevocationCode } from './token-provider';
+import { openUserSession, type UserSession } from './user-session';
+
+/** The server's reason for ending a sign-in, and whose it was. */
+export interface Revocation {
+  code: RevocationCode;
+  email: string;
+}
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'restoreFailed' }
+  | { status: 'signedOut'; revocation: Revocation | null }
+  | { status: 'signedIn'; session: UserSession };
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Resumes the stored sign-in, if any, without using the network. */
+  restoreSession: () => Promise<void>;
+  /** Releases the session's resources and keeps the sign-in for `restoreSession`. */
+  suspendSession: () => Promise<void>;
+  signIn: (input: LoginInput) => Promise<void>;
+  acceptInvite: (input: InviteAcceptanceInput) => Promise<void>;
+  /** Deletes the user's local data unless it includes unsent work. */
+  signOut: () => Promise<void>;
+}
+
+export function createSessionManager(device: DeviceServices): SessionManager {
+  const store = createStore<SessionState>(() => ({ status: 'restoring' }));
+  // Serialises state changes, so that a session is fully closed before the next opens.
+  const mutex = new Mutex();
+
+  function setState(state: SessionState): void {
+    store.setState(state, true);
+  }
+
+  function findSession(): UserSession | null {
+    const state = store.getState();
+    return state.status === 'signedIn' ? state.session : null;
+  }
+
+  async function closeSession(nextState: SessionState): Promise<void> {
+    const session = findSession();
+    await session?.stopNetworkActivity();
+    setState(nextState);
+    await session?.database.destroy();
+  }
+
+  async function revokeSession(
+    session: UserSession,
+    revocation: Revocation,
+  ): Promise<void> {
+    if (findSession() === session) {
+      await closeSession({ status: 'signedOut', revocation });
+      await deleteStoredSignIn(device.secureStorage);
+    }
+  }
+
+  async function startSession(signIn: StoredSignIn): Promise<void> {
+    const session: UserSession = await openUserSession(device, signIn, code => {
+      void mutex.runExclusive(() =>
+        revokeSession(session, { code, email: signIn.email }),
+      );
+    });
+    setState({ status: 'signedIn', session });
+    session.syncEngine.start();
+  }
+
+  async function restoreSession(): Promise<void> {
+    try {
+      const signIn = await findStoredSignIn(device.secureStorage);
+      if (signIn) {
+        await startSession(signIn);
+      } else {
+        setState({ status: 'signedOut', revocation: null });
+      }
+    } catch {
+      setState({ status: 'restoreFailed' });
+    }
+  }
+
+  async function authenticateUser(url: string, data: object): Promise<void> {
+    // A second tap on the sign-in button waits for the first, which may have succeeded.
+    if (findSession()) {
+      return;
+    }
+    const credentials = await requestCredentials(device.httpClient, {
+      url,
+      data,
+    });
+    await startSession(await storeSignIn(device.secureStorage, credentials));
+  }
+
+  async function signOut(): Promise<void> {
+    const session = findSession();
+    if (!session) {
+      return;
+    }
+    // Sync can requeue items, so it stops before they are counted.
+    await session.stopNetworkActivity();
+    const unsentCount = await countUnsentWork(session);
+    const signIn = await findStoredSignIn(device.secureStorage);
+    await deleteStoredSignIn(device.secureStorage);
+    await closeSession({ status: 'signedOut', revocation: null });
+    if (signIn) {
+      void revokeRefreshToken(device.httpClient, signIn.refreshToken);
+    }
+    if (unsentCount === 0) {
+      await deleteLocalData(session);
+    }
+  }
+
+  return {
+    store,
+    restoreSession: () => mutex.runExclusive(restoreSession),
+    suspendSession: () =>
+      mutex.runExclusive(() => closeSession({ status: 'restoring' })),
+    signIn: input =>
+      mutex.runExclusive(() => authenticateUser('/auth/login', input)),
+    acceptInvite: input =>
+      mutex.runExclusive(() => authenticateUser('/auth/invite/accept', input)),
+    signOut: () => mutex.runExclusive(signOut),
+  };
+}

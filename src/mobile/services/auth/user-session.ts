@@ -1,0 +1,59 @@
+import { openUserDatabase } from '../../database/open-database';
+import type { DeviceServices } from '../../device/device-services';
+import { createApiClient } from '../api/api-client';
+import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
+import type { SessionResources } from './session-resources';
+import type { StoredSignIn } from './stored-sign-in';
+import { createTokenProvider, type RevocationCode } from './token-provider';
+
+export interface UserSession extends SessionResources {
+  syncEngine: SyncEngine;
+  /** Returns the function that unsubscribes. */
+  subscribeToDataChanges: (listener: () => void) => () => void;
+  /** Aborts all requests and waits for sync to stop. The database stays open. */
+  stopNetworkActivity: () => Promise<void>;
+}
+
+export async function openUserSession(
+  device: DeviceServices,
+  { userId, refreshToken }: StoredSignIn,
+  onRevocation: (code: RevocationCode) => void,
+): Promise<UserSession> {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const tokenProvider = createTokenProvider({
+    device,
+    initialRefreshToken: refreshToken,
+    signal,
+    onRevocation,
+  });
+  const listeners = new Set<() => void>();
+
+  const resources: SessionResources = {
+    userId,
+    device,
+    database: await openUserDatabase(device.sqlDriver, userId),
+    apiClient: createApiClient({
+      httpClient: device.httpClient,
+      clock: device.clock,
+      tokenProvider,
+      signal,
+    }),
+    notifyDataChange: () => listeners.forEach(listener => listener()),
+  };
+  const syncEngine = await createSyncEngine(resources);
+
+  return {
+    ...resources,
+    syncEngine,
+    subscribeToDataChanges(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async stopNetworkActivity() {
+      abortController.abort();
+      await syncEngine.stop();
+      await tokenProvider.waitUntilIdle();
+    },
+  };
+}
