@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -21,12 +20,6 @@ import { createSyncRouter } from './routes/sync.routes';
 
 const MAX_JSON_BODY_BYTES = 100 * 1024;
 
-/** At the default levels, compressing a feed page takes longer than reading it. */
-const COMPRESSION_OPTIONS = {
-  level: 2,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-};
-
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.proxyHopCount);
@@ -40,7 +33,7 @@ export function createApp(dependencies: Dependencies): Express {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(compression(COMPRESSION_OPTIONS));
+  app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   app.use('/health', createHealthRouter(dependencies));

@@ -10,8 +10,13 @@ const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
 
 export type Database = Kysely<Tables>;
 
+/** Rewrites UTC text such as `2025-03-10 15:04:05.12+00` directly; `Date` is several times slower. */
 function parseTimestamp(text: string): Timestamp {
-  return new Date(text).toISOString();
+  if (!text.endsWith('+00')) {
+    return new Date(text).toISOString();
+  }
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
 /** Makes columns arrive in the types of the API contracts. */
@@ -28,6 +33,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'standfast',
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
     types: createTypeParsers(),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A feed reader that waits for a stalled writer blocks all new writers.

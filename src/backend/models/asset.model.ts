@@ -1,4 +1,10 @@
-import type { Asset, ListPage, Position } from '@standfast/domain';
+import type {
+  Asset,
+  ListPage,
+  Position,
+  SafetyStatus,
+  Timestamp,
+} from '@standfast/domain';
 import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
@@ -96,4 +102,18 @@ export function updateAsset(
     .where('id', '=', id)
     .returning(ASSET_COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+/** Unlike `updateAsset`, reads nothing back: it runs for every assessment. */
+export async function updateSafetyStatus(
+  transaction: Transaction,
+  id: string,
+  status: SafetyStatus,
+  updatedAt: Timestamp,
+): Promise<void> {
+  await transaction
+    .updateTable('assets')
+    .set({ ...status, updatedAt })
+    .where('id', '=', id)
+    .execute();
 }

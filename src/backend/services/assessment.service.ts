@@ -15,7 +15,7 @@ import {
   insertAssessment,
   listRatingEvidence,
 } from '../models/assessment.model';
-import { lockAsset, updateAsset } from '../models/asset.model';
+import { lockAsset, updateSafetyStatus } from '../models/asset.model';
 import { lockEventForShare } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { requireVisibleRecord } from './visibility';
@@ -76,10 +76,12 @@ export function createAssessment(
     }
 
     const evidence = await listRatingEvidence(transaction, input.assetId);
-    await updateAsset(transaction, input.assetId, {
-      ...computeSafetyStatus(evidence),
-      updatedAt: clock.now().toISOString(),
-    });
+    await updateSafetyStatus(
+      transaction,
+      input.assetId,
+      computeSafetyStatus(evidence),
+      clock.now().toISOString(),
+    );
     return { record, isCreated: true };
   });
 }
