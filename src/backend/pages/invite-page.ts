@@ -1,5 +1,9 @@
 // The page is one response with no other resources, so it loads on a weak signal.
 
+/** "shield-home" from Material Design Icons (Apache-2.0), as in the app icon. */
+const LOGO_PATH =
+  'M11,13H13V16H16V11H18L12,6L6,11H8V16H11V13M12,1L21,5V11C21,16.55 17.16,21.74 12,23C6.84,21.74 3,16.55 3,11V5L12,1Z';
+
 export const INVITE_PAGE_STYLE = `
   * { box-sizing: border-box; margin: 0; }
   body {
@@ -60,10 +64,9 @@ export const INVITE_PAGE_HTML = `<!doctype html>
 <body>
   <main>
     <header>
-      <svg width="72" height="72" viewBox="0 0 72 72" aria-hidden="true">
-        <rect width="72" height="72" rx="20" fill="#2563eb"/>
-        <path d="M36 15l17 7v13c0 11-7 19-17 22-10-3-17-11-17-22V22z" fill="#fff"/>
-        <path d="M36 25l11 10h-3v9h-6v-6h-4v6h-6v-9h-3z" fill="#2563eb"/>
+      <svg width="72" height="72" viewBox="-6 -6 36 36" aria-hidden="true">
+        <rect x="-6" y="-6" width="36" height="36" rx="10" fill="#fff"/>
+        <path d="${LOGO_PATH}" fill="#2563eb" fill-rule="evenodd"/>
       </svg>
       <strong>Standfast</strong>
       Building assessment and repair
