@@ -83,15 +83,13 @@ export const it = test
   /** Posts an assessment of `asset` under `event`, by default as `assessor`. */
   .extend('postAssessment', ({ assessor, asset, event }) => {
     return (fields: Record<string, unknown> = {}, client = assessor) =>
-      client
-        .post('/assessments')
-        .send(
-          createAssessmentBody({
-            assetId: asset.id,
-            eventId: event.id,
-            ...fields,
-          }),
-        );
+      client.post('/assessments').send(
+        createAssessmentBody({
+          assetId: asset.id,
+          eventId: event.id,
+          ...fields,
+        }),
+      );
   })
   .extend('assessment', async ({ postAssessment }): Promise<Assessment> => {
     const response = await postAssessment().expect(201);
