@@ -26,6 +26,15 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    {
+      name: 'screenshots-390',
+      testDir: 'tests/screenshots',
+      use: { deviceScaleFactor: 2 },
+    },
+    {
+      name: 'screenshots-320',
+      testDir: 'tests/screenshots',
+      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 693 } },
+    },
   ],
 });

@@ -28,7 +28,10 @@ export type IllustrationRenderer = (
   illustration: Illustration,
 ) => Promise<Buffer>;
 
-function renderJpeg({ sceneName, framing }: Illustration): Promise<Buffer> {
+export function renderJpeg({
+  sceneName,
+  framing,
+}: Illustration): Promise<Buffer> {
   const { width, height } = ILLUSTRATION_SIZE;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"

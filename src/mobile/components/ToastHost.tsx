@@ -1,70 +1,86 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
-  type ToastData,
+  type ToastConfigParams,
 } from 'react-native-toast-message';
 import type { IconName } from '../config/icons';
-import { colors, radii, shadows, spacing, type Tone } from '../config/theme';
-import { IconTile } from './IconTile';
-import { ListRow } from './ListRow';
+import { colors, radii, shadows, spacing, tones } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useTranslation } from 'react-i18next';
 
+/** Clears the tab bar or a screen's footer. */
 const FOOTER_CLEARANCE = 88;
 
 function ToastCard({
-  text1,
-  text2,
+  toast,
   icon,
-  tone,
-}: ToastData & { icon: IconName; tone: Tone }): ReactNode {
+  backgroundColor,
+}: {
+  toast: ToastConfigParams<unknown>;
+  icon: IconName;
+  backgroundColor: string;
+}): ReactNode {
   const { t } = useTranslation();
+  if (!toast.isVisible) {
+    return null;
+  }
   return (
-    <View role="alert" aria-live="polite" style={styles.card}>
-      <ListRow
-        title={text1 ?? ''}
-        subtitle={text2}
-        leading={<IconTile icon={icon} tone={tone} />}
-        trailing={
-          <IconButton
-            variant="plain"
-            icon="close"
-            label={t('common.dismiss')}
-            onPress={Toast.hide}
-          />
-        }
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.card, { backgroundColor }]}
+    >
+      <Icon name={icon} color={colors.textOnDark} />
+      <View style={styles.text}>
+        <AppText variant="label" color={colors.textOnDark}>
+          {toast.text1}
+        </AppText>
+        {toast.text2 ? (
+          <AppText variant="caption" color={colors.textOnDarkSecondary}>
+            {toast.text2}
+          </AppText>
+        ) : null}
+      </View>
+      <IconButton
+        icon="close"
+        label={t('common.dismiss')}
+        onPress={Toast.hide}
       />
     </View>
   );
 }
 
-// Success is blue: a green tick over an unsafe building would read as its rating.
+// Success is navy: a green tick over an unsafe building would read as its rating.
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ isVisible, text1, text2 }) =>
-    isVisible && (
-      <ToastCard
-        text1={text1}
-        text2={text2}
-        icon="content-save-check-outline"
-        tone="blue"
-      />
-    ),
-  error: ({ isVisible, text1, text2 }) =>
-    isVisible && (
-      <ToastCard
-        text1={text1}
-        text2={text2}
-        icon="alert-circle-outline"
-        tone="red"
-      />
-    ),
+  success: toast => (
+    <ToastCard
+      toast={toast}
+      icon="content-save-check-outline"
+      backgroundColor={colors.navy}
+    />
+  ),
+  info: toast => (
+    <ToastCard
+      toast={toast}
+      icon="information-outline"
+      backgroundColor={colors.navy}
+    />
+  ),
+  error: toast => (
+    <ToastCard
+      toast={toast}
+      icon="alert-circle-outline"
+      backgroundColor={tones.red.onTint}
+    />
+  ),
 };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  // Clears the tab bar or a screen's footer, and leaves the header's controls usable.
   return (
     <Toast
       config={TOAST_CONFIG}
@@ -77,11 +93,13 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     marginHorizontal: spacing.lg,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    padding: spacing.md,
     borderRadius: radii.md,
-    backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  text: { flex: 1 },
 });

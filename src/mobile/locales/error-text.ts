@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 import { getErrorCode } from '../services/api/request-errors';
-import en from './en.json';
+import { en } from './en';
 
 function hasErrorText(code: string): code is keyof typeof en.errors {
   return code in en.errors;

@@ -5,6 +5,9 @@ import {
   type BrowserContextOptions,
   type ConsoleMessage,
 } from '@playwright/test';
+import type { Role } from '@standfast/domain';
+import type { DeviceSettings } from '../../../dev/preview/device/device-settings';
+import { TEST_LOGINS } from '../../../dev/test-logins';
 import { createPhone, type Phone } from './phone';
 import { createPreviewServer, type PreviewServer } from './preview-server';
 
@@ -15,6 +18,11 @@ interface Fixtures {
   server: PreviewServer;
   /** Each call opens the app on another phone, with its own storage. */
   openPhone: (options?: BrowserContextOptions) => Promise<Phone>;
+  /** Opens a phone and signs in with the role's test login, which must have been inserted. */
+  openPhoneAs: (
+    role: Role,
+    settings?: Partial<DeviceSettings>,
+  ) => Promise<Phone>;
 }
 
 function isUnexpectedMessage(message: ConsoleMessage): boolean {
@@ -66,6 +74,15 @@ export const test = baseTest.extend<Fixtures>({
       [],
     );
   },
+
+  openPhoneAs: ({ openPhone }, use) =>
+    use(async (role, settings = {}) => {
+      const phone = await openPhone();
+      await phone.setDeviceSettings(settings);
+      await phone.signIn(TEST_LOGINS[role].email);
+      await expect(phone.page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      return phone;
+    }),
 });
 
 export { expect, type Phone, type PreviewServer };

@@ -8,8 +8,9 @@ import {
 } from '@standfast/domain';
 
 const CIRCLE_MARGIN_FACTOR = 1.15;
+const OVERLAY_PADDING_FACTOR = 0.55;
 const SITE_RADIUS_METRES = 250;
-const DISTRICT_RADIUS_METRES = 12_000;
+const DISTRICT_RADIUS_METRES = 5000;
 
 export function getCircleViewBounds(circle: AreaCircle): Bounds {
   return getBoundsAround(circle, circle.radiusKm * 1000 * CIRCLE_MARGIN_FACTOR);
@@ -28,4 +29,14 @@ export function getDistrictViewBounds(
   return position && isWithinBounds(position, territory.bounds)
     ? getBoundsAround(position, DISTRICT_RADIUS_METRES)
     : territory.bounds;
+}
+
+/** Extends `bounds` north and south, so that they fit between the filters and the legend that cover the map. */
+export function padForOverlays(bounds: Bounds): Bounds {
+  const padding = (bounds.north - bounds.south) * OVERLAY_PADDING_FACTOR;
+  return {
+    ...bounds,
+    north: bounds.north + padding,
+    south: bounds.south - padding,
+  };
 }

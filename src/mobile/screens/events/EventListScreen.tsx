@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -70,7 +71,7 @@ export function EventListScreen({
                   label={t(`events.statuses.${event.status}`)}
                   tone={EVENT_STATUS_TONES[event.status]}
                 />
-                <Pill label={event.areaName} tone="grey" icon="map-marker" />
+                <AppText variant="caption">{event.areaName}</AppText>
               </ListRow>
             ))}
           </ListCard>

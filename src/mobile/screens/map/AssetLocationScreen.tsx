@@ -27,7 +27,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { useAssetMarker } from './useAssetMarker';
 
-const VIEW_MARGIN_METRES = 1500;
+const VIEW_MARGIN_METRES = 400;
 
 interface AssetLocationProps {
   asset: Asset;

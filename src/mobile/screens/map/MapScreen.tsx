@@ -16,6 +16,7 @@ import { LocationNotice } from '../../components/LocationNotice';
 import {
   getCircleViewBounds,
   getDistrictViewBounds,
+  padForOverlays,
 } from '../../components/map/view-bounds';
 import { Notice } from '../../components/Notice';
 import { SyncNotice } from '../../components/SyncNotice';
@@ -44,7 +45,9 @@ function AssetMap({
   const { data: pins } = useAssetPins(criteria);
   const circle = useEvent(criteria.eventId)?.areaCircle ?? null;
   const locationRequest = useLocationRequest(fix =>
-    mapRef.current?.showBounds(getDistrictViewBounds(fix, territory)),
+    mapRef.current?.showBounds(
+      padForOverlays(getDistrictViewBounds(fix, territory)),
+    ),
   );
   const { requestFix } = locationRequest;
 
@@ -62,7 +65,7 @@ function AssetMap({
       <ClusteredMap
         MapView={MapView}
         mapRef={mapRef}
-        initialBounds={territory.bounds}
+        initialBounds={padForOverlays(territory.bounds)}
         pins={pins}
         circle={circle}
       />

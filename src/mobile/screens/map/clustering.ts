@@ -6,11 +6,12 @@ import {
   type RatingCounts,
 } from '@standfast/domain';
 import Supercluster from 'supercluster';
+import { padForOverlays } from '../../components/map/view-bounds';
 import type { AssetPin } from '../../database/assets';
 
 const TILE_SIZE = 256;
 /** Keeps markers far enough apart not to overlap, which also limits how many are on screen. */
-const CLUSTER_RADIUS = 60;
+const CLUSTER_RADIUS = 64;
 /** Pins that still overlap at this zoom level are within some 35 m of each other. */
 const MAX_ZOOM = 18;
 
@@ -38,15 +39,12 @@ function getPaddedBounds(positions: Position[]): Bounds {
     extent.east = Math.max(extent.east, lng);
     extent.west = Math.min(extent.west, lng);
   }
-  // More vertically, where the filter chips and the legend cover the map.
-  const latitudePadding = (extent.north - extent.south) / 2;
   const longitudePadding = (extent.east - extent.west) / 6;
-  return {
-    north: extent.north + latitudePadding,
-    south: extent.south - latitudePadding,
+  return padForOverlays({
+    ...extent,
     east: extent.east + longitudePadding,
     west: extent.west - longitudePadding,
-  };
+  });
 }
 
 export function createClusterIndex(pins: AssetPin[]): ClusterIndex {
@@ -78,7 +76,10 @@ export function createClusterIndex(pins: AssetPin[]): ClusterIndex {
     listVisibleItems({ north, south, east, west }, mapWidth) {
       const zoom = Math.log2((360 * mapWidth) / (TILE_SIZE * (east - west)));
       return index
-        .getClusters([west, south, east, north], Math.min(zoom, MAX_ZOOM))
+        .getClusters(
+          [west, south, east, north],
+          Math.min(Math.round(zoom), MAX_ZOOM),
+        )
         .map(({ geometry, properties }) => {
           const [lng, lat] = geometry.coordinates as [number, number];
           return 'cluster' in properties

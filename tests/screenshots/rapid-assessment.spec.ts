@@ -1,0 +1,133 @@
+import { NEARBY_ASSET_NAME } from '../../dev/seed/asset-register';
+import { closeEvent } from '../../src/backend/services/event.service';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  addPhoto,
+  chooseOption,
+  fillRapidAssessment,
+  getTextbox,
+  getVisibleText,
+  openAsset,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  saveAssessment,
+} from '../support/browser/steps';
+import { insertEvent } from '../support/records';
+import { captureScreen, scrollToEnd } from './capture-screen';
+
+test('rapid assessment offline, and the queue', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('assessor');
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile');
+
+  await setDeviceSettings({ hasSignal: false });
+  await openAsset(page, NEARBY_ASSET_NAME);
+  await fillRapidAssessment(page, 'Restricted use');
+  await getTextbox(page, 'What is restricted?').fill(
+    'Keep out of the east wing.',
+  );
+  await chooseOption(page, 'Roof damage');
+  await captureScreen(page, 'rapid-form');
+
+  await addPhoto(page, 'Camera');
+  await addPhoto(page, 'Gallery');
+  await scrollToEnd(page);
+  await captureScreen(page, 'rapid-form-end');
+
+  await pressButton(page, 'Photo 1 of 2');
+  await captureScreen(page, 'rapid-form-photo');
+
+  await pressSheetButton(page, 'Keep photo');
+  await pressButton(page, 'Discard draft');
+  await captureScreen(page, 'rapid-form-discard');
+
+  await page.goto('/');
+  await expect(getVisibleText(page, 'Drafts to finish')).toBeVisible();
+  await scrollToEnd(page);
+  await captureScreen(page, 'home-assessor-draft');
+
+  await pressButton(page, /Rapid assessment · today/);
+  await saveAssessment(page);
+  await captureScreen(page, 'asset-detail-queued');
+
+  await fillRapidAssessment(page, 'Safe to use', '0 · None');
+  await expect(getVisibleText(page, /Location captured/)).toBeVisible();
+  await pressButton(page, 'Save assessment');
+  await captureScreen(page, 'rapid-form-safer-rating');
+
+  await page.goto('/');
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile-queue');
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'profile-sign-out');
+});
+
+test('rapid assessment with permissions denied', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('assessor', {
+    isLocationGranted: false,
+    isCameraGranted: false,
+  });
+  await openAsset(page, NEARBY_ASSET_NAME);
+  await pressButton(page, 'Rapid assessment');
+  await pressButton(page, 'Save assessment');
+  await captureScreen(page, 'rapid-form-errors');
+
+  await pressButton(page, 'Place pin');
+  await page.mouse.click(220, 260);
+  await captureScreen(page, 'rapid-form-pin-picker');
+
+  await pressButton(page, 'Use this location');
+  await pressButton(page, 'Camera');
+  await setDeviceSettings({
+    isLocationGranted: true,
+    gpsQuality: 'poor',
+    position: { lat: -12.402, lng: 130.916 },
+  });
+  await pressButton(page, 'Update from GPS');
+  await expect(getVisibleText(page, /Is it the right one/)).toBeVisible();
+  await captureScreen(page, 'rapid-form-warnings');
+});
+
+test('an assessment that the server rejects', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { events } = await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('assessor');
+  await setDeviceSettings({ hasSignal: false });
+  await closeEvent(server.dependencies, events.cyclone.id);
+  await insertEvent(server.dependencies.database, {
+    startDate: events.cyclone.startDate,
+  });
+  await openAsset(page, NEARBY_ASSET_NAME);
+  await fillRapidAssessment(page, 'Unsafe', '3 · Severe');
+  await addPhoto(page, 'Camera');
+  await expect(getVisibleText(page, /Location captured/)).toBeVisible();
+  await pressButton(page, 'Save assessment');
+  await captureScreen(page, 'rapid-form-saved');
+
+  await setDeviceSettings({ hasSignal: true });
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+  await expect(getVisibleText(page, 'Assessment saved')).toBeHidden();
+  await captureScreen(page, 'home-rejected-item');
+
+  await pressButton(page, 'Review in Profile');
+  await captureScreen(page, 'profile-rejected');
+
+  await pressButton(page, /Rejected/);
+  await captureScreen(page, 'profile-rejected-item');
+
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'profile-rejected-item-discard');
+});

@@ -1,0 +1,98 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { renderJpeg } from '../../../dev/seed/illustrations/renderer';
+
+export function getButton(
+  page: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Ignores the inactive tabs and covered screens, which stay in the DOM. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
+export async function pressButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await getButton(page, name).click();
+}
+
+export async function pressSheetButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  const button = getButton(page.getByRole('dialog').last(), name);
+  const element = await button.elementHandle();
+  await button.click();
+  await element?.waitForElementState('hidden');
+}
+
+export async function chooseOption(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  const options = { name, exact: true };
+  await page
+    .getByRole('radio', options)
+    .or(page.getByRole('checkbox', options))
+    .click();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function openAsset(page: Page, assetName: string): Promise<void> {
+  await openTab(page, 'Assets');
+  await getTextbox(page, 'Search by name or ID').fill(assetName);
+  await page.getByRole('button', { name: assetName }).first().click();
+  await expect(getHeading(page, assetName)).toBeVisible();
+}
+
+/** `source` is the name of the button that opens the picker. */
+export async function addPhoto(
+  page: Page,
+  source: 'Camera' | 'Gallery',
+  image?: Buffer,
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, source);
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer:
+      image ?? (await renderJpeg({ sceneName: 'liftedRoof', framing: 'wide' })),
+  });
+}
+
+/** Starts on Asset detail, and leaves the form open. */
+export async function fillRapidAssessment(
+  page: Page,
+  rating: string,
+  damageLevel = '2 · Moderate',
+): Promise<void> {
+  await pressButton(page, 'Rapid assessment');
+  await chooseOption(page, rating);
+  await chooseOption(page, damageLevel);
+}
+
+export async function saveAssessment(page: Page): Promise<void> {
+  await expect(getButton(page, 'Move pin')).toBeVisible();
+  await pressButton(page, 'Save assessment');
+  await pressButton(page, 'Dismiss');
+}
