@@ -18,6 +18,12 @@ export const inviteAcceptanceInputSchema = z.object({
 });
 export type InviteAcceptanceInput = z.infer<typeof inviteAcceptanceInputSchema>;
 
+export const passwordChangeInputSchema = z.object({
+  currentPassword: loginInputSchema.shape.password,
+  newPassword: inviteAcceptanceInputSchema.shape.password,
+});
+export type PasswordChangeInput = z.infer<typeof passwordChangeInputSchema>;
+
 export const refreshTokenInputSchema = z.object({
   refreshToken: createRequiredTextSchema(MAX_TOKEN_LENGTH),
 });

@@ -4,7 +4,10 @@ import { assetSchema } from './asset';
 import { contractorSchema } from './contractor';
 import { eventSchema } from './event';
 import { territorySchema } from './geography';
+import { notificationSchema } from './notification';
 import { photoSchema } from './photo';
+import { taskSchema } from './task';
+import { taskUpdateSchema } from './task-update';
 import { userSchema } from './user';
 
 export const changesSchema = z.object({
@@ -13,7 +16,10 @@ export const changesSchema = z.object({
   events: z.array(eventSchema),
   assets: z.array(assetSchema),
   assessments: z.array(assessmentSchema),
+  tasks: z.array(taskSchema),
+  taskUpdates: z.array(taskUpdateSchema),
   photos: z.array(photoSchema),
+  notifications: z.array(notificationSchema),
 });
 export type Changes = z.infer<typeof changesSchema>;
 

@@ -1,5 +1,35 @@
 import { z } from 'zod';
-import { syncedRecordSchema } from './fields';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  phoneSchema,
+  syncedRecordSchema,
+} from './fields';
+
+const MAX_TRADE_COUNT = 20;
+const MAX_TRADE_LENGTH = 40;
+
+export const tradeSchema = createRequiredTextSchema(MAX_TRADE_LENGTH);
+
+export const contractorFieldsSchema = z.object({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  trades: z.array(tradeSchema).max(MAX_TRADE_COUNT),
+  contactPhone: phoneSchema,
+});
+export type ContractorFields = z.infer<typeof contractorFieldsSchema>;
+
+export const contractorInputSchema = contractorFieldsSchema.extend({
+  id: idSchema,
+  trades: contractorFieldsSchema.shape.trades.default([]),
+  contactPhone: phoneSchema.default(''),
+});
+export type ContractorInput = z.infer<typeof contractorInputSchema>;
+
+export const contractorPatchSchema = contractorFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial();
+export type ContractorPatch = z.infer<typeof contractorPatchSchema>;
 
 export const contractorSchema = syncedRecordSchema.extend({
   name: z.string(),

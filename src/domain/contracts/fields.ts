@@ -43,6 +43,12 @@ export function createOptionalTextSchema(
     .transform(text => text ?? '');
 }
 
+/** Empty, or digits with the punctuation that people write in a phone number. */
+export const phoneSchema = z
+  .string()
+  .trim()
+  .regex(/^(\+?[\d\s().-]{6,24})?$/);
+
 /** The fields of every record in the change feed. */
 export const syncedRecordSchema = z.object({
   id: z.string(),

@@ -6,13 +6,15 @@ export const PHOTO_LONG_EDGE_PIXELS = 1600;
 export const PHOTO_QUALITY_PERCENT = 80;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 
+const PHOTO_OWNER_TYPES = ['assessment', 'task'] as const;
+
 /** Multipart fields are strings. */
 const multipartNumberSchema = z.string().trim().min(1).transform(Number);
 const dimensionSchema = multipartNumberSchema.pipe(z.int32().positive());
 
 export const photoInputSchema = z.object({
   id: idSchema,
-  ownerType: z.literal('assessment'),
+  ownerType: z.enum(PHOTO_OWNER_TYPES),
   ownerId: idSchema,
   width: dimensionSchema,
   height: dimensionSchema,
@@ -25,6 +27,13 @@ export const photoInputSchema = z.object({
     .nullable()
     .default(null),
   takenAt: timestampSchema,
+  /** For a task's photo: the revision that the phone saw. Null means the current one. */
+  revision: multipartNumberSchema
+    .pipe(z.int32().nonnegative())
+    .nullable()
+    .default(null),
+  /** For a task's photo: the update that it is shown with, which may arrive after it. */
+  taskUpdateId: idSchema.nullable().default(null),
 });
 export type PhotoInput = z.infer<typeof photoInputSchema>;
 
@@ -34,7 +43,7 @@ export const photoQuerySchema = z.object({
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];
 
 export const photoSchema = syncedRecordSchema.extend({
-  ownerType: z.enum(['assessment', 'task']),
+  ownerType: z.enum(PHOTO_OWNER_TYPES),
   ownerId: z.string(),
   authorId: z.string(),
   width: z.number(),
@@ -42,5 +51,9 @@ export const photoSchema = syncedRecordSchema.extend({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   takenAt: z.string(),
+  revision: z.number().nullable(),
+  taskUpdateId: z.string().nullable(),
+  /** The author's firm when they took it; null for government staff. */
+  authorContractorId: z.string().nullable(),
 });
 export type Photo = z.infer<typeof photoSchema>;

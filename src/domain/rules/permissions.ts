@@ -1,10 +1,18 @@
 import type { Role } from '../contracts/user';
 
 const ROLES_BY_PERMISSION = {
+  manageUsers: ['admin'],
+  manageContractors: ['admin', 'coordinator'],
+  /** Create, edit, allocate, recall, verify, reopen and cancel. */
+  manageTasks: ['admin', 'coordinator'],
+  /** Accept, decline and assign to staff. */
+  dispatchTasks: ['contractorLead'],
+  /** Start, add progress and complete. */
+  performTasks: ['contractorLead', 'tradeStaff'],
   manageEvents: ['admin', 'coordinator'],
   manageAssets: ['admin', 'coordinator'],
   createAssessments: ['coordinator', 'assessor'],
-  /** Every asset, with its assessments and their photos. */
+  /** Every asset, assessment, task, firm and user. */
   readRegister: ['admin', 'coordinator', 'assessor'],
 } satisfies Record<string, Role[]>;
 
