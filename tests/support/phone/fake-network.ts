@@ -1,0 +1,142 @@
+import { setImmediate } from 'node:timers/promises';
+import axios, {
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import type { FakeConnectivity } from './fake-connectivity';
+import {
+  createHold,
+  dropRequest,
+  type Hold,
+  type NetworkFault,
+} from './network-faults';
+
+export interface FaultScope {
+  /** A method and a path, such as `POST /assessments`. Defaults to every route. */
+  route?: string;
+  /** The number of matching requests that pass before the fault applies. */
+  skipCount?: number;
+  /** The number of requests that the fault applies to. Defaults to all. */
+  count?: number;
+}
+
+export interface RequestLogEntry {
+  route: string;
+  /** The `id` field of the request body, if it has one. */
+  recordId: string | undefined;
+}
+
+export interface FakeNetwork {
+  httpClient: AxiosInstance;
+  /** Every request that the app has attempted, in order. */
+  requestLog: RequestLogEntry[];
+  countRequests: (route: string) => number;
+  /** Of the faults that match a request, the one injected first applies. */
+  injectFault: (fault: NetworkFault, scope?: FaultScope) => void;
+  clearFaults: () => void;
+  holdNextRequest: (route: string) => Hold;
+  holdNextResponse: (route: string) => Hold;
+  /**
+   * Resolves when no request is in flight, apart from held ones. The other fakes that
+   * sync uses complete in microtasks, so no sync run can make progress by then.
+   */
+  waitUntilIdle: () => Promise<void>;
+}
+
+interface FaultRule {
+  fault: NetworkFault;
+  route: string | undefined;
+  skipCount: number;
+  count: number;
+}
+
+function findRecordId(data: unknown): string | undefined {
+  if (data instanceof FormData) {
+    return data.get('id')?.toString();
+  }
+  return typeof data === 'string' ? JSON.parse(data).id : undefined;
+}
+
+/** With a null `serverUrl`, every request that no fault answers is dropped. */
+export function createFakeNetwork(
+  serverUrl: string | null,
+  connectivity: FakeConnectivity,
+): FakeNetwork {
+  const requestLog: RequestLogEntry[] = [];
+  const responsesInFlight = new Set<Promise<AxiosResponse>>();
+  let rules: FaultRule[] = [];
+
+  function injectFault(
+    fault: NetworkFault,
+    { route, skipCount = 0, count = Infinity }: FaultScope = {},
+  ): void {
+    rules.push({ fault, route, skipCount, count });
+  }
+
+  function injectHold(hold: Hold, route: string): Hold {
+    injectFault(hold.fault, { route, count: 1 });
+    return hold;
+  }
+
+  function consumeFault(route: string): NetworkFault | null {
+    const rule = rules.find(
+      candidate => candidate.count > 0 && (candidate.route ?? route) === route,
+    );
+    if (!rule) {
+      return null;
+    }
+    if (rule.skipCount > 0) {
+      rule.skipCount -= 1;
+      return null;
+    }
+    rule.count -= 1;
+    return rule.fault;
+  }
+
+  async function forwardRequest(
+    config: InternalAxiosRequestConfig,
+  ): Promise<AxiosResponse> {
+    if (serverUrl === null) {
+      return dropRequest(config);
+    }
+    const response = axios.getAdapter('http')(config);
+    responsesInFlight.add(response);
+    return response.finally(() => responsesInFlight.delete(response));
+  }
+
+  function handleRequest(
+    config: InternalAxiosRequestConfig,
+  ): Promise<AxiosResponse> {
+    const route = `${config.method?.toUpperCase()} ${config.url}`;
+    requestLog.push({ route, recordId: findRecordId(config.data) });
+    if (!connectivity.isConnected) {
+      return dropRequest(config);
+    }
+    const fault = consumeFault(route) ?? forwardRequest;
+    return fault(config, () => forwardRequest(config));
+  }
+
+  return {
+    httpClient: axios.create({
+      baseURL: serverUrl ?? undefined,
+      adapter: handleRequest,
+      proxy: false,
+    }),
+    requestLog,
+    countRequests: route =>
+      requestLog.filter(entry => entry.route === route).length,
+    injectFault,
+    clearFaults() {
+      rules = [];
+    },
+    holdNextRequest: route => injectHold(createHold('request'), route),
+    holdNextResponse: route => injectHold(createHold('response'), route),
+    async waitUntilIdle() {
+      do {
+        await Promise.allSettled(responsesInFlight);
+        await setImmediate();
+      } while (responsesInFlight.size > 0);
+    },
+  };
+}

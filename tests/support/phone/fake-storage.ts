@@ -1,0 +1,14 @@
+import type { KeyValueStorage } from '../../../src/mobile/device/key-value-storage';
+
+export function createFakeStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { ErrorResponse } from '@standfast/domain';
+import {
+  AxiosError,
+  CanceledError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+
+/** Handles a request in place of the network. `forwardRequest` sends it to the server. */
+export type NetworkFault = (
+  config: InternalAxiosRequestConfig,
+  forwardRequest: () => Promise<AxiosResponse>,
+) => Promise<AxiosResponse>;
+
+export function dropRequest(
+  config: InternalAxiosRequestConfig,
+): Promise<never> {
+  return Promise.reject(
+    new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
+  );
+}
+
+/** The server handles the request, and the phone gets a network error. */
+export const loseResponse: NetworkFault = async (config, forwardRequest) => {
+  await forwardRequest();
+  return dropRequest(config);
+};
+
+function respondWith(
+  status: number,
+  contentType: string,
+  data: unknown,
+): NetworkFault {
+  const headers = { 'content-type': contentType };
+  return async config => ({ config, status, statusText: '', headers, data });
+}
+
+export function respondAsCaptivePortal(status: number): NetworkFault {
+  return respondWith(status, 'text/html', '<h1>Sign in to use this Wi-Fi</h1>');
+}
+
+/** Responds in the API's error format, without reaching the server. */
+export function respondWithError(status: number, code: string): NetworkFault {
+  const body: ErrorResponse = { error: { code, message: 'injected fault' } };
+  return respondWith(status, 'application/json', body);
+}
+
+export interface Hold {
+  fault: NetworkFault;
+  /** Resolves when a request or response is being held. */
+  waitUntilHeld: () => Promise<void>;
+  release: () => void;
+}
+
+function createDeferred(): { promise: Promise<void>; resolve: () => void } {
+  let resolve = (): void => undefined;
+  const promise = new Promise<void>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
+/** Delays a request before it reaches the server, or its response, until released or aborted. */
+export function createHold(phase: 'request' | 'response'): Hold {
+  const held = createDeferred();
+  const released = createDeferred();
+
+  return {
+    async fault({ signal }, forwardRequest) {
+      const response = phase === 'response' ? await forwardRequest() : null;
+      held.resolve();
+      await new Promise((resolve, reject) => {
+        signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+        void released.promise.then(resolve);
+      });
+      return response ?? forwardRequest();
+    },
+    waitUntilHeld: () => held.promise,
+    release: released.resolve,
+  };
+}

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import type { Asset, User } from '@standfast/domain';
+import type {
+  AssessmentDraft,
+  LocalPhoto,
+} from '../../../src/mobile/database/assessment-drafts';
+import { findAsset } from '../../../src/mobile/database/assets';
+import {
+  openDraftEditor,
+  type DraftEditor,
+} from '../../../src/mobile/services/assessments/draft-editor';
+import {
+  createSessionManager,
+  type SessionManager,
+  type SessionState,
+} from '../../../src/mobile/services/auth/session-manager';
+import type { UserSession } from '../../../src/mobile/services/auth/user-session';
+import { capturePhotos } from '../../../src/mobile/services/photos/capture-photos';
+import {
+  listQueueEntries,
+  type QueueEntry,
+} from '../../../src/mobile/services/sync/queue-entries';
+import { TEST_PASSWORD } from '../records';
+import type { TestServer } from '../test-server';
+import { createFakeDevice, type FakeDevice } from './fake-device';
+import { TEST_GPS_FIX } from './fake-geolocation';
+
+type DraftTarget = Pick<AssessmentDraft, 'assetId' | 'eventId'>;
+
+export interface AssessmentAnswers extends Partial<AssessmentDraft> {
+  photoCount?: number;
+}
+
+/** The app without its screens: the real session manager and sync services on a `FakeDevice`. */
+export class TestPhone {
+  sessionManager: SessionManager;
+
+  constructor(readonly device: FakeDevice) {
+    this.sessionManager = createSessionManager(device);
+  }
+
+  get network(): FakeDevice['network'] {
+    return this.device.network;
+  }
+
+  get sessionState(): SessionState {
+    return this.sessionManager.store.getState();
+  }
+
+  get session(): UserSession {
+    const state = this.sessionState;
+    assert(state.status === 'signedIn', `session status is ${state.status}`);
+    return state.session;
+  }
+
+  /** Also waits for the sync that signing in starts. */
+  async signIn({ email }: Pick<User, 'email'>): Promise<void> {
+    assert(email !== null, 'email is null');
+    await this.sessionManager.signIn({ email, password: TEST_PASSWORD });
+    await this.network.waitUntilIdle();
+  }
+
+  async signOut(): Promise<void> {
+    await this.sessionManager.signOut();
+    await this.network.waitUntilIdle();
+  }
+
+  /** Kills the app, which gets no chance to write to SQLite, and starts it on the same device. */
+  async restartApp(): Promise<void> {
+    this.device.sqlDriver.closeConnections();
+    await this.sessionManager.suspendSession();
+    this.sessionManager = createSessionManager(this.device);
+    await this.sessionManager.restoreSession();
+    await this.network.waitUntilIdle();
+  }
+
+  disconnect(): void {
+    this.device.connectivity.setConnected(false);
+  }
+
+  /** Also waits for the sync that a reconnection starts. */
+  async reconnect(): Promise<void> {
+    this.device.connectivity.setConnected(true);
+    await this.network.waitUntilIdle();
+  }
+
+  /** Syncs as the 30 s timer does, and waits for the uploads and pulls that follow. */
+  async syncFully(): Promise<void> {
+    await this.session.syncEngine.requestSync();
+    await this.network.waitUntilIdle();
+  }
+
+  async takePhoto(): Promise<LocalPhoto> {
+    const photos: LocalPhoto[] = [];
+    const problem = await capturePhotos(this.session, {
+      source: 'camera',
+      maxCount: 1,
+      async onPhoto(photo) {
+        photos.push(photo);
+      },
+    });
+    assert(photos[0], `capturePhotos returned ${problem}`);
+    return photos[0];
+  }
+
+  async openDraft(target: DraftTarget): Promise<DraftEditor> {
+    const editor = await openDraftEditor(this.session, target);
+    assert(editor, `The replica lacks asset ${target.assetId}`);
+    return editor;
+  }
+
+  /** Opens the form and completes it, by default with a yellow rating and no photos. */
+  async fillDraft({
+    photoCount = 0,
+    ...answers
+  }: DraftTarget & AssessmentAnswers): Promise<DraftEditor> {
+    const editor = await this.openDraft(answers);
+    await editor.setInitialPosition(TEST_GPS_FIX);
+    await editor.updateDraft({ rating: 'yellow', damageLevel: 2, ...answers });
+    for (let index = 0; index < photoCount; index++) {
+      await editor.addPhoto(await this.takePhoto());
+    }
+    return editor;
+  }
+
+  /** Also waits for the sync that saving starts. The draft's `id` is the assessment's. */
+  async saveAssessment(
+    answers: DraftTarget & AssessmentAnswers,
+  ): Promise<AssessmentDraft> {
+    const editor = await this.fillDraft(answers);
+    await editor.submitDraft();
+    await this.network.waitUntilIdle();
+    return editor.store.getState().draft;
+  }
+
+  /** The pending and failed items, as Profile lists them. */
+  listQueue(): Promise<QueueEntry[]> {
+    return listQueueEntries(this.session);
+  }
+
+  /** The asset as the screens show it, with the queue overlaid. */
+  findAsset(assetId: string): Promise<Asset | null> {
+    return findAsset(this.session.database, assetId);
+  }
+
+  async close(): Promise<void> {
+    await this.sessionManager.suspendSession();
+    await this.network.waitUntilIdle();
+    this.device.deleteData();
+  }
+}
+
+/** The phone starts signed out, and its clock follows the server's. */
+export async function createTestPhone(server: TestServer): Promise<TestPhone> {
+  const phone = new TestPhone(
+    createFakeDevice({ serverUrl: server.url, referenceClock: server.clock }),
+  );
+  await phone.sessionManager.restoreSession();
+  return phone;
+}
