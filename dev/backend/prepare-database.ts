@@ -40,6 +40,7 @@ async function deleteInterruptedSeed(database: Database): Promise<void> {
     await sql`
       truncate contractors, users cascade;
       alter sequence asset_code_sequence restart;
+      alter sequence task_code_sequence restart;
     `.execute(database);
   }
 }

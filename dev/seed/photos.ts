@@ -57,6 +57,8 @@ export async function uploadPhotos(
         lat: assessment.lat,
         lng: assessment.lng,
         takenAt: new Date(takenAtMs).toISOString(),
+        revision: null,
+        taskUpdateId: null,
         uploadPath,
       },
       { sentAt: null, receivedAt: assessment.syncedAt },

@@ -33,6 +33,7 @@ async function resetServer(server: TestServer): Promise<void> {
   await sql`
     truncate contractors, failed_attempts cascade;
     select setval('asset_code_sequence', 1, false);
+    select setval('task_code_sequence', 1, false);
   `.execute(database);
   for (const relativePath of await listPhotoFiles(server)) {
     await rm(path.join(config.photoDirectory, relativePath));

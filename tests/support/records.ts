@@ -5,11 +5,14 @@ import {
   type Asset,
   type Contractor,
   type DisasterEvent,
+  type Task,
 } from '@standfast/domain';
 import type { Database } from '../../src/backend/database/database';
 import * as assetModel from '../../src/backend/models/asset.model';
 import * as contractorModel from '../../src/backend/models/contractor.model';
 import * as eventModel from '../../src/backend/models/event.model';
+import { recordAllocation } from '../../src/backend/models/task-allocation.model';
+import * as taskModel from '../../src/backend/models/task.model';
 import * as userModel from '../../src/backend/models/user.model';
 
 export const TEST_PASSWORD = 'correct-test-password';
@@ -126,4 +129,46 @@ export async function insertAssets(
   );
   await database.insertInto('assets').values(rows).execute();
   return rows.map(row => row.id);
+}
+
+/**
+ * Defaults to a draft. Inserts an author and an asset unless they are given, and a
+ * firm for a status that needs one. A task that has a firm starts at revision 1.
+ */
+export async function insertTask(
+  database: Database,
+  overrides: Partial<taskModel.NewTask> = {},
+): Promise<Task> {
+  const { status = 'draft' } = overrides;
+  const now = new Date().toISOString();
+  const createdBy = overrides.createdBy ?? (await insertUser(database)).id;
+  const assetId =
+    overrides.assetId ?? (await insertAsset(database, { createdBy })).id;
+  const needsContractor = !['draft', 'declined', 'cancelled'].includes(status);
+  const contractorId =
+    overrides.contractorId ??
+    (needsContractor ? (await insertContractor(database)).id : null);
+
+  const task = await database
+    .insertInto('tasks')
+    .values({
+      id: randomUUID(),
+      title: 'Replace roof sheets',
+      description: 'Replace the lifted sheets at the eastern end.',
+      priority: 'normal',
+      dueDate: '2099-01-01',
+      revision: contractorId === null ? 0 : 1,
+      declineReason: status === 'declined' ? 'No crew available' : null,
+      createdBy,
+      createdAt: now,
+      updatedAt: now,
+      statusChangedAt: now,
+      ...overrides,
+      assetId,
+      contractorId,
+    })
+    .returning(taskModel.TASK_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await recordAllocation(database, task);
+  return task;
 }

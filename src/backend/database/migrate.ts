@@ -7,6 +7,9 @@ import * as events from './migrations/004-events';
 import * as assets from './migrations/005-assets';
 import * as assessments from './migrations/006-assessments';
 import * as photos from './migrations/007-photos';
+import * as tasks from './migrations/008-tasks';
+import * as notifications from './migrations/009-notifications';
+import * as accountManagement from './migrations/010-account-management';
 
 /** Imported statically so that the server bundle contains them. They run in key order. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -17,6 +20,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-assets': assets,
   '006-assessments': assessments,
   '007-photos': photos,
+  '008-tasks': tasks,
+  '009-notifications': notifications,
+  '010-account-management': accountManagement,
 };
 
 /** Safe to call from several processes at once: the migrator holds an advisory lock. */

@@ -1,17 +1,18 @@
 import type {
   Asset,
   ListPage,
-  Position,
   SafetyStatus,
   Timestamp,
 } from '@standfast/domain';
-import type { Insertable, Updateable } from 'kysely';
+import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { readListPage } from './list-page';
+import { matchVisibleAssets, type Reader } from './visibility';
 
 export type NewAsset = Insertable<Tables['assets']>;
+export type LockedAsset = Pick<Asset, 'name' | 'criticality' | 'lat' | 'lng'>;
 
 export const ASSET_COLUMNS = [
   'id',
@@ -32,15 +33,36 @@ export const ASSET_COLUMNS = [
   'updatedAt',
 ] as const;
 
-export function findAsset(
+export function selectVisibleAssets(
   database: Database,
-  id: string,
-): Promise<Asset | undefined> {
+  reader: Reader,
+): SelectQueryBuilder<Tables, 'assets', Asset> {
   return database
     .selectFrom('assets')
     .select(ASSET_COLUMNS)
+    .where(matchVisibleAssets(reader));
+}
+
+export function findVisibleAsset(
+  database: Database,
+  reader: Reader,
+  id: string,
+): Promise<Asset | undefined> {
+  return selectVisibleAssets(database, reader)
     .where('id', '=', id)
     .executeTakeFirst();
+}
+
+export async function getAssetName(
+  database: Database,
+  id: string,
+): Promise<string> {
+  const { name } = await database
+    .selectFrom('assets')
+    .select('name')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return name;
 }
 
 export function findAssetByAuthor(
@@ -57,22 +79,20 @@ export function findAssetByAuthor(
 
 export function readAssetPage(
   database: Database,
+  reader: Reader,
   cursor: string | undefined,
 ): Promise<ListPage<Asset>> {
-  return readListPage(
-    database.selectFrom('assets').select(ASSET_COLUMNS),
-    cursor,
-  );
+  return readListPage(selectVisibleAssets(database, reader), cursor);
 }
 
 /** Serialises the writers of one asset. FOR UPDATE would also block foreign key checks. */
 export function lockAsset(
   transaction: Transaction,
   id: string,
-): Promise<Position | undefined> {
+): Promise<LockedAsset | undefined> {
   return transaction
     .selectFrom('assets')
-    .select(['lat', 'lng'])
+    .select(['name', 'criticality', 'lat', 'lng'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();

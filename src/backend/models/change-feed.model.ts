@@ -11,8 +11,12 @@ import { ASSESSMENT_COLUMNS } from './assessment.model';
 import { ASSET_COLUMNS } from './asset.model';
 import { CONTRACTOR_COLUMNS } from './contractor.model';
 import { EVENT_COLUMNS } from './event.model';
+import { selectVisibleNotifications } from './notification.model';
 import { PHOTO_COLUMNS } from './photo.model';
+import { TASK_UPDATE_COLUMNS } from './task-update.model';
+import { TASK_COLUMNS } from './task.model';
 import { USER_COLUMNS } from './user.model';
+import { matchVisibleNotifications, type Reader } from './visibility';
 
 /**
  * Waits for the writers in progress, and returns a value at or below which no more
@@ -27,12 +31,13 @@ export async function getMaxCommittedSequence(
   return maxSequence;
 }
 
-function selectAllSequences(): AliasedRawBuilder<
-  { changeSequence: number },
-  'changes'
-> {
-  const selects = COLLECTION_NAMES.map(
-    name => sql`select change_sequence from ${sql.table(name)}`,
+function selectAllSequences(
+  reader: Reader,
+): AliasedRawBuilder<{ changeSequence: number }, 'changes'> {
+  const selects = COLLECTION_NAMES.map(name =>
+    name === 'notifications'
+      ? sql`select change_sequence from notifications where ${matchVisibleNotifications(reader)}`
+      : sql`select change_sequence from ${sql.table(name)}`,
   );
   const union = sql.join(selects, sql` union all `);
   return sql<{ changeSequence: number }>`(${union})`.as('changes');
@@ -41,11 +46,12 @@ function selectAllSequences(): AliasedRawBuilder<
 /** Returns the sequence of the first change that does not fit in the page after `afterSequence`. */
 export async function findNextPageStart(
   snapshot: Transaction,
+  reader: Reader,
   afterSequence: number,
   pageSize: number,
 ): Promise<number | undefined> {
   const row = await snapshot
-    .selectFrom(selectAllSequences())
+    .selectFrom(selectAllSequences(reader))
     .select('changeSequence')
     .where('changeSequence', '>', afterSequence)
     .orderBy('changeSequence')
@@ -57,19 +63,21 @@ export async function findNextPageStart(
 
 export async function countChanges(
   snapshot: Transaction,
+  reader: Reader,
   afterSequence: number,
 ): Promise<number> {
   const { changeCount } = await snapshot
-    .selectFrom(selectAllSequences())
+    .selectFrom(selectAllSequences(reader))
     .select(snapshot.fn.countAll<number>().as('changeCount'))
     .where('changeSequence', '>', afterSequence)
     .executeTakeFirstOrThrow();
   return changeCount;
 }
 
-/** Lists the rows with `afterSequence < changeSequence <= endSequence`. */
+/** Lists a government user's rows with `afterSequence < changeSequence <= endSequence`. */
 export async function listChanges(
   snapshot: Transaction,
+  reader: Reader,
   afterSequence: number,
   endSequence = Number.MAX_SAFE_INTEGER,
 ): Promise<Changes> {
@@ -95,6 +103,11 @@ export async function listChanges(
     assessments: await listRows(
       snapshot.selectFrom('assessments').select(ASSESSMENT_COLUMNS),
     ),
+    tasks: await listRows(snapshot.selectFrom('tasks').select(TASK_COLUMNS)),
+    taskUpdates: await listRows(
+      snapshot.selectFrom('taskUpdates').select(TASK_UPDATE_COLUMNS),
+    ),
     photos: await listRows(snapshot.selectFrom('photos').select(PHOTO_COLUMNS)),
+    notifications: await listRows(selectVisibleNotifications(snapshot, reader)),
   };
 }

@@ -22,7 +22,7 @@ export const EVENT_COLUMNS = [
   'createdBy',
 ] as const;
 
-function selectEvents(
+export function selectEvents(
   database: Database,
 ): SelectQueryBuilder<Tables, 'events', DisasterEvent> {
   return database.selectFrom('events').select(EVENT_COLUMNS);
@@ -33,10 +33,6 @@ export function findEvent(
   id: string,
 ): Promise<DisasterEvent | undefined> {
   return selectEvents(database).where('id', '=', id).executeTakeFirst();
-}
-
-export function listAllEvents(database: Database): Promise<DisasterEvent[]> {
-  return selectEvents(database).orderBy('id').execute();
 }
 
 export function readEventPage(

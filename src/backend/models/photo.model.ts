@@ -2,6 +2,7 @@ import type { Photo } from '@standfast/domain';
 import type { Insertable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
+import { matchVisiblePhotos, type Reader } from './visibility';
 
 export type NewPhoto = Insertable<Tables['photos']>;
 
@@ -16,6 +17,9 @@ export const PHOTO_COLUMNS = [
   'lat',
   'lng',
   'takenAt',
+  'revision',
+  'taskUpdateId',
+  'authorContractorId',
 ] as const;
 
 export function findPhoto(
@@ -29,13 +33,15 @@ export function findPhoto(
     .executeTakeFirst();
 }
 
-export function findPhotoFile(
+export function findVisiblePhotoFile(
   database: Database,
+  reader: Reader,
   id: string,
 ): Promise<Pick<NewPhoto, 'storageKey' | 'contentType'> | undefined> {
   return database
     .selectFrom('photos')
     .select(['storageKey', 'contentType'])
+    .where(matchVisiblePhotos(reader))
     .where('id', '=', id)
     .executeTakeFirst();
 }

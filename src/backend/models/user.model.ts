@@ -3,10 +3,16 @@ import {
   sql,
   type ExpressionOrFactory,
   type Insertable,
+  type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
+import {
+  matchUsersWithVisibleEmail,
+  matchVisibleUsers,
+  type Reader,
+} from './visibility';
 
 export type NewUser = Insertable<Tables['users']>;
 export type StoredUser = User & { email: string };
@@ -19,17 +25,18 @@ export interface Account {
   isEnabled: boolean;
 }
 
-export const USER_COLUMNS = [
+const CONTACT_COLUMNS = [
   'id',
   'changeSequence',
   'displayName',
-  'email',
   'phone',
   'role',
   'contractorId',
   'active',
+  'hasJoined',
   'createdAt',
 ] as const;
+export const USER_COLUMNS = [...CONTACT_COLUMNS, 'email'] as const;
 
 async function findAccount(
   database: Database,
@@ -77,22 +84,16 @@ export function findAccountBySignIn(
   );
 }
 
-/** Returns the users of one firm, and all coordinators and admins. */
-export function listContractorContacts(
+export function selectVisibleUsers(
   database: Database,
-  contractorId: string,
-): Promise<StoredUser[]> {
+  reader: Reader,
+): SelectQueryBuilder<Tables, 'users', User> {
+  const isEmailVisible = matchUsersWithVisibleEmail(reader);
+  const email = sql<string | null>`case when ${isEmailVisible} then email end`;
   return database
     .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where(builder =>
-      builder.or([
-        builder('contractorId', '=', contractorId),
-        builder('role', 'in', ['admin', 'coordinator']),
-      ]),
-    )
-    .orderBy('id')
-    .execute();
+    .select([...CONTACT_COLUMNS, email.as('email')])
+    .where(matchVisibleUsers(reader));
 }
 
 export function insertUser(

@@ -1,5 +1,4 @@
 import {
-  hasPermission,
   isWithinBounds,
   type Asset,
   type AssetInput,
@@ -14,15 +13,14 @@ import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
-  findAsset,
   findAssetByAuthor,
+  findVisibleAsset,
   insertAsset,
   lockAsset,
   readAssetPage,
   updateAsset,
 } from '../models/asset.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
-import { requireVisibleRecord } from './visibility';
 
 function assertWithinTerritory({ lat, lng }: Position, bounds: Bounds): void {
   const { south, north, west, east } = bounds;
@@ -39,14 +37,12 @@ function assertWithinTerritory({ lat, lng }: Position, bounds: Bounds): void {
   }
 }
 
-export async function listAssets(
+export function listAssets(
   { database }: Dependencies,
   actor: User,
   cursor: string | undefined,
 ): Promise<ListPage<Asset>> {
-  return hasPermission(actor.role, 'readRegister')
-    ? readAssetPage(database, cursor)
-    : { items: [], nextCursor: null };
+  return readAssetPage(database, actor, cursor);
 }
 
 export async function getAsset(
@@ -54,7 +50,7 @@ export async function getAsset(
   actor: User,
   id: string,
 ): Promise<Asset> {
-  return requireVisibleRecord(actor, await findAsset(database, id));
+  return requireRecord(await findVisibleAsset(database, actor, id));
 }
 
 export function createAsset(

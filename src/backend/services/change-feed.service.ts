@@ -1,4 +1,10 @@
-import type { ChangePage, Changes, User } from '@standfast/domain';
+import {
+  TASK_HISTORY_RETENTION_DAYS,
+  type ChangePage,
+  type Changes,
+  type User,
+} from '@standfast/domain';
+import dayjs from 'dayjs';
 import { ApiError } from '../api-error';
 import type { Database } from '../database/database';
 import { runInSnapshot } from '../database/transaction';
@@ -9,11 +15,11 @@ import {
   getMaxCommittedSequence,
   listChanges,
 } from '../models/change-feed.model';
-import { getContractor } from '../models/contractor.model';
-import { listAllEvents } from '../models/event.model';
+import {
+  getSnapshotFingerprint,
+  listSnapshotRecords,
+} from '../models/contractor-snapshot.model';
 import { getGeneration } from '../models/generation.model';
-import { listContractorContacts } from '../models/user.model';
-import { computeDigest } from '../security/digest';
 import {
   encodeCursor,
   resolveCursor,
@@ -29,7 +35,10 @@ const EMPTY_CHANGES: Changes = {
   events: [],
   assets: [],
   assessments: [],
+  tasks: [],
+  taskUpdates: [],
   photos: [],
+  notifications: [],
 };
 
 interface FeedPage {
@@ -41,6 +50,7 @@ interface FeedPage {
 
 async function readDeltaPage(
   database: Database,
+  reader: User,
   cursor: ChangeCursor,
 ): Promise<FeedPage> {
   // The snapshot must open after this call to contain every row up to `maxSequence`.
@@ -57,6 +67,7 @@ async function readDeltaPage(
   return runInSnapshot(database, async snapshot => {
     const nextPageStart = await findNextPageStart(
       snapshot,
+      reader,
       cursor.sequence,
       FEED_PAGE_SIZE,
     );
@@ -65,43 +76,47 @@ async function readDeltaPage(
       // would otherwise be left out while its assessment is sent. The next pull
       // repeats the rows above `maxSequence`.
       return {
-        changes: await listChanges(snapshot, cursor.sequence),
+        changes: await listChanges(snapshot, reader, cursor.sequence),
         nextCursor: { ...cursor, sequence: maxSequence },
       };
     }
 
     const endSequence = Math.min(nextPageStart - 1, maxSequence);
     return {
-      changes: await listChanges(snapshot, cursor.sequence, endSequence),
+      changes: await listChanges(
+        snapshot,
+        reader,
+        cursor.sequence,
+        endSequence,
+      ),
       nextCursor: { ...cursor, sequence: endSequence },
-      remainingCount: await countChanges(snapshot, endSequence),
+      remainingCount: await countChanges(snapshot, reader, endSequence),
     };
   });
 }
 
 /** A contractor user's visible set also shrinks, which a delta cannot express. */
 async function readContractorSnapshot(
-  database: Database,
+  { database, clock }: Dependencies,
+  reader: User,
   cursor: ChangeCursor,
-  userId: string,
-  contractorId: string,
 ): Promise<FeedPage> {
-  const changes = await runInSnapshot(database, async snapshot => {
-    const contacts = await listContractorContacts(snapshot, contractorId);
+  const historyStart = dayjs(clock.now())
+    .subtract(TASK_HISTORY_RETENTION_DAYS, 'day')
+    .toISOString();
+  const scope = { reader, historyStart };
+
+  return runInSnapshot(database, async snapshot => {
+    const fingerprint = await getSnapshotFingerprint(snapshot, scope);
+    if (fingerprint === cursor.fingerprint) {
+      return { changes: EMPTY_CHANGES, nextCursor: cursor };
+    }
     return {
-      ...EMPTY_CHANGES,
-      users: contacts.map(user =>
-        user.id === userId ? user : { ...user, email: null },
-      ),
-      contractors: [await getContractor(snapshot, contractorId)],
-      events: await listAllEvents(snapshot),
+      changes: await listSnapshotRecords(snapshot, scope),
+      nextCursor: { ...cursor, fingerprint },
+      isSnapshot: true,
     };
   });
-
-  const fingerprint = computeDigest(JSON.stringify(changes));
-  return fingerprint === cursor.fingerprint
-    ? { changes: EMPTY_CHANGES, nextCursor: cursor }
-    : { changes, nextCursor: { ...cursor, fingerprint }, isSnapshot: true };
 }
 
 export async function getChangePage(
@@ -113,13 +128,8 @@ export async function getChangePage(
   const cursor = resolveCursor(since, actor, await getGeneration(database));
   const page =
     actor.contractorId === null
-      ? await readDeltaPage(database, cursor)
-      : await readContractorSnapshot(
-          database,
-          cursor,
-          actor.id,
-          actor.contractorId,
-        );
+      ? await readDeltaPage(database, actor, cursor)
+      : await readContractorSnapshot(dependencies, actor, cursor);
 
   const { changes, nextCursor, isSnapshot = false, remainingCount = 0 } = page;
   return {

@@ -8,14 +8,14 @@ import {
   type RequestTimes,
   type User,
 } from '@standfast/domain';
-import { ApiError } from '../api-error';
+import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { lockAssessment } from '../models/assessment.model';
 import {
   countPhotos,
   findPhoto,
-  findPhotoFile,
+  findVisiblePhotoFile,
   insertPhoto,
   type NewPhoto,
 } from '../models/photo.model';
@@ -34,9 +34,8 @@ export async function getPhotoFile(
   id: string,
   size: PhotoSize,
 ): Promise<{ contentType: string; content: Buffer }> {
-  const { storageKey, contentType } = requireVisibleRecord(
-    actor,
-    await findPhotoFile(database, id),
+  const { storageKey, contentType } = requireRecord(
+    await findVisiblePhotoFile(database, actor, id),
   );
   return { contentType, content: await photoStore.readPhoto(storageKey, size) };
 }
