@@ -2,10 +2,17 @@ import { runCommand } from '../../src/backend/cli/run-command';
 import { loadConfig } from '../../src/backend/config/config';
 import { createLogger } from '../../src/backend/logger';
 import { startServer } from '../../src/backend/start-server';
+import { createRecordingPushGateway } from './recording-push-gateway';
 
 await runCommand(async () => {
   const logger = createLogger();
   // At 'info', a line per request would bury the output of Metro and the preview.
   logger.level = process.env.LOG_LEVEL ?? 'warn';
-  await startServer(loadConfig(process.env), { logger });
+  const pushGateway = createRecordingPushGateway(
+    logger.child({}, { level: 'info' }),
+  );
+  await startServer(loadConfig(process.env), {
+    logger,
+    wrapPushGateway: pushGateway.wrapGateway,
+  });
 });

@@ -53,6 +53,7 @@ export default defineConfig(({ mode }) => ({
       [`${PREVIEW_API_PATH}/`]: {
         target: process.env.PREVIEW_API_URL ?? getLoopbackUrl(API_PORT),
         rewrite: path => path.slice(PREVIEW_API_PATH.length),
+        ws: true,
       },
     },
   },

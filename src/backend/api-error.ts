@@ -2,6 +2,7 @@ import {
   ERROR_STATUSES,
   type ErrorCode,
   type FieldErrors,
+  type Task,
 } from '@standfast/domain';
 
 /** An error that the error middleware sends to the client as it is. */
@@ -24,6 +25,18 @@ export class ApiError extends Error {
       .map(([fieldName, reason]) => `${fieldName}: ${reason}`)
       .join('; ');
     return new ApiError(code, message, fields);
+  }
+}
+
+export class TaskConflictError extends ApiError {
+  /** `task` is the server's version. Omit it when the caller can no longer read it. */
+  constructor(readonly task?: Task) {
+    super(
+      'task_conflict',
+      task
+        ? `the task has status ${task.status} at revision ${task.revision}`
+        : 'the caller no longer holds the task',
+    );
   }
 }
 

@@ -12,11 +12,17 @@ import { recordReceiptTime } from './middleware/request-times.middleware';
 import { createAssessmentsRouter } from './routes/assessments.routes';
 import { createAssetsRouter } from './routes/assets.routes';
 import { createAuthRouter } from './routes/auth.routes';
+import { createContractorsRouter } from './routes/contractors.routes';
+import { createDeviceTokensRouter } from './routes/device-tokens.routes';
 import { createEventsRouter } from './routes/events.routes';
 import { createHealthRouter } from './routes/health.routes';
 import { createInviteRouter } from './routes/invite.routes';
+import { createNotificationsRouter } from './routes/notifications.routes';
 import { createPhotosRouter } from './routes/photos.routes';
 import { createSyncRouter } from './routes/sync.routes';
+import { createTaskUpdatesRouter } from './routes/task-updates.routes';
+import { createTasksRouter } from './routes/tasks.routes';
+import { createUsersRouter } from './routes/users.routes';
 
 const MAX_JSON_BODY_BYTES = 100 * 1024;
 
@@ -41,10 +47,24 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/auth', createAuthRouter(dependencies));
 
   const authenticate = requireAuthentication(dependencies);
+  app.use('/users', authenticate, createUsersRouter(dependencies));
+  app.use('/contractors', authenticate, createContractorsRouter(dependencies));
   app.use('/events', authenticate, createEventsRouter(dependencies));
   app.use('/assets', authenticate, createAssetsRouter(dependencies));
   app.use('/assessments', authenticate, createAssessmentsRouter(dependencies));
+  app.use('/tasks', authenticate, createTasksRouter(dependencies));
+  app.use('/task-updates', authenticate, createTaskUpdatesRouter(dependencies));
   app.use('/photos', authenticate, createPhotosRouter(dependencies));
+  app.use(
+    '/notifications',
+    authenticate,
+    createNotificationsRouter(dependencies),
+  );
+  app.use(
+    '/device-tokens',
+    authenticate,
+    createDeviceTokensRouter(dependencies),
+  );
   app.use('/sync', authenticate, createSyncRouter(dependencies));
 
   app.use(rejectUnknownRoute);

@@ -3,12 +3,14 @@ import type { CryptoKey } from 'jose';
 import type { Logger } from 'pino';
 import type { AppConfig } from './config/config';
 import type { Database } from './database/database';
+import type { PushGateway } from './push/push-gateway';
 import type { AttemptLimiters } from './security/attempt-limits';
 import type { PhotoStore } from './storage/photo-store';
 
 export interface Dependencies {
   database: Database;
   photoStore: PhotoStore;
+  pushGateway: PushGateway;
   clock: Clock;
   logger: Logger;
   config: AppConfig;

@@ -1,6 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type RequestListener,
+  type Server,
+} from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
 import type { AppConfig } from './config/config';
 
 /** Long enough for a photo upload over a weak signal. */
@@ -9,6 +15,17 @@ const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
+
+export type UpgradeListener = (
+  request: IncomingMessage,
+  stream: Duplex,
+  head: Buffer,
+) => void;
+
+export interface UpgradeRoute {
+  path: string;
+  listener: UpgradeListener;
+}
 
 export interface HttpServer {
   url: string;
@@ -31,9 +48,23 @@ async function closeGracefully(server: Server): Promise<void> {
   clearTimeout(timeoutTimer);
 }
 
+function addUpgradeRoute(
+  server: Server,
+  { path, listener }: UpgradeRoute,
+): void {
+  server.on('upgrade', (request, stream, head) => {
+    if (request.url === path) {
+      listener(request, stream, head);
+    } else {
+      stream.destroy();
+    }
+  });
+}
+
 export async function startHttpServer(
   listener: RequestListener,
   { host, port }: Pick<AppConfig, 'host' | 'port'>,
+  upgradeRoute?: UpgradeRoute,
 ): Promise<HttpServer> {
   const server = createServer(
     {
@@ -42,6 +73,9 @@ export async function startHttpServer(
     },
     listener,
   );
+  if (upgradeRoute) {
+    addUpgradeRoute(server, upgradeRoute);
+  }
   await once(server.listen(port, host), 'listening');
 
   const address = server.address() as AddressInfo;

@@ -29,6 +29,7 @@ export async function listPhotoFiles(server: TestServer): Promise<string[]> {
 async function resetServer(server: TestServer): Promise<void> {
   const { database, config } = server.dependencies;
   server.clock.resumeRealTime();
+  server.pushGateway.sends.length = 0;
   // Every table of records refers to contractors, directly or through users.
   await sql`
     truncate contractors, failed_attempts cascade;

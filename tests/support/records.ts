@@ -15,6 +15,8 @@ import { recordAllocation } from '../../src/backend/models/task-allocation.model
 import * as taskModel from '../../src/backend/models/task.model';
 import * as userModel from '../../src/backend/models/user.model';
 
+export { updateUser } from '../../src/backend/models/user.model';
+
 export const TEST_PASSWORD = 'correct-test-password';
 
 /** A hash records its own cost, so the server verifies this one quickly. */
@@ -57,18 +59,6 @@ export async function insertUser(
     ...overrides,
     contractorId,
   });
-}
-
-export async function updateUser(
-  database: Database,
-  id: string,
-  changes: Partial<userModel.NewUser>,
-): Promise<void> {
-  await database
-    .updateTable('users')
-    .set(changes)
-    .where('id', '=', id)
-    .execute();
 }
 
 /** Inserts a coordinator as the author unless `createdBy` is given. */
@@ -115,6 +105,14 @@ export async function insertAsset(
     .insertInto('assets')
     .values({ ...createAssetRow(createdBy), ...overrides })
     .returning(assetModel.ASSET_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function getAsset(database: Database, id: string): Promise<Asset> {
+  return database
+    .selectFrom('assets')
+    .select(assetModel.ASSET_COLUMNS)
+    .where('id', '=', id)
     .executeTakeFirstOrThrow();
 }
 

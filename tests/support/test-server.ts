@@ -3,6 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Clock, Timestamp } from '@standfast/domain';
 import { pino, type Logger } from 'pino';
+import {
+  createRecordingPushGateway,
+  type RecordingPushGateway,
+} from '../../dev/backend/recording-push-gateway';
 import { loadConfig, type Environment } from '../../src/backend/config/config';
 import {
   startServer,
@@ -31,6 +35,7 @@ export class FakeClock implements Clock {
 
 export interface TestServer extends RunningServer {
   clock: FakeClock;
+  pushGateway: RecordingPushGateway;
   /** The server's settings, for running a command against the same database. */
   environment: Environment;
 }
@@ -55,6 +60,8 @@ export async function createTestServer(
     ...options.environment,
   };
   const clock = new FakeClock();
+  const logger = options.logger ?? pino({ level: 'error' });
+  const pushGateway = createRecordingPushGateway(logger);
 
   async function deleteData(): Promise<void> {
     await testDatabase.drop();
@@ -64,11 +71,13 @@ export async function createTestServer(
   try {
     const server = await startServer(loadConfig(environment), {
       clock,
-      logger: options.logger ?? pino({ level: 'error' }),
+      logger,
+      wrapPushGateway: pushGateway.wrapGateway,
     });
     return {
       ...server,
       clock,
+      pushGateway,
       environment,
       close: () => server.close().finally(deleteData),
     };

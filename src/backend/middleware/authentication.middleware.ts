@@ -1,12 +1,16 @@
-import { hasPermission, type Permission, type User } from '@standfast/domain';
+import type { Permission, User } from '@standfast/domain';
 import type { RequestHandler, Response } from 'express';
 import { ApiError } from '../api-error';
 import type { Dependencies } from '../dependencies';
-import { getUserByAccessToken } from '../services/sign-in.service';
+import { assertPermission } from '../security/authorization';
+import {
+  getSessionByAccessToken,
+  type Session,
+} from '../services/sign-in.service';
 
 declare module 'express-serve-static-core' {
   interface Locals {
-    actor?: User;
+    session?: Session;
   }
 }
 
@@ -22,7 +26,7 @@ export function requireAuthentication(
         'Authorization header must be "Bearer <accessToken>"',
       );
     }
-    response.locals.actor = await getUserByAccessToken(
+    response.locals.session = await getSessionByAccessToken(
       dependencies,
       accessToken,
     );
@@ -30,24 +34,22 @@ export function requireAuthentication(
   };
 }
 
+export function getSession(response: Response): Session {
+  const { session } = response.locals;
+  if (session === undefined) {
+    throw new Error('getSession was called without requireAuthentication');
+  }
+  return session;
+}
+
 /** Returns the authenticated user of the request. */
 export function getActor(response: Response): User {
-  const { actor } = response.locals;
-  if (actor === undefined) {
-    throw new Error('getActor was called without requireAuthentication');
-  }
-  return actor;
+  return getSession(response).user;
 }
 
 export function requirePermission(permission: Permission): RequestHandler {
   return (_request, response, next) => {
-    const { role } = getActor(response);
-    if (!hasPermission(role, permission)) {
-      throw new ApiError(
-        'forbidden',
-        `role ${role} lacks the ${permission} permission`,
-      );
-    }
+    assertPermission(getActor(response), permission);
     next();
   };
 }

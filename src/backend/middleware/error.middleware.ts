@@ -1,7 +1,7 @@
-import type { ErrorResponse } from '@standfast/domain';
+import type { ErrorResponse, Task } from '@standfast/domain';
 import type { NextFunction, Request, Response } from 'express';
 import { z, ZodError } from 'zod';
-import { ApiError } from '../api-error';
+import { ApiError, TaskConflictError } from '../api-error';
 
 /** What Express and its body parser throw for a malformed request. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
@@ -64,7 +64,7 @@ export function rejectUnknownRoute(request: Request): never {
 export function sendErrorResponse(
   error: unknown,
   _request: Request,
-  response: Response<ErrorResponse>,
+  response: Response<ErrorResponse & { task?: Task }>,
   next: NextFunction,
 ): void {
   if (response.headersSent) {
@@ -76,5 +76,6 @@ export function sendErrorResponse(
     // pino-http adds `err` to the log entry of the request.
     response.err = error;
   }
-  response.status(status).json({ error: { code, message, fields } });
+  const task = error instanceof TaskConflictError ? error.task : undefined;
+  response.status(status).json({ error: { code, message, fields }, task });
 }

@@ -11,7 +11,7 @@ export function logRequests(logger: Logger): RequestHandler {
       req: ({ method, path, ip }: Request) => ({ method, path, ip }),
       res: ({ statusCode, locals }: Response) => ({
         statusCode,
-        userId: locals.actor?.id,
+        userId: locals.session?.user.id,
       }),
     },
     customLogLevel: (_request, response) =>

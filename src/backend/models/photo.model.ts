@@ -46,6 +46,21 @@ export function findVisiblePhotoFile(
     .executeTakeFirst();
 }
 
+export async function listAssessmentPhotoIds(
+  database: Database,
+  assetId: string,
+): Promise<string[]> {
+  const photos = await database
+    .selectFrom('photos')
+    .innerJoin('assessments', 'assessments.id', 'photos.ownerId')
+    .select('photos.id')
+    .where('ownerType', '=', 'assessment')
+    .where('assetId', '=', assetId)
+    .orderBy('takenAt')
+    .execute();
+  return photos.map(photo => photo.id);
+}
+
 export async function countPhotos(
   database: Database,
   { ownerType, ownerId }: Pick<Photo, 'ownerType' | 'ownerId'>,

@@ -46,6 +46,18 @@ export async function deleteUserSignIns(
   await database.deleteFrom('signIns').where('userId', '=', userId).execute();
 }
 
+export async function deleteOtherSignIns(
+  database: Database,
+  userId: string,
+  signInId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('signIns')
+    .where('userId', '=', userId)
+    .where('id', '<>', signInId)
+    .execute();
+}
+
 export async function deleteExpiredSignIns(
   database: Database,
   userId: string,

@@ -8,7 +8,8 @@ import {
   listBlockedConnections,
   openTransaction,
 } from '../../../tests/support/database-locks';
-import { findAsset, lockAsset } from '../models/asset.model';
+import { getAsset } from '../../../tests/support/records';
+import { lockAsset } from '../models/asset.model';
 
 /** Returns the instant at `time` (HH:MM, UTC) on the day of these tests. */
 function createTimestamp(time: string): string {
@@ -22,7 +23,7 @@ const it = baseIt
     'getAsset',
     ({ database, asset }) =>
       () =>
-        findAsset(database, asset.id),
+        getAsset(database, asset.id),
   )
   .extend(
     'postRating',

@@ -6,9 +6,8 @@ import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
-import { insertAsset } from '../../../tests/support/records';
+import { insertAsset, getAsset } from '../../../tests/support/records';
 import { listRatingEvidence } from '../models/assessment.model';
-import { findAsset } from '../models/asset.model';
 import { updateEvent } from '../models/event.model';
 
 describe('POST /assessments', () => {
@@ -58,14 +57,12 @@ describe('POST /assessments', () => {
     database,
     assessment,
   }) => {
-    const expectedAsset = await findAsset(database, assessment.assetId);
+    const expectedAsset = await getAsset(database, assessment.assetId);
 
     const repeat = await postAssessment({ id: assessment.id, rating: 'green' });
 
     expect(repeat.body).toEqual(assessment);
-    expect(await findAsset(database, assessment.assetId)).toEqual(
-      expectedAsset,
-    );
+    expect(await getAsset(database, assessment.assetId)).toEqual(expectedAsset);
   });
 
   it("returns 422 for the id of another user's assessment", async ({
@@ -142,7 +139,7 @@ describe('POST /assessments under a closed event', () => {
     });
 
     expect(response.body.arrivedAfterClosing).toBe(true);
-    expect((await findAsset(database, asset.id))?.latestRating).toBe('red');
+    expect((await getAsset(database, asset.id)).latestRating).toBe('red');
   });
 
   it('rejects work captured after closing and stores nothing', async ({

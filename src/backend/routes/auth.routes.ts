@@ -1,11 +1,17 @@
 import {
   inviteAcceptanceInputSchema,
   loginInputSchema,
+  passwordChangeInputSchema,
   refreshTokenInputSchema,
 } from '@standfast/domain';
 import { Router, type Request } from 'express';
 import type { Dependencies } from '../dependencies';
+import {
+  getSession,
+  requireAuthentication,
+} from '../middleware/authentication.middleware';
 import { acceptInvite } from '../services/invite.service';
+import { changePassword } from '../services/password.service';
 import {
   refreshCredentials,
   revokeSignIn,
@@ -19,6 +25,7 @@ function getClientAddress(request: Request): string {
 
 export function createAuthRouter(dependencies: Dependencies): Router {
   const router = Router();
+  const authenticate = requireAuthentication(dependencies);
 
   router.post('/login', async (request, response) => {
     const input = loginInputSchema.parse(request.body);
@@ -43,6 +50,13 @@ export function createAuthRouter(dependencies: Dependencies): Router {
     const { refreshToken } = refreshTokenInputSchema.parse(request.body);
     await revokeSignIn(dependencies, refreshToken);
     response.status(204).end();
+  });
+
+  router.post('/password', authenticate, async (request, response) => {
+    const input = passwordChangeInputSchema.parse(request.body);
+    response.json(
+      await changePassword(dependencies, getSession(response), input),
+    );
   });
 
   return router;

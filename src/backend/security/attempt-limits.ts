@@ -37,7 +37,7 @@ export function createAttemptLimiters(pool: pg.Pool): AttemptLimiters {
 }
 
 /**
- * Runs `attempt` unless `key` has reached its limit of 401 responses. The attempt is
+ * Runs `attempt` unless `key` has reached its limit of wrong credentials. The attempt is
  * counted first and refunded afterwards, so parallel requests cannot exceed the limit.
  */
 export async function limitFailures<Result>(
@@ -58,7 +58,9 @@ export async function limitFailures<Result>(
     }
     return await attempt();
   } catch (error) {
-    isFailure = error instanceof ApiError && error.status === 401;
+    isFailure =
+      error instanceof ApiError &&
+      (error.status === 401 || error.code === 'wrong_password');
     throw error;
   } finally {
     if (!isFailure) {

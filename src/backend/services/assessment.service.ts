@@ -8,7 +8,6 @@ import {
   type User,
 } from '@standfast/domain';
 import { ApiError, requireRecord } from '../api-error';
-import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
   findAssessment,
@@ -18,14 +17,16 @@ import {
 import { lockAsset, updateSafetyStatus } from '../models/asset.model';
 import { lockEventForShare } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
-import { requireVisibleRecord } from './visibility';
+import { runWithNotifications } from './notification-delivery';
+import { recordRedRating } from './red-rating.service';
+import { requireVisibleAssessment } from './visibility';
 
 export async function getAssessment(
   { database }: Dependencies,
   actor: User,
   id: string,
 ): Promise<Assessment> {
-  return requireVisibleRecord(actor, await findAssessment(database, id));
+  return requireVisibleAssessment(actor, await findAssessment(database, id));
 }
 
 /**
@@ -34,7 +35,7 @@ export async function getAssessment(
  * for a reason that the assessor cannot correct.
  */
 export function createAssessment(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: User,
   { previousRatedAt, ...input }: AssessmentInput,
   requestTimes: RequestTimes,
@@ -45,43 +46,58 @@ export function createAssessment(
     previousRatedAt,
   );
 
-  return runInTransaction(database, async transaction => {
-    requireRecord(await lockAsset(transaction, input.assetId), 'assetId');
-    const event = requireRecord(
-      await lockEventForShare(transaction, input.eventId),
-      'eventId',
-    );
-
-    const record = await insertAssessment(transaction, {
-      ...input,
-      hazards: [...new Set(input.hazards)],
-      assessorId: actor.id,
-      capturedAt,
-      deviceCapturedAt: input.capturedAt,
-      isTimeUncertain: isUncertain,
-      arrivedAfterClosing: event.closedAt !== null,
-      syncedAt: requestTimes.receivedAt,
-    });
-    if (!record) {
-      const stored = await findAssessment(transaction, input.id);
-      return resolveRepeat(
-        stored?.assessorId === actor.id ? stored : undefined,
+  return runWithNotifications(
+    dependencies,
+    async (transaction, notifyUsers) => {
+      const asset = requireRecord(
+        await lockAsset(transaction, input.assetId),
+        'assetId',
       );
-    }
-    // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
-    if (isCapturedAfterClosing(capturedAt, event)) {
-      throw ApiError.fromFields('event_closed', {
-        eventId: `the event closed before capturedAt ${capturedAt}`,
-      });
-    }
+      const event = requireRecord(
+        await lockEventForShare(transaction, input.eventId),
+        'eventId',
+      );
 
-    const evidence = await listRatingEvidence(transaction, input.assetId);
-    await updateSafetyStatus(
-      transaction,
-      input.assetId,
-      computeSafetyStatus(evidence),
-      clock.now().toISOString(),
-    );
-    return { record, isCreated: true };
-  });
+      const record = await insertAssessment(transaction, {
+        ...input,
+        hazards: [...new Set(input.hazards)],
+        assessorId: actor.id,
+        capturedAt,
+        deviceCapturedAt: input.capturedAt,
+        isTimeUncertain: isUncertain,
+        arrivedAfterClosing: event.closedAt !== null,
+        syncedAt: requestTimes.receivedAt,
+      });
+      if (!record) {
+        const stored = await findAssessment(transaction, input.id);
+        return resolveRepeat(
+          stored?.assessorId === actor.id ? stored : undefined,
+        );
+      }
+      // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
+      if (isCapturedAfterClosing(capturedAt, event)) {
+        throw ApiError.fromFields('event_closed', {
+          eventId: `the event closed before capturedAt ${capturedAt}`,
+        });
+      }
+
+      const evidence = await listRatingEvidence(transaction, input.assetId);
+      await updateSafetyStatus(
+        transaction,
+        input.assetId,
+        computeSafetyStatus(evidence),
+        dependencies.clock.now().toISOString(),
+      );
+      if (record.rating === 'red' && asset.criticality === 'critical') {
+        const task = await recordRedRating(
+          dependencies,
+          transaction,
+          record,
+          asset.name,
+        );
+        await notifyUsers({ kind: 'redRating', task });
+      }
+      return { record, isCreated: true };
+    },
+  );
 }

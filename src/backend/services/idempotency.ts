@@ -6,6 +6,14 @@ export interface CreateResult<Row> {
   isCreated: boolean;
 }
 
+/** Throws 422 when `record` is undefined because its id belongs to another author or write. */
+export function requireOwnRecord<Row>(record: Row | undefined): Row {
+  if (record === undefined) {
+    throw ApiError.fromFields('id_in_use', { id: 'is already in use' });
+  }
+  return record;
+}
+
 /**
  * Answers a create whose id exists. `ownRecord` is the stored record when the
  * actor is its author, and undefined when it belongs to another user.
@@ -13,8 +21,5 @@ export interface CreateResult<Row> {
 export function resolveRepeat<Row>(
   ownRecord: Row | undefined,
 ): CreateResult<Row> {
-  if (ownRecord === undefined) {
-    throw ApiError.fromFields('id_in_use', { id: 'is already in use' });
-  }
-  return { record: ownRecord, isCreated: false };
+  return { record: requireOwnRecord(ownRecord), isCreated: false };
 }

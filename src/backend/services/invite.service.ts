@@ -14,7 +14,7 @@ import {
   findAccountByEmail,
   findAccountById,
   insertUser,
-  updatePasswordHash,
+  updateUser,
 } from '../models/user.model';
 import { limitFailures } from '../security/attempt-limits';
 import { generateInviteCode, hashInviteCode } from '../security/invite-code';
@@ -42,8 +42,8 @@ export async function createInvite(
   database: Database,
   userId: string,
   now: Date,
+  code: string = generateInviteCode(),
 ): Promise<Invite> {
-  const code = generateInviteCode();
   const expiresAt = new Date(now.getTime() + INVITE_LIFETIME_MS).toISOString();
   await upsertInvite(database, {
     userId,
@@ -97,7 +97,7 @@ async function redeemInvite(
     const { id } = requireEnabledUser(
       await findAccountById(transaction, invite.userId),
     );
-    const user = await updatePasswordHash(transaction, id, passwordHash);
+    const user = await updateUser(transaction, id, { passwordHash });
     await deleteUserSignIns(transaction, id);
     return createSignIn(transaction, user, now);
   });

@@ -19,9 +19,16 @@ import {
   insertPhoto,
   type NewPhoto,
 } from '../models/photo.model';
+import { lockTask } from '../models/task.model';
 import { validateImage } from '../storage/image';
 import { resolveRepeat, type CreateResult } from './idempotency';
-import { requireVisibleRecord } from './visibility';
+import { findAttribution } from './task-access';
+import { requireVisibleAssessment } from './visibility';
+
+const MAX_PHOTO_COUNTS: Record<Photo['ownerType'], number> = {
+  assessment: MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  task: 200,
+};
 
 export interface PhotoUpload extends PhotoInput {
   /** A file in `PhotoStore.uploadDirectory`. */
@@ -40,32 +47,49 @@ export async function getPhotoFile(
   return { contentType, content: await photoStore.readPhoto(storageKey, size) };
 }
 
-async function attachPhoto(
+/** Locks the photo's owner, checks that `actor` can add to it, and returns the columns that it determines. */
+async function lockPhotoOwner(
   transaction: Transaction,
   actor: User,
-  photo: NewPhoto,
-): Promise<CreateResult<Photo>> {
-  const { assessorId } = requireVisibleRecord(
+  { ownerType, ownerId, revision = null }: NewPhoto,
+): Promise<Partial<NewPhoto>> {
+  if (ownerType === 'task') {
+    const task = await lockTask(transaction, ownerId);
+    return requireRecord(
+      task && (await findAttribution(transaction, actor, task, revision)),
+      'ownerId',
+    );
+  }
+
+  const { assessorId } = requireVisibleAssessment(
     actor,
-    await lockAssessment(transaction, photo.ownerId),
+    await lockAssessment(transaction, ownerId),
     'ownerId',
   );
-
-  const record = await insertPhoto(transaction, photo);
-  if (!record) {
-    const stored = await findPhoto(transaction, photo.id);
-    return resolveRepeat(stored?.authorId === actor.id ? stored : undefined);
-  }
-  // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
   if (assessorId !== actor.id) {
     throw ApiError.fromFields('forbidden', {
       ownerId: 'only the author of the assessment can add photos',
     });
   }
-  const photoCount = await countPhotos(transaction, photo);
-  if (photoCount > MAX_RAPID_ASSESSMENT_PHOTO_COUNT) {
+  return { revision: null, taskUpdateId: null };
+}
+
+async function attachPhoto(
+  transaction: Transaction,
+  actor: User,
+  photo: NewPhoto,
+): Promise<CreateResult<Photo>> {
+  const ownerColumns = await lockPhotoOwner(transaction, actor, photo);
+  const record = await insertPhoto(transaction, { ...photo, ...ownerColumns });
+  if (!record) {
+    const stored = await findPhoto(transaction, photo.id);
+    return resolveRepeat(stored?.authorId === actor.id ? stored : undefined);
+  }
+  // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
+  const maxPhotoCount = MAX_PHOTO_COUNTS[photo.ownerType];
+  if ((await countPhotos(transaction, photo)) > maxPhotoCount) {
     throw ApiError.fromFields('photo_limit_reached', {
-      ownerId: `the assessment already has ${MAX_RAPID_ASSESSMENT_PHOTO_COUNT} photos`,
+      ownerId: `the ${photo.ownerType} already has ${maxPhotoCount} photos`,
     });
   }
   return { record, isCreated: true };

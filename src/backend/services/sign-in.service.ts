@@ -33,10 +33,14 @@ import { verifyPassword } from '../security/password';
 const SIGN_IN_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
 const REFRESH_TOKEN_BYTES = 32;
 
-/** What a transaction has stored for a sign-in. The access token is signed after it commits. */
-interface Grant {
+/** A user, and the sign-in through which they act. */
+export interface Session {
   user: User;
   signInId: string;
+}
+
+/** What a transaction has stored for a sign-in. The access token is signed after it commits. */
+interface Grant extends Session {
   refreshToken: string;
 }
 
@@ -168,10 +172,10 @@ export function revokeSignIn(
 }
 
 /** Reads the user on every call, so that a change of role or status applies at once. */
-export async function getUserByAccessToken(
+export async function getSessionByAccessToken(
   { database, accessTokenKey, clock }: Dependencies,
   accessToken: string,
-): Promise<User> {
+): Promise<Session> {
   const { signInId } = await verifyAccessToken(
     accessTokenKey,
     accessToken,
@@ -181,5 +185,5 @@ export async function getUserByAccessToken(
   if (!account?.isEnabled) {
     throw new ApiError('invalid_token', 'access token is revoked');
   }
-  return account.user;
+  return { user: account.user, signInId };
 }

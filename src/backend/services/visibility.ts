@@ -1,8 +1,8 @@
 import { hasPermission, type User } from '@standfast/domain';
 import { requireRecord } from '../api-error';
 
-/** For an asset, assessment or photo: one that `actor` may not read gets the 404 of a missing one. */
-export function requireVisibleRecord<Row>(
+/** An assessment that `actor` may not read gets the 404 of a missing one. */
+export function requireVisibleAssessment<Row>(
   actor: User,
   record: Row | undefined,
   fieldName?: string,

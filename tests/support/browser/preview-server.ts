@@ -1,4 +1,4 @@
-import type { Role, User } from '@standfast/domain';
+import { PUSH_SOCKET_PATH, type Role, type User } from '@standfast/domain';
 import express from 'express';
 import { LOOPBACK_HOST, PREVIEW_API_PATH } from '../../../dev/addresses';
 import { seedDatabase, type SeedResult } from '../../../dev/seed/seed-database';
@@ -25,16 +25,21 @@ export async function createPreviewServer(
     .get('/*path', (_request, response) =>
       response.sendFile('index.html', { root: buildDirectory }),
     );
-  const httpServer = await startHttpServer(app, {
-    host: LOOPBACK_HOST,
-    port: 0,
-  });
+  const httpServer = await startHttpServer(
+    app,
+    { host: LOOPBACK_HOST, port: 0 },
+    {
+      path: PREVIEW_API_PATH + PUSH_SOCKET_PATH,
+      listener: server.pushServer.handleUpgrade,
+    },
+  );
 
   return {
     ...server,
     previewUrl: httpServer.url,
     insertTestLogins: () => insertTestLogins(server.dependencies),
     insertSeed: () => seedDatabase(server.dependencies),
-    close: () => httpServer.close().finally(server.close),
+    close: () =>
+      server.pushServer.close().then(httpServer.close).finally(server.close),
   };
 }

@@ -1,0 +1,103 @@
+import {
+  correctDeviceTimestamp,
+  type RequestTimes,
+  type Task,
+  type TaskUpdate,
+  type TaskUpdateInput,
+  type User,
+} from '@standfast/domain';
+import { requireRecord } from '../api-error';
+import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
+import {
+  findTaskUpdate,
+  insertTaskUpdate,
+  type NewTaskUpdate,
+  type TaskUpdateKey,
+} from '../models/task-update.model';
+import { lockTask } from '../models/task.model';
+import { assertPermission } from '../security/authorization';
+import {
+  requireOwnRecord,
+  resolveRepeat,
+  type CreateResult,
+} from './idempotency';
+import { findAttribution } from './task-access';
+
+/** The context of a request that writes a `TaskUpdate`. */
+export interface TaskWrite {
+  transaction: Transaction;
+  actor: User;
+  requestTimes: RequestTimes;
+}
+
+/** `repeatedUpdate` is the stored update when the actor has sent this write before. */
+export async function lockTaskForWrite(
+  { transaction, actor }: TaskWrite,
+  key: Omit<TaskUpdateKey, 'authorId'>,
+  taskFieldName?: string,
+): Promise<{ task: Task; repeatedUpdate: TaskUpdate | undefined }> {
+  const task = requireRecord(
+    await lockTask(transaction, key.taskId),
+    taskFieldName,
+  );
+  const repeatedUpdate = await findTaskUpdate(transaction, {
+    ...key,
+    authorId: actor.id,
+  });
+  return { task, repeatedUpdate };
+}
+
+/** `update.createdAt` is a reading of the phone's clock. */
+export async function storeTaskUpdate(
+  { transaction, actor, requestTimes }: TaskWrite,
+  update: NewTaskUpdate,
+): Promise<TaskUpdate> {
+  const { timestamp, isUncertain } = correctDeviceTimestamp(
+    update.createdAt,
+    requestTimes,
+  );
+  return requireOwnRecord(
+    await insertTaskUpdate(transaction, {
+      ...update,
+      authorId: actor.id,
+      createdAt: timestamp,
+      deviceCreatedAt: update.createdAt,
+      isTimeUncertain: isUncertain,
+    }),
+  );
+}
+
+/** Stores a comment or progress note whatever the task's status: field work is never refused. */
+export function createTaskUpdate(
+  { database }: Dependencies,
+  actor: User,
+  { revision, ...input }: TaskUpdateInput,
+  requestTimes: RequestTimes,
+): Promise<CreateResult<TaskUpdate>> {
+  return runInTransaction(database, async transaction => {
+    const write = { transaction, actor, requestTimes };
+    const { task, repeatedUpdate } = await lockTaskForWrite(
+      write,
+      input,
+      'taskId',
+    );
+    if (repeatedUpdate) {
+      return resolveRepeat(repeatedUpdate);
+    }
+
+    const { contractorId, isGovernmentOnly } = requireRecord(
+      await findAttribution(transaction, actor, task, revision),
+      'taskId',
+    );
+    if (input.kind === 'progress') {
+      assertPermission(actor, 'performTasks');
+    }
+    const record = await storeTaskUpdate(write, {
+      ...input,
+      contractorId,
+      isGovernmentOnly,
+    });
+    return { record, isCreated: true };
+  });
+}
