@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/mobile/App';
 import { createDeviceSettingsStore } from './device/device-settings';
 import { createPreviewServices } from './device/preview-services';
+import { createSystemActivityStore } from './device/system-activity';
 import { PreviewLayout } from './PreviewLayout';
 
 const rootElement = document.getElementById('root');
@@ -10,9 +11,10 @@ if (rootElement === null) {
 }
 const root = createRoot(rootElement);
 const settings = createDeviceSettingsStore();
+const activity = createSystemActivityStore();
 
 root.render(
-  <PreviewLayout settings={settings}>
+  <PreviewLayout settings={settings} activity={activity}>
     <p className="phone-notice">
       This phone is open in another tab. Close that tab, or use a private window
       as a second phone.
@@ -24,8 +26,8 @@ root.render(
 // tab that holds this lock. The promise never settles: unloading releases the lock.
 void navigator.locks.request('preview-phone', () => {
   root.render(
-    <PreviewLayout settings={settings}>
-      <App services={createPreviewServices(settings)} />
+    <PreviewLayout settings={settings} activity={activity}>
+      <App services={createPreviewServices(settings, activity)} />
     </PreviewLayout>,
   );
   return new Promise<never>(() => undefined);

@@ -13,6 +13,7 @@ import { createI18n } from './locales/i18n';
 import { LINKING_OPTIONS, NAVIGATION_THEME } from './navigation/options';
 import { SessionGate } from './navigation/SessionGate';
 import { createSessionManager } from './services/auth/session-manager';
+import { runBackgroundSync } from './services/sync/background-sync';
 
 export function App({ services }: { services: DeviceServices }): ReactNode {
   const [i18n] = useState(createI18n);
@@ -23,6 +24,14 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
     void sessionManager.restoreSession();
     return () => void sessionManager.suspendSession();
   }, [sessionManager]);
+
+  useEffect(
+    () =>
+      services.backgroundFetch.subscribe(signal =>
+        runBackgroundSync(sessionManager, signal),
+      ),
+    [services, sessionManager],
+  );
 
   return (
     <GestureHandlerRootView>

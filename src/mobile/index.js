@@ -3,7 +3,9 @@ import './device/native/polyfills';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { registerHeadlessTask } from './device/native/background-fetch';
 import { createNativeServices } from './device/native/create-native-services';
+import { runHeadlessSync } from './services/sync/background-sync';
 
 const services = createNativeServices();
 
@@ -12,3 +14,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerHeadlessTask(signal => runHeadlessSync(services, signal));

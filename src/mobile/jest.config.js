@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@gorhom',
   '@kayahr',
+  '@notifee',
   '@react-navigation',
   '@shopify',
   'jose',

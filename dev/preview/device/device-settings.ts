@@ -12,6 +12,7 @@ export interface DeviceSettings {
   position: Position;
   isLocationGranted: boolean;
   isCameraGranted: boolean;
+  isNotificationGranted: boolean;
   /** A property of the build on a phone, so it takes effect at the next page load. */
   isMapAvailable: boolean;
 }
@@ -33,6 +34,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   position: DEFAULT_PHONE_POSITION,
   isLocationGranted: true,
   isCameraGranted: true,
+  isNotificationGranted: true,
   isMapAvailable: true,
 };
 

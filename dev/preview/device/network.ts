@@ -28,6 +28,27 @@ export function createHttpClient(settings: DeviceSettingsStore): AxiosInstance {
   });
 }
 
+/** The socket closes as soon as it is open and the phone has no signal. */
+export function createWebSocket(
+  settings: DeviceSettingsStore,
+  path: string,
+): WebSocket {
+  const socket = new WebSocket(
+    window.location.origin.replace(/^http/, 'ws') + PREVIEW_API_PATH + path,
+  );
+
+  function closeWithoutSignal(): void {
+    if (socket.readyState === socket.OPEN && !settings.getState().hasSignal) {
+      socket.close();
+    }
+  }
+
+  const unsubscribeFromSettings = settings.subscribe(closeWithoutSignal);
+  socket.addEventListener('open', closeWithoutSignal);
+  socket.addEventListener('close', unsubscribeFromSettings);
+  return socket;
+}
+
 export function createConnectivity(
   settings: DeviceSettingsStore,
 ): Connectivity {

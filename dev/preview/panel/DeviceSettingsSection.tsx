@@ -152,6 +152,18 @@ export function DeviceSettingsSection({
           />
         </SettingRow>
         <SettingRow
+          icon="bell-outline"
+          label="Notification permission"
+          description={describePermission(settings.isNotificationGranted)}
+        >
+          <Switch
+            value={settings.isNotificationGranted}
+            onChange={isNotificationGranted =>
+              store.setState({ isNotificationGranted })
+            }
+          />
+        </SettingRow>
+        <SettingRow
           icon="map-outline"
           label="Map available"
           description="Changing this restarts the app"

@@ -1,14 +1,18 @@
 import './panel.css';
 import type { ReactElement } from 'react';
 import type { DeviceSettingsStore } from '../device/device-settings';
+import type { SystemActivityStore } from '../device/system-activity';
 import logoUrl from '../logo.svg';
 import { DeviceSettingsSection } from './DeviceSettingsSection';
+import { SystemActivitySection } from './SystemActivitySection';
 import { TestLoginSection } from './TestLoginSection';
 
 export function Panel({
   settings,
+  activity,
 }: {
   settings: DeviceSettingsStore;
+  activity: SystemActivityStore;
 }): ReactElement {
   return (
     <aside className="panel" aria-label="Preview controls">
@@ -20,7 +24,10 @@ export function Panel({
         </div>
       </header>
       <div className="panel-sections">
-        <TestLoginSection />
+        <div className="panel-column">
+          <TestLoginSection />
+          <SystemActivitySection store={activity} />
+        </div>
         <DeviceSettingsSection store={settings} />
       </div>
       <footer>

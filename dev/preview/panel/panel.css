@@ -75,6 +75,12 @@
   padding: 20px 24px;
 }
 
+.panel-column {
+  display: grid;
+  align-content: start;
+  gap: 20px;
+}
+
 .panel-section-header {
   display: flex;
   justify-content: space-between;
@@ -114,6 +120,11 @@
 .panel-row-label {
   flex: 1;
   font: 15px/20px Inter-SemiBold;
+}
+
+.panel-url {
+  overflow-wrap: anywhere;
+  user-select: all;
 }
 
 .panel-icon {

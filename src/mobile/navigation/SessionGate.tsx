@@ -11,6 +11,7 @@ import {
   LaunchErrorScreen,
   LaunchScreen,
 } from '../screens/access/LaunchScreen';
+import { NotificationListener } from '../screens/inbox/NotificationListener';
 import { AccessNavigator } from './AccessNavigator';
 import { MainNavigator } from './MainNavigator';
 
@@ -23,6 +24,7 @@ function AccountGate(): ReactNode {
     <AccountContext value={account}>
       <BottomSheetModalProvider>
         <MainNavigator />
+        <NotificationListener />
       </BottomSheetModalProvider>
     </AccountContext>
   );

@@ -2,7 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Clock } from '@standfast/domain';
+import { Mutex } from 'async-mutex';
 import type { DeviceServices } from '../../../src/mobile/device/device-services';
+import { FakeBackgroundFetch } from './fake-background-fetch';
 import { FakeDeviceClock } from './fake-clock';
 import { FakeConnectivity } from './fake-connectivity';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
@@ -11,6 +13,8 @@ import { createFakeImageResizer, FakeImagePicker } from './fake-images';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
 import { createFakeSqlDriver, type FakeSqlDriver } from './fake-sql-driver';
 import { createFakeStorage } from './fake-storage';
+import { FakeSystemNotifications } from './fake-system-notifications';
+import { FakeWebSocket } from './fake-web-socket';
 
 /** `DeviceServices` for Vitest and Jest. It imports neither a test runner nor the backend. */
 export interface FakeDevice extends DeviceServices {
@@ -21,6 +25,8 @@ export interface FakeDevice extends DeviceServices {
   cacheFiles: FakeFileStore;
   geolocation: FakeGeolocation;
   imagePicker: FakeImagePicker;
+  systemNotifications: FakeSystemNotifications;
+  backgroundFetch: FakeBackgroundFetch;
   network: FakeNetwork;
   /** The arguments of `openUrl`, in order. */
   openedUrls: string[];
@@ -46,7 +52,9 @@ export function createFakeDevice({
   const openedUrls: string[] = [];
 
   return {
+    platform: 'android',
     httpClient: network.httpClient,
+    createWebSocket: () => new FakeWebSocket() as unknown as WebSocket,
     connectivity,
     sqlDriver,
     secureStorage: createFakeStorage(),
@@ -56,6 +64,9 @@ export function createFakeDevice({
     geolocation: new FakeGeolocation(),
     imagePicker: new FakeImagePicker(directory),
     imageResizer: createFakeImageResizer(directory),
+    systemNotifications: new FakeSystemNotifications(),
+    backgroundFetch: new FakeBackgroundFetch(),
+    sessionMutex: new Mutex(),
     MapView: null,
     openSettings: () => Promise.resolve(),
     async openUrl(url) {

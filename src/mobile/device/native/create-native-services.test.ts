@@ -7,6 +7,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   exists: async () => true,
 }));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 jest.mock('@op-engineering/op-sqlite', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -15,6 +18,7 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
 }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('react-native-background-fetch', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => ({}));
@@ -88,4 +92,33 @@ it('opens the system settings', async () => {
   await createNativeServices().openSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+describe('openUrl', () => {
+  it('passes the URL to the system', async () => {
+    await createNativeServices().openUrl('tel:0491570156');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:0491570156');
+  });
+
+  it('rejects when no app handles the URL', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler'));
+
+    await expect(createNativeServices().openUrl('sms:1')).rejects.toThrow(
+      'No handler',
+    );
+  });
+});
+
+it.each([
+  ['https://standfast.example.org', 'wss://standfast.example.org/push'],
+  ['https://example.org/api/', 'wss://example.org/api/push'],
+  ['http://localhost:4000', 'ws://localhost:4000/push'],
+])('with the API at %s, opens the socket at %s', (apiUrl, expectedUrl) => {
+  process.env.STANDFAST_API_URL = apiUrl;
+  globalThis.WebSocket = jest.fn();
+
+  createNativeServices().createWebSocket('/push');
+
+  expect(WebSocket).toHaveBeenCalledWith(expectedUrl);
 });

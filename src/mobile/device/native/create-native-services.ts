@@ -3,9 +3,12 @@ import {
   DocumentDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import axios from 'axios';
 import { Linking, Platform } from 'react-native';
+import { createI18n } from '../../locales/i18n';
 import type { DeviceServices } from '../device-services';
+import { createBackgroundFetch } from './background-fetch';
 import { getApiUrl, hasGoogleMapsApiKey } from './build-settings';
 import { createConnectivity } from './connectivity';
 import { createFileStore } from './file-store';
@@ -15,13 +18,18 @@ import { createImageResizer } from './image-resizer';
 import { NativeMapView } from './NativeMapView';
 import { createSecureStorage } from './secure-storage';
 import { createSqlDriver } from './sql-driver';
+import { createSystemNotifications } from './system-notifications';
 
 export function createNativeServices(): DeviceServices {
+  const apiUrl = getApiUrl();
+  const socketUrl = apiUrl.replace(/^http/, 'ws').replace(/\/$/, '');
   // Google Maps crashes the process without a key. Apple Maps needs none.
   const canDrawMap = Platform.OS === 'ios' || hasGoogleMapsApiKey();
 
   return {
-    httpClient: axios.create({ baseURL: getApiUrl() }),
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    httpClient: axios.create({ baseURL: apiUrl }),
+    createWebSocket: path => new WebSocket(socketUrl + path),
     connectivity: createConnectivity(),
     sqlDriver: createSqlDriver(),
     secureStorage: createSecureStorage(),
@@ -31,8 +39,14 @@ export function createNativeServices(): DeviceServices {
     geolocation: createGeolocation(),
     imagePicker: createImagePicker(),
     imageResizer: createImageResizer(),
+    systemNotifications: createSystemNotifications(createI18n().t),
+    backgroundFetch: createBackgroundFetch(),
+    sessionMutex: new Mutex(),
     MapView: canDrawMap ? NativeMapView : null,
     openSettings: () => Linking.openSettings(),
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
     clock: { now: () => new Date() },
   };
 }

@@ -27,9 +27,12 @@ export type SessionState =
 
 export interface SessionManager {
   store: StoreApi<SessionState>;
-  /** Resumes the stored sign-in, if any, without using the network. */
+  /**
+   * Waits for `device.sessionMutex`, then resumes the stored sign-in, if any,
+   * without using the network. Does nothing when that is already done.
+   */
   restoreSession: () => Promise<void>;
-  /** Releases the session's resources and keeps the sign-in for `restoreSession`. */
+  /** Closes the session, releases `device.sessionMutex` and keeps the sign-in for `restoreSession`. */
   suspendSession: () => Promise<void>;
   signIn: (input: LoginInput) => Promise<void>;
   acceptInvite: (input: InviteAcceptanceInput) => Promise<void>;
@@ -41,6 +44,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
   // Serialises state changes, so that a session is fully closed before the next opens.
   const mutex = new Mutex();
+  let releaseSessionMutex: (() => void) | null = null;
 
   function setState(state: SessionState): void {
     store.setState(state, true);
@@ -54,8 +58,21 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   async function closeSession(nextState: SessionState): Promise<void> {
     const session = findSession();
     await session?.stopNetworkActivity();
+    if (nextState.status === 'signedOut') {
+      // The next user of this phone must not see them.
+      await device.systemNotifications.cancelNotifications();
+    }
     setState(nextState);
     await session?.database.destroy();
+  }
+
+  async function suspendSession(): Promise<void> {
+    try {
+      await closeSession({ status: 'restoring' });
+    } finally {
+      releaseSessionMutex?.();
+      releaseSessionMutex = null;
+    }
   }
 
   async function revokeSession(
@@ -79,6 +96,12 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   }
 
   async function restoreSession(): Promise<void> {
+    const { status } = store.getState();
+    if (status === 'signedIn' || status === 'signedOut') {
+      return;
+    }
+    // The previous holder can rotate the refresh token, so it is read only after this.
+    releaseSessionMutex ??= await device.sessionMutex.acquire();
     try {
       const signIn = await findStoredSignIn(device.secureStorage);
       if (signIn) {
@@ -93,7 +116,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
 
   async function authenticateUser(url: string, data: object): Promise<void> {
     // A second tap on the sign-in button waits for the first, which may have succeeded.
-    if (findSession()) {
+    if (store.getState().status !== 'signedOut') {
       return;
     }
     const credentials = await requestCredentials(device.httpClient, {
@@ -103,11 +126,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     await startSession(await storeSignIn(device.secureStorage, credentials));
   }
 
-  async function signOut(): Promise<void> {
-    const session = findSession();
-    if (!session) {
-      return;
-    }
+  async function endSession(session: UserSession): Promise<void> {
     // Sync can requeue items, so it stops before they are counted.
     await session.stopNetworkActivity();
     const unsentCount = await countUnsentWork(session);
@@ -122,11 +141,26 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     }
   }
 
+  async function signOut(): Promise<void> {
+    const session = findSession();
+    if (!session) {
+      return;
+    }
+    try {
+      await endSession(session);
+    } catch (error) {
+      // A stopped session cannot sync again, so a user who is still signed in gets a new one.
+      if (findSession()) {
+        await closeSession({ status: 'restoring' }).finally(restoreSession);
+      }
+      throw error;
+    }
+  }
+
   return {
     store,
     restoreSession: () => mutex.runExclusive(restoreSession),
-    suspendSession: () =>
-      mutex.runExclusive(() => closeSession({ status: 'restoring' })),
+    suspendSession: () => mutex.runExclusive(suspendSession),
     signIn: input =>
       mutex.runExclusive(() => authenticateUser('/auth/login', input)),
     acceptInvite: input =>

@@ -1,6 +1,11 @@
 import { openUserDatabase } from '../../database/open-database';
 import type { DeviceServices } from '../../device/device-services';
 import { createApiClient } from '../api/api-client';
+import { registerDeviceToken } from '../notifications/device-token';
+import {
+  createPushConnection,
+  type PushConnection,
+} from '../notifications/push-connection';
 import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import type { SessionResources } from './session-resources';
 import type { StoredSignIn } from './stored-sign-in';
@@ -8,9 +13,11 @@ import { createTokenProvider, type RevocationCode } from './token-provider';
 
 export interface UserSession extends SessionResources {
   syncEngine: SyncEngine;
+  /** Not started by the session: a headless task ends too soon to need it. */
+  pushConnection: PushConnection;
   /** Returns the function that unsubscribes. */
   subscribeToDataChanges: (listener: () => void) => () => void;
-  /** Aborts all requests and waits for sync to stop. The database stays open. */
+  /** Aborts all requests, closes the socket and waits for sync to stop. The database stays open. */
   stopNetworkActivity: () => Promise<void>;
 }
 
@@ -41,16 +48,35 @@ export async function openUserSession(
     }),
     notifyDataChange: () => listeners.forEach(listener => listener()),
   };
-  const syncEngine = await createSyncEngine(resources);
+  const syncEngine = await createSyncEngine(resources).catch(
+    async (error: unknown) => {
+      await resources.database.destroy();
+      throw error;
+    },
+  );
+  const pushConnection = createPushConnection({
+    device,
+    tokenProvider,
+    onMessage({ type }) {
+      // On `ready`, the sync collects whatever was sent while there was no socket.
+      void syncEngine.requestSync();
+      if (type === 'ready') {
+        // After a failure, the next connection registers again.
+        registerDeviceToken(resources).catch(() => undefined);
+      }
+    },
+  });
 
   return {
     ...resources,
     syncEngine,
+    pushConnection,
     subscribeToDataChanges(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     async stopNetworkActivity() {
+      pushConnection.stop();
       abortController.abort();
       await syncEngine.stop();
       await tokenProvider.waitUntilIdle();

@@ -4,6 +4,8 @@ import { getFeedState } from '../../database/feed-state';
 import { requeueItems } from '../../database/queue';
 import { getErrorCode, NETWORK_ERROR_CODE } from '../api/request-errors';
 import type { SessionResources } from '../auth/session-resources';
+import { displayNewNotifications } from '../notifications/display-notifications';
+import { sendReadMarks } from '../notifications/read-marks';
 import { createCoalescingRunner } from './coalescing-runner';
 import { processQueue } from './process-queue';
 import { pullChanges, type DownloadProgress } from './pull-changes';
@@ -26,7 +28,7 @@ export interface SyncEngine {
   /** Syncs now, on every reconnection, every 30 s and when a retry is due. */
   start: () => void;
   stop: () => Promise<void>;
-  /** Sends the due records, then pulls. Never rejects, and does not wait for photos. */
+  /** Sends the due records, pulls, and displays new notifications. Never rejects, and does not wait for photos. */
   requestSync: () => Promise<void>;
   /** Like `requestSync`, but also sends the items that are waiting for a retry. */
   forceSync: () => Promise<void>;
@@ -70,6 +72,7 @@ export async function createSyncEngine(
     await pullChanges(session, downloadProgress =>
       store.setState({ downloadProgress }),
     );
+    await displayNewNotifications(session);
     await deleteExpiredItems(session);
 
     // A phone can report a connection throughout an outage, so this is also a reconnection.
@@ -79,6 +82,7 @@ export async function createSyncEngine(
     if (wasUnreachable) {
       void forceSync();
     }
+    await sendReadMarks(session);
   }
 
   async function uploadPhotos(signal: AbortSignal): Promise<void> {

@@ -1,0 +1,109 @@
+import type { UserNotification } from '@standfast/domain';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { LocalDatabase, Tables } from './tables';
+
+/** `isRead` includes a read mark that has not reached the server. */
+export type InboxEntry = UserNotification & { isRead: boolean };
+
+type StateFlag = 'is_displayed' | 'is_read';
+
+function lacksFlag(flag: StateFlag): RawBuilder<boolean> {
+  return sql`not exists (
+    select 1 from notification_states as state
+    where state.id = notifications.id and ${sql.ref(flag)} = 1
+  )`;
+}
+
+const IS_UNREAD = sql<boolean>`(read_at is null and ${lacksFlag('is_read')})`;
+
+function selectUnread(
+  database: LocalDatabase,
+): SelectQueryBuilder<Tables, 'notifications', object> {
+  return database.selectFrom('notifications').where(IS_UNREAD);
+}
+
+function parseNotification(row: { record: string }): UserNotification {
+  return JSON.parse(row.record) as UserNotification;
+}
+
+/** Newest first. */
+export async function listInboxEntries(
+  database: LocalDatabase,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<InboxEntry[]> {
+  const rows = await database
+    .selectFrom('notifications')
+    .select(['record', IS_UNREAD.as('is_unread')])
+    .orderBy('created_at', 'desc')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  return rows.map(row => ({
+    ...parseNotification(row),
+    isRead: !row.is_unread,
+  }));
+}
+
+export async function listUnreadIds(
+  database: LocalDatabase,
+): Promise<string[]> {
+  const rows = await selectUnread(database).select('id').execute();
+  return rows.map(row => row.id);
+}
+
+/** The unread notifications that this phone has not displayed, oldest first. */
+export async function listUndisplayedNotifications(
+  database: LocalDatabase,
+): Promise<UserNotification[]> {
+  const rows = await selectUnread(database)
+    .select('record')
+    .where(lacksFlag('is_displayed'))
+    .orderBy('created_at')
+    .execute();
+  return rows.map(parseNotification);
+}
+
+/** Null when the replica lacks the notification, or it was read on this phone. */
+export async function findUnopenedNotification(
+  database: LocalDatabase,
+  id: string,
+): Promise<UserNotification | null> {
+  const row = await database
+    .selectFrom('notifications')
+    .select('record')
+    .where('id', '=', id)
+    .where(lacksFlag('is_read'))
+    .executeTakeFirst();
+  return row ? parseNotification(row) : null;
+}
+
+/** The notifications that were read on this phone and are unread on the server. */
+export async function listUnsentReadIds(
+  database: LocalDatabase,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('notifications')
+    .innerJoin('notification_states as state', 'state.id', 'notifications.id')
+    .select('state.id')
+    .where('state.is_read', '=', 1)
+    .where('read_at', 'is', null)
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.id);
+}
+
+export async function setNotificationFlag(
+  database: LocalDatabase,
+  flag: StateFlag,
+  ids: string[],
+): Promise<void> {
+  // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
+  await sql`
+    insert into notification_states (id, ${sql.ref(flag)})
+    select value, 1 from json_each(${JSON.stringify(ids)})
+    where true
+    on conflict (id) do update set ${sql.ref(flag)} = 1
+  `.execute(database);
+}
