@@ -12,6 +12,9 @@ import {
 
 export const MAX_ATTACHED_PHOTO_COUNT = 30;
 
+/** The due date that the app proposes for a new task, in days from today. */
+export const DEFAULT_TASK_DURATION_DAYS = 7;
+
 /** In descending order of urgency. */
 export const TASK_PRIORITIES = ['urgent', 'high', 'normal', 'low'] as const;
 export type TaskPriority = (typeof TASK_PRIORITIES)[number];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTerritoryCalendar } from '../hooks/account';
 import { useDrafts } from '../hooks/assessments';
+import { useTaskDrafts } from '../hooks/tasks';
 import { formatTimestamp, joinDetails } from '../locales/formatters';
 import { useAppNavigation } from '../navigation/routes';
 import { IconTile } from './IconTile';
@@ -14,8 +15,9 @@ export function DraftsSection(): ReactNode {
   const navigation = useAppNavigation();
   const calendar = useTerritoryCalendar();
   const { data: drafts = [] } = useDrafts();
+  const { data: taskDrafts = [] } = useTaskDrafts();
 
-  if (drafts.length === 0) {
+  if (drafts.length + taskDrafts.length === 0) {
     return null;
   }
   return (
@@ -37,6 +39,20 @@ export function DraftsSection(): ReactNode {
             />
           ),
         )}
+        {taskDrafts.map(({ draft: { id, task, purpose }, updatedAt }) => (
+          <ListRow
+            key={id}
+            title={task.title}
+            subtitle={joinDetails(
+              t(`taskNote.${purpose}.title`),
+              formatTimestamp(t, updatedAt, calendar),
+            )}
+            leading={<IconTile icon="pencil-outline" tone="violet" />}
+            onPress={() =>
+              navigation.navigate('TaskNote', { taskId: task.id, purpose })
+            }
+          />
+        ))}
       </ListCard>
     </Section>
   );

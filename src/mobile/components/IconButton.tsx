@@ -10,6 +10,7 @@ const ICON_COLORS = {
   header: colors.textOnDark,
   floating: colors.primary,
   plain: colors.textSecondary,
+  tinted: colors.primaryDark,
 };
 
 interface IconButtonProps extends Action {
@@ -46,4 +47,5 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.headerControl },
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
   plain: { backgroundColor: 'transparent' },
+  tinted: { backgroundColor: colors.primaryTint },
 });

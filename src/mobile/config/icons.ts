@@ -5,6 +5,7 @@ import type {
   DisplayRating,
   EventType,
   Hazard,
+  TaskAction,
 } from '@standfast/domain';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -64,4 +65,16 @@ export const CRITICALITY_ICONS: Record<Criticality, IconName> = {
   critical: 'star',
   high: 'star-half-full',
   normal: 'star-outline',
+};
+
+export const TASK_ACTION_ICONS: Record<TaskAction, IconName> = {
+  allocate: 'send-outline',
+  accept: 'check-circle-outline',
+  decline: 'undo-variant',
+  start: 'play-circle-outline',
+  complete: 'camera-outline',
+  verify: 'check-decagram-outline',
+  reopen: 'restore',
+  recall: 'arrow-u-left-top',
+  cancel: 'close-circle-outline',
 };

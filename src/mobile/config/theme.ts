@@ -1,4 +1,8 @@
-import type { DisasterEvent, DisplayRating } from '@standfast/domain';
+import type {
+  DisasterEvent,
+  DisplayRating,
+  TaskStatus,
+} from '@standfast/domain';
 import type { TextStyle } from 'react-native';
 
 export const colors = {
@@ -102,6 +106,7 @@ export const typography = {
   chip: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  axis: { fontFamily: fonts.medium, fontSize: 11.5, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
@@ -161,4 +166,15 @@ export const RATING_CHART_COLORS: Record<DisplayRating, string> = {
 export const EVENT_STATUS_TONES: Record<DisasterEvent['status'], Tone> = {
   active: 'blue',
   closed: 'grey',
+};
+
+export const TASK_STATUS_TONES: Record<TaskStatus, Tone> = {
+  draft: 'grey',
+  allocated: 'blue',
+  accepted: 'blue',
+  inProgress: 'blue',
+  completed: 'violet',
+  verified: 'violet',
+  declined: 'yellow',
+  cancelled: 'grey',
 };

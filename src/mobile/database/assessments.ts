@@ -1,5 +1,5 @@
 import type { Assessment } from '@standfast/domain';
-import { listPhotos, type PhotoSummary } from './photos';
+import { listPhotos, type PhotoEntry } from './photos';
 import { listQueueItems } from './queue';
 import { OVERLAID_STATUSES, type QueueItemStatus } from './queue-item';
 import type { LocalDatabase } from './tables';
@@ -9,7 +9,7 @@ export interface AssessmentEntry extends Omit<
   'changeSequence' | 'deviceCapturedAt' | 'syncedAt'
 > {
   syncStatus: QueueItemStatus;
-  photos: PhotoSummary[];
+  photos: PhotoEntry[];
 }
 
 /**
@@ -22,7 +22,7 @@ export async function listAssetAssessments(
   userId: string,
 ): Promise<AssessmentEntry[]> {
   const items = await listQueueItems(database, {
-    kind: 'assessment',
+    kinds: ['assessment'],
     statuses: OVERLAID_STATUSES,
     assetId,
   });

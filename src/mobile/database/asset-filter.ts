@@ -9,6 +9,7 @@ import {
   type Timestamp,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildSearchConditions } from './search-terms';
 
 export interface EventScope {
   id: string;
@@ -56,25 +57,16 @@ function buildEventCondition(
   return sql`(
     ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
     or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id)
+    or exists (select 1 from tasks where asset_id = assets.id and event_id = ${eventId})
     or assets.id in (select asset_id from queue_items where payload ->> '$.eventId' = ${eventId})
   )`;
 }
 
-/** `search_text` omits the same punctuation, so "a0142" finds A-0142 and "marys" finds Mary’s. */
-function splitSearchTerms(searchText: string): string[] {
-  return searchText
-    .replace(/[-'’]/g, '')
-    .split(/\s+/)
-    .filter(term => term !== '');
-}
-
 export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
-  const { searchText = '', event, categories, criticalities, ratings } = filter;
+  const { searchText, event, categories, criticalities, ratings } = filter;
   const conditions = [
     sql`assets.archived = ${filter.isArchived ? 1 : 0}`,
-    ...splitSearchTerms(searchText).map(
-      term => sql`instr(assets.search_text, lower(${term})) > 0`,
-    ),
+    ...buildSearchConditions(sql`assets.search_text`, searchText),
   ];
   if (categories?.length) {
     conditions.push(sql`assets.category in (${sql.join(categories)})`);

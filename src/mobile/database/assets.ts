@@ -14,7 +14,7 @@ import {
 } from './asset-filter';
 import { findRecord } from './replica';
 import { getSafetyOverlay, type SafetyOverlay } from './safety-overlay';
-import type { LocalDatabase } from './tables';
+import type { LocalDatabase, PageRange } from './tables';
 
 /** Selects `columns` and `rating` from the matching assets, with the queue overlaid. */
 function buildAssetSelect(
@@ -49,11 +49,9 @@ export interface RatedAsset extends Asset {
   rating: DisplayRating;
 }
 
-export interface AssetPageOptions {
+export interface AssetPageOptions extends PageRange {
   /** Sorts by distance from this position, or by name when it is null. */
   origin: Position | null;
-  offset: number;
-  limit: number;
 }
 
 export async function listAssets(

@@ -1,11 +1,17 @@
 import { Kysely, sql } from 'kysely';
 import type { SqlDriver } from '../device/sql-driver';
 import { REPLICA_AND_QUEUE_STATEMENTS } from './migrations/001-replica-and-queue';
+import { TASK_STATEMENTS } from './migrations/002-tasks';
+import { NOTIFICATION_STATEMENTS } from './migrations/003-notifications';
 import { createSqliteDialect } from './sqlite-dialect';
 import type { LocalDatabase, Tables } from './tables';
 
 /** Append only. SQLite's `user_version` is the number of migrations applied. */
-const MIGRATIONS = [REPLICA_AND_QUEUE_STATEMENTS];
+const MIGRATIONS = [
+  REPLICA_AND_QUEUE_STATEMENTS,
+  TASK_STATEMENTS,
+  NOTIFICATION_STATEMENTS,
+];
 
 // Kysely's Migrator uses no transaction on SQLite, so an app that is killed during
 // a migration could not open its database again.

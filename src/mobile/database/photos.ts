@@ -1,39 +1,48 @@
 import type { Photo } from '@standfast/domain';
 import { listQueueItems } from './queue';
-import { OVERLAID_STATUSES } from './queue-item';
+import { OVERLAID_STATUSES, type QueueItemStatus } from './queue-item';
 import type { LocalDatabase } from './tables';
 
-export type PhotoSummary = Pick<
-  Photo,
-  'id' | 'ownerId' | 'width' | 'height' | 'takenAt'
->;
+/** What it takes to display a photo. */
+export type PhotoSummary = Pick<Photo, 'id' | 'width' | 'height' | 'takenAt'>;
+
+export interface PhotoEntry extends Omit<Photo, 'changeSequence' | 'authorId'> {
+  /** Null for a queued photo, whose author is the owner of the database. */
+  authorId: string | null;
+  syncStatus: QueueItemStatus;
+}
 
 /** The queued and the replicated photos of the given records, oldest first. */
 export async function listPhotos(
   database: LocalDatabase,
   ownerIds: string[],
-): Promise<PhotoSummary[]> {
+): Promise<PhotoEntry[]> {
   const items = await listQueueItems(database, {
-    kind: 'photo',
+    kinds: ['photo'],
     statuses: OVERLAID_STATUSES,
   });
-  const queuedPhotos = items
-    .map(item => item.payload)
-    .filter(photo => ownerIds.includes(photo.ownerId));
   const rows = await database
     .selectFrom('photos')
-    .select('record')
+    .select(['id', 'record'])
     .where('owner_id', 'in', ownerIds)
-    .where(
-      'id',
-      'not in',
-      queuedPhotos.map(photo => photo.id),
-    )
     .execute();
-  return [
-    ...rows.map(row => JSON.parse(row.record) as Photo),
-    ...queuedPhotos,
-  ].sort(
+
+  const replicatedPhotos = rows.map((row): PhotoEntry => ({
+    ...(JSON.parse(row.record) as Photo),
+    syncStatus: 'replicated',
+  }));
+  const queuedPhotos = items
+    .filter(
+      item =>
+        ownerIds.includes(item.payload.ownerId) &&
+        !rows.some(row => row.id === item.id),
+    )
+    .map((item): PhotoEntry => ({
+      ...item.payload,
+      authorId: null,
+      syncStatus: item.status,
+    }));
+  return [...replicatedPhotos, ...queuedPhotos].sort(
     (first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt),
   );
 }

@@ -1,12 +1,30 @@
-import type { AssessmentInput, PhotoInput, Timestamp } from '@standfast/domain';
+import type {
+  AssessmentInput,
+  AssigneeInput,
+  Photo,
+  PhotoInput,
+  Task,
+  TaskUpdateInput,
+  Timestamp,
+  TransitionInput,
+} from '@standfast/domain';
 
-export interface PhotoPayload extends PhotoInput {
+export interface AssessmentPayload extends AssessmentInput {
+  /** The `changeSequence` of the asset in the replica at the time of capture. */
+  assetSequence: number | null;
+}
+
+export interface PhotoPayload
+  extends PhotoInput, Pick<Photo, 'authorContractorId'> {
   byteCount: number;
 }
 
 /** `payload.id` is the device-made UUID of the record, and also identifies the queue item. */
 export type QueuedWrite =
-  | { kind: 'assessment'; payload: AssessmentInput }
+  | { kind: 'assessment'; payload: AssessmentPayload }
+  | { kind: 'transition'; payload: TransitionInput & { taskId: string } }
+  | { kind: 'assignment'; payload: AssigneeInput & { taskId: string } }
+  | { kind: 'taskUpdate'; payload: TaskUpdateInput }
   | { kind: 'photo'; payload: PhotoPayload };
 
 export type QueueItemKind = QueuedWrite['kind'];
@@ -25,8 +43,15 @@ export const OVERLAID_STATUSES: QueueItemStatus[] = [
   'confirmed',
 ];
 
+/** Stored with work on a task, because the task can leave the replica before that work is sent. */
+export type TaskReference = Pick<
+  Task,
+  'id' | 'assetId' | 'code' | 'title' | 'revision'
+>;
+
 export type NewQueueItem = QueuedWrite & {
   assetId: string;
+  task?: TaskReference;
   /** The items that the server must confirm before this one is sent. */
   dependencyIds: string[];
 };

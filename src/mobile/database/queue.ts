@@ -1,4 +1,4 @@
-import type { Timestamp } from '@standfast/domain';
+import type { Assessment, Timestamp } from '@standfast/domain';
 import { sql, type Selectable } from 'kysely';
 import {
   UNSENT_STATUSES,
@@ -7,6 +7,7 @@ import {
   type QueueItem,
   type QueueItemKind,
   type QueueItemStatus,
+  type TaskReference,
 } from './queue-item';
 import type { LocalDatabase, Tables } from './tables';
 
@@ -24,6 +25,8 @@ function parseQueueItem(row: Selectable<Tables['queue_items']>): QueueItem {
     id: row.id,
     sequence: row.sequence,
     assetId: row.asset_id,
+    task:
+      row.task === null ? undefined : (JSON.parse(row.task) as TaskReference),
     dependencyIds: JSON.parse(row.dependency_ids) as string[],
     status: row.status,
     attemptCount: row.attempt_count,
@@ -45,6 +48,7 @@ export async function insertQueueItems(
         kind: item.kind,
         payload: JSON.stringify(item.payload),
         asset_id: item.assetId,
+        task: item.task ? JSON.stringify(item.task) : null,
         dependency_ids: JSON.stringify(item.dependencyIds),
       })),
     )
@@ -53,29 +57,33 @@ export async function insertQueueItems(
 }
 
 interface QueueFilter<Kind> {
-  kind?: Kind;
+  kinds?: Kind[];
   statuses?: QueueItemStatus[];
   assetId?: string;
+  taskId?: string;
   attemptedBefore?: Timestamp;
 }
 
 /** In the order in which they were queued. */
 export async function listQueueItems<Kind extends QueueItemKind>(
   database: LocalDatabase,
-  { kind, statuses, assetId, attemptedBefore }: QueueFilter<Kind>,
+  { kinds, statuses, assetId, taskId, attemptedBefore }: QueueFilter<Kind>,
 ): Promise<Extract<QueueItem, { kind: Kind }>[]> {
   let query = database
     .selectFrom('queue_items')
     .selectAll()
     .orderBy('sequence');
-  if (kind) {
-    query = query.where('kind', '=', kind);
+  if (kinds) {
+    query = query.where('kind', 'in', kinds);
   }
   if (statuses) {
     query = query.where('status', 'in', statuses);
   }
   if (assetId) {
     query = query.where('asset_id', '=', assetId);
+  }
+  if (taskId) {
+    query = query.where(sql`task ->> '$.id'`, '=', taskId);
   }
   if (attemptedBefore) {
     query = query.where('last_attempt_at', '<', attemptedBefore);
@@ -87,7 +95,10 @@ export async function listQueueItems<Kind extends QueueItemKind>(
 /** Photos are sent apart from records, so that uploads never delay a rating. */
 export type QueueChannel = 'records' | 'photos';
 
-/** The first pending item after `afterSequence` that has no unsent dependency. */
+/**
+ * The first pending item after `afterSequence` that has no unsent dependency. Assessments
+ * of one asset also keep their order, but a failed one does not block the next.
+ */
 export async function findNextSendableItem(
   database: LocalDatabase,
   channel: QueueChannel,
@@ -105,6 +116,13 @@ export async function findNextSendableItem(
         join queue_items as dependency on dependency.id = dependency_id.value
         where dependency.status in (${sql.join(UNSENT_STATUSES)})
       )`,
+    )
+    .where(
+      sql<boolean>`not (item.kind = 'assessment' and exists (
+        select 1 from queue_items as earlier
+        where earlier.asset_id = item.asset_id and earlier.sequence < item.sequence
+          and earlier.kind = 'assessment' and earlier.status = 'pending'
+      ))`,
     )
     .orderBy('sequence')
     .limit(1)
@@ -147,15 +165,40 @@ export async function requeueItems(
     .execute();
 }
 
-export async function requeueFailedItem(
+/** Gives an unsent item new content, and makes it pending and due now. */
+export async function replaceQueuedWrite(
   database: LocalDatabase,
-  { payload }: QueuedWrite,
+  { kind, payload }: QueuedWrite,
 ): Promise<void> {
   await database
     .updateTable('queue_items')
-    .set({ ...UNATTEMPTED_COLUMNS, payload: JSON.stringify(payload) })
+    .set({ ...UNATTEMPTED_COLUMNS, kind, payload: JSON.stringify(payload) })
     .where('id', '=', payload.id)
-    .where('status', '=', 'failed')
+    .where('status', 'in', UNSENT_STATUSES)
+    .execute();
+}
+
+/** Orders the asset's assessments that were queued after `assessment` after its corrected time. */
+export async function advancePreviousRatedAt(
+  database: LocalDatabase,
+  { id, assetId, capturedAt }: Assessment,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set({
+      payload: sql`json_set(payload, '$.previousRatedAt', ${capturedAt})`,
+    })
+    .where('asset_id', '=', assetId)
+    .where('kind', '=', 'assessment')
+    .where(
+      'sequence',
+      '>',
+      database
+        .selectFrom('queue_items')
+        .select('sequence')
+        .where('id', '=', id),
+    )
+    .where(sql`coalesce(payload ->> '$.previousRatedAt', '')`, '<', capturedAt)
     .execute();
 }
 

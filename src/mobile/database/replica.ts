@@ -1,12 +1,20 @@
-import {
-  COLLECTION_NAMES,
-  type Changes,
-  type CollectionName,
-} from '@standfast/domain';
+import { type Changes, type CollectionName } from '@standfast/domain';
 import { sql } from 'kysely';
-import type { LocalDatabase } from './tables';
+import type { LocalDatabase, Tables } from './tables';
 
 export type ReplicaRecord<Name extends CollectionName> = Changes[Name][number];
+
+const TABLE_NAMES = {
+  users: 'users',
+  contractors: 'contractors',
+  events: 'events',
+  assets: 'assets',
+  assessments: 'assessments',
+  tasks: 'tasks',
+  taskUpdates: 'task_updates',
+  photos: 'photos',
+  notifications: 'notifications',
+} as const satisfies Record<CollectionName, keyof Tables>;
 
 /** Lower than every `changeSequence` that a server assigns. */
 const STALE_SEQUENCE = -1;
@@ -25,7 +33,7 @@ export async function upsertRecords<Name extends CollectionName>(
   }
   // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
   await sql`
-    insert into ${sql.table(collectionName)} (id, change_sequence, record)
+    insert into ${sql.table(TABLE_NAMES[collectionName])} (id, change_sequence, record)
     select value ->> '$.id', value ->> '$.changeSequence', value
     from json_each(${JSON.stringify(records)})
     where true
@@ -41,12 +49,23 @@ export async function getRecordsById<Name extends CollectionName>(
   ids: string[],
 ): Promise<Map<string, ReplicaRecord<Name>>> {
   const { rows } = await sql<{ id: string; record: string }>`
-    select id, record from ${sql.table(collectionName)}
+    select id, record from ${sql.table(TABLE_NAMES[collectionName])}
     where id in (select value from json_each(${JSON.stringify(ids)}))
   `.execute(database);
   return new Map(
     rows.map(row => [row.id, JSON.parse(row.record) as ReplicaRecord<Name>]),
   );
+}
+
+/** For the small collections, which need no paging. */
+export async function listRecords<Name extends 'users' | 'contractors'>(
+  database: LocalDatabase,
+  collectionName: Name,
+): Promise<ReplicaRecord<Name>[]> {
+  const { rows } = await sql<{ record: string }>`
+    select record from ${sql.table(TABLE_NAMES[collectionName])}
+  `.execute(database);
+  return rows.map(row => JSON.parse(row.record) as ReplicaRecord<Name>);
 }
 
 export async function findRecord<Name extends CollectionName>(
@@ -60,9 +79,9 @@ export async function findRecord<Name extends CollectionName>(
 
 /** A stale record stays readable, and any copy from the server replaces it. */
 export async function markRecordsStale(database: LocalDatabase): Promise<void> {
-  for (const collectionName of COLLECTION_NAMES) {
+  for (const tableName of Object.values(TABLE_NAMES)) {
     await database
-      .updateTable(collectionName)
+      .updateTable(tableName)
       .set({ change_sequence: STALE_SEQUENCE })
       .execute();
   }
@@ -71,9 +90,9 @@ export async function markRecordsStale(database: LocalDatabase): Promise<void> {
 export async function deleteStaleRecords(
   database: LocalDatabase,
 ): Promise<void> {
-  for (const collectionName of COLLECTION_NAMES) {
+  for (const tableName of Object.values(TABLE_NAMES)) {
     await database
-      .deleteFrom(collectionName)
+      .deleteFrom(tableName)
       .where('change_sequence', '=', STALE_SEQUENCE)
       .execute();
   }

@@ -11,7 +11,7 @@ export async function getSafetyOverlay(
   database: LocalDatabase,
 ): Promise<SafetyOverlay> {
   const items = await listQueueItems(database, {
-    kind: 'assessment',
+    kinds: ['assessment'],
     statuses: OVERLAID_STATUSES,
   });
   const assetsById = await getRecordsById(
@@ -29,7 +29,7 @@ export async function getSafetyOverlay(
     }
     // A rating that arrived after this assessment was saved may be the later one.
     // Only the server can order the two, so until it does the more severe applies.
-    const hasConcurrentRating = asset.ratedAt !== payload.previousRatedAt;
+    const hasConcurrentRating = asset.changeSequence !== payload.assetSequence;
     overlay[assetId] = applyAssessment(overlay[assetId] ?? asset, {
       ...payload,
       isTimeUncertain: isRejected || hasConcurrentRating,

@@ -36,6 +36,12 @@ export interface Tables {
     event_id: string;
     captured_at: string;
   }>;
+  tasks: WithGeneratedColumns<{ asset_id: string }>;
+  task_updates: WithGeneratedColumns<{ task_id: string }>;
+  notifications: WithGeneratedColumns<{
+    created_at: string;
+    read_at: string | null;
+  }>;
   photos: WithGeneratedColumns<{ owner_id: string }>;
   /** Has exactly one row. */
   feed_state: {
@@ -50,6 +56,7 @@ export interface Tables {
     kind: QueueItemKind;
     payload: string;
     asset_id: string;
+    task: string | null;
     dependency_ids: string;
     status: Generated<QueueItemStatus>;
     attempt_count: Generated<number>;
@@ -63,7 +70,27 @@ export interface Tables {
     content: string;
     updated_at: string;
   };
+  task_drafts: {
+    id: string;
+    task_id: string;
+    purpose: string;
+    content: string;
+    updated_at: string;
+  };
+  /** The tasks on which a queued change lost a conflict that the user has not yet acknowledged. */
+  task_conflicts: { task_id: string; task: string };
+  /** What this phone has done with each notification. */
+  notification_states: {
+    id: string;
+    is_displayed: Generated<number>;
+    is_read: Generated<number>;
+  };
 }
 
 /** A user's SQLite database, or a transaction on it. */
 export type LocalDatabase = Kysely<Tables>;
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}

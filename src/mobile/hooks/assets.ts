@@ -3,20 +3,17 @@ import {
   isGreenOlderThanEvent,
   isInEventArea,
   type Asset,
-  type DisasterEvent,
+  type DisplayRating,
   type Position,
   type RatingCounts,
 } from '@standfast/domain';
 import {
   keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { LOCAL_QUERY_KEY } from '../config/query-client';
+import { useTranslation } from 'react-i18next';
 import { useAccount } from '../contexts/AccountContext';
-import { useSession } from '../contexts/SessionContext';
 import type { AssetFilter } from '../database/asset-filter';
 import {
   countAssetsByRating,
@@ -27,16 +24,10 @@ import {
   type RatedAsset,
 } from '../database/assets';
 import { useActiveEvents, useEvent } from './account';
-import { useLocalQuery } from './local-queries';
-
-const DEFAULT_PAGE_SIZE = 40;
+import { useLocalPages, useLocalQuery } from './local-queries';
 
 /** An `AssetFilter` as the user sets it, with its event by id. */
 export type AssetCriteria = Omit<AssetFilter, 'event'> & { eventId?: string };
-
-export function hasCriteria(criteria: AssetCriteria): boolean {
-  return Object.values(criteria).flat().some(Boolean);
-}
 
 function useAssetFilter({ eventId, ...filter }: AssetCriteria): AssetFilter {
   const { territory } = useAccount();
@@ -57,32 +48,18 @@ export function useAsset(assetId: string): UseQueryResult<Asset | null> {
   );
 }
 
-function flattenPages(data: InfiniteData<RatedAsset[]>): RatedAsset[] {
-  return data.pages.flat();
-}
-
 /** Sorted by distance from `origin`, or by name when it is null. */
 export function useAssetPages(
   criteria: AssetCriteria,
   origin: Position | null,
-  pageSize = DEFAULT_PAGE_SIZE,
+  pageSize?: number,
 ): UseInfiniteQueryResult<RatedAsset[]> {
-  const { database } = useSession();
   const filter = useAssetFilter(criteria);
-  return useInfiniteQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'assetPages', filter, origin, pageSize],
-    queryFn: ({ pageParam }) =>
-      listAssets(database, filter, {
-        origin,
-        offset: pageParam,
-        limit: pageSize,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length < pageSize ? null : pages.length * pageSize,
-    select: flattenPages,
-    placeholderData: keepPreviousData,
-  });
+  return useLocalPages(
+    ['assetPages', filter, origin],
+    ({ database }, range) => listAssets(database, filter, { origin, ...range }),
+    pageSize,
+  );
 }
 
 export function useAssetPins(
@@ -111,12 +88,31 @@ export function useRatingCounts(
   );
 }
 
-/** The newest active event that covers the asset and started after its green rating. */
-export function useUncheckedEvent(asset: Asset): DisasterEvent | undefined {
-  const { territory } = useAccount();
-  return useActiveEvents().find(
+/** `rating` is present on an asset from a filtered list. */
+export type DisplayedAsset = Asset & { rating?: DisplayRating };
+
+export interface CurrentRating {
+  rating: DisplayRating;
+  label: string;
+  /** True for a green that is older than an active event covering the asset. It shows as grey. */
+  isOutdated: boolean;
+}
+
+export function useCurrentRating(asset: DisplayedAsset): CurrentRating {
+  const { t } = useTranslation();
+  const { utcOffsetMinutes } = useAccount().territory;
+  const newerEvent = useActiveEvents().find(
     event =>
       isInEventArea(asset, event) &&
-      isGreenOlderThanEvent(asset, event, territory.utcOffsetMinutes),
+      isGreenOlderThanEvent(asset, event, utcOffsetMinutes),
   );
+  if (newerEvent) {
+    return {
+      rating: 'unassessed',
+      label: t('assets.notCheckedSince', { eventName: newerEvent.name }),
+      isOutdated: true,
+    };
+  }
+  const rating = asset.rating ?? asset.latestRating ?? 'unassessed';
+  return { rating, label: t(`ratings.${rating}.label`), isOutdated: false };
 }

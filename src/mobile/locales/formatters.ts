@@ -4,9 +4,11 @@ import {
   getCompassDirection,
   getDistanceMetres,
   getTerritoryDate,
+  isTaskOverdue,
   type CalendarDate,
   type DisasterEvent,
   type Position,
+  type Task,
   type Timestamp,
 } from '@standfast/domain';
 import dayjs from 'dayjs';
@@ -107,4 +109,27 @@ export function formatEventStatus(
   return dayNumber < 1
     ? t('events.activeFrom', { date: formatDate(event.startDate) })
     : t('events.activeDay', { dayNumber });
+}
+
+/** For example, "due tomorrow" or "2 days overdue". */
+export function formatDueDate(
+  t: TFunction,
+  task: Pick<Task, 'status' | 'dueDate'>,
+  today: CalendarDate,
+): string {
+  const remainingDayCount = countDaysBetween(today, task.dueDate);
+  if (isTaskOverdue(task, today)) {
+    return t('tasks.due.overdue', { count: -remainingDayCount });
+  }
+  if (remainingDayCount === 0 || remainingDayCount === 1) {
+    return t(
+      remainingDayCount === 0 ? 'tasks.due.today' : 'tasks.due.tomorrow',
+    );
+  }
+  const dueDate = dayjs(task.dueDate);
+  return t('tasks.due.onDate', {
+    date: dueDate.isSame(today, 'year')
+      ? dueDate.format('ddd D MMM')
+      : formatDate(task.dueDate),
+  });
 }

@@ -5,14 +5,32 @@ import { PhotoViewerScreen } from '../screens/assessments/PhotoViewerScreen';
 import { RapidAssessmentScreen } from '../screens/assessments/RapidAssessmentScreen';
 import { AssetDetailScreen } from '../screens/assets/AssetDetailScreen';
 import { AssetFormScreen } from '../screens/assets/AssetFormScreen';
-import { AssetListScreen } from '../screens/assets/AssetListScreen';
+import {
+  AssetListScreen,
+  AssetPickerScreen,
+} from '../screens/assets/AssetListScreen';
 import { AreaPickerScreen } from '../screens/events/AreaPickerScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { EventFormScreen } from '../screens/events/EventFormScreen';
 import { EventListScreen } from '../screens/events/EventListScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { AssetLocationScreen } from '../screens/map/AssetLocationScreen';
 import { PinPickerScreen } from '../screens/map/PinPickerScreen';
+import { ContractorDetailScreen } from '../screens/people/ContractorDetailScreen';
+import { ContractorFormScreen } from '../screens/people/ContractorFormScreen';
+import { ContractorListScreen } from '../screens/people/ContractorListScreen';
+import { UserDetailScreen } from '../screens/people/UserDetailScreen';
+import { UserFormScreen } from '../screens/people/UserFormScreen';
+import { UserInviteScreen } from '../screens/people/UserInviteScreen';
+import { UserListScreen } from '../screens/people/UserListScreen';
 import { FailedItemScreen } from '../screens/profile/FailedItemScreen';
+import { PasswordFormScreen } from '../screens/profile/PasswordFormScreen';
+import { ProfileFormScreen } from '../screens/profile/ProfileFormScreen';
+import { BulkAllocationScreen } from '../screens/tasks/BulkAllocationScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
+import { TaskListScreen } from '../screens/tasks/TaskListScreen';
+import { TaskNoteScreen } from '../screens/tasks/TaskNoteScreen';
 import type { MainStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -31,6 +49,19 @@ export function MainNavigator(): ReactNode {
       />
       <Stack.Screen name="EventList" component={EventListScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="AssetPicker" component={AssetPickerScreen} />
+      <Stack.Screen name="TaskList" component={TaskListScreen} />
+      <Stack.Screen name="BulkAllocation" component={BulkAllocationScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="ContractorList" component={ContractorListScreen} />
+      <Stack.Screen
+        name="ContractorDetail"
+        component={ContractorDetailScreen}
+      />
+      <Stack.Screen name="UserList" component={UserListScreen} />
+      <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+      <Stack.Screen name="UserInvite" component={UserInviteScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="FailedItem" component={FailedItemScreen} />
       <Stack.Screen name="PinPicker" component={PinPickerScreen} />
       <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
@@ -49,6 +80,12 @@ export function MainNavigator(): ReactNode {
           component={RapidAssessmentScreen}
         />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="TaskNote" component={TaskNoteScreen} />
+        <Stack.Screen name="ContractorForm" component={ContractorFormScreen} />
+        <Stack.Screen name="UserForm" component={UserFormScreen} />
+        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+        <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -19,6 +19,7 @@ export const TAB_ICONS: Record<
     selected: 'office-building',
     unselected: 'office-building-outline',
   },
+  Tasks: { selected: 'clipboard-check', unselected: 'clipboard-check-outline' },
   Profile: { selected: 'account-circle', unselected: 'account-circle-outline' },
 };
 

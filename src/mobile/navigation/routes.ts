@@ -6,8 +6,16 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { AreaCircle, Position } from '@standfast/domain';
+import type {
+  AreaCircle,
+  Invitation,
+  Position,
+  Role,
+  Task,
+} from '@standfast/domain';
 import type { PhotoSummary } from '../database/photos';
+import type { TaskNotePurpose } from '../database/task-drafts';
+import type { TaskFilter } from '../database/task-filter';
 import type { AssetCriteria } from '../hooks/assets';
 
 export type AccessStackParams = {
@@ -20,6 +28,7 @@ export type TabParams = {
   Home: undefined;
   Map: undefined;
   Assets: undefined;
+  Tasks: undefined;
   Profile: undefined;
 };
 
@@ -27,6 +36,7 @@ export type TabParams = {
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AssetList: { criteria: AssetCriteria };
+  AssetPicker: { nextScreen: 'TaskForm' };
   AssetDetail: { assetId: string };
   AssetLocation: { assetId: string; recordedPosition?: Position };
   AssetForm: { assetId?: string; pickedPosition?: Position };
@@ -46,6 +56,23 @@ export type MainStackParams = {
   EventDetail: { eventId: string };
   EventForm: { eventId?: string; pickedCircle?: AreaCircle };
   AreaPicker: { initialCircle: AreaCircle | null };
+  TaskList: { filter: TaskFilter };
+  /** `declinedTask` is shown to the lead who declined it, although it has left their replica. */
+  TaskDetail: { taskId: string; declinedTask?: Task };
+  BulkAllocation: undefined;
+  TaskForm: { assetId: string; taskId?: string };
+  TaskNote: { taskId: string; purpose: TaskNotePurpose };
+  ContractorList: undefined;
+  ContractorDetail: { contractorId: string };
+  ContractorForm: { contractorId?: string };
+  UserList: undefined;
+  UserDetail: { userId: string };
+  /** `role` and `contractorId` are a new user's initial values. */
+  UserForm: { userId?: string; role?: Role; contractorId?: string };
+  UserInvite: { invitation: Invitation };
+  Inbox: undefined;
+  ProfileForm: undefined;
+  PasswordForm: undefined;
   FailedItem: { itemId: string };
 };
 

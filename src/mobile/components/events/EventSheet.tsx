@@ -35,10 +35,9 @@ export function EventSheet({
           tone: EVENT_STATUS_TONES[event.status],
         }))}
         selectedValues={selectedEventId === undefined ? [] : [selectedEventId]}
-        onPress={eventId => {
-          sheetProps.state.closeSheet();
-          onSelect(eventId);
-        }}
+        onPress={eventId =>
+          sheetProps.state.closeAndRun(() => onSelect(eventId))
+        }
       />
       {children}
     </Sheet>

@@ -10,7 +10,9 @@ import { SyncingScrollBody } from './SyncingScrollBody';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
-  renderRow: (item: Item) => ReactElement;
+  renderRow: (item: Item, previousItem: Item | undefined) => ReactElement;
+  /** True when each row draws its own card. */
+  hasSeparateCards?: boolean;
   /** Shown above the rows or the empty state. */
   notices: ReactNode;
   emptyState: ReactElement;
@@ -20,6 +22,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   renderRow,
+  hasSeparateCards = false,
   notices,
   emptyState,
 }: PagedListProps<Item>): ReactNode {
@@ -38,18 +41,24 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            index === 0 && styles.firstCell,
-            index === items.length - 1 && styles.lastCell,
-          ]}
-        >
-          {index > 0 && <Divider />}
-          {renderRow(item)}
-        </View>
-      )}
+      renderItem={({ item, index }) =>
+        hasSeparateCards ? (
+          <View style={styles.separateCard}>
+            {renderRow(item, items[index - 1])}
+          </View>
+        ) : (
+          <View
+            style={[
+              styles.cell,
+              index === 0 && styles.firstCell,
+              index === items.length - 1 && styles.lastCell,
+            ]}
+          >
+            {index > 0 && <Divider />}
+            {renderRow(item, items[index - 1])}
+          </View>
+        )
+      }
       ListHeaderComponent={
         <View style={styles.notices}>
           {notices}
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
   },
   notices: { gap: spacing.md },
+  separateCard: { gap: spacing.sm, paddingBottom: spacing.md },
   cell: {
     paddingHorizontal: spacing.lg,
     borderLeftWidth: 1,

@@ -29,6 +29,7 @@ interface PhotoFieldProps {
   photos: LocalPhoto[];
   maxCount: number;
   capture: PhotoCapture;
+  error?: string;
   onRemove: (photoId: string) => void;
 }
 
@@ -36,6 +37,7 @@ export function PhotoField({
   photos,
   maxCount,
   capture,
+  error,
   onRemove,
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function PhotoField({
   return (
     <FormField
       label={t('photos.title')}
+      error={error}
       hint={t('photos.countOfMax', { photoCount: photos.length, maxCount })}
     >
       <PhotoGrid

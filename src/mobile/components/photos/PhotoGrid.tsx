@@ -1,20 +1,24 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
+import { SelectionIndicator } from '../SelectionIndicator';
 import { Touchable } from '../Touchable';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface PhotoGridProps {
   photos: { id: string }[];
   columnCount: number;
-  onPressPhoto: (index: number) => void;
+  /** Makes each photo a checkbox. */
+  selectedIds?: string[];
+  onPressPhoto: (index: number, photoId: string) => void;
 }
 
 /** `children` are extra cells, shown before the photos. */
 export function PhotoGrid({
   photos,
   columnCount,
+  selectedIds,
   onPressPhoto,
   children,
 }: PropsWithChildren<PhotoGridProps>): ReactNode {
@@ -33,10 +37,20 @@ export function PhotoGrid({
             number: index + 1,
             total: photos.length,
           })}
-          onPress={() => onPressPhoto(index)}
+          role={selectedIds ? 'checkbox' : 'button'}
+          aria-checked={selectedIds?.includes(photo.id)}
+          onPress={() => onPressPhoto(index, photo.id)}
           style={cellStyle}
         >
           <PhotoThumbnail photoId={photo.id} />
+          {selectedIds && (
+            <View style={styles.checkbox}>
+              <SelectionIndicator
+                role="checkbox"
+                isSelected={selectedIds.includes(photo.id)}
+              />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -46,4 +60,11 @@ export function PhotoGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
+  checkbox: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.card,
+  },
 });

@@ -26,14 +26,6 @@ export function ConfirmSheet({
 }: PropsWithChildren<ConfirmSheetProps>): ReactNode {
   const { t } = useTranslation();
 
-  function confirmAction(): void {
-    // The button stays on screen while the sheet closes; a second tap does nothing.
-    if (state.isOpen) {
-      state.closeSheet();
-      onConfirm();
-    }
-  }
-
   return (
     <Sheet state={state} title={title}>
       <AppText color={colors.textSecondary}>{message}</AppText>
@@ -42,7 +34,7 @@ export function ConfirmSheet({
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
-          onPress={confirmAction}
+          onPress={() => state.closeAndRun(onConfirm)}
         />
         <Button
           label={cancelLabel ?? t('common.cancel')}

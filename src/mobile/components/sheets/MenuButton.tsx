@@ -41,10 +41,7 @@ export function MenuButton({
               title={label}
               subtitle={description}
               leading={<IconTile icon={icon} tone={tone} />}
-              onPress={() => {
-                sheet.closeSheet();
-                onPress();
-              }}
+              onPress={() => sheet.closeAndRun(onPress)}
             />
           ))}
         </View>

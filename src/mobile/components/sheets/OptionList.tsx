@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../config/icons';
-import { colors, sizes, spacing, type Tone } from '../../config/theme';
+import { sizes, spacing, type Tone } from '../../config/theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
+import { SelectionIndicator, type SelectionRole } from '../SelectionIndicator';
 import { Touchable } from '../Touchable';
-
-const INDICATOR_ICONS = {
-  radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },
-  checkbox: {
-    selected: 'checkbox-marked',
-    unselected: 'checkbox-blank-outline',
-  },
-} as const;
 
 export interface Option<Value> {
   value: Value;
@@ -24,7 +16,7 @@ export interface Option<Value> {
 }
 
 interface OptionListProps<Value> {
-  role: keyof typeof INDICATOR_ICONS;
+  role: SelectionRole;
   options: Option<Value>[];
   selectedValues: Value[];
   onPress: (value: Value) => void;
@@ -55,12 +47,7 @@ export function OptionList<Value>({
                 <AppText variant="caption">{description}</AppText>
               )}
             </View>
-            <Icon
-              name={
-                INDICATOR_ICONS[role][isSelected ? 'selected' : 'unselected']
-              }
-              color={isSelected ? colors.primary : colors.iconSecondary}
-            />
+            <SelectionIndicator role={role} isSelected={isSelected} />
           </Touchable>
         );
       })}

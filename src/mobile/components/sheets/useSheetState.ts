@@ -4,6 +4,8 @@ export interface SheetState {
   isOpen: boolean;
   openSheet: () => void;
   closeSheet: () => void;
+  /** Does nothing once the sheet is closing: its controls stay on screen until it has closed. */
+  closeAndRun: (runAction: () => void) => void;
 }
 
 export function useSheetState(): SheetState {
@@ -13,6 +15,12 @@ export function useSheetState(): SheetState {
       isOpen,
       openSheet: () => setIsOpen(true),
       closeSheet: () => setIsOpen(false),
+      closeAndRun(runAction) {
+        if (isOpen) {
+          setIsOpen(false);
+          runAction();
+        }
+      },
     }),
     [isOpen],
   );

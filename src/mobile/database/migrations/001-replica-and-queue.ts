@@ -79,6 +79,7 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
     error_code text
   )`,
   'create index queue_items_status on queue_items (status)',
+  'create index queue_items_asset on queue_items (asset_id)',
 
   `create table assessment_drafts (
     id text primary key,

@@ -6,9 +6,12 @@ import errors from './errors.json';
 import events from './events.json';
 import home from './home.json';
 import map from './map.json';
+import notifications from './notifications.json';
+import people from './people.json';
 import photos from './photos.json';
 import profile from './profile.json';
 import sync from './sync.json';
+import tasks from './tasks.json';
 import validation from './validation.json';
 
 export const en = {
@@ -20,8 +23,11 @@ export const en = {
   ...events,
   ...home,
   ...map,
+  ...notifications,
+  ...people,
   ...photos,
   ...profile,
   ...sync,
+  ...tasks,
   ...validation,
 };

@@ -19,9 +19,10 @@ import { Section } from '../../components/layout/Section';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RatingBanner } from '../../components/ratings/RatingBanner';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
+import { getSyncFlags } from '../../components/sync-flags';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useEvent, useTerritoryCalendar } from '../../hooks/account';
 import { useAssessment } from '../../hooks/assessments';
@@ -32,7 +33,6 @@ import {
   joinDetails,
 } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { getAssessmentFlags } from './assessment-flags';
 import { OutdatedRatingNotice } from './OutdatedRatingNotice';
 
 function AssessmentDetail({
@@ -70,16 +70,9 @@ function AssessmentDetail({
           hazards={assessment.hazards}
           restrictions={assessment.restrictions}
         />
-        {getAssessmentFlags(t, assessment).map(
-          ({ label, explanation, ...style }) => (
-            <Notice
-              key={label}
-              {...style}
-              title={label}
-              message={explanation}
-            />
-          ),
-        )}
+        {getSyncFlags(t, assessment).map(({ label, explanation, ...style }) => (
+          <Notice key={label} {...style} title={label} message={explanation} />
+        ))}
         {note !== '' && (
           <Section title={t('assessment.note')}>
             <Card>
@@ -89,17 +82,7 @@ function AssessmentDetail({
         )}
         {photos.length > 0 && (
           <Section title={t('photos.title')}>
-            <PhotoGrid
-              photos={photos}
-              columnCount={3}
-              onPressPhoto={initialIndex =>
-                navigation.navigate('PhotoViewer', {
-                  title: asset.name,
-                  photos,
-                  initialIndex,
-                })
-              }
-            />
+            <PhotoGallery title={asset.name} photos={photos} columnCount={3} />
           </Section>
         )}
         <Section title={t('common.details')}>

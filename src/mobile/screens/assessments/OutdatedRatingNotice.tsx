@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { RATING_ICONS } from '../../config/icons';
 import { RATING_TONES } from '../../config/theme';
-import { useUncheckedEvent } from '../../hooks/assets';
+import { useCurrentRating } from '../../hooks/assets';
 
 /** Prevents an earlier assessment's `rating` from being read as the asset's state today. */
 export function OutdatedRatingNotice({
@@ -15,10 +15,7 @@ export function OutdatedRatingNotice({
   rating: Rating;
 }): ReactNode {
   const { t } = useTranslation();
-  const uncheckedEvent = useUncheckedEvent(asset);
-  const currentRating = uncheckedEvent
-    ? 'unassessed'
-    : (asset.latestRating ?? 'unassessed');
+  const { rating: currentRating, label } = useCurrentRating(asset);
 
   if (currentRating === rating) {
     return null;
@@ -27,13 +24,7 @@ export function OutdatedRatingNotice({
     <Notice
       tone={RATING_TONES[currentRating]}
       icon={RATING_ICONS[currentRating]}
-      title={
-        uncheckedEvent
-          ? t('assets.notCheckedSince', { eventName: uncheckedEvent.name })
-          : t('assessment.outdated.title', {
-              rating: t(`ratings.${currentRating}.label`),
-            })
-      }
+      title={t('assessment.outdated.title', { rating: label })}
       message={t('assessment.outdated.message')}
     />
   );

@@ -6,22 +6,18 @@ import {
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetLoader } from '../../components/assets/AssetLoader';
+import { DraftFormScreen } from '../../components/drafts/DraftFormScreen';
 import { FieldError } from '../../components/forms/FieldError';
-import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { RecordLoader } from '../../components/layout/RecordLoader';
-import { Notice } from '../../components/Notice';
 import { PhotoField } from '../../components/photos/PhotoField';
 import type { AssessmentDraft } from '../../database/assessment-drafts';
 import { useEvent } from '../../hooks/account';
 import { useDraftEditor, useDraftState } from '../../hooks/draft-editor';
 import { useLocationRequest } from '../../hooks/location';
 import { usePhotoCapture } from '../../hooks/photos';
-import { joinDetails } from '../../locales/formatters';
 import type { ScreenProps } from '../../navigation/routes';
-import type { DraftEditor } from '../../services/assessments/draft-editor';
-import { DiscardDraftButton } from './DiscardDraftButton';
+import type { AssessmentEditor } from '../../services/assessments/draft-editor';
 import { EventField } from './EventField';
 import { FindingsFields } from './FindingsFields';
 import { PositionField } from './PositionField';
@@ -30,7 +26,7 @@ import { SaveAssessmentButton } from './SaveAssessmentButton';
 
 interface RapidAssessmentFormProps {
   asset: Asset;
-  editor: DraftEditor;
+  editor: AssessmentEditor;
   pickedPosition: Position | undefined;
 }
 
@@ -40,7 +36,7 @@ function RapidAssessmentForm({
   pickedPosition,
 }: RapidAssessmentFormProps): ReactNode {
   const { t } = useTranslation();
-  const { draft, autosaveStatus, errors } = useDraftState(editor, asset);
+  const { draft, errors } = useDraftState(editor, asset);
   const isEventActive = useEvent(draft.eventId)?.status === 'active';
   const capture = usePhotoCapture(
     MAX_RAPID_ASSESSMENT_PHOTO_COUNT - draft.photos.length,
@@ -72,26 +68,13 @@ function RapidAssessmentForm({
   }
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={t('assessment.types.rapid.label')}
-      subtitle={joinDetails(
-        asset.name,
-        autosaveStatus === 'saved' && t('drafts.savedInline'),
-      )}
-      trailing={
-        autosaveStatus !== 'untouched' && <DiscardDraftButton editor={editor} />
-      }
+      subject={asset.name}
+      editor={editor}
       submitCount={submitCount}
       footer={
         <>
-          {autosaveStatus === 'failed' && (
-            <Notice
-              tone="red"
-              icon="harddisk-remove"
-              title={t('drafts.notSaved')}
-              message={t('errors.device_error')}
-            />
-          )}
           <PositionStatus
             asset={asset}
             position={draft.position}
@@ -137,8 +120,7 @@ function RapidAssessmentForm({
         eventId={draft.eventId}
         onChange={eventId => updateDraft({ eventId })}
       />
-      <DiscardGuard hasUnsavedInput={autosaveStatus === 'failed'} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }
 

@@ -10,12 +10,12 @@ import { useAction } from '../../hooks/actions';
 import { useDraftState } from '../../hooks/draft-editor';
 import { useSyncProblem } from '../../hooks/sync';
 import { useAppNavigation } from '../../navigation/routes';
-import type { DraftEditor } from '../../services/assessments/draft-editor';
+import type { AssessmentEditor } from '../../services/assessments/draft-editor';
 import { AssetStatusBanner } from '../assets/AssetStatusBanner';
 
 interface SaveAssessmentButtonProps {
   asset: Asset;
-  editor: DraftEditor;
+  editor: AssessmentEditor;
   isBusy: boolean;
   /** Shows the form's errors, and returns true when it has none. */
   validateForm: () => boolean;

@@ -9,6 +9,7 @@ import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
 import { RatingPill } from '../../components/ratings/RatingPill';
+import { getSyncFlags } from '../../components/sync-flags';
 import { sizes } from '../../config/theme';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useTerritoryCalendar } from '../../hooks/account';
@@ -16,7 +17,6 @@ import { useAssetAssessments } from '../../hooks/assessments';
 import { useUserName } from '../../hooks/local-queries';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { getAssessmentFlags } from '../assessments/assessment-flags';
 
 function AssessmentRow({
   assessment,
@@ -50,7 +50,7 @@ function AssessmentRow({
       }
     >
       <RatingPill rating={assessment.rating} />
-      {getAssessmentFlags(t, assessment).map(flag => (
+      {getSyncFlags(t, assessment).map(flag => (
         <Pill key={flag.label} {...flag} />
       ))}
       {photos.length > 0 && (

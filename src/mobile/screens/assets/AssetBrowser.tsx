@@ -5,6 +5,7 @@ import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { AssetRow } from '../../components/assets/AssetRow';
 import { Chip } from '../../components/Chip';
 import { SearchField } from '../../components/forms/SearchField';
+import { hasCriteria } from '../../components/has-criteria';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { PagedList } from '../../components/layout/PagedList';
@@ -14,7 +15,6 @@ import { LocationNotice } from '../../components/LocationNotice';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useHasPermission } from '../../hooks/account';
 import {
-  hasCriteria,
   useAssetPages,
   useRatingCounts,
   type AssetCriteria,
@@ -28,12 +28,15 @@ interface AssetBrowserProps {
   exit: 'back' | 'none';
   initialCriteria?: AssetCriteria;
   notice?: ReactNode;
+  /** Makes the list a picker. */
+  onPick?: (assetId: string) => void;
 }
 
 export function AssetBrowser({
   exit,
   initialCriteria = {},
   notice,
+  onPick,
 }: AssetBrowserProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -60,7 +63,7 @@ export function AssetBrowser({
     <Screen>
       <ScreenHeader
         exit={exit}
-        title={t('tabs.Assets')}
+        title={t(onPick ? 'assets.choose' : 'tabs.Assets')}
         subtitle={
           counts
             ? t(isFiltered ? 'assets.foundCount' : 'assets.registerCount', {
@@ -69,7 +72,8 @@ export function AssetBrowser({
             : t('common.loading')
         }
         trailing={
-          canManageAssets && (
+          canManageAssets &&
+          !onPick && (
             <IconButton
               icon="plus"
               label={t('assets.add')}
@@ -109,7 +113,13 @@ export function AssetBrowser({
         // Remounting scrolls back to the top.
         key={JSON.stringify([criteria, isNearestFirst])}
         query={assetsQuery}
-        renderRow={asset => <AssetRow asset={asset} origin={origin} />}
+        renderRow={asset => (
+          <AssetRow
+            asset={asset}
+            origin={origin}
+            onPress={onPick && (() => onPick(asset.id))}
+          />
+        )}
         notices={
           <>
             {notice}

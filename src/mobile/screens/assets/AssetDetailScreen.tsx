@@ -25,6 +25,7 @@ import { AssessmentActions } from './AssessmentActions';
 import { AssessmentHistory } from './AssessmentHistory';
 import { AssetMenu } from './AssetMenu';
 import { AssetStatusBanner } from './AssetStatusBanner';
+import { AssetTasksSection } from './AssetTasksSection';
 
 function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const recentFix = useRecentFix();
   const canManageAssets = useHasPermission('manageAssets');
   const canCreateAssessments = useHasPermission('createAssessments');
+  const canReadRegister = useHasPermission('readRegister');
   const category = t(`categories.${asset.category}`);
 
   return (
@@ -74,7 +76,8 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           />
         </ListCard>
         <SyncNotice concern="staleRatings" />
-        <AssessmentHistory assetId={asset.id} />
+        <AssetTasksSection asset={asset} />
+        {canReadRegister && <AssessmentHistory assetId={asset.id} />}
         <Section title={t('common.details')}>
           <ListCard>
             <DetailRow label={t('assets.category')} value={category} />

@@ -12,3 +12,17 @@ export function AssetListScreen({
 }: ScreenProps<'AssetList'>): ReactNode {
   return <AssetBrowser exit="back" initialCriteria={route.params.criteria} />;
 }
+
+export function AssetPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'AssetPicker'>): ReactNode {
+  return (
+    <AssetBrowser
+      exit="back"
+      onPick={assetId =>
+        navigation.replace(route.params.nextScreen, { assetId })
+      }
+    />
+  );
+}

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { RatingBanner } from '../../components/ratings/RatingBanner';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useAssetAssessments } from '../../hooks/assessments';
-import { useUncheckedEvent } from '../../hooks/assets';
+import { useCurrentRating } from '../../hooks/assets';
 import { useUserName } from '../../hooks/local-queries';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
 
 export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const calendar = useTerritoryCalendar();
-  const uncheckedEvent = useUncheckedEvent(asset);
+  const { label, isOutdated } = useCurrentRating(asset);
   const { latestRating, ratedAt } = asset;
   const source = useAssetAssessments(asset.id).data?.find(
     assessment =>
@@ -28,11 +28,11 @@ export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
     );
   }
   const time = formatTimestamp(t, ratedAt, calendar);
-  if (uncheckedEvent) {
+  if (isOutdated) {
     return (
       <RatingBanner
         rating="unassessed"
-        title={t('assets.notCheckedSince', { eventName: uncheckedEvent.name })}
+        title={label}
         details={t('assets.lastRatedSafe', { time })}
       />
     );

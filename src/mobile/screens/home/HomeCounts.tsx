@@ -1,33 +1,42 @@
-import { sumRatingCounts } from '@standfast/domain';
+import { OPEN_TASK_STATUSES } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountCard } from '../../components/CountCard';
 import { colors, tones } from '../../config/theme';
-import { useRatingCounts } from '../../hooks/assets';
+import { useAccount } from '../../contexts/AccountContext';
+import type { TaskFilter } from '../../database/task-filter';
 import { useQueueEntries } from '../../hooks/sync';
+import { useTaskCount } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function HomeCounts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: counts } = useRatingCounts({});
+  const { contractor, selectedEvent } = useAccount();
+  // A firm's own work is never hidden by the event that happens to be picked.
+  const openFilter: TaskFilter = {
+    statuses: OPEN_TASK_STATUSES,
+    eventId: contractor ? undefined : selectedEvent?.id,
+  };
+  const overdueFilter = { ...openFilter, isOverdue: true };
+  const { data: openCount } = useTaskCount(openFilter);
+  const { data: overdueCount } = useTaskCount(overdueFilter);
   const { data: queueEntries } = useQueueEntries();
   return (
     <CountCard
       items={[
         {
-          label: t('home.inRegister'),
-          count: counts && sumRatingCounts(counts),
-          onPress: () => navigation.navigate('AssetList', { criteria: {} }),
+          label: t('home.openTasks'),
+          count: openCount,
+          onPress: () =>
+            navigation.navigate('TaskList', { filter: openFilter }),
         },
         {
-          label: t('home.unsafeNow'),
-          count: counts?.red,
+          label: t('home.overdue'),
+          count: overdueCount,
           alertColor: colors.danger,
           onPress: () =>
-            navigation.navigate('AssetList', {
-              criteria: { ratings: ['red'] },
-            }),
+            navigation.navigate('TaskList', { filter: overdueFilter }),
         },
         {
           label: t('home.unsynced'),

@@ -3,23 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DraftsSection } from '../../components/DraftsSection';
-import { EmptyState } from '../../components/EmptyState';
 import { EventProgressCard } from '../../components/events/EventProgressCard';
 import { Screen } from '../../components/layout/Screen';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { SyncNotice } from '../../components/SyncNotice';
+import { NothingAssigned } from '../../components/tasks/NothingAssigned';
+import { TaskConflictNotices } from '../../components/tasks/TaskConflictNotices';
 import { UserIdentity } from '../../components/UserIdentity';
 import { colors, spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { joinDetails } from '../../locales/formatters';
+import { InboxButton } from '../inbox/InboxButton';
+import { ContractorWork } from './ContractorWork';
 import { CriticalAssetsSection } from './CriticalAssetsSection';
+import { DecisionsSection } from './DecisionsSection';
 import { EventPicker } from './EventPicker';
 import { FailedItemsNotice } from './FailedItemsNotice';
 import { HomeCounts } from './HomeCounts';
 import { HomeTiles } from './HomeTiles';
 import { ManageSection } from './ManageSection';
 import { NextToAssessSection } from './NextToAssessSection';
+import { SetupSection } from './SetupSection';
 
 /** How far the header's colour extends behind the count card. */
 const HEADER_OVERLAP = 48;
@@ -27,10 +32,9 @@ const HEADER_OVERLAP = 48;
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { user, contractor, selectedEvent } = useAccount();
-  const canReadRegister = useHasPermission('readRegister');
-  const canManageEvents = useHasPermission('manageEvents');
-  const event = canReadRegister ? selectedEvent : null;
+  const { user, contractor, selectedEvent: event } = useAccount();
+  const canManageTasks = useHasPermission('manageTasks');
+  const canManageUsers = useHasPermission('manageUsers');
 
   return (
     <Screen>
@@ -39,6 +43,7 @@ export function HomeScreen(): ReactNode {
           displayName={user.displayName}
           details={joinDetails(t(`roles.${user.role}`), contractor?.name)}
         />
+        <InboxButton />
       </View>
       <SyncingScrollBody contentContainerStyle={styles.body}>
         <View style={styles.eventPanel}>
@@ -46,24 +51,24 @@ export function HomeScreen(): ReactNode {
         </View>
         <HomeCounts />
         <FailedItemsNotice />
+        <TaskConflictNotices />
         <SyncNotice concern="queuedWork" />
         <HomeTiles />
-        {event && <EventProgressCard eventId={event.id} />}
+        {canManageUsers && <SetupSection />}
+        {event && canManageTasks && <EventProgressCard eventId={event.id} />}
         <DraftsSection />
-        {event?.status === 'active' && user.role === 'assessor' && (
-          <NextToAssessSection eventId={event.id} />
-        )}
-        {event && canManageEvents && (
+        {canManageTasks && <DecisionsSection />}
+        {event && canManageTasks && (
           <CriticalAssetsSection eventId={event.id} />
         )}
-        {canManageEvents && <ManageSection />}
-        {!event && !canManageEvents && (
-          <EmptyState
-            icon="clipboard-check-outline"
-            title={t('home.nothingAssigned.title')}
-            message={t('home.nothingAssigned.message')}
-          />
-        )}
+        {canManageTasks && <ManageSection />}
+        {user.role === 'assessor' &&
+          (event?.status === 'active' ? (
+            <NextToAssessSection eventId={event.id} />
+          ) : (
+            <NothingAssigned />
+          ))}
+        {contractor && <ContractorWork />}
       </SyncingScrollBody>
     </Screen>
   );
@@ -71,6 +76,9 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     backgroundColor: colors.primary,

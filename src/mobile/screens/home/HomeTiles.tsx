@@ -9,7 +9,7 @@ import { spacing } from '../../config/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { TAB_ICONS } from '../../navigation/TabBar';
 
-const TILE_TABS = ['Map', 'Assets'] as const;
+const TILE_TABS = ['Map', 'Assets', 'Tasks'] as const;
 
 export function HomeTiles(): ReactNode {
   const { t } = useTranslation();

@@ -1,16 +1,13 @@
 import { sumRatingCounts } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasCriteria } from '../../components/has-criteria';
 import { Card } from '../../components/layout/Card';
 import { TitleRow } from '../../components/layout/TitleRow';
 import { QueryView } from '../../components/QueryView';
 import { RatingDistribution } from '../../components/ratings/RatingDistribution';
 import { TextButton } from '../../components/TextButton';
-import {
-  hasCriteria,
-  useRatingCounts,
-  type AssetCriteria,
-} from '../../hooks/assets';
+import { useRatingCounts, type AssetCriteria } from '../../hooks/assets';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function MapLegend({

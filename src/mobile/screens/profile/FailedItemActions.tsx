@@ -23,6 +23,10 @@ export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
     entry.kind === 'assessment' &&
     entry.errorCode === 'event_closed' &&
     activeEvents.length > 0;
+  const subject =
+    entry.kind === 'assessment' || entry.kind === 'photo'
+      ? entry.kind
+      : 'change';
   const closeOnSuccess = { onSuccess: () => navigation.goBack() };
 
   return (
@@ -63,8 +67,8 @@ export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
       </ButtonRow>
       <ConfirmSheet
         state={discardSheet}
-        title={t(`failedItem.discard.${entry.kind}.title`)}
-        message={t(`failedItem.discard.${entry.kind}.message`)}
+        title={t(`failedItem.discard.${subject}.title`)}
+        message={t(`failedItem.discard.${subject}.message`)}
         confirmLabel={t('failedItem.discard.confirm')}
         cancelLabel={t('failedItem.discard.keep')}
         isDestructive

@@ -31,6 +31,23 @@ function EntryContent({ entry }: { entry: QueueEntry }): ReactNode {
   switch (entry.kind) {
     case 'photo':
       return <PhotoThumbnail photoId={entry.id} />;
+    case 'transition':
+    case 'assignment':
+    case 'taskUpdate':
+      return (
+        <ListCard>
+          <ListRow
+            title={joinDetails(entry.task?.code, entry.task?.title)}
+            subtitle={'text' in entry.payload ? entry.payload.text : undefined}
+            leading={<IconTile icon="clipboard-check-outline" tone="blue" />}
+            onPress={() =>
+              navigation.navigate('TaskDetail', {
+                taskId: entry.payload.taskId,
+              })
+            }
+          />
+        </ListCard>
+      );
     case 'assessment':
       return (
         <ListCard>

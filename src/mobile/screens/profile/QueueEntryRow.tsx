@@ -14,6 +14,14 @@ export function getEntryTitle(t: TFunction, entry: QueueEntry): string {
   switch (entry.kind) {
     case 'assessment':
       return t(`assessment.types.${entry.payload.type}.label`);
+    case 'transition':
+      return t('queue.transition', {
+        status: t(`taskStatuses.${entry.payload.toStatus}`),
+      });
+    case 'assignment':
+      return t('queue.assignment');
+    case 'taskUpdate':
+      return t(`queue.${entry.payload.kind}`);
     case 'photo':
       return t('photos.numbered', {
         number: entry.photoIds.indexOf(entry.id) + 1,
@@ -59,7 +67,7 @@ export function QueueEntryRow({
     <ListRow
       title={getEntryTitle(t, entry)}
       subtitle={joinDetails(
-        entry.assetName,
+        entry.task?.title ?? entry.assetName,
         isPhoto && formatFileSize(entry.payload.byteCount),
       )}
       leading={

@@ -34,13 +34,24 @@ export function findNewWarnings(
   const hazards = status.hazards.filter(
     hazard => !knownHazards.includes(hazard),
   );
-  const restrictions =
-    status.restrictions === draft.knownWarnings.restrictions
-      ? ''
-      : status.restrictions;
+  const knownLines =
+    `${draft.knownWarnings.restrictions}\n${draft.restrictions}`.split('\n');
+  const restrictions = status.restrictions
+    .split('\n')
+    .filter(line => !knownLines.includes(line))
+    .join('\n');
   return hazards.length > 0 || restrictions !== ''
     ? { hazards, restrictions }
     : null;
+}
+
+function appendWarnings(first: Warnings, second: Warnings): Warnings {
+  return {
+    hazards: [...first.hazards, ...second.hazards],
+    restrictions: [first.restrictions, second.restrictions]
+      .filter(Boolean)
+      .join('\n'),
+  };
 }
 
 /** The changes to `draft` that add `warnings` to its own. */
@@ -49,13 +60,7 @@ export function mergeWarnings(
   warnings: Warnings,
 ): Partial<AssessmentDraft> {
   return {
-    hazards: [...draft.hazards, ...warnings.hazards],
-    restrictions: [draft.restrictions, warnings.restrictions]
-      .filter(Boolean)
-      .join('\n'),
-    knownWarnings: {
-      hazards: [...draft.knownWarnings.hazards, ...warnings.hazards],
-      restrictions: warnings.restrictions || draft.knownWarnings.restrictions,
-    },
+    ...appendWarnings(draft, warnings),
+    knownWarnings: appendWarnings(draft.knownWarnings, warnings),
   };
 }

@@ -26,8 +26,8 @@ async function getCaptureTime(
   now: Date,
 ): Promise<Timestamp> {
   const items = await listQueueItems(database, {
-    kind: 'assessment',
-    statuses: ['pending'],
+    kinds: ['assessment'],
+    statuses: ['pending', 'confirmed'],
     assetId,
   });
   const earliestTimesMs = items.map(
@@ -52,6 +52,9 @@ export async function submitAssessment(
       ownerId: id,
       lat: position.lat,
       lng: position.lng,
+      revision: null,
+      taskUpdateId: null,
+      authorContractorId: null,
     },
     assetId,
     dependencyIds: [id],
@@ -73,6 +76,7 @@ export async function submitAssessment(
         session.device.clock.now(),
       ),
       previousRatedAt: asset?.ratedAt ?? null,
+      assetSequence: asset?.changeSequence ?? null,
     };
     await insertQueueItems(transaction, [
       { kind: 'assessment', payload, assetId, dependencyIds: [] },

@@ -1,7 +1,7 @@
 import {
   deleteQueueItems,
   listQueueItems,
-  requeueFailedItem,
+  replaceQueuedWrite,
 } from '../../database/queue';
 import {
   UNSENT_STATUSES,
@@ -33,7 +33,7 @@ export async function retryFailedItem(
   session: UserSession,
   write: QueuedWrite,
 ): Promise<void> {
-  await requeueFailedItem(session.database, write);
+  await replaceQueuedWrite(session.database, write);
   session.notifyDataChange();
   void session.syncEngine.requestSync();
 }

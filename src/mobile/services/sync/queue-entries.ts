@@ -1,3 +1,4 @@
+import type { Photo } from '@standfast/domain';
 import { listPhotos } from '../../database/photos';
 import { listQueueItems } from '../../database/queue';
 import { UNSENT_STATUSES, type QueueItem } from '../../database/queue-item';
@@ -7,14 +8,15 @@ import type { SessionResources } from '../auth/session-resources';
 /** An unsent queue item, with what the user needs to recognise it. */
 export type QueueEntry = QueueItem & {
   assetName: string | null;
-  /** The photos of the item's assessment, in order, whether sent or not. */
+  /** The photos that were saved with the item, in order, whether sent or not. */
   photoIds: string[];
   /** True when an item that this one depends on has failed. */
   isBlocked: boolean;
 };
 
-function getPhotoOwnerId(item: QueueItem): string {
-  return item.kind === 'photo' ? item.payload.ownerId : item.id;
+/** The id of the assessment or task update that a photo was saved with. */
+function getParentId(photo: Pick<Photo, 'ownerId' | 'taskUpdateId'>): string {
+  return photo.taskUpdateId ?? photo.ownerId;
 }
 
 export async function listQueueEntries({
@@ -27,7 +29,11 @@ export async function listQueueEntries({
     items.map(item => item.assetId),
   );
   const photos = await listPhotos(database, [
-    ...new Set(items.map(getPhotoOwnerId)),
+    ...new Set(
+      items.flatMap(item =>
+        item.kind === 'photo' ? item.payload.ownerId : [],
+      ),
+    ),
   ]);
   const failedIds = new Set(
     items.filter(item => item.status === 'failed').map(item => item.id),
@@ -37,7 +43,11 @@ export async function listQueueEntries({
     ...item,
     assetName: assetsById.get(item.assetId)?.name ?? null,
     photoIds: photos
-      .filter(photo => photo.ownerId === getPhotoOwnerId(item))
+      .filter(
+        photo =>
+          getParentId(photo) ===
+          (item.kind === 'photo' ? getParentId(item.payload) : item.id),
+      )
       .map(photo => photo.id),
     isBlocked: item.dependencyIds.some(id => failedIds.has(id)),
   }));

@@ -2,12 +2,24 @@ import {
   assessmentSchema,
   photoInputSchema,
   photoSchema,
+  taskReceiptSchema,
+  taskUpdateSchema,
 } from '@standfast/domain';
-import type { AttemptResult } from '../../database/queue';
-import type { PhotoPayload, QueueItem } from '../../database/queue-item';
+import type { z } from 'zod';
+import {
+  advancePreviousRatedAt,
+  type AttemptResult,
+} from '../../database/queue';
+import type {
+  AssessmentPayload,
+  PhotoPayload,
+  QueuedWrite,
+  QueueItem,
+} from '../../database/queue-item';
 import { getErrorCode, isRejection } from '../api/request-errors';
 import type { SessionResources } from '../auth/session-resources';
 import { getLocalPhotoPath } from '../photos/photo-files';
+import { resolveTaskConflict } from '../tasks/task-conflicts';
 
 /** Enough for a 400 KB photo at 6 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 600_000;
@@ -44,26 +56,75 @@ async function uploadPhoto(
   return CONFIRMED;
 }
 
-/** Never rejects: every outcome is the item's next status. */
-export async function sendItem(
+async function postAssessment(
+  { apiClient, database }: SessionResources,
+  payload: AssessmentPayload,
+): Promise<AttemptResult> {
+  const assessment = await apiClient.requestJson(
+    { method: 'POST', url: '/assessments', data: payload },
+    assessmentSchema,
+  );
+  await advancePreviousRatedAt(database, assessment);
+  return CONFIRMED;
+}
+
+function sendWrite(
+  session: SessionResources,
+  write: QueuedWrite,
+): Promise<AttemptResult> {
+  async function postPayload(
+    url: string,
+    responseSchema: z.ZodType,
+  ): Promise<AttemptResult> {
+    await session.apiClient.requestJson(
+      { method: 'POST', url, data: write.payload },
+      responseSchema,
+    );
+    return CONFIRMED;
+  }
+
+  switch (write.kind) {
+    case 'assessment':
+      return postAssessment(session, write.payload);
+    case 'transition':
+      return postPayload(
+        `/tasks/${write.payload.taskId}/transition`,
+        taskReceiptSchema,
+      );
+    case 'assignment':
+      return postPayload(
+        `/tasks/${write.payload.taskId}/assignee`,
+        taskReceiptSchema,
+      );
+    case 'taskUpdate':
+      return postPayload('/task-updates', taskUpdateSchema);
+    case 'photo':
+      return uploadPhoto(session, write.payload);
+  }
+}
+
+async function sendOrResolveConflict(
   session: SessionResources,
   item: QueueItem,
 ): Promise<AttemptResult> {
   try {
-    switch (item.kind) {
-      case 'assessment':
-        await session.apiClient.requestJson(
-          { method: 'POST', url: '/assessments', data: item.payload },
-          assessmentSchema,
-        );
-        return CONFIRMED;
-      case 'photo':
-        return await uploadPhoto(session, item.payload);
-    }
+    return await sendWrite(session, item);
   } catch (error) {
-    return {
-      status: isRejection(error) ? 'failed' : 'pending',
-      errorCode: getErrorCode(error),
-    };
+    if (getErrorCode(error) !== 'task_conflict') {
+      throw error;
+    }
+    const comment = await resolveTaskConflict(session, item);
+    return comment ? sendWrite(session, comment) : CONFIRMED;
   }
+}
+
+/** Never rejects: every outcome is the item's next status. */
+export function sendItem(
+  session: SessionResources,
+  item: QueueItem,
+): Promise<AttemptResult> {
+  return sendOrResolveConflict(session, item).catch((error: unknown) => ({
+    status: isRejection(error) ? 'failed' : 'pending',
+    errorCode: getErrorCode(error),
+  }));
 }

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useSheetState } from '../../components/sheets/useSheetState';
+import { IconButton } from '../IconButton';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { useSheetState } from '../sheets/useSheetState';
 import { useAction } from '../../hooks/actions';
 import { useAppNavigation } from '../../navigation/routes';
-import type { DraftEditor } from '../../services/assessments/draft-editor';
+import type { DraftEditor } from '../../services/drafts/draft-editor';
 
 export function DiscardDraftButton({
   editor,
 }: {
-  editor: DraftEditor;
+  editor: Pick<DraftEditor<unknown>, 'discardDraft'>;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -1,0 +1,44 @@
+export const TASK_STATEMENTS = [
+  `create table tasks (
+    id text primary key,
+    change_sequence integer not null,
+    asset_id text as (record ->> '$.assetId') stored,
+    event_id text as (record ->> '$.eventId') stored,
+    code text as (record ->> '$.code') stored,
+    priority text as (record ->> '$.priority') stored,
+    due_date text as (record ->> '$.dueDate') stored,
+    status text as (record ->> '$.status') stored,
+    status_changed_at text as (record ->> '$.statusChangedAt') stored,
+    contractor_id text as (record ->> '$.contractorId') stored,
+    assignee_id text as (record ->> '$.assigneeId') stored,
+    search_text text as (lower(replace(replace(replace(
+      (record ->> '$.title') || ' ' || (record ->> '$.code'),
+      '-', ''), '''', ''), '’', ''))) stored,
+    record text not null
+  )`,
+  'create index tasks_asset on tasks (asset_id)',
+
+  `create table task_updates (
+    id text primary key,
+    change_sequence integer not null,
+    task_id text as (record ->> '$.taskId') stored,
+    record text not null
+  )`,
+  'create index task_updates_task on task_updates (task_id)',
+
+  'alter table queue_items add column task text',
+
+  `create table task_drafts (
+    id text primary key,
+    task_id text not null,
+    purpose text not null,
+    content text not null,
+    updated_at text not null,
+    unique (task_id, purpose)
+  )`,
+
+  `create table task_conflicts (
+    task_id text primary key,
+    task text not null
+  )`,
+];

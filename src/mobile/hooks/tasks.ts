@@ -1,0 +1,139 @@
+import {
+  countDaysBetween,
+  getTerritoryDate,
+  isTaskOpen,
+  TASK_HISTORY_RETENTION_DAYS,
+  type Task,
+} from '@standfast/domain';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAccount } from '../contexts/AccountContext';
+import { useSession } from '../contexts/SessionContext';
+import type { TaskReference } from '../database/queue-item';
+import { listTaskConflicts } from '../database/task-conflicts';
+import { listTaskDrafts, type TaskDraftSummary } from '../database/task-drafts';
+import type { TaskFilter } from '../database/task-filter';
+import {
+  countTasks,
+  countTasksByGroup,
+  findTask,
+  getWorkloads,
+  listTasks,
+  type ListedTask,
+  type TaskGroupCounts,
+  type TaskQuery,
+  type Workloads,
+} from '../database/tasks';
+import {
+  downloadTaskActivity,
+  getTaskActivity,
+  type TaskActivity,
+} from '../services/tasks/task-activity';
+import { useTerritoryCalendar } from './account';
+import { useLocalPages, useLocalQuery } from './local-queries';
+
+function useTaskQuery(filter: TaskFilter): TaskQuery {
+  const { contractorId } = useAccount().user;
+  const { today } = useTerritoryCalendar();
+  // A firm's replica still holds a task whose decline is in the queue.
+  return {
+    filter:
+      contractorId === null
+        ? filter
+        : { ...filter, contractorIds: [contractorId] },
+    today,
+  };
+}
+
+export function useTask(taskId: string): UseQueryResult<Task | null> {
+  return useLocalQuery(['task', taskId], ({ database }) =>
+    findTask(database, taskId),
+  );
+}
+
+export function useTaskPages(
+  filter: TaskFilter,
+  pageSize?: number,
+): UseInfiniteQueryResult<ListedTask[]> {
+  const query = useTaskQuery(filter);
+  return useLocalPages(
+    ['taskPages', query],
+    ({ database }, range) => listTasks(database, query, range),
+    pageSize,
+  );
+}
+
+export function useTaskCount(filter: TaskFilter): UseQueryResult<number> {
+  const query = useTaskQuery(filter);
+  return useLocalQuery(
+    ['taskCount', query],
+    ({ database }) => countTasks(database, query),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useTaskGroupCounts(
+  filter: TaskFilter,
+): UseQueryResult<TaskGroupCounts> {
+  const query = useTaskQuery(filter);
+  return useLocalQuery(
+    ['taskGroupCounts', query],
+    ({ database }) => countTasksByGroup(database, query),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useWorkloads(
+  column: Parameters<typeof getWorkloads>[1],
+): UseQueryResult<Workloads> {
+  const { today } = useTerritoryCalendar();
+  return useLocalQuery(['workloads', column, today], ({ database }) =>
+    getWorkloads(database, column, today),
+  );
+}
+
+export function useContractorWorkloads(): UseQueryResult<Workloads> {
+  return useWorkloads('contractor_id');
+}
+
+export function useTaskActivity(task: Task): UseQueryResult<TaskActivity> {
+  const session = useSession();
+  const { contractorId } = useAccount().user;
+  const { today, utcOffsetMinutes } = useTerritoryCalendar();
+  const daysSinceChange = countDaysBetween(
+    getTerritoryDate(task.statusChangedAt, utcOffsetMinutes),
+    today,
+  );
+  const isOmittedFromReplica =
+    contractorId !== null &&
+    !isTaskOpen(task) &&
+    daysSinceChange >= TASK_HISTORY_RETENTION_DAYS;
+
+  const localQuery = useLocalQuery(
+    ['taskActivity', task],
+    () => getTaskActivity(session, task),
+    { placeholderData: keepPreviousData },
+  );
+  const remoteQuery = useQuery({
+    queryKey: ['downloadedTaskActivity', task.id],
+    queryFn: () => downloadTaskActivity(session, task),
+    enabled: isOmittedFromReplica,
+  });
+  return isOmittedFromReplica ? remoteQuery : localQuery;
+}
+
+export function useTaskDrafts(): UseQueryResult<TaskDraftSummary[]> {
+  return useLocalQuery(['taskDrafts'], ({ database }) =>
+    listTaskDrafts(database),
+  );
+}
+
+export function useTaskConflicts(): UseQueryResult<TaskReference[]> {
+  return useLocalQuery(['taskConflicts'], ({ database }) =>
+    listTaskConflicts(database),
+  );
+}

@@ -1,0 +1,137 @@
+import {
+  OPEN_TASK_STATUSES,
+  TASK_PRIORITIES,
+  TASK_STATUSES,
+  type TaskStatus,
+} from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { EventFilterChip } from '../../components/events/EventFilterChip';
+import { FilterChip } from '../../components/sheets/FilterChip';
+import { useAccount } from '../../contexts/AccountContext';
+import type { TaskFilter } from '../../database/task-filter';
+import { useContractors } from '../../hooks/people';
+
+interface TaskFilterChipsProps {
+  filter: TaskFilter;
+  onChange: (changes: TaskFilter) => void;
+}
+
+export function isOpenFilter({ statuses }: TaskFilter): boolean {
+  return statuses?.join() === OPEN_TASK_STATUSES.join();
+}
+
+/** "Open" stands for all the open statuses, and excludes a choice of single ones. */
+export function StatusFilterChip({
+  filter,
+  onChange,
+}: TaskFilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const isOpenSelected = isOpenFilter(filter);
+  return (
+    <FilterChip<TaskStatus | 'open'>
+      title={t('tasks.status')}
+      options={[
+        {
+          value: 'open' as const,
+          label: t('tasks.open'),
+          description: t('tasks.openHint'),
+        },
+        ...TASK_STATUSES.map(value => ({
+          value,
+          label: t(`taskStatuses.${value}`),
+        })),
+      ]}
+      values={isOpenSelected ? ['open'] : filter.statuses}
+      onChange={values =>
+        onChange({
+          statuses:
+            values.includes('open') && !isOpenSelected
+              ? OPEN_TASK_STATUSES
+              : values.filter(value => value !== 'open'),
+        })
+      }
+    />
+  );
+}
+
+export function PriorityFilterChip({
+  filter,
+  onChange,
+}: TaskFilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FilterChip
+      title={t('tasks.priority')}
+      options={TASK_PRIORITIES.map(value => ({
+        value,
+        label: t(`priorities.${value}`),
+      }))}
+      values={filter.priorities}
+      onChange={priorities => onChange({ priorities })}
+    />
+  );
+}
+
+export function TaskFilterChips({
+  filter,
+  onChange,
+}: TaskFilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { user, contractor } = useAccount();
+  const { data: contractors = [] } = useContractors();
+  const isOwnSelected = filter.assigneeId === user.id;
+  return (
+    <>
+      {contractor && (
+        <Chip
+          role="checkbox"
+          label={t('tasks.assignedToMe')}
+          isSelected={isOwnSelected}
+          onPress={() =>
+            onChange({
+              assigneeId: isOwnSelected ? undefined : user.id,
+              isUnassigned: false,
+            })
+          }
+        />
+      )}
+      <Chip
+        role="checkbox"
+        label={t('home.overdue')}
+        isSelected={filter.isOverdue ?? false}
+        onPress={() => onChange({ isOverdue: !filter.isOverdue })}
+      />
+      {user.role === 'contractorLead' && (
+        <Chip
+          role="checkbox"
+          label={t('tasks.unassigned')}
+          isSelected={filter.isUnassigned ?? false}
+          onPress={() =>
+            onChange({
+              isUnassigned: !filter.isUnassigned,
+              assigneeId: undefined,
+            })
+          }
+        />
+      )}
+      {!contractor && contractors.length > 0 && (
+        <FilterChip
+          title={t('tasks.contractor')}
+          options={contractors.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          values={filter.contractorIds}
+          onChange={contractorIds => onChange({ contractorIds })}
+        />
+      )}
+      <EventFilterChip
+        eventId={filter.eventId}
+        onChange={eventId => onChange({ eventId })}
+      />
+      <PriorityFilterChip filter={filter} onChange={onChange} />
+    </>
+  );
+}

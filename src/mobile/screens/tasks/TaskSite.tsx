@@ -1,0 +1,38 @@
+import type { Asset } from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AssetRatingPill,
+  AssetTile,
+} from '../../components/assets/AssetRating';
+import { ListCard } from '../../components/layout/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SiteWarnings } from '../../components/ratings/SiteWarnings';
+import { useRecentFix } from '../../hooks/location';
+import { formatOffset, joinDetails } from '../../locales/formatters';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** Where the work is, and what to know before entering. */
+export function TaskSite({ asset }: { asset: Asset }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const recentFix = useRecentFix();
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={asset.name}
+          subtitle={joinDetails(
+            asset.addressText || asset.code,
+            recentFix && formatOffset(t, recentFix, asset),
+          )}
+          leading={<AssetTile asset={asset} />}
+          onPress={() => navigation.push('AssetDetail', { assetId: asset.id })}
+        >
+          <AssetRatingPill asset={asset} />
+        </ListRow>
+      </ListCard>
+      <SiteWarnings hazards={asset.hazards} restrictions={asset.restrictions} />
+    </>
+  );
+}

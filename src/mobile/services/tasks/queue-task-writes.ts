@@ -1,0 +1,121 @@
+import {
+  TASK_TRANSITIONS,
+  type Task,
+  type TaskAction,
+  type TransitionInput,
+} from '@standfast/domain';
+import { v4 as createUuid } from 'uuid';
+import { insertQueueItems, listQueueItems } from '../../database/queue';
+import type { QueuedWrite, TaskReference } from '../../database/queue-item';
+import { deleteTaskDraft } from '../../database/task-drafts';
+import type { UserSession } from '../auth/user-session';
+
+export function getTaskReference({
+  id,
+  assetId,
+  code,
+  title,
+  revision,
+}: TaskReference): TaskReference {
+  return { id, assetId, code, title, revision };
+}
+
+function isCompletion(write: QueuedWrite): boolean {
+  return write.kind === 'transition' && write.payload.toStatus === 'completed';
+}
+
+/**
+ * Queues `writes` in one transaction, which also deletes the draft that they came from.
+ * Each waits for the task's earlier records; only a completion also waits for its photos.
+ */
+export async function queueTaskWrites(
+  session: UserSession,
+  task: TaskReference,
+  writes: QueuedWrite[],
+  draftId?: string,
+): Promise<void> {
+  await session.database.transaction().execute(async transaction => {
+    for (const write of writes) {
+      const earlierItems = await listQueueItems(transaction, {
+        taskId: task.id,
+      });
+      const dependencyIds = earlierItems
+        .filter(item => item.kind !== 'photo' || isCompletion(write))
+        .map(item => item.id);
+      await insertQueueItems(transaction, [
+        {
+          ...write,
+          assetId: task.assetId,
+          task: getTaskReference(task),
+          dependencyIds,
+        },
+      ]);
+    }
+    if (draftId !== undefined) {
+      await deleteTaskDraft(transaction, draftId);
+    }
+  });
+  session.notifyDataChange();
+  void session.syncEngine.requestSync();
+}
+
+export interface TransitionRequest extends Partial<
+  Pick<TransitionInput, 'id' | 'contractorId' | 'text'>
+> {
+  /** As the user saw it when they acted. */
+  task: Task;
+  action: TaskAction;
+}
+
+export function createTransitionWrite(
+  {
+    task,
+    action,
+    id = createUuid(),
+    contractorId = null,
+    text = '',
+  }: TransitionRequest,
+  now: Date,
+): QueuedWrite {
+  return {
+    kind: 'transition',
+    payload: {
+      id,
+      taskId: task.id,
+      fromStatus: task.status,
+      toStatus: TASK_TRANSITIONS[action].toStatus,
+      revision: task.revision,
+      contractorId,
+      text,
+      createdAt: now.toISOString(),
+    },
+  };
+}
+
+export function queueTransition(
+  session: UserSession,
+  request: TransitionRequest,
+): Promise<void> {
+  return queueTaskWrites(session, request.task, [
+    createTransitionWrite(request, session.device.clock.now()),
+  ]);
+}
+
+export interface AssignmentRequest {
+  task: Task;
+  assigneeId: string | null;
+}
+
+export function queueAssignment(
+  session: UserSession,
+  { task, assigneeId }: AssignmentRequest,
+): Promise<void> {
+  const payload = {
+    id: createUuid(),
+    taskId: task.id,
+    revision: task.revision,
+    assigneeId,
+    createdAt: session.device.clock.now().toISOString(),
+  };
+  return queueTaskWrites(session, task, [{ kind: 'assignment', payload }]);
+}

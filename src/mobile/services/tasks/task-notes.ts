@@ -1,0 +1,129 @@
+import {
+  canReadTask,
+  hasPermission,
+  listAvailableActions,
+  type Task,
+  type User,
+} from '@standfast/domain';
+import { v4 as createUuid } from 'uuid';
+import type { QueuedWrite } from '../../database/queue-item';
+import {
+  deleteTaskDraft,
+  listTaskDrafts,
+  upsertTaskDraft,
+  type TaskDraft,
+  type TaskNotePurpose,
+} from '../../database/task-drafts';
+import { findTask } from '../../database/tasks';
+import { getAccount } from '../auth/account';
+import type { UserSession } from '../auth/user-session';
+import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
+import {
+  createTransitionWrite,
+  getTaskReference,
+  queueTaskWrites,
+} from './queue-task-writes';
+
+/** When the task has changed or gone since the draft was started, its text and photos become a comment. */
+export function resolveNotePurpose(
+  purpose: TaskNotePurpose,
+  user: User,
+  task: Task | null,
+): TaskNotePurpose {
+  if (!task || !canReadTask(user, task) || purpose === 'comment') {
+    return 'comment';
+  }
+  const isAvailable =
+    purpose === 'progress'
+      ? hasPermission(user.role, 'performTasks')
+      : listAvailableActions(user, task).includes(purpose);
+  return isAvailable ? purpose : 'comment';
+}
+
+async function submitTaskNote(
+  session: UserSession,
+  draft: TaskDraft,
+): Promise<void> {
+  const { user } = await getAccount(session);
+  const task = await findTask(session.database, draft.task.id);
+  const purpose = resolveNotePurpose(draft.purpose, user, task);
+  const { id: taskId, revision } =
+    task && purpose === draft.purpose ? task : draft.task;
+  const { id } = draft;
+  const text = draft.text.trim();
+  const now = session.device.clock.now();
+
+  const writes = draft.photos.map((photo): QueuedWrite => ({
+    kind: 'photo',
+    payload: {
+      ...photo,
+      ownerType: 'task',
+      ownerId: taskId,
+      lat: null,
+      lng: null,
+      revision,
+      taskUpdateId: id,
+      authorContractorId: user.contractorId,
+    },
+  }));
+  if (purpose === 'comment' || purpose === 'progress') {
+    if (text !== '') {
+      writes.push({
+        kind: 'taskUpdate',
+        payload: {
+          id,
+          taskId,
+          kind: purpose,
+          text,
+          revision,
+          fromStatus: null,
+          toStatus: null,
+          createdAt: now.toISOString(),
+        },
+      });
+    }
+  } else if (task) {
+    writes.push(
+      createTransitionWrite({ task, action: purpose, id, text }, now),
+    );
+  }
+  await queueTaskWrites(session, draft.task, writes, draft.id);
+}
+
+export interface TaskNoteTarget {
+  taskId: string;
+  purpose: TaskNotePurpose;
+}
+
+/** Resumes the stored draft, or starts one. Returns null when there is neither a draft nor the task. */
+export async function openTaskNoteEditor(
+  session: UserSession,
+  { taskId, purpose }: TaskNoteTarget,
+): Promise<DraftEditor<TaskDraft> | null> {
+  const summaries = await listTaskDrafts(session.database);
+  const storedDraft = summaries
+    .map(({ draft }) => draft)
+    .find(draft => draft.task.id === taskId && draft.purpose === purpose);
+  const task = await findTask(session.database, taskId);
+  const draft =
+    storedDraft ??
+    (task && {
+      id: createUuid(),
+      task: getTaskReference(task),
+      purpose,
+      text: '',
+      photos: [],
+    });
+  return (
+    draft &&
+    createDraftEditor(
+      session,
+      { draft, autosaveStatus: storedDraft ? 'saved' : 'untouched' },
+      {
+        upsertDraft: upsertTaskDraft,
+        deleteDraft: deleteTaskDraft,
+        submitDraft: submitTaskNote,
+      },
+    )
+  );
+}
