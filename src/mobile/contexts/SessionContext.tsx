@@ -36,9 +36,15 @@ export function SessionProvider({
   );
 
   useEffect(() => {
+    session.pushConnection.start();
+    return session.pushConnection.stop;
+  }, [session]);
+
+  useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         void session.syncEngine.forceSync();
+        session.pushConnection.reconnect();
         // The date, the position and the permissions may all have changed.
         void queryClient.invalidateQueries();
       }

@@ -2,6 +2,7 @@ import { listDrafts } from '../../database/assessment-drafts';
 import { getDatabaseFileName } from '../../database/open-database';
 import { listQueueItems } from '../../database/queue';
 import { UNSENT_STATUSES } from '../../database/queue-item';
+import { listTaskDrafts } from '../../database/task-drafts';
 import { deleteUserPhotos } from '../photos/photo-files';
 import type { SessionResources } from './session-resources';
 
@@ -11,7 +12,8 @@ export async function countUnsentWork({
 }: SessionResources): Promise<number> {
   const items = await listQueueItems(database, { statuses: UNSENT_STATUSES });
   const drafts = await listDrafts(database);
-  return items.length + drafts.length;
+  const taskDrafts = await listTaskDrafts(database);
+  return items.length + drafts.length + taskDrafts.length;
 }
 
 /** The session's database must be closed. */

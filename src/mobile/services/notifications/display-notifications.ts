@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@standfast/domain';
+import type { NotificationKind, UserNotification } from '@standfast/domain';
 import {
   listUndisplayedNotifications,
   setNotificationFlag,
@@ -17,12 +17,20 @@ const PRIORITIES: Record<NotificationKind, NotificationPriority> = {
   complete: 'normal',
 };
 
+function isUrgent({ kind }: UserNotification): boolean {
+  return PRIORITIES[kind] === 'urgent';
+}
+
 /** A notification that the system fails to display is tried again by the next call. */
 export async function displayNewNotifications({
   database,
   device,
 }: SessionResources): Promise<void> {
   const notifications = await listUndisplayedNotifications(database);
+  // Android drops an app's notifications beyond a limit, which a long outage can reach.
+  notifications.sort(
+    (first, second) => Number(isUrgent(second)) - Number(isUrgent(first)),
+  );
   for (const { id, title, body, kind } of notifications) {
     const [result] = await Promise.allSettled([
       device.systemNotifications.displayNotification({

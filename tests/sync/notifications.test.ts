@@ -1,0 +1,259 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, vi } from 'vitest';
+import { updateGeneration } from '../../src/backend/models/generation.model';
+import {
+  listInboxEntries,
+  listUnreadIds,
+} from '../../src/mobile/database/notifications';
+import { countUnsentWork } from '../../src/mobile/services/auth/local-data';
+import { markNotificationsRead } from '../../src/mobile/services/notifications/read-marks';
+import { insertNotification } from '../support/notification-records';
+import { DAY_MS } from '../support/phone/durations';
+import { respondWithError } from '../support/phone/network-faults';
+import { it as syncIt } from '../support/phone/sync-fixtures';
+import type { TestPhone } from '../support/phone/test-phone';
+import { updateUser } from '../support/records';
+
+const READ_ROUTE = 'POST /notifications/read';
+
+const it = syncIt
+  /** An unread notification that `phone` has displayed. */
+  .extend('notificationId', async ({ phone, assessor, database }) => {
+    const id = await insertNotification(database, assessor.user);
+    await phone.syncFully();
+    return id;
+  });
+
+function listDisplayedIds(phone: TestPhone): string[] {
+  return phone.device.systemNotifications.displayLog.map(({ id }) => id);
+}
+
+describe('displaying', () => {
+  it('displays a red rating with urgent priority', ({
+    phone,
+    notificationId,
+  }) => {
+    expect(phone.device.systemNotifications.displayLog).toEqual([
+      {
+        id: notificationId,
+        title: 'Karama Health Clinic rated unsafe',
+        body: 'Urgent task T-0001 is ready to allocate.',
+        priority: 'urgent',
+      },
+    ]);
+  });
+
+  it('does not repeat a notification after a restart', async ({
+    phone,
+    notificationId,
+  }) => {
+    await phone.restartApp();
+
+    expect(listDisplayedIds(phone)).toEqual([notificationId]);
+  });
+
+  it('puts the first download in the inbox without displaying it', async ({
+    openPhone,
+    coordinator,
+    database,
+  }) => {
+    const id = await insertNotification(database, coordinator.user);
+
+    const phone = await openPhone(coordinator.user);
+
+    expect(await listUnreadIds(phone.session.database)).toEqual([id]);
+    expect(listDisplayedIds(phone)).toEqual([]);
+  });
+
+  it('displays only the new notification of a repeated download', async ({
+    phone,
+    notificationId,
+    assessor,
+    database,
+  }) => {
+    const newId = await insertNotification(database, assessor.user);
+    await updateGeneration(database, randomUUID());
+
+    await phone.syncFully();
+
+    expect(listDisplayedIds(phone)).toEqual([notificationId, newId]);
+  });
+
+  it("displays only the new notification of a contractor's snapshot", async ({
+    openPhone,
+    contractorLead,
+    database,
+  }) => {
+    const phone = await openPhone(contractorLead.user);
+    const firstId = await insertNotification(database, contractorLead.user);
+    await phone.syncFully();
+    const secondId = await insertNotification(database, contractorLead.user);
+
+    await phone.syncFully();
+
+    expect(listDisplayedIds(phone)).toEqual([firstId, secondId]);
+  });
+
+  it('displays a red rating first after a three-day outage', async ({
+    phone,
+    server,
+    assessor,
+    database,
+  }) => {
+    phone.disconnect();
+    const completionId = await insertNotification(database, assessor.user, {
+      kind: 'complete',
+    });
+    const redRatingId = await insertNotification(database, assessor.user);
+    server.clock.advanceTime(3 * DAY_MS);
+
+    await phone.reconnect();
+
+    expect(listDisplayedIds(phone)).toEqual([redRatingId, completionId]);
+  });
+
+  it('skips a notification that was read on another phone', async ({
+    phone,
+    assessor,
+    database,
+  }) => {
+    await insertNotification(database, assessor.user, {
+      readAt: new Date().toISOString(),
+    });
+
+    await phone.syncFully();
+
+    expect(listDisplayedIds(phone)).toEqual([]);
+  });
+
+  it('retries a failed display without failing the sync', async ({
+    phone,
+    assessor,
+    database,
+  }) => {
+    vi.spyOn(
+      phone.device.systemNotifications,
+      'displayNotification',
+    ).mockRejectedValueOnce(new Error('injected fault'));
+    const id = await insertNotification(database, assessor.user);
+    await phone.syncFully();
+    expect(phone.session.syncEngine.store.getState().errorCode).toBeNull();
+
+    await phone.syncFully();
+
+    expect(listDisplayedIds(phone)).toEqual([id]);
+  });
+});
+
+describe('a displayed notification', () => {
+  it('is removed when it is marked read', async ({ phone, notificationId }) => {
+    await markNotificationsRead(phone.session, [notificationId]);
+
+    expect(phone.device.systemNotifications.visibleIds).not.toContain(
+      notificationId,
+    );
+  });
+
+  it('is removed by signing out', async ({ phone, notificationId }) => {
+    await phone.signOut();
+
+    expect(phone.device.systemNotifications.visibleIds).not.toContain(
+      notificationId,
+    );
+  });
+
+  it('is removed when the account is disabled', async ({
+    phone,
+    notificationId,
+    assessor,
+    database,
+  }) => {
+    await updateUser(database, assessor.user.id, { active: false });
+
+    await phone.restartApp();
+
+    expect(phone.device.systemNotifications.visibleIds).not.toContain(
+      notificationId,
+    );
+  });
+
+  it('remains when the app closes', async ({ phone, notificationId }) => {
+    await phone.sessionManager.suspendSession();
+
+    expect(phone.device.systemNotifications.visibleIds).toContain(
+      notificationId,
+    );
+  });
+});
+
+describe('a read mark made offline', () => {
+  it.beforeEach(async ({ phone, notificationId }) => {
+    phone.disconnect();
+    await markNotificationsRead(phone.session, [notificationId]);
+    await phone.restartApp();
+  });
+
+  it('shows in the inbox', async ({ phone }) => {
+    expect(
+      await listInboxEntries(phone.session.database, { offset: 0, limit: 10 }),
+    ).toMatchObject([{ isRead: true, readAt: null }]);
+  });
+
+  it('does not count as unsent work', async ({ phone }) => {
+    expect(await countUnsentWork(phone.session)).toBe(0);
+  });
+
+  it("reaches the user's other phone after a reconnection", async ({
+    phone,
+    openPhone,
+    assessor,
+  }) => {
+    const otherPhone = await openPhone(assessor.user);
+
+    await phone.reconnect();
+    await otherPhone.syncFully();
+
+    expect(await listUnreadIds(otherPhone.session.database)).toEqual([]);
+  });
+
+  it('does not fail the sync when its request fails', async ({ phone }) => {
+    phone.network.injectFault(respondWithError(500, 'internal_error'), {
+      route: READ_ROUTE,
+    });
+
+    await phone.reconnect();
+
+    expect(phone.session.syncEngine.store.getState().errorCode).toBeNull();
+  });
+
+  it('is sent until the server confirms it', async ({ phone }) => {
+    phone.network.injectFault(respondWithError(500, 'internal_error'), {
+      route: READ_ROUTE,
+      count: 1,
+    });
+
+    await phone.reconnect();
+    await phone.syncFully();
+    await phone.syncFully();
+
+    expect(phone.network.countRequests(READ_ROUTE)).toBe(2);
+  });
+});
+
+it('pages the inbox from the newest notification', async ({
+  phone,
+  assessor,
+  database,
+}) => {
+  for (const day of ['01', '03', '02']) {
+    await insertNotification(database, assessor.user, {
+      title: day,
+      createdAt: `2099-03-${day}T00:00:00.000Z`,
+    });
+  }
+  await phone.syncFully();
+
+  expect(
+    await listInboxEntries(phone.session.database, { offset: 1, limit: 2 }),
+  ).toMatchObject([{ title: '02' }, { title: '01' }]);
+});
