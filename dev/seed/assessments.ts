@@ -1,5 +1,6 @@
 import {
   addDays,
+  type Assessment,
   type Asset,
   type DisasterEvent,
   type Timestamp,
@@ -26,6 +27,9 @@ export interface PlannedAssessment {
   receivedAt?: Timestamp;
 }
 
+export type SubmittedAssessment = Assessment &
+  Pick<IllustratedFindings, 'sceneNames'>;
+
 /** `dayIndex` counts from the event's start. A time in the future moves to the day before. */
 export function pickDaylightTime(
   context: SeedContext,
@@ -44,7 +48,7 @@ async function submitAssessment(
   context: SeedContext,
   event: DisasterEvent,
   { asset, findings, capturedAt, receivedAt = capturedAt }: PlannedAssessment,
-): Promise<void> {
+): Promise<SubmittedAssessment> {
   const { random } = context;
   const { sceneNames, ...observations } = findings;
   const assessor = random.helpers.arrayElement(context.assessors);
@@ -67,15 +71,16 @@ async function submitAssessment(
     { sentAt: null, receivedAt },
   );
   await uploadPhotos(context, assessor, record, photos);
+  return { ...record, sceneNames };
 }
 
 /** Runs concurrently: an asset's rating does not depend on the order of arrival. */
-export async function submitAssessments(
+export function submitAssessments(
   context: SeedContext,
   event: DisasterEvent,
   assessments: PlannedAssessment[],
-): Promise<void> {
-  await Promise.all(
+): Promise<SubmittedAssessment[]> {
+  return Promise.all(
     assessments.map(assessment => submitAssessment(context, event, assessment)),
   );
 }

@@ -13,6 +13,7 @@ import { closeEventOnDate, declareEvent } from './events';
 import { createRepairedFindings, pickFindings } from './findings';
 import { FLOOD_DAMAGE } from './flood-damage';
 import type { SeedContext } from './seed-context';
+import type { AssessedEvent } from './task-plans';
 import { WIND_DAMAGE } from './wind-damage';
 
 const FLOOD_DURATION_DAYS = 32;
@@ -23,7 +24,7 @@ const STORM_ASSESSMENT_COUNT = 20;
 export async function seedFlood(
   context: SeedContext,
   assets: Asset[],
-): Promise<DisasterEvent> {
+): Promise<AssessedEvent> {
   const { random, lastYear } = context;
   const event = await declareEvent(context, {
     name: 'Katherine River Flood',
@@ -60,7 +61,7 @@ export async function seedFlood(
     receivedAt: pickDaylightTime(context, event, FLOOD_DURATION_DAYS + 1),
   }));
 
-  await submitAssessments(context, event, [
+  const assessments = await submitAssessments(context, event, [
     ...firstAssessments,
     ...reassessments.slice(1),
   ]);
@@ -70,7 +71,7 @@ export async function seedFlood(
     addDays(event.startDate, FLOOD_DURATION_DAYS),
   );
   await submitAssessments(context, event, lateAssessments);
-  return closedEvent;
+  return { event: closedEvent, assessments };
 }
 
 /** Leaves green ratings inside the cyclone's area that are older than the cyclone. */

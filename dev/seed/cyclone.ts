@@ -12,6 +12,7 @@ import {
 import { declareEvent } from './events';
 import { createRepairedFindings, pickFindings } from './findings';
 import type { SeedContext } from './seed-context';
+import type { AssessedEvent } from './task-plans';
 import { WIND_DAMAGE } from './wind-damage';
 
 const DAYS_SINCE_START = 5;
@@ -87,7 +88,7 @@ function planUncertainAssessment(
 export async function seedCyclone(
   context: SeedContext,
   assets: Asset[],
-): Promise<DisasterEvent> {
+): Promise<AssessedEvent> {
   const event = await declareEvent(context, {
     name: 'Cyclone Ilka',
     type: 'cyclone',
@@ -101,7 +102,7 @@ export async function seedCyclone(
     assetsInArea,
     Math.round(assetsInArea.length * ASSESSED_FRACTION),
   );
-  await submitAssessments(
+  const assessments = await submitAssessments(
     context,
     event,
     assessedAssets.flatMap((asset, index) =>
@@ -110,5 +111,5 @@ export async function seedCyclone(
         : planAssessments(context, event, asset),
     ),
   );
-  return event;
+  return { event, assessments };
 }

@@ -1,7 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { SimpleFaker } from '@faker-js/faker';
-import type { Assessment, User } from '@standfast/domain';
+import type {
+  Assessment,
+  PhotoInput,
+  Timestamp,
+  User,
+} from '@standfast/domain';
 import { createPhoto } from '../../src/backend/services/photo.service';
 import {
   FRAMINGS,
@@ -31,37 +36,47 @@ export function planPhotos(
   ).slice(0, random.number.int({ min: 1, max: 4 }));
 }
 
-export async function uploadPhotos(
+export async function uploadIllustration(
   { dependencies, renderIllustration }: SeedContext,
+  author: User,
+  receivedAt: Timestamp,
+  {
+    sceneName,
+    framing,
+    ...input
+  }: Illustration & Omit<PhotoInput, 'width' | 'height' | 'revision'>,
+): Promise<void> {
+  const uploadPath = path.join(
+    dependencies.photoStore.uploadDirectory,
+    input.id,
+  );
+  await writeFile(uploadPath, await renderIllustration({ sceneName, framing }));
+  await createPhoto(
+    dependencies,
+    author,
+    { ...input, ...ILLUSTRATION_SIZE, revision: null, uploadPath },
+    { sentAt: null, receivedAt },
+  );
+}
+
+export async function uploadPhotos(
+  context: SeedContext,
   assessor: User,
   assessment: Assessment,
   photos: PlannedPhoto[],
 ): Promise<void> {
   for (const [index, photo] of photos.entries()) {
-    const uploadPath = path.join(
-      dependencies.photoStore.uploadDirectory,
-      photo.id,
-    );
-    await writeFile(uploadPath, await renderIllustration(photo));
     const takenAtMs =
       Date.parse(assessment.capturedAt) -
       (photos.length - index) * PHOTO_INTERVAL_MS;
-    await createPhoto(
-      dependencies,
-      assessor,
-      {
-        ...ILLUSTRATION_SIZE,
-        id: photo.id,
-        ownerType: 'assessment',
-        ownerId: assessment.id,
-        lat: assessment.lat,
-        lng: assessment.lng,
-        takenAt: new Date(takenAtMs).toISOString(),
-        revision: null,
-        taskUpdateId: null,
-        uploadPath,
-      },
-      { sentAt: null, receivedAt: assessment.syncedAt },
-    );
+    await uploadIllustration(context, assessor, assessment.syncedAt, {
+      ...photo,
+      ownerType: 'assessment',
+      ownerId: assessment.id,
+      lat: assessment.lat,
+      lng: assessment.lng,
+      takenAt: new Date(takenAtMs).toISOString(),
+      taskUpdateId: null,
+    });
   }
 }

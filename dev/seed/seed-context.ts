@@ -20,6 +20,7 @@ export interface SeedContext {
   now: Timestamp;
   today: CalendarDate;
   lastYear: number;
+  admin: User;
   coordinator: User;
   assessors: User[];
 }

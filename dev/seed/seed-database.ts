@@ -10,9 +10,13 @@ import { getTerritory } from '../../src/backend/services/territory.service';
 import { NEARBY_ASSET_NAME } from './asset-register';
 import { seedAssets } from './assets';
 import { seedFlood, seedStorm } from './closed-events';
+import { seedContractors } from './contractors';
 import { seedCyclone } from './cyclone';
 import { createIllustrationRenderer } from './illustrations/renderer';
+import { markOlderNotificationsRead } from './inboxes';
 import { createRandom, type SeedContext } from './seed-context';
+import { planTasks } from './task-plans';
+import { seedTasks } from './tasks';
 import { insertOtherAssessors, insertTestLogins } from './users';
 
 export interface SeedResult {
@@ -35,6 +39,7 @@ export async function seedDatabase(
     now,
     today: getTerritoryDate(now, utcOffsetMinutes),
     lastYear: convertToTerritoryTime(now, utcOffsetMinutes).year() - 1,
+    admin: users.admin,
     coordinator: users.coordinator,
     assessors: [users.assessor, ...(await insertOtherAssessors(dependencies))],
   };
@@ -46,5 +51,17 @@ export async function seedDatabase(
   const flood = await seedFlood(context, assessableAssets);
   const storm = await seedStorm(context, assessableAssets);
   const cyclone = await seedCyclone(context, assessableAssets);
-  return { users, events: { cyclone, flood, storm } };
+
+  const crews = await seedContractors(context, users);
+  await seedTasks(context, [
+    ...planTasks(context, crews, flood),
+    ...planTasks(context, crews, cyclone),
+  ]);
+  for (const user of Object.values(users)) {
+    await markOlderNotificationsRead(context, user);
+  }
+  return {
+    users,
+    events: { cyclone: cyclone.event, flood: flood.event, storm },
+  };
 }

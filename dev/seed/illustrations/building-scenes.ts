@@ -138,4 +138,22 @@ export const BUILDING_SCENES = {
     drawFloodwater(209),
     drawLine('M258 238l54-5M290 235l12-9', PALETTE.timber, 4),
   ],
+  repairedBuilding: () => [
+    drawWalls(WALL_COLORS.cream),
+    drawRoof(ROOF_COLORS.red),
+    drawLine(
+      'M322 152l18 82M332 152l18 82M326 170h10M330 188h10M334 206h10M338 224h10',
+      PALETTE.steel,
+      2,
+    ),
+  ],
+  fencedSite: () => [
+    drawShape('M80 148h130v78H80z', WALL_COLORS.ochre),
+    drawShape('M68 150l24-44h104l18 44z', ROOF_COLORS.green),
+    drawShape('M210 218h110v8H210z', PALETTE.concrete),
+    drawLine('M210 160l52 62M210 186l30 36', PALETTE.timber, 4),
+    drawRow(31, 10, drawLine('M50 250v-46', PALETTE.paint, 1)),
+    drawLine('M50 204h300v46H50z', PALETTE.paint, 2),
+    drawBarrier('translate(164 252)'),
+  ],
 } satisfies Record<string, Scene>;

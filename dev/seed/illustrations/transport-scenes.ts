@@ -81,4 +81,9 @@ export const TRANSPORT_SCENES = {
     drawLine('M214 222q12-6 24 0t24 0', PALETTE.foam, 3),
     drawBarrier('translate(286 138) scale(0.7)'),
   ],
+  repairedRoad: () => [
+    drawRoad(),
+    drawRow(2, 220, drawLine('M90 248v-22', PALETTE.paint, 4)),
+  ],
+  repairedBridge: () => [drawBridge('translate(134 160)')],
 } satisfies Record<string, Scene>;

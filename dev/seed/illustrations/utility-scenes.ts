@@ -76,4 +76,20 @@ export const UTILITY_SCENES = {
     drawRow(2, 104, drawEllipse(192, 142, 3, 5, PALETTE.foam)),
     drawBarrier('translate(36 252)'),
   ],
+  repairedPole: () => [
+    drawPole('translate(100 204) scale(0.75)'),
+    drawEllipse(250, 241, 22, 6, PALETTE.earth),
+    drawPole('translate(250 240)'),
+    drawLine(
+      'M0 104q45 10 83-7q70 20 144 0M117 97q80 26 156 0q70 22 127 6',
+      PALETTE.shadow,
+      1.2,
+    ),
+  ],
+  repairedMain: () => [
+    drawEllipse(220, 232, 140, 34, PALETTE.earth),
+    drawLine('M116 230h212', PALETTE.steel, 15),
+    drawLine('M190 230h70', PALETTE.glass, 15),
+    drawRow(2, 84, drawLine('M183 219v22', PALETTE.steelShadow, 6)),
+  ],
 } satisfies Record<string, Scene>;
