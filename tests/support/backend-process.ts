@@ -1,7 +1,7 @@
 import { execFile, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import type { Environment } from '../../src/backend/config/config';
 
 export interface BackendProcess {
@@ -35,4 +35,14 @@ export function spawnBackendProcess(
     exitCode: child.exitCode,
   }));
   return { child, output, result };
+}
+
+/** For a process that runs server.ts. */
+export async function waitForServerUrl({
+  output,
+}: BackendProcess): Promise<string> {
+  await vi.waitUntil(() => output.stdout.includes('server listening'), {
+    timeout: 20_000,
+  });
+  return JSON.parse(output.stdout).url;
 }

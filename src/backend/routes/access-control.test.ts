@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ROLES, type Role } from '@standfast/domain';
-import { describe, expect } from 'vitest';
+import express from 'express';
+import { describe, expect, vi } from 'vitest';
 import { expectError, it } from '../../../tests/support/api-fixtures';
 import { createSignedInClient } from '../../../tests/support/api-requests';
 import { createJpeg } from '../../../tests/support/images';
+import { createApp } from '../app';
+import type { Dependencies } from '../dependencies';
 
 type Route = [
   method: 'get' | 'post' | 'patch',
@@ -12,7 +15,25 @@ type Route = [
 ];
 
 const MANAGER_ROLES = ['admin', 'coordinator'] as const;
+const PUBLIC_ROUTES = [
+  ['get', '/health'],
+  ['get', '/invite'],
+  ['post', '/auth/login'],
+  ['post', '/auth/invite/accept'],
+  ['post', '/auth/refresh'],
+  ['post', '/auth/logout'],
+];
 const AUTHENTICATED_ROUTES: Route[] = [
+  ['post', '/auth/password', ROLES],
+  ['get', '/users', ROLES],
+  ['get', '/users/:id', ROLES],
+  ['post', '/users', ['admin']],
+  ['patch', '/users/:id', ['admin']],
+  ['post', '/users/:id/invite', ['admin']],
+  ['get', '/contractors', ROLES],
+  ['get', '/contractors/:id', ROLES],
+  ['post', '/contractors', MANAGER_ROLES],
+  ['patch', '/contractors/:id', MANAGER_ROLES],
   ['get', '/events', ROLES],
   ['get', '/events/:id', ROLES],
   ['post', '/events', MANAGER_ROLES],
@@ -25,6 +46,17 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['patch', '/assets/:id', MANAGER_ROLES],
   ['get', '/assessments/:id', ROLES],
   ['post', '/assessments', ['coordinator', 'assessor']],
+  ['get', '/tasks', ROLES],
+  ['get', '/tasks/:id', ROLES],
+  ['get', '/tasks/:id/history', ROLES],
+  ['post', '/tasks', MANAGER_ROLES],
+  ['patch', '/tasks/:id', MANAGER_ROLES],
+  ['post', '/tasks/allocations', MANAGER_ROLES],
+  ['post', '/tasks/:id/transition', ROLES],
+  ['post', '/tasks/:id/assignee', ['contractorLead']],
+  ['post', '/task-updates', ROLES],
+  ['post', '/notifications/read', ROLES],
+  ['post', '/device-tokens', ROLES],
   ['get', '/photos/:id', ROLES],
   ['post', '/photos', ROLES],
   ['get', '/sync/changes', ROLES],
@@ -32,6 +64,50 @@ const AUTHENTICATED_ROUTES: Route[] = [
 const ROUTES_WITH_ID = AUTHENTICATED_ROUTES.filter(([, path]) =>
   path.includes(':id'),
 );
+
+/** Satisfies the schema of every route with an id. */
+const VALID_BODY = {
+  id: randomUUID(),
+  createdAt: new Date().toISOString(),
+  fromStatus: 'draft',
+  toStatus: 'cancelled',
+  assigneeId: null,
+};
+
+function listRouterRoutes(mountPath: string, router: express.Router): string[] {
+  return router.stack.flatMap(({ route }) =>
+    route
+      ? route.stack.map(({ method }) =>
+          `${method} ${mountPath}${route.path}`.replace(/\/$/, ''),
+        )
+      : [],
+  );
+}
+
+/** Express does not keep the mount path of a router, so the calls of `app.use` are observed. */
+function listAppRoutes(dependencies: Dependencies): string[] {
+  const useSpy = vi.spyOn(express.application, 'use');
+  const app = createApp(dependencies);
+  const mountedRoutes = useSpy.mock.calls.flatMap(parameters =>
+    parameters
+      .filter(parameter => parameter instanceof express.Router)
+      .flatMap(router => listRouterRoutes(String(parameters[0]), router)),
+  );
+  useSpy.mockRestore();
+  return [...listRouterRoutes('', app.router), ...mountedRoutes];
+}
+
+describe('the permission table', () => {
+  it('has an entry for every route of the app', ({ server }) => {
+    const entries = [...PUBLIC_ROUTES, ...AUTHENTICATED_ROUTES].map(
+      ([method, path]) => `${method} ${path}`,
+    );
+
+    expect(new Set(listAppRoutes(server.dependencies))).toEqual(
+      new Set(entries),
+    );
+  });
+});
 
 describe.for(AUTHENTICATED_ROUTES)(
   '%s %s',
@@ -48,7 +124,7 @@ describe.for(AUTHENTICATED_ROUTES)(
       for (const role of ROLES) {
         const client = await createSignedInClient(server, { role });
 
-        const response = await client[method](url);
+        const response = await client[method](url).send({});
 
         expect(response.forbidden, role).toBe(!permittedRoles.includes(role));
       }
@@ -56,23 +132,26 @@ describe.for(AUTHENTICATED_ROUTES)(
   },
 );
 
-describe.for(ROUTES_WITH_ID)('%s %s', ([method, path]) => {
-  it('returns 404 for an unknown id', async ({ coordinator }) => {
+describe.for(ROUTES_WITH_ID)('%s %s', ([method, path, [role]]) => {
+  it('returns 404 for an unknown id', async ({ server }) => {
+    const client = await createSignedInClient(server, { role });
     const url = path.replace(':id', randomUUID());
 
-    expectError(await coordinator[method](url).send({}), 404, 'not_found', [
+    expectError(await client[method](url).send(VALID_BODY), 404, 'not_found', [
       'id',
     ]);
   });
 
-  it('returns 400 for an id that is not a UUID', async ({ coordinator }) => {
-    const response = await coordinator[method](path.replace(':id', '42'));
+  it('returns 400 for an id that is not a UUID', async ({ server }) => {
+    const client = await createSignedInClient(server, { role });
+
+    const response = await client[method](path.replace(':id', '42'));
 
     expectError(response, 400, 'invalid_input', ['id']);
   });
 });
 
-describe('a contractor user', () => {
+describe('a contractor user without tasks', () => {
   it('gets 404 for an asset', async ({ contractorLead, asset }) => {
     const response = await contractorLead.get(`/assets/${asset.id}`);
 

@@ -13,9 +13,10 @@ import {
 } from '../../../tests/support/records';
 import { updateAsset } from '../models/asset.model';
 import { updateGeneration } from '../models/generation.model';
+import { insertNotifications } from '../models/notification.model';
 
 describe('GET /sync/changes for a government user', () => {
-  it('sends all six collections in a first download', async ({
+  it('sends the whole register in a first download', async ({
     database,
     assessor,
     event,
@@ -47,6 +48,26 @@ describe('GET /sync/changes for a government user', () => {
     const response = await assessor.get('/sync/changes');
 
     expect(response.body).toEqual(await pullChangePage(assessor));
+  });
+
+  it("leaves other users' notifications out of the page size", async ({
+    database,
+    assessor,
+    coordinator,
+  }) => {
+    const notification = {
+      userId: coordinator.user.id,
+      kind: 'redRating',
+      title: 'Clinic rated unsafe',
+      body: '',
+      createdAt: new Date().toISOString(),
+    };
+    await insertNotifications(database, Array(2501).fill(notification));
+
+    expect(await pullChangePage(assessor)).toMatchObject({
+      hasMore: false,
+      changes: { notifications: [] },
+    });
   });
 
   it('describes the territory', async ({ assessor }) => {

@@ -4,6 +4,11 @@ import { hasPermission, isContractorRole } from './permissions';
 
 describe('hasPermission', () => {
   it.for([
+    ['manageUsers', ['admin']],
+    ['manageContractors', ['admin', 'coordinator']],
+    ['manageTasks', ['admin', 'coordinator']],
+    ['dispatchTasks', ['contractorLead']],
+    ['performTasks', ['contractorLead', 'tradeStaff']],
     ['manageEvents', ['admin', 'coordinator']],
     ['manageAssets', ['admin', 'coordinator']],
     ['createAssessments', ['coordinator', 'assessor']],

@@ -1,0 +1,153 @@
+import { describe, expect } from 'vitest';
+import {
+  pullChangePage,
+  type SignedInClient,
+} from '../../../tests/support/api-requests';
+import {
+  changeStatus,
+  fetchTasks,
+  it as baseIt,
+  pullNotifications,
+} from '../../../tests/support/api-task-fixtures';
+import { insertAsset, insertEvent } from '../../../tests/support/records';
+
+const it = baseIt.extend('postRed', async ({ database, postAssessment }) => {
+  const { id: assetId } = await insertAsset(database, {
+    name: 'Bagot Clinic',
+    criticality: 'critical',
+  });
+  return (fields = {}, client?: SignedInClient) =>
+    postAssessment({ assetId, rating: 'red', ...fields }, client);
+});
+
+describe('a red rating on a critical asset', () => {
+  it("creates an urgent draft due on the territory's next day", async ({
+    server,
+    admin,
+    postRed,
+  }) => {
+    // 00:15 on 11 March in Darwin.
+    server.clock.setTime('2025-03-10T14:45:00Z');
+
+    const { body: assessment } = await postRed();
+
+    expect(await fetchTasks(admin)).toMatchObject([
+      {
+        title: 'Make safe: Bagot Clinic',
+        status: 'draft',
+        priority: 'urgent',
+        dueDate: '2025-03-12',
+        eventId: assessment.eventId,
+        sourceAssessmentId: assessment.id,
+        createdBy: null,
+      },
+    ]);
+  });
+
+  it('notifies the coordinator who made it', async ({
+    coordinator,
+    postRed,
+  }) => {
+    await postRed({}, coordinator);
+
+    expect(await pullNotifications(coordinator)).toMatchObject([
+      {
+        kind: 'redRating',
+        title: 'Bagot Clinic rated unsafe',
+        body: 'Urgent task T-0001 is ready to allocate.',
+      },
+    ]);
+  });
+
+  it('creates one task and two comments for three parallel ratings', async ({
+    admin,
+    postRed,
+  }) => {
+    await Promise.all([postRed(), postRed(), postRed()]);
+
+    const { changes } = await pullChangePage(admin);
+
+    const comment = { kind: 'comment', authorId: null };
+    expect(changes.tasks).toHaveLength(1);
+    expect(changes.taskUpdates).toMatchObject([comment, comment]);
+  });
+
+  it('notifies for each rating, but not for a repeat', async ({
+    coordinator,
+    postRed,
+  }) => {
+    const { body } = await postRed();
+    await postRed();
+    await postRed({ id: body.id }).expect(200);
+
+    expect(await pullNotifications(coordinator)).toHaveLength(2);
+  });
+
+  it('creates another task once the first is allocated', async ({
+    admin,
+    contractorLead,
+    postRed,
+  }) => {
+    await postRed();
+    const [task] = await fetchTasks(admin);
+    await changeStatus(admin, task, 'allocated', {
+      contractorId: contractorLead.user.contractorId,
+    });
+
+    await postRed();
+
+    expect(await fetchTasks(admin)).toHaveLength(2);
+  });
+
+  it('creates another task in another event', async ({
+    database,
+    admin,
+    postRed,
+  }) => {
+    const { id: eventId } = await insertEvent(database);
+    await postRed();
+
+    await postRed({ eventId });
+
+    expect(await fetchTasks(admin)).toHaveLength(2);
+  });
+
+  it('keeps the title within 120 characters', async ({
+    database,
+    admin,
+    postRed,
+  }) => {
+    const { id: assetId } = await insertAsset(database, {
+      name: 'x'.repeat(120),
+      criticality: 'critical',
+    });
+
+    await postRed({ assetId });
+
+    expect(await fetchTasks(admin)).toMatchObject([
+      { title: `Make safe: ${'x'.repeat(108)}…` },
+    ]);
+  });
+
+  it("copies nothing from the assessor's note", async ({ admin, postRed }) => {
+    await postRed({ note: 'Suspected arson' }).expect(201);
+    await postRed({ note: 'Suspected arson' }).expect(201);
+
+    const { changes } = await pullChangePage(admin);
+
+    expect(JSON.stringify([changes.tasks, changes.taskUpdates])).not.toContain(
+      'arson',
+    );
+  });
+
+  it('is the only rating that creates a task', async ({
+    admin,
+    asset,
+    postRed,
+  }) => {
+    await postRed({ rating: 'yellow' }).expect(201);
+    await postRed({ assetId: asset.id }).expect(201);
+
+    expect(await fetchTasks(admin)).toEqual([]);
+  });
+});
