@@ -1,4 +1,11 @@
-import type { Asset, DisasterEvent } from '@standfast/domain';
+import type {
+  Asset,
+  DisasterEvent,
+  Invitation,
+  PasswordChangeInput,
+  User,
+  UserFields,
+} from '@standfast/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
@@ -9,6 +16,8 @@ import {
   sendOnlineWrite,
   type OnlineCollectionName,
 } from '../services/api/online-writes';
+import { changePassword } from '../services/people/change-password';
+import { inviteUser, renewInvite } from '../services/people/invitations';
 import { useAction } from './actions';
 
 /** Edits `record`, or creates one when it is null. Every attempt uses the same id. */
@@ -50,4 +59,41 @@ export function useChangeEventStatus(
       path: `/${eventId}/${action}`,
     }),
   );
+}
+
+export function useSetActive<Name extends 'users' | 'contractors'>(
+  collectionName: Name,
+  id: string,
+): UseMutationResult<ReplicaRecord<Name>, Error, boolean> {
+  return useAction((session, active: boolean) =>
+    sendOnlineWrite(session, collectionName, {
+      method: 'PATCH',
+      path: `/${id}`,
+      data: { active },
+    }),
+  );
+}
+
+/** Creates a user. Every attempt uses the same id. */
+export function useInviteUser(): UseMutationResult<
+  Invitation,
+  Error,
+  UserFields
+> {
+  const session = useSession();
+  const [id] = useState(() => createUuid());
+  return useMutation({ mutationFn: fields => inviteUser(session, id, fields) });
+}
+
+export function useRenewInvite(): UseMutationResult<Invitation, Error, string> {
+  return useAction(renewInvite);
+}
+
+export function useChangePassword(): UseMutationResult<
+  User,
+  Error,
+  PasswordChangeInput
+> {
+  const session = useSession();
+  return useMutation({ mutationFn: input => changePassword(session, input) });
 }

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
-import { getErrorCode } from '../services/api/request-errors';
+import { getErrorCode, ServerError } from '../services/api/request-errors';
 import { en } from './en';
+
+const PHONE_FIELD_NAMES = ['phone', 'contactPhone'];
 
 function hasErrorText(code: string): code is keyof typeof en.errors {
   return code in en.errors;
@@ -13,6 +15,20 @@ export function describeErrorCode(t: TFunction, code: string): string {
 
 export function describeError(t: TFunction, error: unknown): string {
   return describeErrorCode(t, getErrorCode(error));
+}
+
+/** Undefined unless `error` is a server error that names `fieldName`. */
+export function describeFieldError(
+  t: TFunction,
+  error: unknown,
+  fieldName: string,
+): string | undefined {
+  if (!(error instanceof ServerError && fieldName in error.fields)) {
+    return undefined;
+  }
+  return error.code === 'invalid_input'
+    ? t('validation.invalid')
+    : describeErrorCode(t, error.code);
 }
 
 function hasRequiredText(
@@ -38,8 +54,14 @@ export function describeIssue(
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return t('validation.tooLong', { maximum: Number(issue.maximum) });
   }
+  if (issue.code === 'too_big' && issue.origin === 'array') {
+    return t('validation.tooMany', { maximum: Number(issue.maximum) });
+  }
   if (issue.code === 'invalid_format' && issue.format === 'email') {
     return t('validation.email');
+  }
+  if (PHONE_FIELD_NAMES.includes(fieldName)) {
+    return t('validation.phone');
   }
   return t('validation.invalid');
 }

@@ -1,5 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { DisplayRating } from '@standfast/domain';
 import { renderJpeg } from '../../../dev/seed/illustrations/renderer';
+
+const EXPECTED_PINS: Record<DisplayRating, { label: string; color: string }> = {
+  unassessed: { label: 'Not assessed', color: 'rgb(100, 116, 139)' },
+  green: { label: 'Safe to use', color: 'rgb(5, 150, 105)' },
+  yellow: { label: 'Restricted use', color: 'rgb(245, 158, 11)' },
+  red: { label: 'Unsafe', color: 'rgb(220, 38, 38)' },
+};
 
 export function getButton(
   page: Page | Locator,
@@ -95,4 +103,15 @@ export async function saveAssessment(page: Page): Promise<void> {
   await expect(getButton(page, 'Move pin')).toBeVisible();
   await pressButton(page, 'Save assessment');
   await pressButton(page, 'Dismiss');
+}
+
+/** Waits for the asset's pin to have the label of `rating`, and checks its colour. */
+export async function expectPin(
+  page: Page,
+  assetName: string,
+  rating: DisplayRating,
+): Promise<void> {
+  const { label, color } = EXPECTED_PINS[rating];
+  const pin = getButton(page, `${assetName}: ${label}`);
+  await expect(pin.locator('> div > div')).toHaveCSS('background-color', color);
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Controller, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { WrappingRow } from '../layout/WrappingRow';
 import type { Option } from '../sheets/OptionList';
-import type { ControlProps } from './ControlledTextField';
 import { FormField } from './FormField';
+import { useControlledField, type ControlProps } from './useControlledField';
 
 export interface ChoiceFieldProps<
   Values extends FieldValues,
@@ -20,25 +21,27 @@ export function ControlledChipField<Values extends FieldValues, Output>({
   options,
   ...controlProps
 }: ChoiceFieldProps<Values, Output>): ReactNode {
+  const { value, onChange, error } = useControlledField(controlProps);
+  const description = options.find(
+    option => option.value === value,
+  )?.description;
   return (
-    <Controller
-      {...controlProps}
-      render={({ field, fieldState }) => (
-        <FormField label={label} error={fieldState.error?.message}>
-          <WrappingRow role="radiogroup" aria-label={label}>
-            {options.map(option => (
-              <Chip
-                key={option.value}
-                role="radio"
-                label={option.label}
-                icon={option.icon}
-                isSelected={field.value === option.value}
-                onPress={() => field.onChange(option.value)}
-              />
-            ))}
-          </WrappingRow>
-        </FormField>
+    <FormField label={label} error={error}>
+      <WrappingRow role="radiogroup" aria-label={label}>
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={value === option.value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </WrappingRow>
+      {description !== undefined && (
+        <AppText variant="caption">{description}</AppText>
       )}
-    />
+    </FormField>
   );
 }

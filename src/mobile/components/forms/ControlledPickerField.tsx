@@ -1,12 +1,13 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../config/theme';
 import type { ChoiceFieldProps } from './ControlledChipField';
 import { FormField } from './FormField';
 import { inputStyles } from './input-styles';
+import { useControlledField } from './useControlledField';
 
 /** Three rows of the iOS wheel. */
 const WHEEL_HEIGHT = 120;
@@ -18,15 +19,18 @@ export function ControlledPickerField<Values extends FieldValues, Output>({
   ...controlProps
 }: ChoiceFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController(controlProps);
+  const { value, onChange, error } = useControlledField(controlProps);
   const selectedValue =
     options.find(option => option.value === value)?.value ?? '';
   return (
-    <FormField label={label} error={error?.message}>
-      <View style={[inputStyles.box, styles.box, error && inputStyles.invalid]}>
+    <FormField label={label} error={error}>
+      <View
+        style={[
+          inputStyles.box,
+          styles.box,
+          error !== undefined && inputStyles.invalid,
+        ]}
+      >
         <Picker
           aria-label={label}
           mode="dropdown"

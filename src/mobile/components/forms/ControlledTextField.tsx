@@ -1,35 +1,21 @@
 import type { ReactNode } from 'react';
-import {
-  Controller,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
-
-export interface ControlProps<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
+import { useControlledField, type ControlProps } from './useControlledField';
 
 export function ControlledTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
 }: ControlProps<Values, Output> & TextFieldProps): ReactNode {
+  const { ref, value, onChange, error } = useControlledField({ control, name });
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          value={field.value}
-          onChangeText={field.onChange}
-          {...fieldProps}
-          error={fieldState.error?.message ?? fieldProps.error}
-        />
-      )}
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      {...fieldProps}
+      error={error ?? fieldProps.error}
     />
   );
 }

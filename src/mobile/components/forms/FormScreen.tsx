@@ -22,11 +22,14 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 interface FormScreenProps extends ScreenHeaderProps {
   /** Each increase scrolls to the first field that has an error. */
   submitCount: number;
+  /** A new value also scrolls, because a server error can name a field. */
+  saveError?: Error | null;
   footer: ReactNode;
 }
 
 export function FormScreen({
   submitCount,
+  saveError,
   footer,
   children,
   ...headerProps
@@ -44,7 +47,7 @@ export function FormScreen({
         scrollRef.current?.scrollTo({ y: Math.min(...offsets) }),
       );
     }
-  }, [submitCount, invalidFields]);
+  }, [submitCount, saveError, invalidFields]);
 
   return (
     <Screen>

@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -12,6 +13,7 @@ import { Notice } from '../Notice';
 import { SyncNotice } from '../SyncNotice';
 import { DiscardGuard } from './DiscardGuard';
 import { FormScreen } from './FormScreen';
+import { SaveErrorContext } from './SaveErrorContext';
 
 interface OnlineFormScreenProps<Result> {
   title: string;
@@ -24,7 +26,10 @@ interface OnlineFormScreenProps<Result> {
   onSaved: (result: Result) => void;
 }
 
-/** A form that is saved by a direct call to the server. A failed save keeps the input. */
+/**
+ * A form that is saved by a direct call to the server. A failed save keeps the input,
+ * and its error shows beside the field that it names, or otherwise in the footer.
+ */
 export function OnlineFormScreen<Result>({
   title,
   subtitle,
@@ -37,6 +42,7 @@ export function OnlineFormScreen<Result>({
 }: PropsWithChildren<OnlineFormScreenProps<Result>>): ReactNode {
   const { t } = useTranslation();
   const notifySaved = useEffectEvent(onSaved);
+  const [fieldError, setFieldError] = useState<Error | null>(null);
   const isSaved = data !== undefined;
 
   useEffect(() => {
@@ -50,9 +56,10 @@ export function OnlineFormScreen<Result>({
       title={title}
       subtitle={subtitle}
       submitCount={submitCount}
+      saveError={error}
       footer={
         <>
-          {error && (
+          {error && error !== fieldError && (
             <Notice
               tone="red"
               icon="alert-circle-outline"
@@ -69,7 +76,11 @@ export function OnlineFormScreen<Result>({
       }
     >
       <SyncNotice concern="onlineWrite" />
-      {children}
+      <SaveErrorContext
+        value={error && { error, markErrorDisplayed: setFieldError }}
+      >
+        {children}
+      </SaveErrorContext>
       <DiscardGuard hasUnsavedInput={isDirty && !isSaved} />
     </FormScreen>
   );

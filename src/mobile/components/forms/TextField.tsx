@@ -13,6 +13,8 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
   /** Hides the text, with a button that reveals it. */
   isPassword?: boolean;
+  /** A button inside the box, after the text. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -20,6 +22,7 @@ export function TextField({
   hint,
   error,
   isPassword = false,
+  trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
+        {trailing}
       </View>
     </FormField>
   );

@@ -13,11 +13,13 @@ import { UserIdentity } from '../../components/UserIdentity';
 import { useAccount } from '../../contexts/AccountContext';
 import { useQueueEntries } from '../../hooks/sync';
 import { joinDetails } from '../../locales/formatters';
+import { useAppNavigation } from '../../navigation/routes';
 import { SignOutRow } from './SignOutRow';
 import { SyncQueueSection } from './SyncQueueSection';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { user, contractor } = useAccount();
   const entriesQuery = useQueueEntries();
   return (
@@ -49,6 +51,16 @@ export function ProfileScreen(): ReactNode {
                 leading={<IconTile icon="account-hard-hat-outline" />}
               />
             )}
+            <ListRow
+              title={t('profile.nameAndPhone')}
+              leading={<IconTile icon="account-edit-outline" />}
+              onPress={() => navigation.navigate('ProfileForm')}
+            />
+            <ListRow
+              title={t('profile.password.change')}
+              leading={<IconTile icon="lock-outline" />}
+              onPress={() => navigation.navigate('PasswordForm')}
+            />
             <SignOutRow />
           </ListCard>
         </Section>

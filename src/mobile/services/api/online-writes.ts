@@ -1,10 +1,17 @@
-import { assetSchema, eventSchema } from '@standfast/domain';
+import {
+  assetSchema,
+  contractorSchema,
+  eventSchema,
+  taskSchema,
+  userSchema,
+} from '@standfast/domain';
 import type { z } from 'zod';
 import { upsertRecords, type ReplicaRecord } from '../../database/replica';
 import type { SessionResources } from '../auth/session-resources';
 
 /** The collections that are written by a direct call to the server, not through the queue. */
-export type OnlineCollectionName = 'events' | 'assets';
+export type OnlineCollectionName =
+  'users' | 'contractors' | 'events' | 'assets' | 'tasks';
 
 const ENDPOINTS: {
   [Name in OnlineCollectionName]: {
@@ -12,6 +19,9 @@ const ENDPOINTS: {
     schema: z.ZodType<ReplicaRecord<Name>>;
   };
 } = {
+  users: { route: '/users', schema: userSchema },
+  contractors: { route: '/contractors', schema: contractorSchema },
+  tasks: { route: '/tasks', schema: taskSchema },
   events: { route: '/events', schema: eventSchema },
   assets: { route: '/assets', schema: assetSchema },
 };
@@ -24,6 +34,15 @@ interface WriteRequest {
 }
 
 /** Stores the server's response in the replica, so that it shows before the next pull. */
+export async function storeResponseRecord<Name extends OnlineCollectionName>(
+  session: SessionResources,
+  collectionName: Name,
+  record: ReplicaRecord<Name>,
+): Promise<void> {
+  await upsertRecords(session.database, collectionName, [record]);
+  session.notifyDataChange();
+}
+
 export async function sendOnlineWrite<Name extends OnlineCollectionName>(
   session: SessionResources,
   collectionName: Name,
@@ -34,8 +53,7 @@ export async function sendOnlineWrite<Name extends OnlineCollectionName>(
     { method, url: route + path, data },
     schema,
   );
-  await upsertRecords(session.database, collectionName, [record]);
-  session.notifyDataChange();
+  await storeResponseRecord(session, collectionName, record);
   return record;
 }
 

@@ -1,0 +1,67 @@
+import type { Contractor, User } from '@standfast/domain';
+import {
+  keepPreviousData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { listRecords } from '../database/replica';
+import {
+  countUsers,
+  searchContractors,
+  searchUsers,
+  type UserFilter,
+} from '../services/people/search';
+import { useLocalPages } from './local-pages';
+import { useLocalQuery } from './local-queries';
+
+/** Uses one collator: on Hermes, `localeCompare` creates one for every comparison. */
+function sortByName<Item>(
+  items: Item[],
+  getName: (item: Item) => string,
+): Item[] {
+  const collator = new Intl.Collator('en-AU');
+  return items.sort((first, second) =>
+    collator.compare(getName(first), getName(second)),
+  );
+}
+
+/** In name order. */
+export function useUsers(): UseQueryResult<User[]> {
+  return useLocalQuery(['users'], async ({ database }) =>
+    sortByName(await listRecords(database, 'users'), user => user.displayName),
+  );
+}
+
+/** In name order. */
+export function useContractors(): UseQueryResult<Contractor[]> {
+  return useLocalQuery(['contractors'], async ({ database }) =>
+    sortByName(
+      await listRecords(database, 'contractors'),
+      contractor => contractor.name,
+    ),
+  );
+}
+
+export function useUserPages(
+  filter: UserFilter,
+): UseInfiniteQueryResult<User[]> {
+  return useLocalPages(['userPages', filter], ({ database }, range) =>
+    searchUsers(database, filter, range),
+  );
+}
+
+export function useUserCount(filter: UserFilter): UseQueryResult<number> {
+  return useLocalQuery(
+    ['userCount', filter],
+    ({ database }) => countUsers(database, filter),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useContractorPages(
+  searchText: string,
+): UseInfiniteQueryResult<Contractor[]> {
+  return useLocalPages(['contractorPages', searchText], ({ database }, range) =>
+    searchContractors(database, searchText, range),
+  );
+}

@@ -1,0 +1,107 @@
+import { hasActiveLead } from '@standfast/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/forms/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SyncNotice } from '../../components/SyncNotice';
+import { spacing } from '../../config/theme';
+import {
+  useContractorPages,
+  useContractors,
+  useUsers,
+} from '../../hooks/people';
+import { useContractorWorkloads } from '../../hooks/tasks';
+import type { ScreenProps } from '../../navigation/routes';
+import { ContractorRow } from './ContractorRow';
+import { useListKey } from './useListKey';
+
+export function ContractorListScreen({
+  navigation,
+}: ScreenProps<'ContractorList'>): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const contractorsQuery = useContractorPages(searchText);
+  const listKey = useListKey(searchText, contractorsQuery);
+  const firmCount = useContractors().data?.length;
+  const { data: users } = useUsers();
+  const { data: workloads } = useContractorWorkloads();
+
+  function openForm(): void {
+    navigation.navigate('ContractorForm', {});
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('contractors.title')}
+        subtitle={
+          firmCount === undefined
+            ? t('common.loading')
+            : t('contractors.firmCount', { count: firmCount })
+        }
+        trailing={
+          <IconButton
+            icon="plus"
+            label={t('contractors.add')}
+            onPress={openForm}
+          />
+        }
+      >
+        <SearchField
+          label={t('contractors.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </ScreenHeader>
+      <PagedList
+        key={listKey}
+        query={contractorsQuery}
+        renderRow={contractor => (
+          <ContractorRow
+            contractor={contractor}
+            isLeadMissing={
+              users !== undefined && !hasActiveLead(contractor.id, users)
+            }
+            {...workloads?.[contractor.id]}
+          />
+        )}
+        notices={
+          <>
+            <View style={styles.spacer} />
+            <SyncNotice concern="lastSync" />
+          </>
+        }
+        emptyState={
+          firmCount ? (
+            <EmptyState
+              icon="magnify"
+              title={t('contractors.noMatches.title')}
+              message={t('contractors.noMatches.message')}
+              action={{
+                label: t('common.clearSearch'),
+                onPress: () => setSearchText(''),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="account-hard-hat-outline"
+              title={t('contractors.empty.title')}
+              message={t('contractors.empty.message')}
+              action={{ label: t('contractors.addFirst'), onPress: openForm }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `PagedList` has no top padding, because it usually follows a `FilterBar`.
+  spacer: { height: spacing.xs },
+});

@@ -1,0 +1,9 @@
+import type { User } from '@standfast/domain';
+import type { UserStatus } from '../../services/people/search';
+
+export function getUserStatus({ active, hasJoined }: User): UserStatus {
+  if (!active) {
+    return 'disabled';
+  }
+  return hasJoined ? 'active' : 'invited';
+}

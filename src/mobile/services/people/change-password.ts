@@ -1,0 +1,16 @@
+import {
+  userSchema,
+  type PasswordChangeInput,
+  type User,
+} from '@standfast/domain';
+import type { SessionResources } from '../auth/session-resources';
+
+export function changePassword(
+  { apiClient }: SessionResources,
+  input: PasswordChangeInput,
+): Promise<User> {
+  return apiClient.requestJson(
+    { method: 'POST', url: '/auth/password', data: input },
+    userSchema,
+  );
+}

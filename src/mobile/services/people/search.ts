@@ -1,0 +1,95 @@
+import type { Contractor, Role, User } from '@standfast/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { buildSearchConditions } from '../../database/search-terms';
+import type { LocalDatabase, PageRange } from '../../database/tables';
+
+export type UserStatus = 'active' | 'invited' | 'disabled';
+
+/** An omitted field or an empty list matches every user. */
+export interface UserFilter {
+  searchText?: string;
+  roles?: Role[];
+  statuses?: UserStatus[];
+}
+
+/** The equivalent of a `search_text` column, for the small tables that have none. */
+function buildSearchText(values: RawBuilder<unknown>[]): RawBuilder<string> {
+  return sql`lower(replace(replace(replace(
+    concat_ws(' ', ${sql.join(values)}), '-', ''), '''', ''), '’', ''))`;
+}
+
+function joinConditions(
+  conditions: RawBuilder<unknown>[],
+): RawBuilder<boolean> {
+  return sql`${sql.join([sql`true`, ...conditions], sql` and `)}`;
+}
+
+function buildUserCondition({
+  searchText,
+  roles,
+  statuses,
+}: UserFilter): RawBuilder<boolean> {
+  const conditions = buildSearchConditions(
+    buildSearchText([
+      sql`users.record ->> '$.displayName'`,
+      sql`users.record ->> '$.email'`,
+      sql`replace(users.record ->> '$.phone', ' ', '')`,
+      sql`(select record ->> '$.name' from contractors where id = users.record ->> '$.contractorId')`,
+    ]),
+    searchText,
+  );
+  if (roles?.length) {
+    conditions.push(sql`users.record ->> '$.role' in (${sql.join(roles)})`);
+  }
+  if (statuses?.length) {
+    // The SQL form of `getUserStatus`.
+    conditions.push(sql`case
+      when not users.record ->> '$.active' then 'disabled'
+      when users.record ->> '$.hasJoined' then 'active'
+      else 'invited' end in (${sql.join(statuses)})`);
+  }
+  return joinConditions(conditions);
+}
+
+/** In name order. Searches the name, email, phone and firm. */
+export async function searchUsers(
+  database: LocalDatabase,
+  filter: UserFilter,
+  { offset, limit }: PageRange,
+): Promise<User[]> {
+  const { rows } = await sql<{ record: string }>`
+    select record from users where ${buildUserCondition(filter)}
+    order by lower(record ->> '$.displayName'), id limit ${limit} offset ${offset}
+  `.execute(database);
+  return rows.map(row => JSON.parse(row.record) as User);
+}
+
+export async function countUsers(
+  database: LocalDatabase,
+  filter: UserFilter,
+): Promise<number> {
+  const { userCount } = await database
+    .selectFrom('users')
+    .select(sql<number>`count(*)`.as('userCount'))
+    .where(buildUserCondition(filter))
+    .executeTakeFirstOrThrow();
+  return userCount;
+}
+
+/** In name order, with disabled firms last. Searches the name and trades. */
+export async function searchContractors(
+  database: LocalDatabase,
+  searchText: string,
+  { offset, limit }: PageRange,
+): Promise<Contractor[]> {
+  const conditions = buildSearchConditions(
+    buildSearchText([sql`record ->> '$.name'`, sql`record ->> '$.trades'`]),
+    searchText,
+  );
+  const { rows } = await sql<{ record: string }>`
+    select record from contractors where ${joinConditions(conditions)}
+    order by record ->> '$.active' desc, lower(record ->> '$.name'), id
+    limit ${limit} offset ${offset}
+  `.execute(database);
+  return rows.map(row => JSON.parse(row.record) as Contractor);
+}

@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  fillUserForm,
+  openUser,
+  submitPasswordForm,
+} from '../support/browser/people-steps';
+import {
+  chooseOption,
+  getHeading,
+  getTextbox,
+  getVisibleText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+} from '../support/browser/steps';
+
+const NEW_PASSWORD = 'a long new password';
+
+async function readInviteCode(page: Page): Promise<string> {
+  const characters = page
+    .getByRole('group', { name: /^Invite code/ })
+    .getByText(/^\w$/);
+  await expect(characters).toHaveCount(12);
+  return (await characters.allTextContents()).join('');
+}
+
+async function acceptInvite(page: Page, code: string): Promise<void> {
+  await pressButton(page, 'I have an invite');
+  await getTextbox(page, 'Invite code').fill(code);
+  await getTextbox(page, 'New password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Accept and sign in');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+test.beforeEach(async ({ server }) => {
+  await server.insertTestLogins();
+});
+
+test('the invited lead of a new firm joins with the typed code', async ({
+  openPhone,
+  openPhoneAs,
+}) => {
+  const admin = await openPhoneAs('admin');
+  await pressButton(admin.page, /^Contractors/);
+  await pressButton(admin.page, 'Add firm');
+  await getTextbox(admin.page, 'Firm name').fill('Harbour Glass');
+  await pressButton(admin.page, 'Save firm');
+  await pressButton(admin.page, 'Invite a lead');
+  await fillUserForm(admin.page, {
+    displayName: 'Kim Walker',
+    email: 'kim.walker@example.org',
+  });
+  await pressButton(admin.page, 'Create invite');
+
+  const lead = await openPhone();
+  await acceptInvite(lead.page, await readInviteCode(admin.page));
+
+  await openTab(lead.page, 'Profile');
+  await expect(getVisibleText(lead.page, 'Contractor lead')).toBeVisible();
+  await expect(getVisibleText(lead.page, 'Harbour Glass')).toBeVisible();
+});
+
+test('an invite link opens the form with its code', async ({ openPhone }) => {
+  const { page } = await openPhone();
+
+  await page.goto('/invite/K7QM-2XRD-9HTW');
+
+  await expect(getTextbox(page, 'Invite code')).toHaveValue('K7QM-2XRD-9HTW');
+});
+
+test('a new invite resets a password', async ({ openPhone, openPhoneAs }) => {
+  const { displayName, email } = TEST_LOGINS.assessor;
+  const admin = await openPhoneAs('admin');
+  await openUser(admin.page, displayName);
+  await pressButton(admin.page, 'Send a new invite');
+  await pressSheetButton(admin.page, 'Create invite');
+
+  const assessor = await openPhone();
+  await acceptInvite(assessor.page, await readInviteCode(admin.page));
+
+  const { page, signIn } = await openPhone();
+  await signIn(email, NEW_PASSWORD);
+  await expect(getHeading(page, displayName)).toBeVisible();
+});
+
+test('a user signs in with their changed password', async ({
+  openPhone,
+  openPhoneAs,
+}) => {
+  const { displayName, email } = TEST_LOGINS.assessor;
+  const assessor = await openPhoneAs('assessor');
+  await openTab(assessor.page, 'Profile');
+  await pressButton(assessor.page, 'Change password');
+
+  await submitPasswordForm(assessor.page, TEST_LOGIN_PASSWORD, NEW_PASSWORD);
+  await expect(getVisibleText(assessor.page, 'Password changed')).toBeVisible();
+
+  const { page, signIn } = await openPhone();
+  await signIn(email, NEW_PASSWORD);
+  await expect(getHeading(page, displayName)).toBeVisible();
+});
+
+test('a user changes their own name', async ({ openPhoneAs }) => {
+  const { page } = await openPhoneAs('tradeStaff');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Name and phone');
+
+  await getTextbox(page, 'Name').fill('Samuel Okafor');
+  await pressButton(page, 'Save changes');
+
+  await expect(getHeading(page, 'Samuel Okafor')).toBeVisible();
+});
+
+test('the last admin cannot be disabled', async ({ openPhoneAs }) => {
+  const { page } = await openPhoneAs('admin');
+  await openUser(page, TEST_LOGINS.admin.displayName);
+
+  await pressButton(page, 'More actions');
+  await pressSheetButton(page, 'Disable account');
+  await pressSheetButton(page, 'Disable account');
+
+  await expect(getVisibleText(page, /only active administrator/)).toBeVisible();
+  await expect(getVisibleText(page, 'Active')).toBeVisible();
+});
+
+test('a duplicate email shows beside the field until it is edited', async ({
+  openPhoneAs,
+}) => {
+  const { page } = await openPhoneAs('admin');
+  await pressButton(page, /^Users/);
+  await pressButton(page, 'Invite someone');
+  await fillUserForm(page, TEST_LOGINS.assessor);
+  await chooseOption(page, 'Assessor');
+  const fieldError = page
+    .getByRole('alert')
+    .filter({ hasText: 'Someone already has an account with that email.' });
+
+  await pressButton(page, 'Create invite');
+  await expect(fieldError).toBeVisible();
+  await expect(getVisibleText(page, 'Not saved')).toBeHidden();
+
+  await getTextbox(page, 'Email').fill('priya.n@example.org');
+  await expect(fieldError).toBeHidden();
+});
