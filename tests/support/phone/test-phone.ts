@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Asset, User } from '@standfast/domain';
+import type { Asset, Rating, User } from '@standfast/domain';
 import type {
   AssessmentDraft,
   LocalPhoto,
@@ -15,7 +15,12 @@ import {
   type SessionState,
 } from '../../../src/mobile/services/auth/session-manager';
 import type { UserSession } from '../../../src/mobile/services/auth/user-session';
-import { capturePhotos } from '../../../src/mobile/services/photos/capture-photos';
+import {
+  capturePhotos,
+  type PhotoProblem,
+  type PhotoSource,
+} from '../../../src/mobile/services/photos/capture-photos';
+import { getLocalPhotoPath } from '../../../src/mobile/services/photos/photo-files';
 import {
   listQueueEntries,
   type QueueEntry,
@@ -90,15 +95,23 @@ export class TestPhone {
     await this.network.waitUntilIdle();
   }
 
-  async takePhoto(): Promise<LocalPhoto> {
+  async capturePhotos(
+    source: PhotoSource,
+    maxCount = 1,
+  ): Promise<{ photos: LocalPhoto[]; problem: PhotoProblem | null }> {
     const photos: LocalPhoto[] = [];
     const problem = await capturePhotos(this.session, {
-      source: 'camera',
-      maxCount: 1,
+      source,
+      maxCount,
       async onPhoto(photo) {
         photos.push(photo);
       },
     });
+    return { photos, problem };
+  }
+
+  async takePhoto(): Promise<LocalPhoto> {
+    const { photos, problem } = await this.capturePhotos('camera');
     assert(photos[0], `capturePhotos returned ${problem}`);
     return photos[0];
   }
@@ -141,6 +154,17 @@ export class TestPhone {
   /** The asset as the screens show it, with the queue overlaid. */
   findAsset(assetId: string): Promise<Asset | null> {
     return findAsset(this.session.database, assetId);
+  }
+
+  async getRating(assetId: string): Promise<Rating | null> {
+    const asset = await this.findAsset(assetId);
+    assert(asset, `The replica lacks asset ${assetId}`);
+    return asset.latestRating;
+  }
+
+  /** The path in `device.documentFiles` of a photo that the signed-in user took. */
+  getPhotoPath(photoId: string): string {
+    return getLocalPhotoPath(this.session.userId, photoId);
   }
 
   async close(): Promise<void> {

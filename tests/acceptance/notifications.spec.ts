@@ -1,0 +1,108 @@
+import type { Locator, Page } from '@playwright/test';
+import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import { expect, test, type PreviewServer } from '../support/browser/fixtures';
+import {
+  fillRapidAssessment,
+  getButton,
+  getHeading,
+  getVisibleText,
+  openAsset,
+  openTab,
+  pressButton,
+  saveAssessment,
+} from '../support/browser/steps';
+import { insertNotification } from '../support/notification-records';
+import { insertAsset, insertEvent, insertUser } from '../support/records';
+
+const ASSET_NAME = 'Karama Health Clinic';
+const ALERT_TITLE = `${ASSET_NAME} rated unsafe`;
+const TASK_TITLE = `Make safe: ${ASSET_NAME}`;
+
+async function insertCriticalAsset(server: PreviewServer) {
+  const { database } = server.dependencies;
+  const { coordinator } = await server.insertTestLogins();
+  await insertEvent(database, { createdBy: coordinator.id });
+  await insertAsset(database, {
+    ...DEFAULT_PHONE_POSITION,
+    name: ASSET_NAME,
+    category: 'clinic',
+    criticality: 'critical',
+    createdBy: coordinator.id,
+  });
+  return { coordinator };
+}
+
+async function saveRedRating(page: Page): Promise<void> {
+  await openAsset(page, ASSET_NAME);
+  await fillRapidAssessment(page, 'Unsafe');
+  await saveAssessment(page);
+}
+
+function getAlert(page: Page): Locator {
+  return getButton(page.getByRole('alert'), ALERT_TITLE);
+}
+
+test('check 4: a red rating on a critical asset creates an urgent draft task and a push', async ({ server, openPhoneAs }) => {
+  const { coordinator } = await insertCriticalAsset(server);
+  const otherCoordinator = await insertUser(server.dependencies.database);
+  const assessor = await openPhoneAs('assessor');
+
+  await saveRedRating(assessor.page);
+
+  await expect
+    .poll(() => server.pushGateway.sends.map(send => new Set(send.userIds)))
+    .toEqual([new Set([coordinator.id, otherCoordinator.id])]);
+  const { page } = await openPhoneAs('coordinator');
+  await openTab(page, 'Tasks');
+  const taskCard = page.getByRole('button', { name: TASK_TITLE });
+  await expect(taskCard).toContainText('Draft');
+  await expect(taskCard).toContainText('Urgent');
+});
+
+test("the coordinator's alert arrives by push, before the next poll", async ({ server, openPhoneAs }) => {
+  await insertCriticalAsset(server);
+  const assessor = await openPhoneAs('assessor');
+  const coordinator = await openPhoneAs('coordinator');
+  await assessor.setDeviceSettings({ hasSignal: false });
+  await saveRedRating(assessor.page);
+  // A reconnection restarts the 30 s poll, and registers the token once the socket is ready.
+  await coordinator.setDeviceSettings({ hasSignal: false });
+  const registration = coordinator.page.waitForResponse('**/device-tokens');
+  await coordinator.setDeviceSettings({ hasSignal: true });
+  await registration;
+
+  const t0 = Date.now();
+  await assessor.setDeviceSettings({ hasSignal: true });
+  await coordinator.page.waitForFunction(() => document.querySelector('.banner')); console.log('LATENCY', Date.now() - t0);
+
+  await expect(getAlert(coordinator.page)).toBeVisible({ timeout: 15_000 });
+});
+
+test('tapping the alert opens the task and marks the notification read', async ({ server, openPhoneAs }) => {
+  await insertCriticalAsset(server);
+  const assessor = await openPhoneAs('assessor');
+  const { page } = await openPhoneAs('coordinator');
+  await saveRedRating(assessor.page);
+
+  await getAlert(page).click();
+
+  await expect(getHeading(page, TASK_TITLE)).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Inbox');
+  await expect(getVisibleText(page, ALERT_TITLE)).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing unread')).toBeVisible();
+});
+
+test('a background fetch displays a notification that had no push', async ({ server, openPhoneAs }) => {
+  const { coordinator } = await server.insertTestLogins();
+  const { page } = await openPhoneAs('coordinator');
+  await page.setViewportSize({ width: 1300, height: 900 });
+  await pressButton(page, /^Run background fetch/);
+  await expect(page.getByText('Finished at')).toBeVisible();
+  await insertNotification(server.dependencies.database, coordinator);
+
+  await pressButton(page, /^Run background fetch/);
+
+  await expect(getAlert(page)).toBeVisible();
+  await page.waitForTimeout(400); await page.screenshot({ path: '/tmp/inbox-panel.png' });
+});

@@ -1,0 +1,53 @@
+import type { Changes, User } from '@standfast/domain';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '../../../src/mobile/App';
+import { createFakeDevice, type FakeDevice } from './fake-device';
+import { FakeMapView } from './FakeMapView';
+import { createUserRecord } from './replica-records';
+import { prepareSignedInDevice } from './signed-in-device';
+
+const devices: FakeDevice[] = [];
+
+afterEach(async () => {
+  for (const device of devices.splice(0)) {
+    // Unmounting stops sync, which must finish before its database is deleted.
+    await screen.unmountAsync();
+    await device.network.waitUntilIdle();
+    device.deleteData();
+  }
+});
+
+interface SignIn {
+  user: Partial<User>;
+  /** The records that the user has downloaded. */
+  changes: Partial<Changes>;
+}
+
+/** For Jest: mounts the real app on a device that cannot reach a server. */
+export async function renderApp(signIn?: SignIn): Promise<FakeDevice> {
+  const device = { ...createFakeDevice(), MapView: FakeMapView };
+  devices.push(device);
+  if (signIn) {
+    await prepareSignedInDevice(
+      device,
+      createUserRecord(signIn.user),
+      signIn.changes,
+    );
+  }
+  render(<App services={device} />);
+  await act(device.network.waitUntilIdle);
+  return device;
+}
+
+export async function pressElement(
+  role: 'button' | 'checkbox' | 'radio' | 'tab',
+  name: string | RegExp,
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function openAsset(assetName: string): Promise<void> {
+  await pressElement('tab', 'Assets');
+  await pressElement('button', assetName);
+  await screen.findByRole('heading', { name: assetName });
+}

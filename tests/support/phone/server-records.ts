@@ -1,0 +1,30 @@
+import type { Rating } from '@standfast/domain';
+import type { Database } from '../../../src/backend/database/database';
+
+export function listServerAssessments(database: Database) {
+  return database
+    .selectFrom('assessments')
+    .selectAll()
+    .orderBy('changeSequence')
+    .execute();
+}
+
+export function listServerPhotos(database: Database) {
+  return database
+    .selectFrom('photos')
+    .selectAll()
+    .orderBy('changeSequence')
+    .execute();
+}
+
+export async function getServerRating(
+  database: Database,
+  assetId: string,
+): Promise<Rating | null> {
+  const { latestRating } = await database
+    .selectFrom('assets')
+    .select('latestRating')
+    .where('id', '=', assetId)
+    .executeTakeFirstOrThrow();
+  return latestRating;
+}

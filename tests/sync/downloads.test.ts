@@ -1,0 +1,198 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+import { updateGeneration } from '../../src/backend/models/generation.model';
+import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { listAssetPins } from '../../src/mobile/database/assets';
+import {
+  dropRequest,
+  respondAsCaptivePortal,
+} from '../support/phone/network-faults';
+import {
+  listServerAssessments,
+  listServerPhotos,
+} from '../support/phone/server-records';
+import { it } from '../support/phone/sync-fixtures';
+import type { TestPhone } from '../support/phone/test-phone';
+import {
+  insertAsset,
+  insertAssets,
+  insertContractor,
+  updateUser,
+} from '../support/records';
+
+const FEED_ROUTE = 'GET /sync/changes';
+/** A page holds 2,500 records. */
+const TWO_PAGE_ASSET_COUNT = 2600;
+
+async function countAssets(phone: TestPhone): Promise<number> {
+  return (await listAssetPins(phone.session.database, {})).length;
+}
+
+function getSyncState(phone: TestPhone) {
+  return phone.session.syncEngine.store.getState();
+}
+
+function dropSecondPage(phone: TestPhone): void {
+  phone.network.injectFault(dropRequest, {
+    route: FEED_ROUTE,
+    skipCount: 1,
+    count: 1,
+  });
+}
+
+describe('the first download', () => {
+  it.beforeEach(async ({ database }) => {
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+  });
+
+  it('stores every page', async ({ openPhone, assessor }) => {
+    const phone = await openPhone(assessor.user);
+
+    expect(phone.network.countRequests(FEED_ROUTE)).toBe(2);
+    expect(await countAssets(phone)).toBe(TWO_PAGE_ASSET_COUNT);
+    expect(getSyncState(phone).lastSyncedAt).not.toBeNull();
+  });
+
+  it('is incomplete after an interruption', async ({ openPhone, assessor }) => {
+    const phone = await openPhone(null);
+    dropSecondPage(phone);
+
+    await phone.signIn(assessor.user);
+
+    expect(getSyncState(phone)).toMatchObject({
+      lastSyncedAt: null,
+      errorCode: 'network_error',
+      downloadProgress: { receivedCount: 2500 },
+    });
+  });
+
+  it('resumes at the missing page after a restart', async ({
+    openPhone,
+    assessor,
+  }) => {
+    const phone = await openPhone(null);
+    dropSecondPage(phone);
+    await phone.signIn(assessor.user);
+
+    await phone.restartApp();
+
+    expect(phone.network.countRequests(FEED_ROUTE)).toBe(3);
+    expect(await countAssets(phone)).toBe(TWO_PAGE_ASSET_COUNT);
+  });
+});
+
+describe('a pull that a captive portal answers', () => {
+  it('does not count as a sync', async ({ phone, server }) => {
+    const { lastSyncedAt } = getSyncState(phone);
+    phone.network.injectFault(respondAsCaptivePortal(200));
+    server.clock.advanceTime(30_000);
+
+    await phone.syncFully();
+
+    expect(getSyncState(phone)).toMatchObject({
+      lastSyncedAt,
+      errorCode: 'network_error',
+    });
+  });
+});
+
+describe('a new database generation', () => {
+  it('removes the records that the server no longer has', async ({
+    phone,
+    asset,
+    database,
+  }) => {
+    const lostAsset = await insertAsset(database);
+    await phone.syncFully();
+    await database
+      .deleteFrom('assets')
+      .where('id', '=', lostAsset.id)
+      .execute();
+    await updateGeneration(database, randomUUID());
+
+    await phone.syncFully();
+
+    expect(await listAssetPins(phone.session.database, {})).toMatchObject([
+      { id: asset.id },
+    ]);
+  });
+
+  it('keeps the old records readable while the download is incomplete', async ({
+    phone,
+    database,
+  }) => {
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+    await phone.syncFully();
+    await updateGeneration(database, randomUUID());
+    // The 410 response and the first page arrive.
+    phone.network.injectFault(dropRequest, { route: FEED_ROUTE, skipCount: 2 });
+
+    await phone.syncFully();
+
+    expect(getSyncState(phone).errorCode).toBe('network_error');
+    expect(await countAssets(phone)).toBe(TWO_PAGE_ASSET_COUNT + 1);
+  });
+
+  it('sends again the confirmed work that a restore lost', async ({
+    phone,
+    saveAssessment,
+    database,
+  }) => {
+    const { id } = await saveAssessment({ photoCount: 1 });
+    await database.deleteFrom('photos').execute();
+    await database.deleteFrom('assessments').execute();
+    await updateGeneration(database, randomUUID());
+
+    // The first sync receives the 410, and the second sends the requeued items.
+    await phone.syncFully();
+    await phone.syncFully();
+
+    expect(await listServerAssessments(database)).toMatchObject([{ id }]);
+    expect(await listServerPhotos(database)).toMatchObject([{ ownerId: id }]);
+  });
+});
+
+describe('unsent work', () => {
+  it.beforeEach(async ({ phone, saveAssessment, target }) => {
+    phone.network.injectFault(dropRequest, { route: 'POST /assessments' });
+    await saveAssessment({ photoCount: 1 });
+    await phone.fillDraft({ ...target, photoCount: 1 });
+  });
+
+  async function expectUnsentWork(phone: TestPhone): Promise<void> {
+    expect(getSyncState(phone).errorCode).toBeNull();
+    expect(await phone.listQueue()).toHaveLength(2);
+    expect(await listDrafts(phone.session.database)).toHaveLength(1);
+    expect(phone.device.documentFiles.listFiles()).toHaveLength(2);
+  }
+
+  it('is kept when a new generation removes its asset', async ({
+    phone,
+    database,
+  }) => {
+    await database.deleteFrom('assets').execute();
+    await updateGeneration(database, randomUUID());
+
+    await phone.syncFully();
+
+    expect(await countAssets(phone)).toBe(0);
+    await expectUnsentWork(phone);
+  });
+
+  it('is kept when a role change removes its asset', async ({
+    phone,
+    assessor,
+    database,
+  }) => {
+    const contractor = await insertContractor(database);
+    await updateUser(database, assessor.user.id, {
+      role: 'tradeStaff',
+      contractorId: contractor.id,
+    });
+
+    await phone.syncFully();
+
+    expect(await countAssets(phone)).toBe(0);
+    await expectUnsentWork(phone);
+  });
+});
