@@ -76,6 +76,7 @@ export async function uploadPhotos(
       lat: assessment.lat,
       lng: assessment.lng,
       takenAt: new Date(takenAtMs).toISOString(),
+      element: null,
       taskUpdateId: null,
     });
   }

@@ -12,8 +12,11 @@ import { seedAssets } from './assets';
 import { seedFlood, seedStorm } from './closed-events';
 import { seedContractors } from './contractors';
 import { seedCyclone } from './cyclone';
+import { seedDetailedAssessments } from './detailed-assessments';
 import { createIllustrationRenderer } from './illustrations/renderer';
 import { markOlderNotificationsRead } from './inboxes';
+import { seedLessons } from './lessons';
+import { seedMaintenance } from './maintenance';
 import { createRandom, type SeedContext } from './seed-context';
 import { planTasks } from './task-plans';
 import { seedTasks } from './tasks';
@@ -57,11 +60,12 @@ export async function seedDatabase(
     ...planTasks(context, crews, flood),
     ...planTasks(context, crews, cyclone),
   ]);
+  const events = { cyclone: cyclone.event, flood: flood.event, storm };
+  await seedDetailedAssessments(context, cyclone, flood);
+  await seedMaintenance(context, assets, crews);
+  await seedLessons(context, events);
   for (const user of Object.values(users)) {
     await markOlderNotificationsRead(context, user);
   }
-  return {
-    users,
-    events: { cyclone: cyclone.event, flood: flood.event, storm },
-  };
+  return { users, events };
 }

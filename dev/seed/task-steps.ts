@@ -93,6 +93,7 @@ export async function performStep(
       ownerType: 'task',
       ownerId: taskId,
       takenAt: time,
+      element: null,
       taskUpdateId: write.id,
     });
   }

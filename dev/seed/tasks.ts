@@ -60,6 +60,7 @@ async function prepareDraft(
     assetId: assessment.assetId,
     eventId: assessment.eventId,
     sourceAssessmentId: assessment.id,
+    sourceActionIndex: null,
     title: repair.title,
     priority,
     dueDate: addDays(creationDate, daysUntilDue),

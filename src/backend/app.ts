@@ -9,14 +9,21 @@ import {
 } from './middleware/error.middleware';
 import { logRequests } from './middleware/request-log.middleware';
 import { recordReceiptTime } from './middleware/request-times.middleware';
+import { createAnalysisRouter } from './routes/analysis.routes';
+import { createAssignmentsRouter } from './routes/assessment-assignments.routes';
 import { createAssessmentsRouter } from './routes/assessments.routes';
+import { createAssetImportRouter } from './routes/asset-import.routes';
 import { createAssetsRouter } from './routes/assets.routes';
 import { createAuthRouter } from './routes/auth.routes';
 import { createContractorsRouter } from './routes/contractors.routes';
 import { createDeviceTokensRouter } from './routes/device-tokens.routes';
+import { createEventExportsRouter } from './routes/event-exports.routes';
 import { createEventsRouter } from './routes/events.routes';
+import { createExportsRouter } from './routes/exports.routes';
 import { createHealthRouter } from './routes/health.routes';
 import { createInviteRouter } from './routes/invite.routes';
+import { createLessonsRouter } from './routes/lessons.routes';
+import { createSchedulesRouter } from './routes/maintenance-schedules.routes';
 import { createNotificationsRouter } from './routes/notifications.routes';
 import { createPhotosRouter } from './routes/photos.routes';
 import { createSyncRouter } from './routes/sync.routes';
@@ -49,8 +56,19 @@ export function createApp(dependencies: Dependencies): Express {
   const authenticate = requireAuthentication(dependencies);
   app.use('/users', authenticate, createUsersRouter(dependencies));
   app.use('/contractors', authenticate, createContractorsRouter(dependencies));
-  app.use('/events', authenticate, createEventsRouter(dependencies));
-  app.use('/assets', authenticate, createAssetsRouter(dependencies));
+  app.use(
+    '/events',
+    authenticate,
+    createEventsRouter(dependencies),
+    createAnalysisRouter(dependencies),
+    createEventExportsRouter(dependencies),
+  );
+  app.use(
+    '/assets',
+    authenticate,
+    createAssetsRouter(dependencies),
+    createAssetImportRouter(dependencies),
+  );
   app.use('/assessments', authenticate, createAssessmentsRouter(dependencies));
   app.use('/tasks', authenticate, createTasksRouter(dependencies));
   app.use('/task-updates', authenticate, createTaskUpdatesRouter(dependencies));
@@ -65,6 +83,18 @@ export function createApp(dependencies: Dependencies): Express {
     authenticate,
     createDeviceTokensRouter(dependencies),
   );
+  app.use(
+    '/assessment-assignments',
+    authenticate,
+    createAssignmentsRouter(dependencies),
+  );
+  app.use(
+    '/maintenance-schedules',
+    authenticate,
+    createSchedulesRouter(dependencies),
+  );
+  app.use('/lessons', authenticate, createLessonsRouter(dependencies));
+  app.use('/exports', authenticate, createExportsRouter(dependencies));
   app.use('/sync', authenticate, createSyncRouter(dependencies));
 
   app.use(rejectUnknownRoute);

@@ -21,10 +21,11 @@ function parseTimestamp(text: string): Timestamp {
 
 /** Makes columns arrive in the types of the API contracts. */
 function createTypeParsers(): pg.TypeOverrides {
-  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
   parsers.setTypeParser(TIMESTAMPTZ, parseTimestamp);
   return parsers;
 }

@@ -10,6 +10,11 @@ import * as photos from './migrations/007-photos';
 import * as tasks from './migrations/008-tasks';
 import * as notifications from './migrations/009-notifications';
 import * as accountManagement from './migrations/010-account-management';
+import * as assessmentAssignments from './migrations/011-assessment-assignments';
+import * as detailedAssessments from './migrations/012-detailed-assessments';
+import * as maintenance from './migrations/013-maintenance';
+import * as lessons from './migrations/014-lessons';
+import * as assetRegisters from './migrations/015-asset-registers';
 
 /** Imported statically so that the server bundle contains them. They run in key order. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -23,6 +28,11 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-tasks': tasks,
   '009-notifications': notifications,
   '010-account-management': accountManagement,
+  '011-assessment-assignments': assessmentAssignments,
+  '012-detailed-assessments': detailedAssessments,
+  '013-maintenance': maintenance,
+  '014-lessons': lessons,
+  '015-asset-registers': assetRegisters,
 };
 
 /** Safe to call from several processes at once: the migrator holds an advisory lock. */

@@ -1,9 +1,14 @@
 import type {
   Assessment,
+  AssessmentAssignment,
   Asset,
+  CalendarDate,
   Contractor,
   DeviceToken,
   DisasterEvent,
+  ElementFinding,
+  Lesson,
+  MaintenanceSchedule,
   Photo,
   SafetyStatus,
   SyncedRecord,
@@ -13,7 +18,7 @@ import type {
   User,
   UserNotification,
 } from '@standfast/domain';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 // CamelCasePlugin maps these names to the snake_case names of the migrations.
 
@@ -39,6 +44,19 @@ interface UserRow extends Omit<User, 'hasJoined'> {
 }
 
 interface AssetRow extends Asset {
+  /** The imported register within which `externalId` is unique. */
+  registerName: string | null;
+  createdBy: string;
+}
+
+interface AssessmentRow extends Omit<Assessment, 'elements'> {
+  /** Written as JSON text, because pg sends an array in PostgreSQL's array syntax. */
+  elements: JSONColumnType<ElementFinding[], string | undefined>;
+}
+
+interface ScheduleRow extends MaintenanceSchedule {
+  /** The day of the month that `nextDue` returns to after a shorter month. */
+  anchorDay: number;
   createdBy: string;
 }
 
@@ -72,13 +90,16 @@ export interface Tables {
   users: SyncedTable<UserRow, 'active' | 'phone'>;
   events: SyncedTable<DisasterEvent, 'status'>;
   assets: SyncedTable<AssetRow, 'code' | 'archived' | keyof SafetyStatus>;
-  assessments: SyncedTable<Assessment>;
+  assessmentAssignments: SyncedTable<AssessmentAssignment, 'id'>;
+  assessments: SyncedTable<AssessmentRow, 'recommendedActions'>;
   tasks: SyncedTable<Task, 'code' | 'attachedPhotoIds' | 'status' | 'revision'>;
   taskUpdates: SyncedTable<
     TaskUpdateRow,
     'text' | 'isTimeUncertain' | 'isGovernmentOnly'
   >;
   photos: SyncedTable<PhotoRow, 'isGovernmentOnly'>;
+  maintenanceSchedules: SyncedTable<ScheduleRow>;
+  lessons: SyncedTable<Lesson>;
   notifications: SyncedTable<NotificationRow, 'id'>;
   /** One row for each revision in which a firm held the task. */
   taskAllocations: {
@@ -88,6 +109,10 @@ export interface Tables {
     /** Everyone who was the assignee during the revision. */
     assigneeIds: string[];
   };
+  /** The assignment requests that have been applied. */
+  assignmentRequests: { id: string; createdBy: string };
+  /** The days on which each user has been sent the overdue digest. */
+  overdueDigests: { userId: string; digestDate: CalendarDate };
   deviceTokens: DeviceToken & { userId: string };
   invites: { userId: string; codeHash: string; expiresAt: Timestamp };
   signIns: { id: string; userId: string; expiresAt: Timestamp };

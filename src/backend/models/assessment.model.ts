@@ -16,6 +16,9 @@ export const ASSESSMENT_COLUMNS = [
   'hazards',
   'restrictions',
   'note',
+  'elements',
+  'estCost',
+  'recommendedActions',
   'lat',
   'lng',
   'accuracyMetres',
@@ -24,6 +27,10 @@ export const ASSESSMENT_COLUMNS = [
   'isTimeUncertain',
   'arrivedAfterClosing',
   'syncedAt',
+  'reviewedAt',
+  'voidedAt',
+  'voidedBy',
+  'voidReason',
 ] as const;
 
 export function findAssessment(
@@ -52,6 +59,7 @@ export function listRatingEvidence(
       'isTimeUncertain',
     ])
     .where('assetId', '=', assetId)
+    .where('voidedAt', 'is', null)
     .execute();
 }
 

@@ -7,10 +7,13 @@ import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
+import { ASSIGNMENT_COLUMNS } from './assessment-assignment.model';
 import { ASSESSMENT_COLUMNS } from './assessment.model';
 import { ASSET_COLUMNS } from './asset.model';
 import { CONTRACTOR_COLUMNS } from './contractor.model';
 import { EVENT_COLUMNS } from './event.model';
+import { LESSON_COLUMNS } from './lesson.model';
+import { SCHEDULE_COLUMNS } from './maintenance-schedule.model';
 import { selectVisibleNotifications } from './notification.model';
 import { PHOTO_COLUMNS } from './photo.model';
 import { TASK_UPDATE_COLUMNS } from './task-update.model';
@@ -100,6 +103,9 @@ export async function listChanges(
     ),
     events: await listRows(snapshot.selectFrom('events').select(EVENT_COLUMNS)),
     assets: await listRows(snapshot.selectFrom('assets').select(ASSET_COLUMNS)),
+    assessmentAssignments: await listRows(
+      snapshot.selectFrom('assessmentAssignments').select(ASSIGNMENT_COLUMNS),
+    ),
     assessments: await listRows(
       snapshot.selectFrom('assessments').select(ASSESSMENT_COLUMNS),
     ),
@@ -108,6 +114,12 @@ export async function listChanges(
       snapshot.selectFrom('taskUpdates').select(TASK_UPDATE_COLUMNS),
     ),
     photos: await listRows(snapshot.selectFrom('photos').select(PHOTO_COLUMNS)),
+    maintenanceSchedules: await listRows(
+      snapshot.selectFrom('maintenanceSchedules').select(SCHEDULE_COLUMNS),
+    ),
+    lessons: await listRows(
+      snapshot.selectFrom('lessons').select(LESSON_COLUMNS),
+    ),
     notifications: await listRows(selectVisibleNotifications(snapshot, reader)),
   };
 }

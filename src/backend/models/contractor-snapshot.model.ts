@@ -24,8 +24,13 @@ export interface SnapshotScope {
   historyStart: Timestamp;
 }
 
+type ContractorChanges = Omit<
+  Changes,
+  'assessmentAssignments' | 'assessments' | 'maintenanceSchedules' | 'lessons'
+>;
+
 type SnapshotQueries = {
-  [Name in Exclude<keyof Changes, 'assessments'>]: Expression<unknown> & {
+  [Name in keyof ContractorChanges]: Expression<unknown> & {
     execute: () => Promise<Changes[Name]>;
   };
 };
@@ -74,14 +79,13 @@ export async function getSnapshotFingerprint(
 export async function listSnapshotRecords(
   snapshot: Transaction,
   scope: SnapshotScope,
-): Promise<Changes> {
+): Promise<ContractorChanges> {
   const queries = createSnapshotQueries(snapshot, scope);
   return {
     users: await queries.users.execute(),
     contractors: await queries.contractors.execute(),
     events: await queries.events.execute(),
     assets: await queries.assets.execute(),
-    assessments: [],
     tasks: await queries.tasks.execute(),
     taskUpdates: await queries.taskUpdates.execute(),
     photos: await queries.photos.execute(),

@@ -17,6 +17,7 @@ export const PHOTO_COLUMNS = [
   'lat',
   'lng',
   'takenAt',
+  'element',
   'revision',
   'taskUpdateId',
   'authorContractorId',

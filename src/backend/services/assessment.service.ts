@@ -19,6 +19,7 @@ import { lockEventForShare } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { runWithNotifications } from './notification-delivery';
 import { recordRedRating } from './red-rating.service';
+import { composeTaskNotification } from './task-notification';
 import { requireVisibleAssessment } from './visibility';
 
 export async function getAssessment(
@@ -61,6 +62,7 @@ export function createAssessment(
       const record = await insertAssessment(transaction, {
         ...input,
         hazards: [...new Set(input.hazards)],
+        elements: JSON.stringify(input.elements),
         assessorId: actor.id,
         capturedAt,
         deviceCapturedAt: input.capturedAt,
@@ -95,7 +97,12 @@ export function createAssessment(
           record,
           asset.name,
         );
-        await notifyUsers({ kind: 'redRating', task });
+        await notifyUsers(
+          await composeTaskNotification(transaction, {
+            kind: 'redRating',
+            task,
+          }),
+        );
       }
       return { record, isCreated: true };
     },

@@ -34,10 +34,13 @@ const EMPTY_CHANGES: Changes = {
   contractors: [],
   events: [],
   assets: [],
+  assessmentAssignments: [],
   assessments: [],
   tasks: [],
   taskUpdates: [],
   photos: [],
+  maintenanceSchedules: [],
+  lessons: [],
   notifications: [],
 };
 
@@ -112,7 +115,10 @@ async function readContractorSnapshot(
       return { changes: EMPTY_CHANGES, nextCursor: cursor };
     }
     return {
-      changes: await listSnapshotRecords(snapshot, scope),
+      changes: {
+        ...EMPTY_CHANGES,
+        ...(await listSnapshotRecords(snapshot, scope)),
+      },
       nextCursor: { ...cursor, fingerprint },
       isSnapshot: true,
     };

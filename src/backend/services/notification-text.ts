@@ -1,11 +1,11 @@
 import type {
-  NotificationKind,
   Task,
+  TaskNotificationKind,
   UserNotification,
 } from '@standfast/domain';
 import { truncateText } from './truncate-text';
 
-export type NotificationText = Pick<UserNotification, 'title' | 'body'>;
+type NotificationText = Pick<UserNotification, 'title' | 'body'>;
 
 export interface NotificationSubject {
   task: Pick<Task, 'code' | 'title'>;
@@ -38,7 +38,7 @@ function describeAllocation({
 }
 
 function describeTrigger(
-  kind: NotificationKind,
+  kind: TaskNotificationKind,
   subject: NotificationSubject,
 ): NotificationText {
   const { task, assetName, contractorName } = subject;
@@ -85,7 +85,7 @@ function describeTrigger(
 }
 
 export function formatNotification(
-  kind: NotificationKind,
+  kind: TaskNotificationKind,
   subject: NotificationSubject,
 ): NotificationText {
   const { title, body } = describeTrigger(kind, subject);

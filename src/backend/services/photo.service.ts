@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   correctDeviceTimestamp,
-  MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  MAX_ASSESSMENT_PHOTO_COUNTS,
   type Photo,
   type PhotoInput,
   type PhotoSize,
@@ -26,7 +26,7 @@ import { findAttribution } from './task-access';
 import { requireVisibleAssessment } from './visibility';
 
 const MAX_PHOTO_COUNTS: Record<Photo['ownerType'], number> = {
-  assessment: MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  assessment: MAX_ASSESSMENT_PHOTO_COUNTS.rapid,
   task: 200,
 };
 

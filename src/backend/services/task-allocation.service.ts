@@ -9,6 +9,7 @@ import {
 } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
 import { runWithNotifications } from './notification-delivery';
+import { composeTaskNotification } from './task-notification';
 import {
   applyTransition,
   requirePermittedAction,
@@ -72,12 +73,14 @@ export function allocateTasks(
 
       const [firstTask] = tasks.allocated;
       if (firstTask) {
-        await notifyUsers({
-          kind: 'allocate',
-          task: firstTask,
-          taskCount: tasks.allocated.length,
-          excludedUserId: actor.id,
-        });
+        await notifyUsers(
+          await composeTaskNotification(transaction, {
+            kind: 'allocate',
+            task: firstTask,
+            taskCount: tasks.allocated.length,
+            excludedUserId: actor.id,
+          }),
+        );
       }
       return {
         allocatedTasks: [...tasks.repeated, ...tasks.allocated],

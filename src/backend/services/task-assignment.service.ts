@@ -19,6 +19,7 @@ import { lockOpenAssignedTasks, updateTask } from '../models/task.model';
 import { lockUserForShare } from '../models/user.model';
 import { runWithNotifications } from './notification-delivery';
 import { assertTaskVisible } from './task-access';
+import { composeTaskNotification } from './task-notification';
 import { lockTaskForWrite, storeTaskUpdate } from './task-update.service';
 
 function assertValidAssignee(assignee: User | undefined, task: Task): void {
@@ -76,11 +77,13 @@ export function assignTask(
       });
       if (assigneeId !== task.assigneeId) {
         await recordAllocation(transaction, updatedTask);
-        await notifyUsers({
-          kind: 'assign',
-          task: updatedTask,
-          excludedUserId: actor.id,
-        });
+        await notifyUsers(
+          await composeTaskNotification(transaction, {
+            kind: 'assign',
+            task: updatedTask,
+            excludedUserId: actor.id,
+          }),
+        );
       }
       return updatedTask;
     },

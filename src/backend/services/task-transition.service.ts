@@ -6,7 +6,7 @@ import {
   isCompletionPhoto,
   isTransitionStale,
   MIN_DECLINE_REASON_LENGTH,
-  NOTIFICATION_KINDS,
+  TASK_NOTIFICATION_KINDS,
   TASK_TRANSITIONS,
   type FieldErrors,
   type RequestTimes,
@@ -25,6 +25,7 @@ import { assertPermission } from '../security/authorization';
 import { lockActiveContractor } from './contractor.service';
 import { runWithNotifications } from './notification-delivery';
 import { assertTaskVisible } from './task-access';
+import { composeTaskNotification } from './task-notification';
 import {
   lockTaskForWrite,
   storeTaskUpdate,
@@ -143,14 +144,18 @@ export function transitionTask(
       }
       const updatedTask = await applyTransition(write, task, action, input);
 
-      const notificationKind = NOTIFICATION_KINDS.find(kind => kind === action);
+      const notificationKind = TASK_NOTIFICATION_KINDS.find(
+        kind => kind === action,
+      );
       if (notificationKind !== undefined) {
-        await notifyUsers({
-          kind: notificationKind,
-          task: TASK_TRANSITIONS[action].releasesTask ? task : updatedTask,
-          comment: input.text,
-          excludedUserId: actor.id,
-        });
+        await notifyUsers(
+          await composeTaskNotification(transaction, {
+            kind: notificationKind,
+            task: TASK_TRANSITIONS[action].releasesTask ? task : updatedTask,
+            comment: input.text,
+            excludedUserId: actor.id,
+          }),
+        );
       }
       return updatedTask;
     },

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   createOptionalTextSchema,
+  createRequiredTextSchema,
   idSchema,
+  MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   syncedRecordSchema,
   timestampSchema,
@@ -12,7 +14,30 @@ import { HAZARDS, RATINGS } from './safety';
 export const DAMAGE_LEVELS = [0, 1, 2, 3, 4] as const;
 export type DamageLevel = (typeof DAMAGE_LEVELS)[number];
 
-export const MAX_RAPID_ASSESSMENT_PHOTO_COUNT = 10;
+export const ASSESSMENT_TYPES = ['rapid', 'detailed'] as const;
+export type AssessmentType = (typeof ASSESSMENT_TYPES)[number];
+
+export const MAX_ASSESSMENT_PHOTO_COUNTS: Record<AssessmentType, number> = {
+  rapid: 10,
+  detailed: 30,
+};
+
+export const BUILDING_ELEMENTS = [
+  'structure',
+  'roof',
+  'walls',
+  'services',
+  'access',
+] as const;
+export type BuildingElement = (typeof BUILDING_ELEMENTS)[number];
+
+/** From very good to very poor. */
+export const CONDITIONS = [1, 2, 3, 4, 5] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
+export const MAX_ESTIMATED_COST = 10_000_000_000;
+export const MAX_RECOMMENDED_ACTION_COUNT = 20;
+export const MAX_ELEMENT_NOTE_LENGTH = 2000;
 
 /** What the assessor observed on site. */
 export const findingsSchema = z.object({
@@ -24,11 +49,47 @@ export const findingsSchema = z.object({
 });
 export type Findings = z.infer<typeof findingsSchema>;
 
+const elementFindingSchema = z.object({
+  element: z.enum(BUILDING_ELEMENTS),
+  condition: z.literal(CONDITIONS),
+  note: createOptionalTextSchema(MAX_ELEMENT_NOTE_LENGTH),
+});
+export type ElementFinding = z.infer<typeof elementFindingSchema>;
+
+/** What a detailed assessment adds to `findingsSchema`. */
+export const detailedFindingsSchema = z.object({
+  /** An element that was not inspected has no entry. */
+  elements: z
+    .array(elementFindingSchema)
+    .max(BUILDING_ELEMENTS.length)
+    .refine(
+      findings =>
+        new Set(findings.map(({ element }) => element)).size ===
+        findings.length,
+      'must not repeat an element',
+    )
+    .default([]),
+  /** In Australian dollars. */
+  estCost: z
+    .number()
+    .nonnegative()
+    .max(MAX_ESTIMATED_COST)
+    .nullable()
+    .default(null),
+  /** Each can become the title of a task. */
+  recommendedActions: z
+    .array(createRequiredTextSchema(MAX_NAME_LENGTH))
+    .max(MAX_RECOMMENDED_ACTION_COUNT)
+    .default([]),
+});
+export type DetailedFindings = z.infer<typeof detailedFindingsSchema>;
+
 export const assessmentInputSchema = findingsSchema.extend({
+  ...detailedFindingsSchema.shape,
   id: idSchema,
   assetId: idSchema,
   eventId: idSchema,
-  type: z.literal('rapid'),
+  type: z.enum(ASSESSMENT_TYPES),
   ...positionSchema.shape,
   /** The accuracy of the GPS fix. Null when the position was entered by hand. */
   accuracyMetres: z.number().nonnegative().nullable().default(null),
@@ -41,16 +102,23 @@ export const assessmentInputSchema = findingsSchema.extend({
 });
 export type AssessmentInput = z.infer<typeof assessmentInputSchema>;
 
+export const voidInputSchema = z.object({
+  reason: createRequiredTextSchema(MAX_NOTE_LENGTH),
+});
+
 export const assessmentSchema = syncedRecordSchema.extend({
   assetId: z.string(),
   eventId: z.string(),
-  type: z.enum(['rapid', 'detailed']),
+  type: z.enum(ASSESSMENT_TYPES),
   assessorId: z.string(),
   rating: z.enum(RATINGS),
   damageLevel: z.literal(DAMAGE_LEVELS),
   hazards: z.array(z.enum(HAZARDS)),
   restrictions: z.string(),
   note: z.string(),
+  elements: z.array(elementFindingSchema.extend({ note: z.string() })),
+  estCost: z.number().nullable(),
+  recommendedActions: z.array(z.string()),
   ...positionSchema.shape,
   accuracyMetres: z.number().nullable(),
   /** The time of capture, corrected for the error of the phone's clock. */
@@ -60,5 +128,11 @@ export const assessmentSchema = syncedRecordSchema.extend({
   isTimeUncertain: z.boolean(),
   arrivedAfterClosing: z.boolean(),
   syncedAt: z.string(),
+  /** When a coordinator decided that the remaining recommended actions need no task. */
+  reviewedAt: z.string().nullable(),
+  /** A voided assessment stays in the asset's history and counts nowhere else. */
+  voidedAt: z.string().nullable(),
+  voidedBy: z.string().nullable(),
+  voidReason: z.string().nullable(),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { assessmentSchema } from './assessment';
+import { assessmentAssignmentSchema } from './assessment-assignment';
 import { assetSchema } from './asset';
 import { contractorSchema } from './contractor';
 import { eventSchema } from './event';
 import { territorySchema } from './geography';
+import { lessonSchema } from './lesson';
+import { maintenanceScheduleSchema } from './maintenance-schedule';
 import { notificationSchema } from './notification';
 import { photoSchema } from './photo';
 import { taskSchema } from './task';
@@ -15,10 +18,13 @@ export const changesSchema = z.object({
   contractors: z.array(contractorSchema),
   events: z.array(eventSchema),
   assets: z.array(assetSchema),
+  assessmentAssignments: z.array(assessmentAssignmentSchema),
   assessments: z.array(assessmentSchema),
   tasks: z.array(taskSchema),
   taskUpdates: z.array(taskUpdateSchema),
   photos: z.array(photoSchema),
+  maintenanceSchedules: z.array(maintenanceScheduleSchema),
+  lessons: z.array(lessonSchema),
   notifications: z.array(notificationSchema),
 });
 export type Changes = z.infer<typeof changesSchema>;

@@ -8,7 +8,7 @@ import {
 export const MAX_READ_NOTIFICATION_COUNT = 500;
 const MAX_DEVICE_TOKEN_LENGTH = 256;
 
-export const NOTIFICATION_KINDS = [
+export const TASK_NOTIFICATION_KINDS = [
   'redRating',
   'allocate',
   'assign',
@@ -18,6 +18,13 @@ export const NOTIFICATION_KINDS = [
   'recall',
   'cancel',
 ] as const;
+export type TaskNotificationKind = (typeof TASK_NOTIFICATION_KINDS)[number];
+
+const NOTIFICATION_KINDS = [
+  ...TASK_NOTIFICATION_KINDS,
+  'assignAssets',
+  'overdue',
+] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 export const notificationSchema = syncedRecordSchema.extend({
@@ -25,7 +32,7 @@ export const notificationSchema = syncedRecordSchema.extend({
   kind: z.enum(NOTIFICATION_KINDS),
   title: z.string(),
   body: z.string(),
-  /** Null for a notification about several tasks. */
+  /** Null unless the notification is about exactly one task. */
   taskId: z.string().nullable(),
   createdAt: z.string(),
   readAt: z.string().nullable(),

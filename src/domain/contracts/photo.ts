@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BUILDING_ELEMENTS } from './assessment';
 import { idSchema, syncedRecordSchema, timestampSchema } from './fields';
 import { positionSchema } from './geography';
 
@@ -27,6 +28,8 @@ export const photoInputSchema = z.object({
     .nullable()
     .default(null),
   takenAt: timestampSchema,
+  /** For a detailed assessment's photo: the element that it shows. */
+  element: z.enum(BUILDING_ELEMENTS).nullable().default(null),
   /** For a task's photo: the revision that the phone saw. Null means the current one. */
   revision: multipartNumberSchema
     .pipe(z.int32().nonnegative())
@@ -51,6 +54,7 @@ export const photoSchema = syncedRecordSchema.extend({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   takenAt: z.string(),
+  element: z.enum(BUILDING_ELEMENTS).nullable(),
   revision: z.number().nullable(),
   taskUpdateId: z.string().nullable(),
   /** The author's firm when they took it; null for government staff. */

@@ -46,6 +46,8 @@ export const taskInputSchema = taskFieldsSchema.extend({
   assetId: idSchema,
   eventId: idSchema.nullable().default(null),
   sourceAssessmentId: idSchema.nullable().default(null),
+  /** An index into the source assessment's `recommendedActions`. */
+  sourceActionIndex: z.int32().nonnegative().nullable().default(null),
   description: createOptionalTextSchema(MAX_NOTE_LENGTH),
   attachedPhotoIds: taskFieldsSchema.shape.attachedPhotoIds.default([]),
 });
@@ -59,7 +61,9 @@ export const taskSchema = syncedRecordSchema.extend({
   code: z.string(),
   assetId: z.string(),
   eventId: z.string().nullable(),
+  scheduleId: z.string().nullable(),
   sourceAssessmentId: z.string().nullable(),
+  sourceActionIndex: z.number().nullable(),
   title: z.string(),
   description: z.string(),
   priority: z.enum(TASK_PRIORITIES),

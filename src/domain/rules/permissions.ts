@@ -2,6 +2,7 @@ import type { Role } from '../contracts/user';
 
 const ROLES_BY_PERMISSION = {
   manageUsers: ['admin'],
+  manageSchedules: ['admin'],
   manageContractors: ['admin', 'coordinator'],
   /** Create, edit, allocate, recall, verify, reopen and cancel. */
   manageTasks: ['admin', 'coordinator'],
@@ -11,8 +12,12 @@ const ROLES_BY_PERMISSION = {
   performTasks: ['contractorLead', 'tradeStaff'],
   manageEvents: ['admin', 'coordinator'],
   manageAssets: ['admin', 'coordinator'],
+  manageAssignments: ['admin', 'coordinator'],
   createAssessments: ['coordinator', 'assessor'],
-  /** Every asset, assessment, task, firm and user. */
+  voidAssessments: ['coordinator'],
+  /** Analysis, lessons and exports. */
+  analyseEvents: ['coordinator'],
+  /** Every asset, assessment, task, schedule, firm and user. */
   readRegister: ['admin', 'coordinator', 'assessor'],
 } satisfies Record<string, Role[]>;
 

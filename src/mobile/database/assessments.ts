@@ -41,6 +41,10 @@ export async function listAssetAssessments(
       assessorId: userId,
       isTimeUncertain: false,
       arrivedAfterClosing: false,
+      reviewedAt: null,
+      voidedAt: null,
+      voidedBy: null,
+      voidReason: null,
       syncStatus: item.status,
     }));
   const replicatedAssessments = rows.map(row => ({

@@ -19,6 +19,8 @@ export interface EventScope {
 
 /** An omitted field or an empty list matches every asset that is not archived. */
 export interface AssetFilter {
+  /** Unlike the other lists, matches nothing when it is empty. */
+  assetIds?: string[];
   searchText?: string;
   event?: EventScope | null;
   categories?: AssetCategory[];
@@ -68,6 +70,11 @@ export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
     sql`assets.archived = ${filter.isArchived ? 1 : 0}`,
     ...buildSearchConditions(sql`assets.search_text`, searchText),
   ];
+  if (filter.assetIds) {
+    conditions.push(
+      sql`assets.id in (select value from json_each(${JSON.stringify(filter.assetIds)}))`,
+    );
+  }
   if (categories?.length) {
     conditions.push(sql`assets.category in (${sql.join(categories)})`);
   }

@@ -3,6 +3,9 @@ import type { SqlDriver } from '../device/sql-driver';
 import { REPLICA_AND_QUEUE_STATEMENTS } from './migrations/001-replica-and-queue';
 import { TASK_STATEMENTS } from './migrations/002-tasks';
 import { NOTIFICATION_STATEMENTS } from './migrations/003-notifications';
+import { ASSIGNMENT_STATEMENTS } from './migrations/004-assessment-assignments';
+import { MAINTENANCE_STATEMENTS } from './migrations/005-maintenance';
+import { ANALYSIS_STATEMENTS } from './migrations/006-analysis';
 import { createSqliteDialect } from './sqlite-dialect';
 import type { LocalDatabase, Tables } from './tables';
 
@@ -11,6 +14,9 @@ const MIGRATIONS = [
   REPLICA_AND_QUEUE_STATEMENTS,
   TASK_STATEMENTS,
   NOTIFICATION_STATEMENTS,
+  ASSIGNMENT_STATEMENTS,
+  MAINTENANCE_STATEMENTS,
+  ANALYSIS_STATEMENTS,
 ];
 
 // Kysely's Migrator uses no transaction on SQLite, so an app that is killed during

@@ -9,10 +9,13 @@ const TABLE_NAMES = {
   contractors: 'contractors',
   events: 'events',
   assets: 'assets',
+  assessmentAssignments: 'assessment_assignments',
   assessments: 'assessments',
   tasks: 'tasks',
   taskUpdates: 'task_updates',
   photos: 'photos',
+  maintenanceSchedules: 'maintenance_schedules',
+  lessons: 'lessons',
   notifications: 'notifications',
 } as const satisfies Record<CollectionName, keyof Tables>;
 

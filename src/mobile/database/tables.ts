@@ -1,4 +1,9 @@
-import type { AssetCategory, Criticality, Rating } from '@standfast/domain';
+import type {
+  AssessmentType,
+  AssetCategory,
+  Criticality,
+  Rating,
+} from '@standfast/domain';
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 import type { QueueItemKind, QueueItemStatus } from './queue-item';
 
@@ -31,18 +36,39 @@ export interface Tables {
     archived: number;
     search_text: string;
   }>;
+  assessment_assignments: WithGeneratedColumns<{
+    event_id: string;
+    asset_id: string;
+    assessor_id: string | null;
+    assigned_at: string;
+  }>;
   assessments: WithGeneratedColumns<{
     asset_id: string;
     event_id: string;
+    type: AssessmentType;
+    assessor_id: string;
+    rating: Rating;
     captured_at: string;
+    voided_at: string | null;
   }>;
-  tasks: WithGeneratedColumns<{ asset_id: string }>;
+  tasks: WithGeneratedColumns<{
+    asset_id: string;
+    source_assessment_id: string | null;
+    source_action_index: number | null;
+  }>;
   task_updates: WithGeneratedColumns<{ task_id: string }>;
   notifications: WithGeneratedColumns<{
     created_at: string;
     read_at: string | null;
   }>;
   photos: WithGeneratedColumns<{ owner_id: string }>;
+  maintenance_schedules: WithGeneratedColumns<{
+    asset_id: string;
+    next_due: string;
+  }>;
+  lessons: WithGeneratedColumns<{ event_id: string; created_at: string }>;
+  /** The server's last analysis of each event, as JSON. */
+  analyses: { event_id: string; content: string };
   /** Has exactly one row. */
   feed_state: {
     cursor: string | null;

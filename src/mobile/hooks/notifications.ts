@@ -15,8 +15,7 @@ import {
 } from '../database/notifications';
 import { markNotificationsRead } from '../services/notifications/read-marks';
 import { useAction } from './actions';
-import { useLocalPages } from './local-pages';
-import { useLocalQuery } from './local-queries';
+import { useLocalPages, useLocalQuery } from './local-queries';
 
 export function useInboxPages(): UseInfiniteQueryResult<InboxEntry[]> {
   return useLocalPages(['inboxPages'], ({ database }, range) =>

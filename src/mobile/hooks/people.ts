@@ -11,8 +11,7 @@ import {
   searchUsers,
   type UserFilter,
 } from '../services/people/search';
-import { useLocalPages } from './local-pages';
-import { useLocalQuery } from './local-queries';
+import { useLocalPages, useLocalQuery } from './local-queries';
 
 /** Uses one collator: on Hermes, `localeCompare` creates one for every comparison. */
 function sortByName<Item>(

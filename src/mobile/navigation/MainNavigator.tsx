@@ -1,19 +1,31 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import { AssessmentDetailScreen } from '../screens/assessments/AssessmentDetailScreen';
+import { AssessmentListScreen } from '../screens/assessments/AssessmentListScreen';
+import { DetailedAssessmentScreen } from '../screens/assessments/DetailedAssessmentScreen';
 import { PhotoViewerScreen } from '../screens/assessments/PhotoViewerScreen';
 import { RapidAssessmentScreen } from '../screens/assessments/RapidAssessmentScreen';
+import { RecommendationsScreen } from '../screens/assessments/RecommendationsScreen';
+import { VoidAssessmentScreen } from '../screens/assessments/VoidAssessmentScreen';
+import { AssetImportScreen } from '../screens/asset-import/AssetImportScreen';
 import { AssetDetailScreen } from '../screens/assets/AssetDetailScreen';
 import { AssetFormScreen } from '../screens/assets/AssetFormScreen';
 import {
   AssetListScreen,
   AssetPickerScreen,
 } from '../screens/assets/AssetListScreen';
+import { AssetAssignmentScreen } from '../screens/assignments/AssetAssignmentScreen';
+import { ReassessmentScreen } from '../screens/assignments/ReassessmentScreen';
 import { AreaPickerScreen } from '../screens/events/AreaPickerScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { EventFormScreen } from '../screens/events/EventFormScreen';
 import { EventListScreen } from '../screens/events/EventListScreen';
+import { ExportsScreen } from '../screens/exports/ExportsScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { LessonFormScreen } from '../screens/lessons/LessonFormScreen';
+import { ScheduleFormScreen } from '../screens/maintenance/ScheduleFormScreen';
+import { ScheduleListScreen } from '../screens/maintenance/ScheduleListScreen';
 import { AssetLocationScreen } from '../screens/map/AssetLocationScreen';
 import { PinPickerScreen } from '../screens/map/PinPickerScreen';
 import { ContractorDetailScreen } from '../screens/people/ContractorDetailScreen';
@@ -61,6 +73,13 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="UserList" component={UserListScreen} />
       <Stack.Screen name="UserDetail" component={UserDetailScreen} />
       <Stack.Screen name="UserInvite" component={UserInviteScreen} />
+      <Stack.Screen name="AssetAssignment" component={AssetAssignmentScreen} />
+      <Stack.Screen name="Reassessment" component={ReassessmentScreen} />
+      <Stack.Screen name="AssessmentList" component={AssessmentListScreen} />
+      <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+      <Stack.Screen name="ScheduleList" component={ScheduleListScreen} />
+      <Stack.Screen name="Analysis" component={AnalysisScreen} />
+      <Stack.Screen name="Exports" component={ExportsScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="FailedItem" component={FailedItemScreen} />
       <Stack.Screen name="PinPicker" component={PinPickerScreen} />
@@ -84,6 +103,14 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="TaskNote" component={TaskNoteScreen} />
         <Stack.Screen name="ContractorForm" component={ContractorFormScreen} />
         <Stack.Screen name="UserForm" component={UserFormScreen} />
+        <Stack.Screen
+          name="DetailedAssessment"
+          component={DetailedAssessmentScreen}
+        />
+        <Stack.Screen name="VoidAssessment" component={VoidAssessmentScreen} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+        <Stack.Screen name="LessonForm" component={LessonFormScreen} />
+        <Stack.Screen name="AssetImport" component={AssetImportScreen} />
         <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
         <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
       </Stack.Group>

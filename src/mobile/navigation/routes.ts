@@ -13,6 +13,7 @@ import type {
   Role,
   Task,
 } from '@standfast/domain';
+import type { AssessmentFilter } from '../database/assessment-filter';
 import type { PhotoSummary } from '../database/photos';
 import type { TaskNotePurpose } from '../database/task-drafts';
 import type { TaskFilter } from '../database/task-filter';
@@ -35,13 +36,15 @@ export type TabParams = {
 // A picker screen returns its result by setting the `picked…` parameter of the form beneath it.
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  AssetList: { criteria: AssetCriteria };
-  AssetPicker: { nextScreen: 'TaskForm' };
+  AssetList: { criteria: AssetCriteria; title?: string };
+  AssetAssignment: { eventId: string; criteria?: AssetCriteria };
+  AssetImport: undefined;
+  AssetPicker: { nextScreen: 'TaskForm' | 'ScheduleForm' };
   AssetDetail: { assetId: string };
   AssetLocation: { assetId: string; recordedPosition?: Position };
   AssetForm: { assetId?: string; pickedPosition?: Position };
   PinPicker: {
-    returnTo: 'AssetForm' | 'RapidAssessment';
+    returnTo: 'AssetForm' | 'RapidAssessment' | 'DetailedAssessment';
     initialPosition: Position | null;
     assetId?: string;
   };
@@ -50,6 +53,11 @@ export type MainStackParams = {
     eventId: string;
     pickedPosition?: Position;
   };
+  DetailedAssessment: MainStackParams['RapidAssessment'];
+  AssessmentList: { filter: AssessmentFilter };
+  VoidAssessment: { assetId: string; assessmentId: string };
+  Recommendations: undefined;
+  Reassessment: undefined;
   AssessmentDetail: { assetId: string; assessmentId: string };
   PhotoViewer: { title: string; photos: PhotoSummary[]; initialIndex: number };
   EventList: undefined;
@@ -70,6 +78,12 @@ export type MainStackParams = {
   /** `role` and `contractorId` are a new user's initial values. */
   UserForm: { userId?: string; role?: Role; contractorId?: string };
   UserInvite: { invitation: Invitation };
+  ScheduleList: undefined;
+  ScheduleForm: { assetId: string; scheduleId?: string };
+  Analysis: { eventId: string };
+  LessonForm: { eventId: string; lessonId?: string };
+  /** Without `eventId`, the picked event is exported. */
+  Exports: { eventId?: string };
   Inbox: undefined;
   ProfileForm: undefined;
   PasswordForm: undefined;

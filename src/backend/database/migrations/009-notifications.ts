@@ -7,7 +7,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users,
       kind text not null check (
         kind in (
-          'redRating', 'allocate', 'assign', 'decline', 'complete', 'reopen', 'recall', 'cancel'
+          'redRating', 'allocate', 'assign', 'decline', 'complete', 'reopen', 'recall', 'cancel',
+          'assignAssets', 'overdue'
         )
       ),
       title text not null,

@@ -43,7 +43,11 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
     change_sequence integer not null,
     asset_id text as (record ->> '$.assetId') stored,
     event_id text as (record ->> '$.eventId') stored,
+    type text as (record ->> '$.type') stored,
+    assessor_id text as (record ->> '$.assessorId') stored,
+    rating text as (record ->> '$.rating') stored,
     captured_at text as (record ->> '$.capturedAt') stored,
+    voided_at text as (record ->> '$.voidedAt') stored,
     record text not null
   )`,
   'create index assessments_asset on assessments (asset_id)',

@@ -1,5 +1,5 @@
 import {
-  MAX_RAPID_ASSESSMENT_PHOTO_COUNT,
+  MAX_ASSESSMENT_PHOTO_COUNTS,
   type Asset,
   type Position,
 } from '@standfast/domain';
@@ -39,7 +39,7 @@ function RapidAssessmentForm({
   const { draft, errors } = useDraftState(editor, asset);
   const isEventActive = useEvent(draft.eventId)?.status === 'active';
   const capture = usePhotoCapture(
-    MAX_RAPID_ASSESSMENT_PHOTO_COUNT - draft.photos.length,
+    MAX_ASSESSMENT_PHOTO_COUNTS.rapid - draft.photos.length,
     editor.addPhoto,
   );
   const { requestFix, status: locationStatus } = useLocationRequest(
@@ -99,7 +99,7 @@ function RapidAssessmentForm({
       />
       <PhotoField
         photos={draft.photos}
-        maxCount={MAX_RAPID_ASSESSMENT_PHOTO_COUNT}
+        maxCount={MAX_ASSESSMENT_PHOTO_COUNTS.rapid}
         capture={capture}
         onRemove={photoId => void editor.removePhoto(photoId)}
       />

@@ -26,6 +26,7 @@ import { NoAssets, NoMatches } from './AssetEmptyStates';
 
 interface AssetBrowserProps {
   exit: 'back' | 'none';
+  title?: string;
   initialCriteria?: AssetCriteria;
   notice?: ReactNode;
   /** Makes the list a picker. */
@@ -34,6 +35,7 @@ interface AssetBrowserProps {
 
 export function AssetBrowser({
   exit,
+  title,
   initialCriteria = {},
   notice,
   onPick,
@@ -63,7 +65,7 @@ export function AssetBrowser({
     <Screen>
       <ScreenHeader
         exit={exit}
-        title={t(onPick ? 'assets.choose' : 'tabs.Assets')}
+        title={title ?? t(onPick ? 'assets.choose' : 'tabs.Assets')}
         subtitle={
           counts
             ? t(isFiltered ? 'assets.foundCount' : 'assets.registerCount', {

@@ -21,6 +21,7 @@ import {
   joinDetails,
 } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { AssetSchedulesSection } from '../maintenance/AssetSchedulesSection';
 import { AssessmentActions } from './AssessmentActions';
 import { AssessmentHistory } from './AssessmentHistory';
 import { AssetMenu } from './AssetMenu';
@@ -78,6 +79,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         <SyncNotice concern="staleRatings" />
         <AssetTasksSection asset={asset} />
         {canReadRegister && <AssessmentHistory assetId={asset.id} />}
+        {canReadRegister && <AssetSchedulesSection asset={asset} />}
         <Section title={t('common.details')}>
           <ListCard>
             <DetailRow label={t('assets.category')} value={category} />

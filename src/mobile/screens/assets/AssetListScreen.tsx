@@ -10,7 +10,13 @@ export function AssetsTabScreen(): ReactNode {
 export function AssetListScreen({
   route,
 }: ScreenProps<'AssetList'>): ReactNode {
-  return <AssetBrowser exit="back" initialCriteria={route.params.criteria} />;
+  return (
+    <AssetBrowser
+      exit="back"
+      title={route.params.title}
+      initialCriteria={route.params.criteria}
+    />
+  );
 }
 
 export function AssetPickerScreen({

@@ -21,6 +21,7 @@ import { useRecord, useUserName } from '../../hooks/local-queries';
 import { useChangeEventStatus } from '../../hooks/online-writes';
 import { formatDate, formatEventStatus } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { EventRecordsSection } from './EventRecordsSection';
 
 function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
           />
         )}
         <EventProgressCard eventId={event.id} />
+        <EventRecordsSection eventId={event.id} />
         <Section title={t('common.details')}>
           <ListCard>
             <DetailRow

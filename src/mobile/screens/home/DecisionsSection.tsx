@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  ShortcutSection,
+  type Shortcut,
+} from '../../components/ShortcutSection';
 import { TASK_ACTION_ICONS, type IconName } from '../../config/icons';
 import type { Tone } from '../../config/theme';
 import type { TaskFilter } from '../../database/task-filter';
 import { useTaskCount, useTaskPages } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
-import { ShortcutSection, type Shortcut } from './ShortcutSection';
+import { useRecommendationsShortcut } from '../assessments/useRecommendationsShortcut';
 
 const TASK_DECISIONS = {
   urgent: {
@@ -62,6 +66,7 @@ export function DecisionsSection(): ReactNode {
     useTaskDecision('declined'),
     useTaskDecision('completed'),
     useTaskDecision('draft'),
+    useRecommendationsShortcut(),
   ];
   return (
     <ShortcutSection title={t('home.decisions.title')} shortcuts={shortcuts} />

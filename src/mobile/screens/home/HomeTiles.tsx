@@ -5,29 +5,56 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { Card } from '../../components/layout/Card';
 import { Touchable } from '../../components/Touchable';
+import type { IconName } from '../../config/icons';
 import { spacing } from '../../config/theme';
+import { useAccount } from '../../contexts/AccountContext';
+import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
 import { TAB_ICONS } from '../../navigation/TabBar';
 
 const TILE_TABS = ['Map', 'Assets', 'Tasks'] as const;
 
+interface TileProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function Tile({ label, icon, onPress }: TileProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Card style={styles.card}>
+        <IconTile icon={icon} tone="blue" />
+        <AppText variant="link">{label}</AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
 export function HomeTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { selectedEvent } = useAccount();
+  const canAnalyseEvents = useHasPermission('analyseEvents');
   return (
     <View style={styles.row}>
       {TILE_TABS.map(tabName => (
-        <Touchable
+        <Tile
           key={tabName}
+          label={t(`tabs.${tabName}`)}
+          icon={TAB_ICONS[tabName].unselected}
           onPress={() => navigation.navigate('Tabs', { screen: tabName })}
-          style={styles.tile}
-        >
-          <Card style={styles.card}>
-            <IconTile icon={TAB_ICONS[tabName].unselected} tone="blue" />
-            <AppText variant="link">{t(`tabs.${tabName}`)}</AppText>
-          </Card>
-        </Touchable>
+        />
       ))}
+      {canAnalyseEvents && selectedEvent && (
+        <Tile
+          label={t('home.analysis')}
+          icon="chart-box-outline"
+          onPress={() =>
+            navigation.navigate('Analysis', { eventId: selectedEvent.id })
+          }
+        />
+      )}
     </View>
   );
 }

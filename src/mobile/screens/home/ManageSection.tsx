@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ShortcutSection } from '../../components/ShortcutSection';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
-import { ShortcutSection } from './ShortcutSection';
 
 export function ManageSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canManageUsers = useHasPermission('manageUsers');
+  const canManageSchedules = useHasPermission('manageSchedules');
+  const canAnalyseEvents = useHasPermission('analyseEvents');
   return (
     <ShortcutSection
       title={t('home.manage.title')}
@@ -29,6 +31,24 @@ export function ManageSection(): ReactNode {
           description: t('home.manage.users.hint'),
           icon: 'account-multiple-outline',
           onPress: () => navigation.navigate('UserList'),
+        },
+        canManageSchedules && {
+          label: t('home.manage.maintenance.title'),
+          description: t('home.manage.maintenance.hint'),
+          icon: 'calendar-sync-outline',
+          onPress: () => navigation.navigate('ScheduleList'),
+        },
+        {
+          label: t('home.manage.import.title'),
+          description: t('home.manage.import.hint'),
+          icon: 'file-import-outline',
+          onPress: () => navigation.navigate('AssetImport'),
+        },
+        canAnalyseEvents && {
+          label: t('home.manage.exports.title'),
+          description: t('home.manage.exports.hint'),
+          icon: 'file-export-outline',
+          onPress: () => navigation.navigate('Exports', {}),
         },
       ]}
     />

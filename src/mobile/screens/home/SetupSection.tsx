@@ -1,10 +1,13 @@
 import { hasActiveLead, sumRatingCounts } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  ShortcutSection,
+  type Shortcut,
+} from '../../components/ShortcutSection';
 import { useRatingCounts } from '../../hooks/assets';
 import { useContractors, useUsers } from '../../hooks/people';
 import { useAppNavigation } from '../../navigation/routes';
-import { ShortcutSection, type Shortcut } from './ShortcutSection';
 
 /** What the administrator has yet to do before an event can be worked from start to finish. */
 export function SetupSection(): ReactNode {

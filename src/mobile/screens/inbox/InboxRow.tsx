@@ -26,6 +26,8 @@ const KIND_TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   reopen: { icon: 'restore', tone: 'yellow' },
   recall: { icon: 'clipboard-arrow-left-outline', tone: 'grey' },
   cancel: { icon: 'cancel', tone: 'grey' },
+  assignAssets: { icon: 'clipboard-account-outline', tone: 'blue' },
+  overdue: { icon: 'clock-alert-outline', tone: 'red' },
 };
 
 export function InboxRow({

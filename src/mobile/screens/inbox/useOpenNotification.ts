@@ -13,6 +13,12 @@ type Destination = {
 /** The switch is exhaustive, so a new kind does not compile until it has a destination. */
 function getDestination({ kind, taskId }: UserNotification): Destination {
   switch (kind) {
+    case 'assignAssets':
+      return { name: 'AssetList', params: { criteria: {} } };
+    case 'overdue':
+      return taskId === null
+        ? { name: 'TaskList', params: { filter: { isOverdue: true } } }
+        : { name: 'TaskDetail', params: { taskId } };
     case 'redRating':
     case 'allocate':
     case 'assign':

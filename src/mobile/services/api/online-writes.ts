@@ -1,7 +1,10 @@
 import {
+  assessmentSchema,
   assetSchema,
   contractorSchema,
   eventSchema,
+  lessonSchema,
+  maintenanceScheduleSchema,
   taskSchema,
   userSchema,
 } from '@standfast/domain';
@@ -9,9 +12,16 @@ import type { z } from 'zod';
 import { upsertRecords, type ReplicaRecord } from '../../database/replica';
 import type { SessionResources } from '../auth/session-resources';
 
-/** The collections that are written by a direct call to the server, not through the queue. */
+/** The collections with writes that call the server directly, not through the queue. */
 export type OnlineCollectionName =
-  'users' | 'contractors' | 'events' | 'assets' | 'tasks';
+  | 'users'
+  | 'contractors'
+  | 'events'
+  | 'assets'
+  | 'tasks'
+  | 'assessments'
+  | 'maintenanceSchedules'
+  | 'lessons';
 
 const ENDPOINTS: {
   [Name in OnlineCollectionName]: {
@@ -24,6 +34,12 @@ const ENDPOINTS: {
   tasks: { route: '/tasks', schema: taskSchema },
   events: { route: '/events', schema: eventSchema },
   assets: { route: '/assets', schema: assetSchema },
+  assessments: { route: '/assessments', schema: assessmentSchema },
+  maintenanceSchedules: {
+    route: '/maintenance-schedules',
+    schema: maintenanceScheduleSchema,
+  },
+  lessons: { route: '/lessons', schema: lessonSchema },
 };
 
 interface WriteRequest {

@@ -52,6 +52,7 @@ export async function submitAssessment(
       ownerId: id,
       lat: position.lat,
       lng: position.lng,
+      element: null,
       revision: null,
       taskUpdateId: null,
       authorContractorId: null,
@@ -69,6 +70,9 @@ export async function submitAssessment(
       type,
       ...findings,
       ...position,
+      elements: [],
+      estCost: null,
+      recommendedActions: [],
       restrictions: findings.rating === 'green' ? '' : findings.restrictions,
       capturedAt: await getCaptureTime(
         transaction,

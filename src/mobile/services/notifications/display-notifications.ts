@@ -14,7 +14,9 @@ const PRIORITIES: Record<NotificationKind, NotificationPriority> = {
   reopen: 'high',
   recall: 'high',
   cancel: 'high',
+  assignAssets: 'high',
   complete: 'normal',
+  overdue: 'normal',
 };
 
 function isUrgent({ kind }: UserNotification): boolean {

@@ -61,6 +61,7 @@ async function submitTaskNote(
       ownerId: taskId,
       lat: null,
       lng: null,
+      element: null,
       revision,
       taskUpdateId: id,
       authorContractorId: user.contractorId,

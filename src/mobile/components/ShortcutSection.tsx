@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { IconTile } from '../../components/IconTile';
-import { ListCard } from '../../components/layout/ListCard';
-import { Section } from '../../components/layout/Section';
-import { ListRow } from '../../components/ListRow';
-import type { MenuItem } from '../../components/sheets/MenuButton';
+import { IconTile } from './IconTile';
+import { ListCard } from './layout/ListCard';
+import { Section } from './layout/Section';
+import { ListRow } from './ListRow';
+import type { MenuItem } from './sheets/MenuButton';
 
 /** A `false` shortcut does not apply, and is omitted. */
 export type Shortcut = MenuItem | false;

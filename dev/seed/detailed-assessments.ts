@@ -1,0 +1,3 @@
+export async function seedDetailedAssessments(
+  ..._parameters: unknown[]
+): Promise<void> {}

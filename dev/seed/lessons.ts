@@ -1,0 +1,1 @@
+export async function seedLessons(..._parameters: unknown[]): Promise<void> {}

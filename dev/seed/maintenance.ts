@@ -1,0 +1,3 @@
+export async function seedMaintenance(
+  ..._parameters: unknown[]
+): Promise<void> {}

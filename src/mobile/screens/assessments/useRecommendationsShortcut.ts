@@ -1,0 +1,5 @@
+import type { Shortcut } from '../../components/ShortcutSection';
+
+export function useRecommendationsShortcut(): Shortcut {
+  return false;
+}

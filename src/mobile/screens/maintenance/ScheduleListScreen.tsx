@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ScheduleListScreen(): ReactNode {
+  return null;
+}
