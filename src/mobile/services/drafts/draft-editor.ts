@@ -101,6 +101,10 @@ export function createDraftEditor<Draft extends BaseDraft>(
 
     discardDraft: () =>
       mutex.runExclusive(async () => {
+        // The photos of a submitted draft belong to the queue.
+        if (isClosed) {
+          return;
+        }
         const { id, photos } = getDraft();
         await operations.deleteDraft(database, id);
         isClosed = true;
