@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
+import type { Database } from '../../src/backend/database/database';
 import { createLogger } from '../../src/backend/logger';
 import {
   createAssessmentBody,
@@ -26,13 +27,25 @@ export async function listPhotoFiles(server: TestServer): Promise<string[]> {
   return relativePaths.filter(entry => entry.includes(path.sep)).sort();
 }
 
+/** One statement checks foreign keys only at its end. TRUNCATE would rewrite every table's files. */
+async function deleteAllRecords(database: Database): Promise<void> {
+  const { rows } = await sql<{ tablename: string }>`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename !~ '^(kysely_|database_generation)'
+  `.execute(database);
+  const deletions = rows.map(
+    ({ tablename }) =>
+      sql`${sql.id(`deleted_${tablename}`)} as (delete from ${sql.id(tablename)})`,
+  );
+  await sql`with ${sql.join(deletions)} select`.execute(database);
+}
+
 async function resetServer(server: TestServer): Promise<void> {
   const { database, config } = server.dependencies;
   server.clock.resumeRealTime();
   server.pushGateway.sends.length = 0;
-  // Every table of records refers to contractors, directly or through users.
+  await deleteAllRecords(database);
   await sql`
-    truncate contractors, failed_attempts cascade;
     select setval('asset_code_sequence', 1, false);
     select setval('task_code_sequence', 1, false);
   `.execute(database);

@@ -30,13 +30,15 @@ describe('photo files', () => {
 
   it('keeps the first file when another user sends the id', async ({
     uploadPhoto,
+    postAssessment,
     coordinator,
   }) => {
     const { body: photo } = await uploadPhoto(JPEG);
+    const { body: ownAssessment } = await postAssessment({}, coordinator);
 
     const response = await uploadPhoto(
       OTHER_JPEG,
-      { id: photo.id },
+      { id: photo.id, ownerId: ownAssessment.id },
       coordinator,
     );
 
