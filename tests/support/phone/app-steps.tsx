@@ -1,5 +1,11 @@
 import type { Changes, User } from '@standfast/domain';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { App } from '../../../src/mobile/App';
 import { createFakeDevice, type FakeDevice } from './fake-device';
 import { FakeMapView } from './FakeMapView';
@@ -9,9 +15,9 @@ import { prepareSignedInDevice } from './signed-in-device';
 const devices: FakeDevice[] = [];
 
 afterEach(async () => {
+  // Unmounting stops sync, which must finish before its database is deleted.
+  await cleanupAsync();
   for (const device of devices.splice(0)) {
-    // Unmounting stops sync, which must finish before its database is deleted.
-    await screen.unmountAsync();
     await device.network.waitUntilIdle();
     device.deleteData();
   }
