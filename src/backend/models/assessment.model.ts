@@ -1,4 +1,4 @@
-import type { Assessment, RatingEvidence } from '@standfast/domain';
+import type { Assessment, RatingEvidence, Task } from '@standfast/domain';
 import type { Insertable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
@@ -63,14 +63,14 @@ export function listRatingEvidence(
     .execute();
 }
 
-/** Serialises the photo uploads of one assessment. */
+/** Serialises the photo uploads and the review of one assessment. */
 export function lockAssessment(
   transaction: Transaction,
   id: string,
-): Promise<Pick<Assessment, 'assessorId'> | undefined> {
+): Promise<Assessment | undefined> {
   return transaction
     .selectFrom('assessments')
-    .select('assessorId')
+    .select(ASSESSMENT_COLUMNS)
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -86,5 +86,34 @@ export function insertAssessment(
     .values(assessment)
     .onConflict(conflict => conflict.column('id').doNothing())
     .returning(ASSESSMENT_COLUMNS)
+    .executeTakeFirst();
+}
+
+/** The findings are immutable, so `changes` can only record a review or a void. */
+export function updateAssessment(
+  transaction: Transaction,
+  id: string,
+  changes:
+    | Pick<Assessment, 'reviewedAt'>
+    | Pick<Assessment, 'voidedAt' | 'voidedBy' | 'voidReason'>,
+): Promise<Assessment> {
+  return transaction
+    .updateTable('assessments')
+    .set(changes)
+    .where('id', '=', id)
+    .returning(ASSESSMENT_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the task that was made from a recommended action. */
+export function findActionTask(
+  database: Database,
+  sourceAssessmentId: string,
+  sourceActionIndex: number,
+): Promise<Pick<Task, 'code'> | undefined> {
+  return database
+    .selectFrom('tasks')
+    .select('code')
+    .where(builder => builder.and({ sourceAssessmentId, sourceActionIndex }))
     .executeTakeFirst();
 }

@@ -47,6 +47,7 @@ export function findVisiblePhotoFile(
     .executeTakeFirst();
 }
 
+/** Omits the photos of voided assessments. */
 export async function listAssessmentPhotoIds(
   database: Database,
   assetId: string,
@@ -57,6 +58,7 @@ export async function listAssessmentPhotoIds(
     .select('photos.id')
     .where('ownerType', '=', 'assessment')
     .where('assetId', '=', assetId)
+    .where('voidedAt', 'is', null)
     .orderBy('takenAt')
     .execute();
   return photos.map(photo => photo.id);

@@ -1,4 +1,8 @@
-import { assessmentInputSchema, idParamsSchema } from '@standfast/domain';
+import {
+  assessmentInputSchema,
+  idParamsSchema,
+  voidInputSchema,
+} from '@standfast/domain';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import {
@@ -9,7 +13,9 @@ import { getRequestTimes } from '../middleware/request-times.middleware';
 import {
   createAssessment,
   getAssessment,
+  voidAssessment,
 } from '../services/assessment.service';
+import { markAssessmentReviewed } from '../services/recommendation.service';
 import { sendCreateResult } from './send-create-result';
 
 export function createAssessmentsRouter(dependencies: Dependencies): Router {
@@ -31,6 +37,29 @@ export function createAssessmentsRouter(dependencies: Dependencies): Router {
         getRequestTimes(request, response),
       );
       sendCreateResult(response, result);
+    },
+  );
+
+  router.post(
+    '/:id/void',
+    requirePermission('voidAssessments'),
+    async (request, response) => {
+      const result = await voidAssessment(
+        dependencies,
+        getActor(response),
+        idParamsSchema.parse(request.params).id,
+        voidInputSchema.parse(request.body),
+      );
+      response.json(result);
+    },
+  );
+
+  router.post(
+    '/:id/review',
+    requirePermission('manageTasks'),
+    async (request, response) => {
+      const { id } = idParamsSchema.parse(request.params);
+      response.json(await markAssessmentReviewed(dependencies, id));
     },
   );
 

@@ -5,16 +5,25 @@ import {
   type Assessment,
   type AssessmentInput,
   type RequestTimes,
+  type Timestamp,
   type User,
+  type VoidInput,
+  type VoidResult,
 } from '@standfast/domain';
 import { ApiError, requireRecord } from '../api-error';
+import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
   findAssessment,
   insertAssessment,
   listRatingEvidence,
+  updateAssessment,
 } from '../models/assessment.model';
-import { lockAsset, updateSafetyStatus } from '../models/asset.model';
+import {
+  findVisibleAsset,
+  lockAsset,
+  updateSafetyStatus,
+} from '../models/asset.model';
 import { lockEventForShare } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { runWithNotifications } from './notification-delivery';
@@ -28,6 +37,21 @@ export async function getAssessment(
   id: string,
 ): Promise<Assessment> {
   return requireVisibleAssessment(actor, await findAssessment(database, id));
+}
+
+/** The caller holds the asset's lock. */
+async function recomputeSafetyStatus(
+  transaction: Transaction,
+  assetId: string,
+  now: Timestamp,
+): Promise<void> {
+  const evidence = await listRatingEvidence(transaction, assetId);
+  await updateSafetyStatus(
+    transaction,
+    assetId,
+    computeSafetyStatus(evidence),
+    now,
+  );
 }
 
 /**
@@ -83,11 +107,9 @@ export function createAssessment(
         });
       }
 
-      const evidence = await listRatingEvidence(transaction, input.assetId);
-      await updateSafetyStatus(
+      await recomputeSafetyStatus(
         transaction,
         input.assetId,
-        computeSafetyStatus(evidence),
         dependencies.clock.now().toISOString(),
       );
       if (record.rating === 'red' && asset.criticality === 'critical') {
@@ -107,4 +129,31 @@ export function createAssessment(
       return { record, isCreated: true };
     },
   );
+}
+
+/** A repeat changes nothing, so the first author and reason are kept. */
+export function voidAssessment(
+  { database, clock }: Dependencies,
+  actor: User,
+  id: string,
+  { reason }: VoidInput,
+): Promise<VoidResult> {
+  return runInTransaction(database, async transaction => {
+    const { assetId } = requireRecord(await findAssessment(transaction, id));
+    await lockAsset(transaction, assetId);
+    // Read again: a parallel void may have committed before the lock was granted.
+    let assessment = requireRecord(await findAssessment(transaction, id));
+
+    if (assessment.voidedAt === null) {
+      const now = clock.now().toISOString();
+      assessment = await updateAssessment(transaction, id, {
+        voidedAt: now,
+        voidedBy: actor.id,
+        voidReason: reason,
+      });
+      await recomputeSafetyStatus(transaction, assetId, now);
+    }
+    const asset = await findVisibleAsset(transaction, actor, assetId);
+    return { assessment, asset: requireRecord(asset) };
+  });
 }

@@ -25,10 +25,7 @@ import { resolveRepeat, type CreateResult } from './idempotency';
 import { findAttribution } from './task-access';
 import { requireVisibleAssessment } from './visibility';
 
-const MAX_PHOTO_COUNTS: Record<Photo['ownerType'], number> = {
-  assessment: MAX_ASSESSMENT_PHOTO_COUNTS.rapid,
-  task: 200,
-};
+const MAX_TASK_PHOTO_COUNT = 200;
 
 export interface PhotoUpload extends PhotoInput {
   /** A file in `PhotoStore.uploadDirectory`. */
@@ -47,21 +44,31 @@ export async function getPhotoFile(
   return { contentType, content: await photoStore.readPhoto(storageKey, size) };
 }
 
-/** Locks the photo's owner, checks that `actor` can add to it, and returns the columns that it determines. */
+interface OwnerConstraints {
+  maxPhotoCount: number;
+  /** The columns of the photo that its owner determines. */
+  columns: Partial<NewPhoto>;
+}
+
+/** Locks the photo's owner and checks that `actor` can add to it. */
 async function lockPhotoOwner(
   transaction: Transaction,
   actor: User,
-  { ownerType, ownerId, revision = null }: NewPhoto,
-): Promise<Partial<NewPhoto>> {
+  { ownerType, ownerId, element, revision = null }: NewPhoto,
+): Promise<OwnerConstraints> {
   if (ownerType === 'task') {
     const task = await lockTask(transaction, ownerId);
-    return requireRecord(
+    const attribution = requireRecord(
       task && (await findAttribution(transaction, actor, task, revision)),
       'ownerId',
     );
+    return {
+      maxPhotoCount: MAX_TASK_PHOTO_COUNT,
+      columns: { ...attribution, element: null },
+    };
   }
 
-  const { assessorId } = requireVisibleAssessment(
+  const { assessorId, type } = requireVisibleAssessment(
     actor,
     await lockAssessment(transaction, ownerId),
     'ownerId',
@@ -71,7 +78,14 @@ async function lockPhotoOwner(
       ownerId: 'only the author of the assessment can add photos',
     });
   }
-  return { revision: null, taskUpdateId: null };
+  return {
+    maxPhotoCount: MAX_ASSESSMENT_PHOTO_COUNTS[type],
+    columns: {
+      element: type === 'detailed' ? element : null,
+      revision: null,
+      taskUpdateId: null,
+    },
+  };
 }
 
 async function attachPhoto(
@@ -79,14 +93,17 @@ async function attachPhoto(
   actor: User,
   photo: NewPhoto,
 ): Promise<CreateResult<Photo>> {
-  const ownerColumns = await lockPhotoOwner(transaction, actor, photo);
-  const record = await insertPhoto(transaction, { ...photo, ...ownerColumns });
+  const { maxPhotoCount, columns } = await lockPhotoOwner(
+    transaction,
+    actor,
+    photo,
+  );
+  const record = await insertPhoto(transaction, { ...photo, ...columns });
   if (!record) {
     const stored = await findPhoto(transaction, photo.id);
     return resolveRepeat(stored?.authorId === actor.id ? stored : undefined);
   }
   // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
-  const maxPhotoCount = MAX_PHOTO_COUNTS[photo.ownerType];
   if ((await countPhotos(transaction, photo)) > maxPhotoCount) {
     throw ApiError.fromFields('photo_limit_reached', {
       ownerId: `the ${photo.ownerType} already has ${maxPhotoCount} photos`,

@@ -14,7 +14,6 @@ import {
   type Transaction,
 } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
-import { findAssessment } from '../models/assessment.model';
 import { lockAsset } from '../models/asset.model';
 import { findEvent } from '../models/event.model';
 import { listAssessmentPhotoIds } from '../models/photo.model';
@@ -32,6 +31,7 @@ import {
   resolveRepeat,
   type CreateResult,
 } from './idempotency';
+import { assertValidTaskSource } from './recommendation.service';
 
 export function listTasks(
   { database }: Dependencies,
@@ -60,37 +60,27 @@ export function getTaskHistory(
   });
 }
 
-/** Returns `photoIds` without duplicates. Attaching a photo discloses it to the task's firm. */
+/**
+ * Returns `photoIds` without duplicates. Attaching a photo discloses it to the task's firm.
+ * One of `alreadyAttachedIds` stays valid after its assessment is voided.
+ */
 async function validateAttachedPhotos(
   transaction: Transaction,
   assetId: string,
   photoIds: string[],
+  alreadyAttachedIds: string[] = [],
 ): Promise<string[]> {
-  const attachableIds = await listAssessmentPhotoIds(transaction, assetId);
+  const attachableIds = [
+    ...alreadyAttachedIds,
+    ...(await listAssessmentPhotoIds(transaction, assetId)),
+  ];
   const invalidId = photoIds.find(id => !attachableIds.includes(id));
   if (invalidId !== undefined) {
     throw ApiError.fromFields('invalid_input', {
-      attachedPhotoIds: `must be photos of the asset's assessments, received ${invalidId}`,
+      attachedPhotoIds: `must be photos of the asset's assessments that are not voided, received ${invalidId}`,
     });
   }
   return [...new Set(photoIds)];
-}
-
-async function assertValidReferences(
-  transaction: Transaction,
-  { assetId, eventId, sourceAssessmentId }: TaskInput,
-): Promise<void> {
-  if (eventId !== null) {
-    requireRecord(await findEvent(transaction, eventId), 'eventId');
-  }
-  if (sourceAssessmentId !== null) {
-    const assessment = await findAssessment(transaction, sourceAssessmentId);
-    if (assessment?.assetId !== assetId) {
-      throw ApiError.fromFields('invalid_input', {
-        sourceAssessmentId: `must be an assessment of asset ${assetId}`,
-      });
-    }
-  }
 }
 
 export function createTask(
@@ -106,7 +96,10 @@ export function createTask(
       return resolveRepeat(stored);
     }
 
-    await assertValidReferences(transaction, input);
+    if (input.eventId !== null) {
+      requireRecord(await findEvent(transaction, input.eventId), 'eventId');
+    }
+    await assertValidTaskSource(transaction, input);
     const record = await insertDraftTask(transaction, {
       ...input,
       attachedPhotoIds: await validateAttachedPhotos(
@@ -138,6 +131,7 @@ export function editTask(
       transaction,
       task.assetId,
       patch.attachedPhotoIds ?? task.attachedPhotoIds,
+      task.attachedPhotoIds,
     );
     return updateTask(transaction, id, {
       ...patch,

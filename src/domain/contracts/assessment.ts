@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assetSchema } from './asset';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -35,9 +36,9 @@ export type BuildingElement = (typeof BUILDING_ELEMENTS)[number];
 export const CONDITIONS = [1, 2, 3, 4, 5] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-export const MAX_ESTIMATED_COST = 10_000_000_000;
+const MAX_ESTIMATED_COST = 10_000_000_000;
 export const MAX_RECOMMENDED_ACTION_COUNT = 20;
-export const MAX_ELEMENT_NOTE_LENGTH = 2000;
+const MAX_ELEMENT_NOTE_LENGTH = 2000;
 
 /** What the assessor observed on site. */
 export const findingsSchema = z.object({
@@ -49,12 +50,16 @@ export const findingsSchema = z.object({
 });
 export type Findings = z.infer<typeof findingsSchema>;
 
-const elementFindingSchema = z.object({
+export const elementFindingSchema = z.object({
   element: z.enum(BUILDING_ELEMENTS),
   condition: z.literal(CONDITIONS),
   note: createOptionalTextSchema(MAX_ELEMENT_NOTE_LENGTH),
 });
 export type ElementFinding = z.infer<typeof elementFindingSchema>;
+
+/** Can become the title of a task. */
+export const recommendedActionSchema =
+  createRequiredTextSchema(MAX_NAME_LENGTH);
 
 /** What a detailed assessment adds to `findingsSchema`. */
 export const detailedFindingsSchema = z.object({
@@ -76,9 +81,8 @@ export const detailedFindingsSchema = z.object({
     .max(MAX_ESTIMATED_COST)
     .nullable()
     .default(null),
-  /** Each can become the title of a task. */
   recommendedActions: z
-    .array(createRequiredTextSchema(MAX_NAME_LENGTH))
+    .array(recommendedActionSchema)
     .max(MAX_RECOMMENDED_ACTION_COUNT)
     .default([]),
 });
@@ -105,6 +109,7 @@ export type AssessmentInput = z.infer<typeof assessmentInputSchema>;
 export const voidInputSchema = z.object({
   reason: createRequiredTextSchema(MAX_NOTE_LENGTH),
 });
+export type VoidInput = z.infer<typeof voidInputSchema>;
 
 export const assessmentSchema = syncedRecordSchema.extend({
   assetId: z.string(),
@@ -136,3 +141,10 @@ export const assessmentSchema = syncedRecordSchema.extend({
   voidReason: z.string().nullable(),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
+
+export const voidResultSchema = z.object({
+  assessment: assessmentSchema,
+  /** With the safety status that its remaining assessments give it. */
+  asset: assetSchema,
+});
+export type VoidResult = z.infer<typeof voidResultSchema>;
