@@ -2,13 +2,14 @@ import {
   addDays,
   type Assessment,
   type Asset,
+  type DetailedFindings,
   type DisasterEvent,
   type Timestamp,
 } from '@standfast/domain';
 import { createAssessment } from '../../src/backend/services/assessment.service';
 import type { IllustratedFindings } from './findings';
 import { pickPositionNear } from './geography';
-import { planPhotos, uploadPhotos } from './photos';
+import { planPhotos, uploadPhotos, type PlannedPhoto } from './photos';
 import {
   getDependenciesAt,
   getTimestamp,
@@ -19,8 +20,10 @@ const DAYLIGHT_HOURS = { min: 7.25, max: 18 };
 const MAX_OFFSET_FROM_ASSET_METRES = 20;
 
 export interface PlannedAssessment {
-  asset: Asset;
+  asset: Pick<Asset, 'id' | 'lat' | 'lng'>;
   findings: IllustratedFindings;
+  /** Makes it a detailed assessment. */
+  details?: { findings: DetailedFindings; photos: PlannedPhoto[] };
   /** The reading of the phone's clock. */
   capturedAt: Timestamp;
   /** Defaults to `capturedAt`. */
@@ -44,15 +47,21 @@ export function pickDaylightTime(
     : getTimestamp(context, addDays(date, -1), hour);
 }
 
-async function submitAssessment(
+export async function submitAssessment(
   context: SeedContext,
   event: DisasterEvent,
-  { asset, findings, capturedAt, receivedAt = capturedAt }: PlannedAssessment,
+  {
+    asset,
+    findings,
+    details,
+    capturedAt,
+    receivedAt = capturedAt,
+  }: PlannedAssessment,
 ): Promise<SubmittedAssessment> {
   const { random } = context;
   const { sceneNames, ...observations } = findings;
   const assessor = random.helpers.arrayElement(context.assessors);
-  const photos = planPhotos(random, sceneNames);
+  const photos = details?.photos ?? planPhotos(random, sceneNames);
 
   const { record } = await createAssessment(
     getDependenciesAt(context, receivedAt),
@@ -63,10 +72,11 @@ async function submitAssessment(
       id: random.string.uuid(),
       assetId: asset.id,
       eventId: event.id,
-      type: 'rapid',
+      type: details ? 'detailed' : 'rapid',
       elements: [],
       estCost: null,
       recommendedActions: [],
+      ...details?.findings,
       accuracyMetres: random.number.int({ min: 4, max: 18 }),
       capturedAt,
       previousRatedAt: null,

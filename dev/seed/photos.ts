@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { SimpleFaker } from '@faker-js/faker';
 import type {
   Assessment,
+  BuildingElement,
   PhotoInput,
   Timestamp,
   User,
@@ -20,6 +21,7 @@ const PHOTO_INTERVAL_MS = 40_000;
 
 export interface PlannedPhoto extends Illustration {
   id: string;
+  element?: BuildingElement;
 }
 
 /** Plans one photo or more, all different, or none when `sceneNames` is empty. */
@@ -76,7 +78,7 @@ export async function uploadPhotos(
       lat: assessment.lat,
       lng: assessment.lng,
       takenAt: new Date(takenAtMs).toISOString(),
-      element: null,
+      element: photo.element ?? null,
       taskUpdateId: null,
     });
   }
