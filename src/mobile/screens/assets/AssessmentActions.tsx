@@ -45,7 +45,9 @@ export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
       )}
       <Button
         icon={hasDraft ? 'pencil-outline' : 'clipboard-edit-outline'}
-        label={t(hasDraft ? 'drafts.continue' : 'assessment.types.rapid.label')}
+        label={t(
+          hasDraft ? 'drafts.continue.rapid' : 'assessment.types.rapid.label',
+        )}
         isDisabled={disabledReason !== null}
         onPress={openForm}
       />

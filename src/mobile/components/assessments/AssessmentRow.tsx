@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes } from '../../config/theme';
+import type { AssessmentEntry } from '../../database/assessments';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { useUserName } from '../../hooks/local-queries';
+import { formatCost } from '../../locales/format-cost';
+import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import { useAppNavigation } from '../../navigation/routes';
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { Pill } from '../Pill';
+import { RatingPill } from '../ratings/RatingPill';
+import { getSyncFlags } from '../sync-flags';
+
+interface AssessmentProps {
+  assessment: AssessmentEntry;
+}
+
+function AssessmentTile({
+  assessment: { voidedAt, photos },
+}: AssessmentProps): ReactNode {
+  if (voidedAt !== null) {
+    return <IconTile icon="clipboard-off-outline" />;
+  }
+  return photos[0] ? (
+    <PhotoThumbnail photoId={photos[0].id} size={sizes.iconTile} />
+  ) : (
+    <IconTile icon="clipboard-text-outline" />
+  );
+}
+
+/** The rating is plain text, so that its colour cannot be read as the asset's state. */
+function VoidSummary({ assessment }: AssessmentProps): ReactNode {
+  const { t } = useTranslation();
+  const name = useUserName(assessment.voidedBy);
+  return (
+    <>
+      <Pill tone="grey" icon="cancel" label={t('voiding.voided')} />
+      <AppText variant="caption">
+        {t('voiding.wasRated', {
+          rating: t(`ratings.${assessment.rating}.label`),
+        })}
+      </AppText>
+      <AppText variant="caption" numberOfLines={3} style={styles.fullWidth}>
+        {t('voiding.summary', { name, reason: assessment.voidReason })}
+      </AppText>
+    </>
+  );
+}
+
+function FindingsSummary({ assessment }: AssessmentProps): ReactNode {
+  const { t } = useTranslation();
+  const { rating, photos, estCost } = assessment;
+  const details = joinDetails(
+    photos.length > 0 && t('photos.count', { count: photos.length }),
+    estCost !== null && formatCost(estCost),
+  );
+  return (
+    <>
+      <RatingPill rating={rating} />
+      {getSyncFlags(t, assessment).map(flag => (
+        <Pill key={flag.label} {...flag} />
+      ))}
+      {details !== '' && <AppText variant="caption">{details}</AppText>}
+    </>
+  );
+}
+
+interface AssessmentRowProps extends AssessmentProps {
+  /** The row's title in a list that covers several assets. */
+  assetName?: string;
+  hasChevron?: boolean;
+}
+
+export function AssessmentRow({
+  assessment,
+  assetName,
+  hasChevron = true,
+}: AssessmentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const calendar = useTerritoryCalendar();
+  const assessorName = useUserName(assessment.assessorId);
+  const { id, assetId, type, damageLevel, capturedAt, voidedAt } = assessment;
+  const typeName = t(`assessment.types.${type}.short`);
+  return (
+    <ListRow
+      title={
+        assetName ??
+        joinDetails(typeName, t(`damageLevels.${damageLevel}.summary`))
+      }
+      subtitle={joinDetails(
+        assetName !== undefined && typeName,
+        assessorName,
+        formatTimestamp(t, capturedAt, calendar),
+      )}
+      leading={<AssessmentTile assessment={assessment} />}
+      trailing={hasChevron ? undefined : false}
+      onPress={() =>
+        navigation.navigate('AssessmentDetail', { assetId, assessmentId: id })
+      }
+    >
+      {voidedAt === null ? (
+        <FindingsSummary assessment={assessment} />
+      ) : (
+        <VoidSummary assessment={assessment} />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});
