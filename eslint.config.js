@@ -31,6 +31,7 @@ const NATIVE_LIBRARIES = {
     '@op-engineering/*',
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    '@react-native-documents/*',
     'react-native-background-fetch',
     'react-native-image-picker',
     'react-native-keychain',

@@ -9,6 +9,7 @@ import type { Dependencies } from '../../src/backend/dependencies';
 import { getTerritory } from '../../src/backend/services/territory.service';
 import { NEARBY_ASSET_NAME } from './asset-register';
 import { seedAssets } from './assets';
+import { seedAssignments } from './assignments';
 import { seedFlood, seedStorm } from './closed-events';
 import { seedContractors } from './contractors';
 import { seedCyclone } from './cyclone';
@@ -62,6 +63,7 @@ export async function seedDatabase(
   ]);
   const events = { cyclone: cyclone.event, flood: flood.event, storm };
   await seedDetailedAssessments(context, cyclone, flood);
+  await seedAssignments(context, cyclone, assets);
   await seedMaintenance(context, assets, crews);
   await seedLessons(context, events);
   for (const user of Object.values(users)) {

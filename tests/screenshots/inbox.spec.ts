@@ -1,16 +1,25 @@
 import { NOTIFICATION_KINDS } from '@standfast/domain';
 import { formatNotification } from '../../src/backend/services/notification-text';
 import { expect, test } from '../support/browser/fixtures';
-import { getHeading, getVisibleText, pressButton } from '../support/browser/steps';
+import {
+  getHeading,
+  getVisibleText,
+  pressButton,
+} from '../support/browser/steps';
 import { insertNotification } from '../support/notification-records';
 import { captureScreen, scrollToEnd } from './capture-screen';
 
 const NOTIFICATION_INTERVAL_MS = 9 * 60 * 60 * 1000;
 
-test('inbox with every kind of notification', async ({ server, openPhoneAs }) => {
+test('inbox with every kind of notification', async ({
+  server,
+  openPhoneAs,
+}) => {
   const { coordinator } = await server.insertTestLogins();
   for (const [index, kind] of NOTIFICATION_KINDS.entries()) {
-    const createdAt = new Date(Date.now() - index * NOTIFICATION_INTERVAL_MS).toISOString();
+    const createdAt = new Date(
+      Date.now() - index * NOTIFICATION_INTERVAL_MS,
+    ).toISOString();
     await insertNotification(server.dependencies.database, coordinator, {
       ...formatNotification(kind, {
         task: { code: `T-031${index}`, title: 'Make roof safe' },
@@ -37,9 +46,14 @@ test('inbox with every kind of notification', async ({ server, openPhoneAs }) =>
   await captureScreen(page, 'inbox-end');
 });
 
-test('empty inbox, and notifications denied', async ({ server, openPhoneAs }) => {
+test('empty inbox, and notifications denied', async ({
+  server,
+  openPhoneAs,
+}) => {
   await server.insertTestLogins();
-  const { page } = await openPhoneAs('tradeStaff', { isNotificationGranted: false });
+  const { page } = await openPhoneAs('tradeStaff', {
+    isNotificationGranted: false,
+  });
   const notice = getVisibleText(page, 'Notifications are off');
   await pressButton(page, 'Inbox');
   await expect(notice).toBeVisible();
@@ -51,7 +65,10 @@ test('empty inbox, and notifications denied', async ({ server, openPhoneAs }) =>
   await captureScreen(page, 'inbox-empty');
 });
 
-test('a notification banner, then the unread count', async ({ server, openPhoneAs }) => {
+test('a notification banner, then the unread count', async ({
+  server,
+  openPhoneAs,
+}) => {
   const { coordinator } = await server.insertTestLogins();
   const { page } = await openPhoneAs('coordinator');
   await page.goto('about:blank');

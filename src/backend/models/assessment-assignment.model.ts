@@ -1,3 +1,7 @@
+import type { AssessmentAssignment, Asset } from '@standfast/domain';
+import type { Database } from '../database/database';
+import type { Transaction } from '../database/transaction';
+
 export const ASSIGNMENT_COLUMNS = [
   'id',
   'changeSequence',
@@ -7,3 +11,74 @@ export const ASSIGNMENT_COLUMNS = [
   'assignedBy',
   'assignedAt',
 ] as const;
+
+export function listAssignments(
+  database: Database,
+  eventId: string,
+  assetIds: string[],
+): Promise<AssessmentAssignment[]> {
+  return database
+    .selectFrom('assessmentAssignments')
+    .select(ASSIGNMENT_COLUMNS)
+    .where('eventId', '=', eventId)
+    .where('assetId', 'in', assetIds)
+    .orderBy('assetId')
+    .execute();
+}
+
+export type AssignableAsset = Pick<Asset, 'id' | 'name' | 'archived'>;
+
+/** In id order, which prevents a deadlock between two requests that assign the same assets. */
+export function listAssignableAssets(
+  database: Database,
+  ids: string[],
+): Promise<AssignableAsset[]> {
+  return database
+    .selectFrom('assets')
+    .select(['id', 'name', 'archived'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
+}
+
+export function upsertAssignments(
+  transaction: Transaction,
+  assignments: Omit<AssessmentAssignment, 'id' | 'changeSequence'>[],
+): Promise<AssessmentAssignment[]> {
+  return transaction
+    .insertInto('assessmentAssignments')
+    .values(assignments)
+    .onConflict(conflict =>
+      conflict.columns(['eventId', 'assetId']).doUpdateSet(builder => ({
+        assessorId: builder.ref('excluded.assessorId'),
+        assignedBy: builder.ref('excluded.assignedBy'),
+        assignedAt: builder.ref('excluded.assignedAt'),
+      })),
+    )
+    .returning(ASSIGNMENT_COLUMNS)
+    .execute();
+}
+
+/** Returns false when the id exists. A parallel repeat waits here for the first request. */
+export async function insertAssignmentRequest(
+  transaction: Transaction,
+  request: { id: string; createdBy: string },
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('assignmentRequests')
+    .values(request)
+    .onConflict(conflict => conflict.doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+export function findAssignmentRequest(
+  database: Database,
+  request: { id: string; createdBy: string },
+): Promise<{ id: string } | undefined> {
+  return database
+    .selectFrom('assignmentRequests')
+    .select('id')
+    .where(builder => builder.and(request))
+    .executeTakeFirst();
+}

@@ -26,7 +26,7 @@ export interface PushServer {
 /** Holds this process's WebSockets, and alerts those of the recipients that any process publishes. */
 export async function startPushServer(
   dependencies: Dependencies,
-  timings: PushTimings = DEFAULT_TIMINGS,
+  timings = DEFAULT_TIMINGS,
 ): Promise<PushServer> {
   const { config, logger } = dependencies;
   const socketServer = new WebSocketServer({

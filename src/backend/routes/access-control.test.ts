@@ -44,6 +44,7 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['get', '/assets/:id', ROLES],
   ['post', '/assets', MANAGER_ROLES],
   ['patch', '/assets/:id', MANAGER_ROLES],
+  ['post', '/assessment-assignments', MANAGER_ROLES],
   ['get', '/assessments/:id', ROLES],
   ['post', '/assessments', ['coordinator', 'assessor']],
   ['get', '/tasks', ROLES],

@@ -42,7 +42,7 @@ export async function createInvite(
   database: Database,
   userId: string,
   now: Date,
-  code: string = generateInviteCode(),
+  code = generateInviteCode(),
 ): Promise<Invite> {
   const expiresAt = new Date(now.getTime() + INVITE_LIFETIME_MS).toISOString();
   await upsertInvite(database, {

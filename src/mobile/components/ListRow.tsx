@@ -4,6 +4,11 @@ import { colors, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { WrappingRow } from './layout/WrappingRow';
+import {
+  getSelectionProps,
+  SelectionIndicator,
+  type Selection,
+} from './SelectionIndicator';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -13,6 +18,8 @@ interface ListRowProps {
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Makes the row a checkbox, in place of `onPress`. */
+  selection?: Selection;
 }
 
 /** `children` are pills, shown under the subtitle. */
@@ -22,10 +29,16 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  selection,
   children,
 }: PropsWithChildren<ListRowProps>): ReactNode {
   const hasPills = Children.toArray(children).length > 0;
   const rowStyle = [styles.row, hasPills && styles.topAligned];
+  const indicator = selection ? (
+    <SelectionIndicator role="checkbox" isSelected={selection.isSelected} />
+  ) : (
+    onPress && <Icon name="chevron-right" color={colors.iconSecondary} />
+  );
   const content = (
     <>
       {leading}
@@ -34,12 +47,12 @@ export function ListRow({
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         {hasPills && <WrappingRow style={styles.pills}>{children}</WrappingRow>}
       </View>
-      {trailing ??
-        (onPress && <Icon name="chevron-right" color={colors.iconSecondary} />)}
+      {trailing ?? indicator}
     </>
   );
-  return onPress ? (
-    <Touchable onPress={onPress} style={rowStyle}>
+  const pressProps = getSelectionProps(selection) ?? (onPress && { onPress });
+  return pressProps ? (
+    <Touchable {...pressProps} style={rowStyle}>
       {content}
     </Touchable>
   ) : (

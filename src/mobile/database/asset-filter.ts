@@ -9,6 +9,8 @@ import {
   type Timestamp,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildOpenAssignmentSelect } from './assessment-assignments';
+import { buildRecoveryCondition, type RecoveryStage } from './recovery-stage';
 import { buildSearchConditions } from './search-terms';
 
 export interface EventScope {
@@ -26,6 +28,11 @@ export interface AssetFilter {
   categories?: AssetCategory[];
   criticalities?: Criticality[];
   ratings?: DisplayRating[];
+  /** Matches what this user has left to assess in `event`, or else in any active event. */
+  assessorId?: string;
+  /** Matches what nobody has left to assess in `event`, or else in any active event. */
+  isUnassigned?: boolean;
+  recoveryStage?: RecoveryStage;
   isArchived?: boolean;
 }
 
@@ -60,6 +67,10 @@ function buildEventCondition(
     ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
     or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id)
     or exists (select 1 from tasks where asset_id = assets.id and event_id = ${eventId})
+    or exists (
+      select 1 from assessment_assignments
+      where asset_id = assets.id and event_id = ${eventId} and assessor_id is not null
+    )
     or assets.id in (select asset_id from queue_items where payload ->> '$.eventId' = ${eventId})
   )`;
 }
@@ -85,6 +96,19 @@ export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
     conditions.push(
       sql`${buildDisplayRating(event)} in (${sql.join(ratings)})`,
     );
+  }
+  if (filter.assessorId !== undefined) {
+    conditions.push(
+      sql`assets.id in (${buildOpenAssignmentSelect(event?.id, filter.assessorId)})`,
+    );
+  }
+  if (filter.isUnassigned) {
+    conditions.push(
+      sql`assets.id not in (${buildOpenAssignmentSelect(event?.id)})`,
+    );
+  }
+  if (filter.recoveryStage) {
+    conditions.push(buildRecoveryCondition(filter.recoveryStage));
   }
   if (event?.areaCircle) {
     conditions.push(buildEventCondition(event.id, event.areaCircle));

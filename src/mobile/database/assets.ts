@@ -54,19 +54,27 @@ export interface AssetPageOptions extends PageRange {
   origin: Position | null;
 }
 
+/** An assessor's assigned assets list the critical ones first. */
 export async function listAssets(
   database: LocalDatabase,
   filter: AssetFilter,
   { origin, offset, limit }: AssetPageOptions,
 ): Promise<RatedAsset[]> {
   const overlay = await getSafetyOverlay(database);
+  const sortKeys = [
+    ...(filter.assessorId === undefined
+      ? []
+      : [sql`assets.criticality = 'critical' desc`]),
+    origin ? buildSquaredDistance(origin) : sql`assets.name`,
+    sql`assets.id`,
+  ];
   const { rows } = await sql<{
     id: string;
     record: string;
     rating: DisplayRating;
   }>`
     ${buildAssetSelect(overlay, filter, sql`assets.id, assets.record`)}
-    order by ${origin ? buildSquaredDistance(origin) : sql`assets.name`}, assets.id
+    order by ${sql.join(sortKeys)}
     limit ${limit} offset ${offset}
   `.execute(database);
   return rows.map(({ id, record, rating }) => ({

@@ -2,6 +2,7 @@ import {
   getStartOfDate,
   isGreenOlderThanEvent,
   isInEventArea,
+  sumRatingCounts,
   type Asset,
   type DisplayRating,
   type Position,
@@ -86,6 +87,12 @@ export function useRatingCounts(
       placeholderData: keepPreviousData,
     },
   );
+}
+
+/** Zero while loading. */
+export function useAssetCount(criteria: AssetCriteria): number {
+  const { data: counts } = useRatingCounts(criteria);
+  return counts ? sumRatingCounts(counts) : 0;
 }
 
 /** `rating` is present on an asset from a filtered list. */

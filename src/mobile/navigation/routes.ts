@@ -36,7 +36,11 @@ export type TabParams = {
 // A picker screen returns its result by setting the `picked…` parameter of the form beneath it.
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  AssetList: { criteria: AssetCriteria; title?: string };
+  AssetList: {
+    criteria: AssetCriteria;
+    title?: string;
+    isNearestFirst?: boolean;
+  };
   AssetAssignment: { eventId: string; criteria?: AssetCriteria };
   AssetImport: undefined;
   AssetPicker: { nextScreen: 'TaskForm' | 'ScheduleForm' };

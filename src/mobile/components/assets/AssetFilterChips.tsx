@@ -14,6 +14,7 @@ import { RATING_TONES } from '../../config/theme';
 import type { AssetCriteria } from '../../hooks/assets';
 import { EventFilterChip } from '../events/EventFilterChip';
 import { FilterChip } from '../sheets/FilterChip';
+import { AssessorFilterChip } from './AssessorFilterChip';
 
 interface AssetFilterChipsProps {
   criteria: AssetCriteria;
@@ -30,6 +31,10 @@ export function AssetFilterChips({
       <EventFilterChip
         eventId={criteria.eventId}
         onChange={eventId => onChange({ ...criteria, eventId })}
+      />
+      <AssessorFilterChip
+        assessorId={criteria.assessorId}
+        onChange={assessorId => onChange({ ...criteria, assessorId })}
       />
       <FilterChip
         title={t('assets.rating')}

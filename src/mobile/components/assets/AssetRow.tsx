@@ -1,5 +1,5 @@
 import type { Position } from '@standfast/domain';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RatedAsset } from '../../database/assets';
 import { useHasDraft } from '../../hooks/assessments';
@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
+import type { Selection } from '../SelectionIndicator';
 import { AssetRatingPill, AssetTile } from './AssetRating';
 
 /** An address ends with its suburb or community: "14 Trower Road, Malak". */
@@ -22,9 +23,17 @@ interface AssetRowProps {
   origin: Position | null;
   /** Defaults to opening the asset. */
   onPress?: () => void;
+  selection?: Selection;
 }
 
-export function AssetRow({ asset, origin, onPress }: AssetRowProps): ReactNode {
+/** `children` are further pills. */
+export function AssetRow({
+  asset,
+  origin,
+  onPress,
+  selection,
+  children,
+}: PropsWithChildren<AssetRowProps>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasDraft = useHasDraft(asset.id);
@@ -40,6 +49,7 @@ export function AssetRow({ asset, origin, onPress }: AssetRowProps): ReactNode {
           : getLocality(asset.addressText),
       )}
       leading={<AssetTile asset={asset} />}
+      selection={selection}
       onPress={
         onPress ??
         (() => navigation.navigate('AssetDetail', { assetId: asset.id }))
@@ -52,6 +62,7 @@ export function AssetRow({ asset, origin, onPress }: AssetRowProps): ReactNode {
       {hasDraft && (
         <Pill tone="violet" icon="pencil" label={t('drafts.saved')} />
       )}
+      {children}
       {workload && (
         <AppText variant="caption">
           {t('tasks.openTaskCount', { count: workload.openCount })}

@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   renderRow: (item: Item, previousItem: Item | undefined) => ReactElement;
   /** True when each row draws its own card. */
   hasSeparateCards?: boolean;
+  /** A `FilterBar` provides the space above the list. */
+  hasFilterBar?: boolean;
   /** Shown above the rows or the empty state. */
   notices: ReactNode;
   emptyState: ReactElement;
@@ -23,15 +25,20 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderRow,
   hasSeparateCards = false,
+  hasFilterBar = true,
   notices,
   emptyState,
 }: PagedListProps<Item>): ReactNode {
   const forceSync = useForceSync();
   const items = query.data ?? [];
+  const contentStyle = {
+    ...styles.content,
+    paddingTop: hasFilterBar ? 0 : spacing.lg,
+  };
 
   if (query.isError || items.length === 0) {
     return (
-      <SyncingScrollBody contentContainerStyle={styles.content}>
+      <SyncingScrollBody contentContainerStyle={contentStyle}>
         {notices}
         <QueryView query={query}>{() => emptyState}</QueryView>
       </SyncingScrollBody>
@@ -66,7 +73,7 @@ export function PagedList<Item extends { id: string }>({
           <View />
         </View>
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -81,7 +88,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
-    paddingTop: 0,
     paddingBottom: spacing.xxl,
   },
   notices: { gap: spacing.md },

@@ -4,6 +4,7 @@ export const TASK_STATEMENTS = [
     change_sequence integer not null,
     asset_id text as (record ->> '$.assetId') stored,
     event_id text as (record ->> '$.eventId') stored,
+    schedule_id text as (record ->> '$.scheduleId') stored,
     source_assessment_id text as (record ->> '$.sourceAssessmentId') stored,
     source_action_index integer as (record ->> '$.sourceActionIndex') stored,
     code text as (record ->> '$.code') stored,

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { colors, radii, spacing } from '../../config/theme';
+import { ProgressBar } from '../../components/ProgressBar';
+import { colors, spacing } from '../../config/theme';
 import { useSignOut } from '../../hooks/authentication';
 import { useForceSync, useSyncState } from '../../hooks/sync';
 import { describeErrorCode } from '../../locales/error-text';
@@ -17,9 +18,6 @@ export function FirstDownloadScreen(): ReactNode {
   const errorCode = useSyncState(state => state.errorCode);
   const forceSync = useForceSync();
   const signOut = useSignOut();
-  const percent = progress?.totalCount
-    ? Math.floor((100 * progress.receivedCount) / progress.totalCount)
-    : 0;
 
   return (
     <AccessLayout
@@ -37,17 +35,14 @@ export function FirstDownloadScreen(): ReactNode {
         {t('firstDownload.message')}
       </AppText>
       <View style={styles.progress}>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('firstDownload.title')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar
+          label={t('firstDownload.title')}
+          fraction={
+            progress?.totalCount
+              ? progress.receivedCount / progress.totalCount
+              : 0
+          }
+        />
         <AppText variant="caption">
           {progress
             ? t('firstDownload.progress', {
@@ -78,15 +73,4 @@ export function FirstDownloadScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
-  track: {
-    height: spacing.md,
-    borderRadius: radii.sm,
-    backgroundColor: colors.primaryTint,
-  },
-  fill: {
-    flex: 1,
-    minWidth: spacing.md,
-    borderRadius: radii.sm,
-    backgroundColor: colors.primary,
-  },
 });

@@ -1,5 +1,5 @@
 import { sumRatingCounts } from '@standfast/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { AssetRow } from '../../components/assets/AssetRow';
@@ -22,12 +22,13 @@ import {
 import { useLocationRequest, useRecentFix } from '../../hooks/location';
 import { formatCount } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { NoAssets, NoMatches } from './AssetEmptyStates';
+import { NoAssets, NoAssetsLeft, NoMatches } from './AssetEmptyStates';
 
 interface AssetBrowserProps {
   exit: 'back' | 'none';
   title?: string;
   initialCriteria?: AssetCriteria;
+  isInitiallyNearestFirst?: boolean;
   notice?: ReactNode;
   /** Makes the list a picker. */
   onPick?: (assetId: string) => void;
@@ -37,6 +38,7 @@ export function AssetBrowser({
   exit,
   title,
   initialCriteria = {},
+  isInitiallyNearestFirst = false,
   notice,
   onPick,
 }: AssetBrowserProps): ReactNode {
@@ -44,12 +46,14 @@ export function AssetBrowser({
   const navigation = useAppNavigation();
   const canManageAssets = useHasPermission('manageAssets');
   const [criteria, setCriteria] = useState(initialCriteria);
-  const [isNearestFirst, setIsNearestFirst] = useState(false);
+  const [isNearestFirst, setIsNearestFirst] = useState(isInitiallyNearestFirst);
   const locationRequest = useLocationRequest();
   const recentFix = useRecentFix();
   const origin = isNearestFirst ? recentFix : null;
   const assetsQuery = useAssetPages(criteria, origin);
   const { data: counts } = useRatingCounts(criteria);
+  // These two define the list, so no chip shows them and clearing the filters keeps them.
+  const { assetIds, recoveryStage, ...filters } = criteria;
   const isFiltered = hasCriteria(criteria);
   const isWaitingForFix =
     isNearestFirst && !origin && locationRequest.status === 'locating';
@@ -59,6 +63,15 @@ export function AssetBrowser({
       locationRequest.requestFix();
     }
     setIsNearestFirst(!isNearestFirst);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (hasCriteria(filters)) {
+      return (
+        <NoMatches onClear={() => setCriteria({ assetIds, recoveryStage })} />
+      );
+    }
+    return assetIds || recoveryStage ? <NoAssetsLeft /> : <NoAssets />;
   }
 
   return (
@@ -134,13 +147,7 @@ export function AssetBrowser({
             )}
           </>
         }
-        emptyState={
-          isFiltered ? (
-            <NoMatches onClear={() => setCriteria({})} />
-          ) : (
-            <NoAssets />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );

@@ -14,6 +14,7 @@ import { Notice } from '../../components/Notice';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useHasPermission } from '../../hooks/account';
+import { useAssetCount } from '../../hooks/assets';
 import { useRecentFix } from '../../hooks/location';
 import {
   formatCoordinates,
@@ -21,6 +22,7 @@ import {
   joinDetails,
 } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { AssetAssignmentCard } from '../assignments/AssetAssignmentCard';
 import { AssetSchedulesSection } from '../maintenance/AssetSchedulesSection';
 import { AssessmentActions } from './AssessmentActions';
 import { AssessmentHistory } from './AssessmentHistory';
@@ -35,6 +37,9 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const canManageAssets = useHasPermission('manageAssets');
   const canCreateAssessments = useHasPermission('createAssessments');
   const canReadRegister = useHasPermission('readRegister');
+  const isReadyToReassess =
+    useAssetCount({ assetIds: [asset.id], recoveryStage: 'readyToReassess' }) >
+    0;
   const category = t(`categories.${asset.category}`);
 
   return (
@@ -62,6 +67,14 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           hazards={asset.hazards}
           restrictions={asset.restrictions}
         />
+        {canReadRegister && isReadyToReassess && (
+          <Notice
+            tone="violet"
+            icon="home-search-outline"
+            title={t('reassessment.title')}
+            message={t('reassessment.notice')}
+          />
+        )}
         <ListCard>
           <ListRow
             title={asset.addressText || t('assets.noAddress')}
@@ -76,6 +89,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
             }
           />
         </ListCard>
+        <AssetAssignmentCard asset={asset} />
         <SyncNotice concern="staleRatings" />
         <AssetTasksSection asset={asset} />
         {canReadRegister && <AssessmentHistory assetId={asset.id} />}

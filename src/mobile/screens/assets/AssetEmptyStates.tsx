@@ -40,3 +40,14 @@ export function NoAssets(): ReactNode {
     />
   );
 }
+
+export function NoAssetsLeft(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="check-all"
+      title={t('assets.noneLeft.title')}
+      message={t('assets.noneLeft.message')}
+    />
+  );
+}

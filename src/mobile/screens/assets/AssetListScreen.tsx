@@ -15,6 +15,7 @@ export function AssetListScreen({
       exit="back"
       title={route.params.title}
       initialCriteria={route.params.criteria}
+      isInitiallyNearestFirst={route.params.isNearestFirst}
     />
   );
 }

@@ -1,5 +1,120 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { AssetRow } from '../../components/assets/AssetRow';
+import { Chip } from '../../components/Chip';
+import { SearchField } from '../../components/forms/SearchField';
+import { hasCriteria } from '../../components/has-criteria';
+import { FilterBar } from '../../components/layout/FilterBar';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Pill } from '../../components/Pill';
+import { SyncNotice } from '../../components/SyncNotice';
+import { toggleValue } from '../../components/toggle-value';
+import { useEvent } from '../../hooks/account';
+import {
+  useAssetPages,
+  useAssetPins,
+  type AssetCriteria,
+} from '../../hooks/assets';
+import { useOpenAssignments } from '../../hooks/assignments';
+import { useUserName } from '../../hooks/local-queries';
+import type { ScreenProps } from '../../navigation/routes';
+import { NoAssets, NoMatches } from '../assets/AssetEmptyStates';
+import { AssignmentFooter } from './AssignmentFooter';
 
-export function AssetAssignmentScreen(): ReactNode {
-  return null;
+function AssessorPill({
+  assetId,
+  eventId,
+}: {
+  assetId: string;
+  eventId: string;
+}): ReactNode {
+  const assignment = useOpenAssignments(assetId).find(
+    candidate => candidate.eventId === eventId,
+  );
+  const name = useUserName(assignment?.assessorId ?? null);
+  return name !== '' && <Pill tone="violet" icon="account" label={name} />;
+}
+
+export function AssetAssignmentScreen({
+  route,
+}: ScreenProps<'AssetAssignment'>): ReactNode {
+  const { t } = useTranslation();
+  const { eventId } = route.params;
+  const event = useEvent(eventId);
+  const [criteria, setCriteria] = useState<AssetCriteria>({
+    eventId,
+    ...route.params.criteria,
+  });
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const assetsQuery = useAssetPages(criteria, null);
+  const { data: matches = [] } = useAssetPins(criteria);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('assignments.title')} subtitle={event?.name}>
+        <SearchField
+          label={t('assets.search')}
+          value={criteria.searchText ?? ''}
+          onChange={searchText => setCriteria({ ...criteria, searchText })}
+        />
+      </ScreenHeader>
+      <FilterBar>
+        {criteria.assessorId === undefined && (
+          <Chip
+            role="checkbox"
+            label={t('assignments.unassigned')}
+            isSelected={criteria.isUnassigned ?? false}
+            onPress={() =>
+              setCriteria({ ...criteria, isUnassigned: !criteria.isUnassigned })
+            }
+          />
+        )}
+        <AssetFilterChips
+          criteria={criteria}
+          onChange={changed =>
+            setCriteria({
+              ...changed,
+              isUnassigned:
+                changed.isUnassigned && changed.assessorId === undefined,
+            })
+          }
+        />
+      </FilterBar>
+      <PagedList
+        // Remounting scrolls back to the top.
+        key={JSON.stringify(criteria)}
+        query={assetsQuery}
+        renderRow={asset => (
+          <AssetRow
+            asset={asset}
+            origin={null}
+            selection={{
+              isSelected: selectedIds.includes(asset.id),
+              onToggle: () =>
+                setSelectedIds(toggleValue(selectedIds, asset.id)),
+            }}
+          >
+            <AssessorPill assetId={asset.id} eventId={eventId} />
+          </AssetRow>
+        )}
+        notices={<SyncNotice concern="onlineWrite" />}
+        emptyState={
+          hasCriteria(criteria) ? (
+            <NoMatches onClear={() => setCriteria({})} />
+          ) : (
+            <NoAssets />
+          )
+        }
+      />
+      <AssignmentFooter
+        eventId={eventId}
+        matchingIds={matches.map(({ id }) => id)}
+        selectedIds={selectedIds}
+        onSelectionChange={setSelectedIds}
+      />
+    </Screen>
+  );
 }

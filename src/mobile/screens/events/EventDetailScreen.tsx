@@ -21,6 +21,7 @@ import { useRecord, useUserName } from '../../hooks/local-queries';
 import { useChangeEventStatus } from '../../hooks/online-writes';
 import { formatDate, formatEventStatus } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { EventAssignmentsSection } from '../assignments/EventAssignmentsSection';
 import { EventRecordsSection } from './EventRecordsSection';
 
 function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
@@ -58,6 +59,7 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
           />
         )}
         <EventProgressCard eventId={event.id} />
+        <EventAssignmentsSection event={event} />
         <EventRecordsSection eventId={event.id} />
         <Section title={t('common.details')}>
           <ListCard>

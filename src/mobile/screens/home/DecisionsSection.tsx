@@ -1,15 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MenuItem } from '../../components/sheets/MenuButton';
 import {
   ShortcutSection,
   type Shortcut,
 } from '../../components/ShortcutSection';
 import { TASK_ACTION_ICONS, type IconName } from '../../config/icons';
 import type { Tone } from '../../config/theme';
+import { useAccount } from '../../contexts/AccountContext';
 import type { TaskFilter } from '../../database/task-filter';
+import {
+  useAssetCount,
+  useAssetPages,
+  type AssetCriteria,
+} from '../../hooks/assets';
 import { useTaskCount, useTaskPages } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecommendationsShortcut } from '../assessments/useRecommendationsShortcut';
+import { UNASSIGNED_CRITICAL_CRITERIA } from '../assignments/EventAssignmentsSection';
+import { REASSESSMENT_CRITERIA } from '../assignments/ReassessmentScreen';
 
 const TASK_DECISIONS = {
   urgent: {
@@ -58,15 +67,70 @@ function useTaskDecision(name: keyof typeof TASK_DECISIONS): Shortcut {
   };
 }
 
+const NEEDS_TASK_CRITERIA: AssetCriteria = { recoveryStage: 'needsTask' };
+
+function useAssetDecision(criteria: AssetCriteria, item: MenuItem): Shortcut {
+  const { t } = useTranslation();
+  const count = useAssetCount(criteria);
+  const firstAsset = useAssetPages(criteria, null, 1).data?.[0];
+  return (
+    firstAsset !== undefined && {
+      ...item,
+      description: t('home.decisions.assets', {
+        count,
+        otherCount: count - 1,
+        assetName: firstAsset.name,
+      }),
+    }
+  );
+}
+
+function useUnassignedCriticalDecision(): Shortcut {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { selectedEvent: event } = useAccount();
+  const criteria = { ...UNASSIGNED_CRITICAL_CRITERIA, eventId: event?.id };
+  const count = useAssetCount(criteria);
+  return (
+    event?.status === 'active' &&
+    count > 0 && {
+      label: t('assignments.criticalUnassigned', { count }),
+      description: t('assignments.criticalUnassignedHint'),
+      icon: 'account-alert-outline',
+      tone: 'yellow',
+      onPress: () =>
+        navigation.navigate('AssetAssignment', { eventId: event.id, criteria }),
+    }
+  );
+}
+
 /** Covers every event, so that an urgent task is not hidden by the one that is picked. */
 export function DecisionsSection(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const shortcuts = [
     useTaskDecision('urgent'),
+    useUnassignedCriticalDecision(),
     useTaskDecision('declined'),
     useTaskDecision('completed'),
     useTaskDecision('draft'),
+    useAssetDecision(NEEDS_TASK_CRITERIA, {
+      label: t('home.decisions.needsTask'),
+      icon: 'home-alert-outline',
+      tone: 'yellow',
+      onPress: () =>
+        navigation.navigate('AssetList', {
+          criteria: NEEDS_TASK_CRITERIA,
+          title: t('home.decisions.needsTask'),
+        }),
+    }),
     useRecommendationsShortcut(),
+    useAssetDecision(REASSESSMENT_CRITERIA, {
+      label: t('reassessment.title'),
+      icon: 'home-search-outline',
+      tone: 'violet',
+      onPress: () => navigation.navigate('Reassessment'),
+    }),
   ];
   return (
     <ShortcutSection title={t('home.decisions.title')} shortcuts={shortcuts} />

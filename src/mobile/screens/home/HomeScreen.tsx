@@ -15,6 +15,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { joinDetails } from '../../locales/formatters';
 import { InboxButton } from '../inbox/InboxButton';
+import { AssignedWork, SuggestedWork } from './AssessorWork';
 import { ContractorWork } from './ContractorWork';
 import { CriticalAssetsSection } from './CriticalAssetsSection';
 import { DecisionsSection } from './DecisionsSection';
@@ -23,7 +24,6 @@ import { FailedItemsNotice } from './FailedItemsNotice';
 import { HomeCounts } from './HomeCounts';
 import { HomeTiles } from './HomeTiles';
 import { ManageSection } from './ManageSection';
-import { NextToAssessSection } from './NextToAssessSection';
 import { SetupSection } from './SetupSection';
 
 /** How far the header's colour extends behind the count card. */
@@ -58,16 +58,12 @@ export function HomeScreen(): ReactNode {
         {event && canManageTasks && <EventProgressCard eventId={event.id} />}
         <DraftsSection />
         {canManageTasks && <DecisionsSection />}
+        <AssignedWork />
         {event && canManageTasks && (
           <CriticalAssetsSection eventId={event.id} />
         )}
         {canManageTasks && <ManageSection />}
-        {user.role === 'assessor' &&
-          (event?.status === 'active' ? (
-            <NextToAssessSection eventId={event.id} />
-          ) : (
-            <NothingAssigned />
-          ))}
+        {user.role === 'assessor' && <SuggestedWork />}
         {contractor && <ContractorWork />}
       </SyncingScrollBody>
     </Screen>

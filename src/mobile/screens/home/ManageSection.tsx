@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShortcutSection } from '../../components/ShortcutSection';
+import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function ManageSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { selectedEvent } = useAccount();
   const canManageUsers = useHasPermission('manageUsers');
   const canManageSchedules = useHasPermission('manageSchedules');
   const canAnalyseEvents = useHasPermission('analyseEvents');
@@ -19,6 +21,15 @@ export function ManageSection(): ReactNode {
           description: t('home.manage.events'),
           icon: 'calendar-alert-outline',
           onPress: () => navigation.navigate('EventList'),
+        },
+        selectedEvent?.status === 'active' && {
+          label: t('assignments.title'),
+          description: t('home.manage.assignments'),
+          icon: 'clipboard-account-outline',
+          onPress: () =>
+            navigation.navigate('AssetAssignment', {
+              eventId: selectedEvent.id,
+            }),
         },
         {
           label: t('home.manage.contractors.title'),

@@ -51,7 +51,7 @@ export function SetupSection(): ReactNode {
           description: t('home.setup.assets.hint'),
           icon: 'office-building-plus-outline',
           tone: 'blue',
-          onPress: () => navigation.navigate('AssetForm', {}),
+          onPress: () => navigation.navigate('AssetImport'),
         },
         ...inviteSteps,
         contractors.length === 0 && {

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncNotice } from '../../components/SyncNotice';
 import { TextButton } from '../../components/TextButton';
-import { colors, spacing } from '../../config/theme';
+import { colors } from '../../config/theme';
 import {
   useInboxPages,
   useMarkRead,
@@ -45,13 +44,13 @@ export function InboxScreen(): ReactNode {
         }
       />
       <PagedList
+        hasFilterBar={false}
         query={entriesQuery}
         renderRow={entry => (
           <InboxRow entry={entry} onPress={() => openNotification(entry)} />
         )}
         notices={
           <>
-            <View style={styles.topSpacer} />
             <SyncNotice concern="lastSync" />
             <PermissionNotice />
           </>
@@ -67,8 +66,3 @@ export function InboxScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // `PagedList` has no top padding, because other lists have a filter bar above them.
-  topSpacer: { height: spacing.xs },
-});

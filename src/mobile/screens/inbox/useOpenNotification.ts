@@ -11,10 +11,17 @@ type Destination = {
 }[keyof MainStackParams];
 
 /** The switch is exhaustive, so a new kind does not compile until it has a destination. */
-function getDestination({ kind, taskId }: UserNotification): Destination {
+function getDestination({
+  kind,
+  taskId,
+  userId,
+}: UserNotification): Destination {
   switch (kind) {
     case 'assignAssets':
-      return { name: 'AssetList', params: { criteria: {} } };
+      return {
+        name: 'AssetList',
+        params: { criteria: { assessorId: userId } },
+      };
     case 'overdue':
       return taskId === null
         ? { name: 'TaskList', params: { filter: { isOverdue: true } } }

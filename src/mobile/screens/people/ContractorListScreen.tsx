@@ -1,7 +1,6 @@
 import { hasActiveLead } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +8,6 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncNotice } from '../../components/SyncNotice';
-import { spacing } from '../../config/theme';
 import {
   useContractorPages,
   useContractors,
@@ -59,6 +57,7 @@ export function ContractorListScreen({
         />
       </ScreenHeader>
       <PagedList
+        hasFilterBar={false}
         key={listKey}
         query={contractorsQuery}
         renderRow={contractor => (
@@ -70,12 +69,7 @@ export function ContractorListScreen({
             {...workloads?.[contractor.id]}
           />
         )}
-        notices={
-          <>
-            <View style={styles.spacer} />
-            <SyncNotice concern="lastSync" />
-          </>
-        }
+        notices={<SyncNotice concern="lastSync" />}
         emptyState={
           firmCount ? (
             <EmptyState
@@ -100,8 +94,3 @@ export function ContractorListScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // `PagedList` has no top padding, because it usually follows a `FilterBar`.
-  spacer: { height: spacing.xs },
-});

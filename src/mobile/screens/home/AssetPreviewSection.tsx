@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AssetRow } from '../../components/assets/AssetRow';
 import { ListCard } from '../../components/layout/ListCard';
 import { Section } from '../../components/layout/Section';
@@ -9,27 +8,32 @@ import { useAppNavigation } from '../../navigation/routes';
 
 const ROW_COUNT = 4;
 
-/** The event's nearest assets that have no current rating. */
-export function NextToAssessSection({
-  eventId,
-}: {
-  eventId: string;
-}): ReactNode {
-  const { t } = useTranslation();
+interface AssetPreviewSectionProps {
+  title: string;
+  /** The label of the link to the whole list. */
+  linkLabel: string;
+  criteria: AssetCriteria;
+}
+
+/** The nearest few of the matching assets. */
+export function AssetPreviewSection({
+  title,
+  linkLabel,
+  criteria,
+}: AssetPreviewSectionProps): ReactNode {
   const navigation = useAppNavigation();
   const origin = useRecentFix();
-  const criteria: AssetCriteria = { eventId, ratings: ['unassessed'] };
   const { data: assets = [] } = useAssetPages(criteria, origin, ROW_COUNT);
-
   if (assets.length === 0) {
     return null;
   }
   return (
     <Section
-      title={t('home.nextToAssess')}
+      title={title}
       action={{
-        label: t('common.seeAll'),
-        onPress: () => navigation.navigate('AssetList', { criteria }),
+        label: linkLabel,
+        onPress: () =>
+          navigation.navigate('AssetList', { criteria, isNearestFirst: true }),
       }}
     >
       <ListCard>

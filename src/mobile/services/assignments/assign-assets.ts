@@ -1,0 +1,22 @@
+import {
+  assignmentResultSchema,
+  type AssignmentInput,
+} from '@standfast/domain';
+import { upsertRecords } from '../../database/replica';
+import type { SessionResources } from '../auth/session-resources';
+
+export async function assignAssets(
+  session: SessionResources,
+  data: AssignmentInput,
+): Promise<void> {
+  const { assessmentAssignments } = await session.apiClient.requestJson(
+    { method: 'POST', url: '/assessment-assignments', data },
+    assignmentResultSchema,
+  );
+  await upsertRecords(
+    session.database,
+    'assessmentAssignments',
+    assessmentAssignments,
+  );
+  session.notifyDataChange();
+}
