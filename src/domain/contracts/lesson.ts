@@ -5,6 +5,7 @@ import {
   MAX_NOTE_LENGTH,
   syncedRecordSchema,
 } from './fields';
+import { listQuerySchema } from './list';
 
 const MAX_CATEGORY_LENGTH = 40;
 
@@ -22,6 +23,11 @@ export type LessonInput = z.infer<typeof lessonInputSchema>;
 
 export const lessonPatchSchema = lessonFieldsSchema.partial();
 export type LessonPatch = z.infer<typeof lessonPatchSchema>;
+
+export const lessonListQuerySchema = listQuerySchema.extend({
+  eventId: idSchema.optional(),
+});
+export type LessonListQuery = z.infer<typeof lessonListQuerySchema>;
 
 export const lessonSchema = syncedRecordSchema.extend({
   eventId: z.string(),

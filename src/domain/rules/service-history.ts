@@ -1,1 +1,128 @@
-export {};
+import type { Assessment } from '../contracts/assessment';
+import type { Asset } from '../contracts/asset';
+import type { DisasterEvent } from '../contracts/event';
+import type { CalendarDate } from '../contracts/fields';
+import { isInEventArea } from './event-coverage';
+import type { DisplayRating } from './rating-counts';
+import { applyAssessment, computeSafetyStatus } from './safety-status';
+
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
+
+/** An assessment that has not been voided. */
+export interface ServiceEvidence extends Pick<
+  Assessment,
+  'assetId' | 'rating' | 'capturedAt' | 'isTimeUncertain'
+> {
+  /** The territory's date at `capturedAt`. */
+  date: CalendarDate;
+}
+
+/** A period in which an asset was yellow or red. `end` is the green that followed. */
+interface Outage {
+  start: ServiceEvidence;
+  end: ServiceEvidence | null;
+}
+
+/** What one event's assessments say about one asset. */
+export interface ServiceHistory {
+  assetId: string;
+  rating: DisplayRating;
+  outages: Outage[];
+}
+
+/** An asset that has no assessment in a given event. */
+export interface UnassessedAsset extends Pick<
+  Asset,
+  'lat' | 'lng' | 'archived'
+> {
+  /** True when it has an assignment or a task under the event. */
+  hasEventWork: boolean;
+}
+
+/** True when the event's rating distribution counts `asset` as unassessed. */
+export function isAwaitingAssessment(
+  asset: UnassessedAsset,
+  event: Pick<DisasterEvent, 'areaCircle'>,
+): boolean {
+  return asset.hasEventWork || (!asset.archived && isInEventArea(asset, event));
+}
+
+function compareEvidence(
+  first: ServiceEvidence,
+  second: ServiceEvidence,
+): number {
+  if (first.capturedAt === second.capturedAt) {
+    return Number(first.isTimeUncertain) - Number(second.isTimeUncertain);
+  }
+  return first.capturedAt < second.capturedAt ? -1 : 1;
+}
+
+function computeServiceHistory(
+  assetId: string,
+  sortedAssessments: ServiceEvidence[],
+): ServiceHistory {
+  const outages: Outage[] = [];
+  let status = computeSafetyStatus([]);
+
+  for (const [index, assessment] of sortedAssessments.entries()) {
+    const { rating, capturedAt, isTimeUncertain } = assessment;
+    status = applyAssessment(status, {
+      id: '',
+      rating,
+      capturedAt,
+      isTimeUncertain,
+      hazards: [],
+      restrictions: '',
+    });
+    // The rating is final only after the last assessment with this `capturedAt`.
+    if (sortedAssessments[index + 1]?.capturedAt === capturedAt) {
+      continue;
+    }
+    const openOutage = outages.find(outage => outage.end === null);
+    if (status.latestRating === 'green' && openOutage) {
+      openOutage.end = assessment;
+    } else if (status.latestRating !== 'green' && !openOutage) {
+      outages.push({ start: assessment, end: null });
+    }
+  }
+  return { assetId, rating: status.latestRating ?? 'unassessed', outages };
+}
+
+/** One history for each assessed asset. Its rating equals that of `computeSafetyStatus`. */
+export function computeServiceHistories(
+  assessments: ServiceEvidence[],
+): ServiceHistory[] {
+  const assessmentsByAssetId = new Map<string, ServiceEvidence[]>();
+  for (const assessment of assessments) {
+    const group = assessmentsByAssetId.get(assessment.assetId) ?? [];
+    group.push(assessment);
+    assessmentsByAssetId.set(assessment.assetId, group);
+  }
+  return Array.from(assessmentsByAssetId, ([assetId, group]) =>
+    computeServiceHistory(assetId, group.sort(compareEvidence)),
+  );
+}
+
+/** True when the asset was yellow or red at the end of `date`. */
+export function isOutOfServiceOn(
+  { outages }: ServiceHistory,
+  date: CalendarDate,
+): boolean {
+  return outages.some(
+    ({ start, end }) => start.date <= date && (end === null || end.date > date),
+  );
+}
+
+/** The total length of the asset's outages. Null when it had none, or one has not ended. */
+export function getReturnToServiceDays({
+  outages,
+}: ServiceHistory): number | null {
+  let totalMs = 0;
+  for (const { start, end } of outages) {
+    if (end === null) {
+      return null;
+    }
+    totalMs += Date.parse(end.capturedAt) - Date.parse(start.capturedAt);
+  }
+  return outages.length === 0 ? null : totalMs / MS_PER_DAY;
+}
