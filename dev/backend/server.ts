@@ -1,7 +1,7 @@
 import { runCommand } from '../../src/backend/cli/run-command';
 import { loadConfig } from '../../src/backend/config/config';
 import { createLogger } from '../../src/backend/logger';
-import { startServer } from '../../src/backend/start-server';
+import { runServer } from '../../src/backend/run-server';
 import { createRecordingPushGateway } from './recording-push-gateway';
 
 await runCommand(async () => {
@@ -11,7 +11,7 @@ await runCommand(async () => {
   const pushGateway = createRecordingPushGateway(
     logger.child({}, { level: 'info' }),
   );
-  await startServer(loadConfig(process.env), {
+  await runServer(loadConfig(process.env), {
     logger,
     wrapPushGateway: pushGateway.wrapGateway,
   });

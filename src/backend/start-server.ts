@@ -1,24 +1,13 @@
 import { PUSH_SOCKET_PATH } from '@standfast/domain';
 import { createApp } from './app';
 import type { AppConfig } from './config/config';
-import { createDatabase, createPool } from './database/database';
-import { migrateDatabase } from './database/migrate';
+import {
+  createDependencies,
+  type DependencyOptions,
+} from './create-dependencies';
 import type { Dependencies } from './dependencies';
 import { startHttpServer } from './http-server';
-import { createLogger } from './logger';
-import type { PushGateway } from './push/push-gateway';
 import { startPushServer, type PushServer } from './push/push-server';
-import { createSocketPushGateway } from './push/socket-push-gateway';
-import { importAccessTokenKey } from './security/access-token';
-import { createAttemptLimiters } from './security/attempt-limits';
-import { createDiskPhotoStore } from './storage/disk-photo-store';
-
-export interface ServerOptions extends Partial<
-  Pick<Dependencies, 'clock' | 'logger'>
-> {
-  /** Receives the production gateway and returns the one that the services use. */
-  wrapPushGateway?: (gateway: PushGateway) => PushGateway;
-}
 
 export interface RunningServer {
   url: string;
@@ -31,27 +20,12 @@ export interface RunningServer {
 /** Connects to the database, migrates it and listens. */
 export async function startServer(
   config: AppConfig,
-  {
-    clock = { now: () => new Date() },
-    logger = createLogger(),
-    wrapPushGateway = gateway => gateway,
-  }: ServerOptions = {},
+  options?: DependencyOptions,
 ): Promise<RunningServer> {
-  const pool = createPool(config.databaseUrl, logger);
-  const database = createDatabase(pool);
+  const dependencies = await createDependencies(config, options);
+  const { database } = dependencies;
   let pushServer: PushServer | undefined;
   try {
-    await migrateDatabase(database);
-    const dependencies: Dependencies = {
-      database,
-      photoStore: await createDiskPhotoStore(config.photoDirectory),
-      pushGateway: wrapPushGateway(createSocketPushGateway(database)),
-      clock,
-      logger,
-      config,
-      attemptLimiters: createAttemptLimiters(pool),
-      accessTokenKey: await importAccessTokenKey(config.tokenSecret),
-    };
     pushServer = await startPushServer(dependencies);
     const httpServer = await startHttpServer(createApp(dependencies), config, {
       path: PUSH_SOCKET_PATH,

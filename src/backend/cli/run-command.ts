@@ -1,10 +1,12 @@
 import { loadConfig, type AppConfig } from '../config/config';
+import { createDependencies } from '../create-dependencies';
 import {
   createDatabase,
   createPool,
   type Database,
 } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
+import type { Dependencies } from '../dependencies';
 import { createLogger } from '../logger';
 
 function describeError(error: unknown): string {
@@ -43,6 +45,22 @@ export function runDatabaseCommand(
       await command(database, config);
     } finally {
       await database.destroy();
+    }
+  });
+}
+
+/** Like `runDatabaseCommand`, for a command that calls the server's services. */
+export function runServiceCommand(
+  command: (dependencies: Dependencies) => Promise<void>,
+): Promise<void> {
+  return runCommand(async () => {
+    const dependencies = await createDependencies(loadConfig(process.env), {
+      logger: createLogger(process.stderr),
+    });
+    try {
+      await command(dependencies);
+    } finally {
+      await dependencies.database.destroy();
     }
   });
 }

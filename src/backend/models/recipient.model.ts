@@ -1,4 +1,4 @@
-import type { Task } from '@standfast/domain';
+import type { Role, Task, TaskActor } from '@standfast/domain';
 import type { Database } from '../database/database';
 
 export type RecipientGroup = 'coordinators' | 'leads' | 'assignee';
@@ -24,4 +24,18 @@ export async function listRecipientIds(
     .orderBy('id')
     .execute();
   return users.map(user => user.id);
+}
+
+/** Returns the active users who have one of `roles`. */
+export function listRecipientsByRole(
+  database: Database,
+  roles: Role[],
+): Promise<TaskActor[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'role', 'contractorId'])
+    .where('active', '=', true)
+    .where('role', 'in', roles)
+    .orderBy('id')
+    .execute();
 }

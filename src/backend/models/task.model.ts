@@ -1,5 +1,7 @@
 import {
   OPEN_TASK_STATUSES,
+  UNFINISHED_TASK_STATUSES,
+  type CalendarDate,
   type ListPage,
   type Task,
 } from '@standfast/domain';
@@ -86,6 +88,25 @@ export function listOpenContractorTasks(
     .where('status', 'in', OPEN_TASK_STATUSES)
     .orderBy('code')
     .execute();
+}
+
+/**
+ * Applies `isTaskOverdue` to the tasks that `reader` can see. `overdueCount` is the
+ * number of matches.
+ */
+export function findOldestOverdueTask(
+  database: Database,
+  reader: Reader,
+  today: CalendarDate,
+): Promise<(Task & { overdueCount: number }) | undefined> {
+  return selectVisibleTasks(database, reader)
+    .select(builder => builder.fn.countAll<number>().over().as('overdueCount'))
+    .where('dueDate', '<', today)
+    .where('status', 'in', UNFINISHED_TASK_STATUSES)
+    .orderBy('dueDate')
+    .orderBy('code')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 /** Serialises the writers of one task. */

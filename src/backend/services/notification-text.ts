@@ -92,3 +92,30 @@ export function formatNotification(
   const comment = truncateText(subject.comment, MAX_COMMENT_LENGTH);
   return { title, body: `${body} ${comment}`.trimEnd() };
 }
+
+export interface OverdueSubject extends Pick<
+  NotificationSubject,
+  'task' | 'assetName'
+> {
+  /** The number of overdue tasks, of which `task` has the earliest due date. */
+  taskCount: number;
+  overdueDayCount: number;
+}
+
+export function formatOverdueDigest({
+  task,
+  taskCount,
+  assetName,
+  overdueDayCount,
+}: OverdueSubject): NotificationText {
+  const duration = overdueDayCount === 1 ? '1 day' : `${overdueDayCount} days`;
+  return taskCount === 1
+    ? {
+        title: `Task overdue at ${assetName}`,
+        body: `${task.code} “${task.title}” is ${duration} overdue.`,
+      }
+    : {
+        title: `${taskCount} tasks overdue`,
+        body: `The oldest is ${task.code} at ${assetName}, ${duration} overdue.`,
+      };
+}

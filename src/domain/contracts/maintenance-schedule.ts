@@ -10,10 +10,16 @@ import {
 export const MIN_INTERVAL_MONTHS = 1;
 export const MAX_INTERVAL_MONTHS = 60;
 
+/** Keeps the later due dates in four-digit years, where string order is chronological. */
+const MAX_NEXT_DUE = '2999-12-31';
+
 export const scheduleFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_NAME_LENGTH),
   intervalMonths: z.int().min(MIN_INTERVAL_MONTHS).max(MAX_INTERVAL_MONTHS),
-  nextDue: calendarDateSchema,
+  nextDue: calendarDateSchema.refine(
+    date => date <= MAX_NEXT_DUE,
+    `must not be after ${MAX_NEXT_DUE}`,
+  ),
   /** The firm that each task is allocated to. Null leaves the tasks as drafts. */
   contractorId: idSchema.nullable(),
   active: z.boolean(),
@@ -36,6 +42,8 @@ export const maintenanceScheduleSchema = syncedRecordSchema.extend({
   title: z.string(),
   intervalMonths: z.number(),
   nextDue: z.string(),
+  /** The day of the month that `nextDue` returns to after a shorter month. */
+  anchorDay: z.number(),
   contractorId: z.string().nullable(),
   active: z.boolean(),
 });

@@ -35,6 +35,22 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return dayjs.utc(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return dayjs.utc(date).date();
+}
+
+/** The result falls on `dayOfMonth`, or on the last day of a month that is shorter. */
+export function addMonths(
+  date: CalendarDate,
+  monthCount: number,
+  dayOfMonth: number,
+): CalendarDate {
+  const month = dayjs.utc(date).add(monthCount, 'month');
+  return month
+    .date(Math.min(dayOfMonth, month.daysInMonth()))
+    .format(CALENDAR_DATE_FORMAT);
+}
+
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(
   startDate: CalendarDate,

@@ -19,6 +19,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create unique index tasks_one_open_per_schedule on tasks (schedule_id)
       where schedule_id is not null and status not in ('verified', 'cancelled');
 
+    create table pending_allocation_notifications (
+      task_id uuid primary key references tasks,
+      contractor_id uuid not null references contractors
+    );
+
     create table overdue_digests (
       user_id uuid references users,
       digest_date date,

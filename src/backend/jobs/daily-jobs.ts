@@ -1,0 +1,30 @@
+import { getTerritoryDate, type CalendarDate } from '@standfast/domain';
+import type { Dependencies } from '../dependencies';
+import { getTerritory } from '../services/territory.service';
+import { sendAllocationNotifications } from './allocation-notifications';
+import { runWithJobLock } from './job-lock';
+import { createMaintenanceTasks } from './maintenance-tasks';
+import { sendOverdueDigests } from './overdue-digests';
+
+export interface DailyJobsResult {
+  today: CalendarDate;
+  createdTaskCount: number;
+  sentDigestCount: number;
+}
+
+/** Idempotent. After a failure, the next call does the remaining work. */
+export function processDailyJobs(
+  dependencies: Dependencies,
+): Promise<DailyJobsResult> {
+  return runWithJobLock(dependencies.database, async () => {
+    const today = getTerritoryDate(
+      dependencies.clock.now(),
+      getTerritory(dependencies).utcOffsetMinutes,
+    );
+    const createdTaskCount = await createMaintenanceTasks(dependencies, today);
+    await sendAllocationNotifications(dependencies);
+    // Last, because the task for a missed interval is overdue when it is created.
+    const sentDigestCount = await sendOverdueDigests(dependencies, today);
+    return { today, createdTaskCount, sentDigestCount };
+  });
+}
