@@ -15,8 +15,9 @@ export interface TaskFilter {
   searchText?: string;
   statuses?: TaskStatus[];
   priorities?: TaskPriority[];
-  /** Also matches the tasks that have no event. */
+  /** Also matches the tasks that have no event, unless `isEventRequired` is true. */
   eventId?: string;
+  isEventRequired?: boolean;
   assetId?: string;
   contractorIds?: string[];
   assigneeId?: string;
@@ -62,6 +63,7 @@ export function buildTaskCondition(
     statuses?.length && sql`task.status in (${sql.join(statuses)})`,
     priorities?.length && sql`task.priority in (${sql.join(priorities)})`,
     eventId && sql`coalesce(task.event_id = ${eventId}, true)`,
+    filter.isEventRequired && sql`task.event_id is not null`,
     assetId && sql`task.asset_id = ${assetId}`,
     contractorIds?.length &&
       sql`task.contractor_id in (${sql.join(contractorIds)})`,

@@ -1,6 +1,5 @@
 import {
   DISPLAY_RATINGS,
-  sumRatingCounts,
   type DisplayRating,
   type RatingCounts,
 } from '@standfast/domain';
@@ -25,29 +24,33 @@ interface RatingDistributionProps {
   onPressRating: (rating: DisplayRating) => void;
 }
 
-/** A stacked bar of asset counts, with a legend. */
+/** A stacked bar of asset counts, with a legend that gives screen readers the same actions. */
 export function RatingDistribution({
   counts,
   onPressRating,
 }: RatingDistributionProps): ReactNode {
   const { t } = useTranslation();
+  const shownRatings = DISPLAY_RATINGS.filter(rating => counts[rating] > 0);
   return (
     <View>
-      <View
-        aria-hidden
-        style={[styles.bar, sumRatingCounts(counts) === 0 && styles.emptyBar]}
-      >
-        {DISPLAY_RATINGS.filter(rating => counts[rating] > 0).map(rating => (
-          <View
+      <View aria-hidden style={styles.bar}>
+        {shownRatings.length === 0 && <View style={styles.emptyBar} />}
+        {shownRatings.map((rating, index) => (
+          <Touchable
             key={rating}
-            style={[
-              styles.segment,
-              {
-                flexGrow: counts[rating],
-                backgroundColor: RATING_CHART_COLORS[rating],
-              },
-            ]}
-          />
+            tabIndex={-1}
+            onPress={() => onPressRating(rating)}
+            style={[styles.segment, { flexGrow: counts[rating] }]}
+          >
+            <View
+              style={[
+                styles.fill,
+                index === 0 && styles.firstFill,
+                index === shownRatings.length - 1 && styles.lastFill,
+                { backgroundColor: RATING_CHART_COLORS[rating] },
+              ]}
+            />
+          </Touchable>
         ))}
       </View>
       <View style={styles.legend}>
@@ -77,16 +80,26 @@ export function RatingDistribution({
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  // The margin cancels the top padding that enlarges each segment's touch target.
+  bar: { flexDirection: 'row', gap: spacing.xxs, marginTop: -spacing.md },
+  emptyBar: {
+    flex: 1,
     height: spacing.md,
-    flexDirection: 'row',
-    gap: spacing.xxs,
+    marginTop: spacing.md,
     borderRadius: radii.sm,
-    overflow: 'hidden',
+    backgroundColor: colors.skeleton,
   },
-  emptyBar: { backgroundColor: colors.skeleton },
   // One unsafe asset among thousands must still be visible.
-  segment: { minWidth: spacing.xs },
+  segment: { minWidth: spacing.xs, paddingTop: spacing.md },
+  fill: { height: spacing.md },
+  firstFill: {
+    borderTopLeftRadius: radii.sm,
+    borderBottomLeftRadius: radii.sm,
+  },
+  lastFill: {
+    borderTopRightRadius: radii.sm,
+    borderBottomRightRadius: radii.sm,
+  },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

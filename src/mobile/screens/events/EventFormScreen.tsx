@@ -23,6 +23,7 @@ import { useValidatedForm } from '../../hooks/forms';
 import { useSaveRecord } from '../../hooks/online-writes';
 import { formatCoordinates } from '../../locales/formatters';
 import type { ScreenProps } from '../../navigation/routes';
+import { EarlierLessons } from '../lessons/EarlierLessons';
 
 export function EventFormScreen({
   navigation,
@@ -46,6 +47,7 @@ export function EventFormScreen({
     event ?? { name: '', startDate: today, areaName: '', areaCircle: null },
   );
   const areaCircle = useWatch({ control, name: 'areaCircle' });
+  const { type: eventType } = useWatch({ control });
 
   useEffect(() => {
     if (pickedCircle) {
@@ -86,6 +88,9 @@ export function EventFormScreen({
           icon: EVENT_TYPE_ICONS[value],
         }))}
       />
+      {!event && eventType && (
+        <EarlierLessons key={eventType} eventType={eventType} />
+      )}
       <Controller
         control={control}
         name="startDate"

@@ -129,8 +129,21 @@ export function TaskFilterChips({
       )}
       <EventFilterChip
         eventId={filter.eventId}
-        onChange={eventId => onChange({ eventId })}
+        onChange={eventId =>
+          onChange({
+            eventId,
+            isEventRequired: eventId !== undefined && filter.isEventRequired,
+          })
+        }
       />
+      {filter.eventId !== undefined && (
+        <Chip
+          role="checkbox"
+          label={t('analysis.thisEventOnly')}
+          isSelected={filter.isEventRequired ?? false}
+          onPress={() => onChange({ isEventRequired: !filter.isEventRequired })}
+        />
+      )}
       <PriorityFilterChip filter={filter} onChange={onChange} />
     </>
   );

@@ -1,0 +1,34 @@
+import type { CalendarDate } from '@standfast/domain';
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+/** In ascending order. Hermes has no compact notation in `Intl.NumberFormat` on iOS. */
+const COST_UNITS = [
+  { divisor: 1, suffix: '', decimalCount: 0 },
+  { divisor: 1e3, suffix: 'k', decimalCount: 1 },
+  { divisor: 1e6, suffix: 'm', decimalCount: 1 },
+];
+
+function roundNumber(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}
+
+/** For example, "4 days" or "2.5 days". */
+export function formatDays(t: TFunction, days: number): string {
+  return t('analysis.days', { count: roundNumber(days, 1) });
+}
+
+/** For example, "$950", "$86.5k" or "$2.4m". */
+export function formatCompactCost(dollars: number): string {
+  for (const { divisor, suffix, decimalCount } of COST_UNITS) {
+    const amount = roundNumber(dollars / divisor, decimalCount);
+    if (amount < 1000) {
+      return `$${amount}${suffix}`;
+    }
+  }
+  return `$${roundNumber(dollars / 1e9, 1)}b`;
+}
+
+export function formatDayAndMonth(date: CalendarDate): string {
+  return dayjs(date).format('D MMM');
+}
