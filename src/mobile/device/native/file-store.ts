@@ -32,6 +32,10 @@ async function deleteIfExists(absolutePath: string): Promise<void> {
   }
 }
 
+export function deleteFileAtUri(uri: string): Promise<void> {
+  return deleteIfExists(convertUriToPath(uri));
+}
+
 /** Calls `writeContent` with a temporary path, then renames that file to `absolutePath`. */
 async function writeThroughTemporaryFile(
   absolutePath: string,

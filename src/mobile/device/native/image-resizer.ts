@@ -1,5 +1,6 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
 import type { ImageResizer } from '../images';
+import { deleteFileAtUri } from './file-store';
 
 /** Added to the EXIF orientation, which the library applies to the pixels. */
 const ROTATION_DEGREES = 0;
@@ -22,6 +23,8 @@ export function createImageResizer(): ImageResizer {
           KEEP_EXIF_METADATA,
           { mode: 'contain', onlyScaleDown: true },
         );
+      // `sourceUri` is the picker's full-size copy, which iOS never purges while the app runs.
+      await Promise.allSettled([deleteFileAtUri(sourceUri)]);
       return { uri, width, height };
     },
   };

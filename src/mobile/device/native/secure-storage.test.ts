@@ -51,7 +51,17 @@ it('returns null for a missing key', async () => {
   expect(await createSecureStorage().getItem('credentials')).toBeNull();
 });
 
-it('does not report a read error as a missing key', async () => {
+it('returns null for a value that can never be decrypted', async () => {
+  jest
+    .mocked(getGenericPassword)
+    .mockRejectedValue(
+      new Error('Decryption failed: Authentication tag verification failed.'),
+    );
+
+  expect(await createSecureStorage().getItem('credentials')).toBeNull();
+});
+
+it('does not report any other read error as a missing key', async () => {
   jest
     .mocked(getGenericPassword)
     .mockRejectedValue(new Error('Keystore error'));

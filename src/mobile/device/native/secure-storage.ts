@@ -7,12 +7,31 @@ import {
 } from 'react-native-keychain';
 import type { KeyValueStorage } from '../key-value-storage';
 
+/**
+ * True when the Android Keystore no longer has the key that encrypted a value. The
+ * library's error code is the same as for a transient failure; only the message differs.
+ */
+function isPermanentDecryptionError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    error.message.includes('Authentication tag verification failed')
+  );
+}
+
 /** Stores each key as one service of the iOS Keychain or the Android Keystore. */
 export function createSecureStorage(): KeyValueStorage {
   return {
     async getItem(key) {
-      const credentials = await getGenericPassword({ service: key });
-      return credentials === false ? null : credentials.password;
+      try {
+        const credentials = await getGenericPassword({ service: key });
+        return credentials === false ? null : credentials.password;
+      } catch (error) {
+        // A rejection at every launch would block sign-in, and with it the user's unsent work.
+        if (isPermanentDecryptionError(error)) {
+          return null;
+        }
+        throw error;
+      }
     },
 
     async setItem(key, value) {
