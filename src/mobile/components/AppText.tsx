@@ -6,17 +6,21 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: string;
   isCentred?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
   variant = 'body',
   color = variant === 'caption' ? colors.textSecondary : colors.text,
   isCentred = false,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   return (
     <Text
+      // Unlike `View`, `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={2}
       style={[
         typography[variant],

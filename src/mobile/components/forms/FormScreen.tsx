@@ -12,6 +12,7 @@ import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScrollBody } from '../layout/ScrollBody';
 import { InvalidFieldsContext } from './InvalidFieldsContext';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 function measureTop(view: View, ancestor: View): Promise<number> {
   return new Promise(resolve =>
@@ -37,6 +38,7 @@ export function FormScreen({
   const scrollRef = useRef<ScrollView>(null);
   const fieldsRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
+  useScrollToFocusedInput(scrollRef);
 
   useEffect(() => {
     const container = fieldsRef.current;

@@ -9,9 +9,10 @@ import { Touchable } from '../Touchable';
 import { inputStyles } from './input-styles';
 
 interface SelectBoxProps extends Action {
-  icon: IconName;
+  icon?: IconName;
   value: string;
   description?: string;
+  isInvalid?: boolean;
 }
 
 /** Shows a field's value, and opens the sheet or screen that changes it. */
@@ -20,15 +21,17 @@ export function SelectBox({
   icon,
   value,
   description,
+  isInvalid = false,
   onPress,
 }: SelectBoxProps): ReactNode {
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
+      accessibilityHint={description}
       onPress={onPress}
-      style={[inputStyles.box, styles.box]}
+      style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}
     >
-      <Icon name={icon} color={colors.primaryDark} />
+      {icon && <Icon name={icon} color={colors.primaryDark} />}
       <View style={styles.text}>
         <AppText variant="input">{value}</AppText>
         {description !== undefined && (

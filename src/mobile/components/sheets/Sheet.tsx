@@ -23,6 +23,7 @@ import { colors, radii, spacing } from '../../config/theme';
 import type { Action } from '../Button';
 import { TitleRow } from '../layout/TitleRow';
 import { TextButton } from '../TextButton';
+import { useRegisterOpenSheet } from './SheetProvider';
 import type { SheetState } from './useSheetState';
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -55,6 +56,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented prevents it from being presented again.
   const isPresentedRef = useRef(false);
+  useRegisterOpenSheet(isOpen);
 
   useEffect(() => {
     if (isOpen) {
@@ -100,6 +102,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={closeSheet}
           style={[
             styles.content,
             { paddingBottom: insets.bottom + spacing.lg },

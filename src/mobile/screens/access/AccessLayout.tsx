@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { useScrollToFocusedInput } from '../../components/forms/useScrollToFocusedInput';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { colors, spacing } from '../../config/theme';
@@ -23,10 +24,14 @@ export function AccessLayout({
   children,
 }: PropsWithChildren<AccessLayoutProps>): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(scrollRef);
+
   return (
     <Screen>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView
+        ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
