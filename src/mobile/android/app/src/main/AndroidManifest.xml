@@ -12,6 +12,10 @@
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         tools:node="remove" />
+    <!-- notifee declares this permission; reminders use WorkManager, which does not need it. -->
+    <uses-permission
+        android:name="android.permission.SCHEDULE_EXACT_ALARM"
+        tools:node="remove" />
 
     <!-- The gallery and a manual pin replace missing hardware. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
