@@ -78,10 +78,10 @@ describe('seedDatabase', () => {
     expect(new Set(statuses)).toEqual(new Set(TASK_STATUSES));
   });
 
-  it('leaves open tasks only in the cyclone', () => {
+  it('leaves open tasks only in the cyclone and in maintenance', () => {
     const eventIds = tasks.filter(isTaskOpen).map(task => task.eventId);
 
-    expect(new Set(eventIds)).toEqual(new Set([events.cyclone.id]));
+    expect(new Set(eventIds)).toEqual(new Set([events.cyclone.id, null]));
   });
 
   it('leaves some tasks overdue', () => {

@@ -1,9 +1,11 @@
-import type { Page } from '@playwright/test';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../support/browser/fixtures';
 import {
+  acceptInvite,
   fillUserForm,
+  NEW_PASSWORD,
   openUser,
+  readInviteCode,
   submitPasswordForm,
 } from '../support/browser/people-steps';
 import {
@@ -15,24 +17,6 @@ import {
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';
-
-const NEW_PASSWORD = 'a long new password';
-
-async function readInviteCode(page: Page): Promise<string> {
-  const characters = page
-    .getByRole('group', { name: /^Invite code/ })
-    .getByText(/^\w$/);
-  await expect(characters).toHaveCount(12);
-  return (await characters.allTextContents()).join('');
-}
-
-async function acceptInvite(page: Page, code: string): Promise<void> {
-  await pressButton(page, 'I have an invite');
-  await getTextbox(page, 'Invite code').fill(code);
-  await getTextbox(page, 'New password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Accept and sign in');
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-}
 
 test.beforeEach(async ({ server }) => {
   await server.insertTestLogins();

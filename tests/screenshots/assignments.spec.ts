@@ -4,6 +4,7 @@ import {
   getButton,
   getHeading,
   getTextbox,
+  openAsset,
   openTab,
   pressButton,
 } from '../support/browser/steps';
@@ -23,7 +24,7 @@ test('assigning assets', async ({ server, openPhoneAs }) => {
   await pressButton(page, /^Assign \d+ assets/);
   await captureScreen(page, 'assignments-sheet');
   await chooseOption(page, /^Priya Nair/);
-  await expect(getHeading(page, 'No assets match')).toBeVisible();
+  await expect(getHeading(page, 'All assigned')).toBeVisible();
   await captureScreen(page, 'assignments-done');
 
   await pressButton(page, 'Dismiss');
@@ -66,4 +67,25 @@ test('return to service', async ({ server, openPhoneAs }) => {
     .first()
     .click();
   await captureScreen(page, 'recovery-asset');
+});
+
+test('the history of an asset that returned to service', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await server.insertSeed();
+  const { name } = await server.dependencies.database
+    .selectFrom('assets')
+    .innerJoin('tasks', 'tasks.assetId', 'assets.id')
+    .select('name')
+    .where('latestRating', '=', 'green')
+    .where('status', '=', 'verified')
+    .orderBy('ratedAt', 'desc')
+    .executeTakeFirstOrThrow();
+  const { page } = await openPhoneAs('coordinator');
+  await openAsset(page, name);
+  await getButton(page, /Work verified/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recovery-history');
 });

@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS } from '@standfast/domain';
+import { TASK_NOTIFICATION_KINDS } from '@standfast/domain';
 import { formatNotification } from '../../src/backend/services/notification-text';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -16,7 +16,7 @@ test('inbox with every kind of notification', async ({
   openPhoneAs,
 }) => {
   const { coordinator } = await server.insertTestLogins();
-  for (const [index, kind] of NOTIFICATION_KINDS.entries()) {
+  for (const [index, kind] of TASK_NOTIFICATION_KINDS.entries()) {
     const createdAt = new Date(
       Date.now() - index * NOTIFICATION_INTERVAL_MS,
     ).toISOString();

@@ -39,7 +39,7 @@ test('map with no assets, then two at one position', async ({
   openPhoneAs,
 }) => {
   await server.insertTestLogins();
-  const { page } = await openPhoneAs('assessor');
+  const { page, setDeviceSettings } = await openPhoneAs('assessor');
   await openTab(page, 'Map');
   await expect(getVisibleText(page, 'No assets yet')).toBeVisible();
   await captureScreen(page, 'map-empty');
@@ -50,6 +50,8 @@ test('map with no assets, then two at one position', async ({
   await insertAsset(server.dependencies.database, {
     name: 'Nightcliff Cyclone Shelter',
   });
+  // Without a fix, the map stays on the territory and so shows the assets.
+  await setDeviceSettings({ isLocationGranted: false });
   await page.reload();
   await openTab(page, 'Map');
   await pressButton(page, /^2 assets/);

@@ -15,6 +15,7 @@ type Route = [
 ];
 
 const MANAGER_ROLES = ['admin', 'coordinator'] as const;
+const GOVERNMENT_ROLES = [...MANAGER_ROLES, 'assessor'] as const;
 const PUBLIC_ROUTES = [
   ['get', '/health'],
   ['get', '/invite'],
@@ -47,6 +48,8 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['post', '/assessment-assignments', MANAGER_ROLES],
   ['get', '/assessments/:id', ROLES],
   ['post', '/assessments', ['coordinator', 'assessor']],
+  ['post', '/assessments/:id/void', ['coordinator']],
+  ['post', '/assessments/:id/review', MANAGER_ROLES],
   ['get', '/tasks', ROLES],
   ['get', '/tasks/:id', ROLES],
   ['get', '/tasks/:id/history', ROLES],
@@ -56,6 +59,20 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['post', '/tasks/:id/transition', ROLES],
   ['post', '/tasks/:id/assignee', ['contractorLead']],
   ['post', '/task-updates', ROLES],
+  ['get', '/maintenance-schedules', GOVERNMENT_ROLES],
+  ['get', '/maintenance-schedules/:id', GOVERNMENT_ROLES],
+  ['post', '/maintenance-schedules', ['admin']],
+  ['patch', '/maintenance-schedules/:id', ['admin']],
+  ['get', '/events/:id/analysis', ['coordinator']],
+  ['get', '/lessons', ['coordinator']],
+  ['get', '/lessons/:id', ['coordinator']],
+  ['post', '/lessons', ['coordinator']],
+  ['patch', '/lessons/:id', ['coordinator']],
+  ['post', '/assets/import', MANAGER_ROLES],
+  ['get', '/exports/assets.csv', ['coordinator']],
+  ['get', '/events/:id/exports/assessments.csv', ['coordinator']],
+  ['get', '/events/:id/exports/tasks.csv', ['coordinator']],
+  ['get', '/events/:id/exports/lessons.csv', ['coordinator']],
   ['post', '/notifications/read', ROLES],
   ['post', '/device-tokens', ROLES],
   ['get', '/photos/:id', ROLES],
@@ -73,6 +90,7 @@ const VALID_BODY = {
   fromStatus: 'draft',
   toStatus: 'cancelled',
   assigneeId: null,
+  reason: 'Wrong building',
 };
 
 function listRouterRoutes(mountPath: string, router: express.Router): string[] {

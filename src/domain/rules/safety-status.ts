@@ -67,7 +67,7 @@ export function applyAssessment(
   };
 }
 
-function compareAssessments(
+export function compareAssessments(
   first: RatingEvidence,
   second: RatingEvidence,
 ): number {

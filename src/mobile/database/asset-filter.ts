@@ -21,7 +21,7 @@ export interface EventScope {
 
 /** An omitted field or an empty list matches every asset that is not archived. */
 export interface AssetFilter {
-  /** Unlike the other lists, matches nothing when it is empty. */
+  /** Also matches archived assets. Unlike the other lists, matches nothing when it is empty. */
   assetIds?: string[];
   searchText?: string;
   event?: EventScope | null;
@@ -65,7 +65,7 @@ function buildEventCondition(
   const radiusDegrees = (areaCircle.radiusKm * 1000) / METRES_PER_DEGREE;
   return sql`(
     ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
-    or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id)
+    or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id and voided_at is null)
     or exists (select 1 from tasks where asset_id = assets.id and event_id = ${eventId})
     or exists (
       select 1 from assessment_assignments
@@ -77,10 +77,10 @@ function buildEventCondition(
 
 export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
   const { searchText, event, categories, criticalities, ratings } = filter;
-  const conditions = [
-    sql`assets.archived = ${filter.isArchived ? 1 : 0}`,
-    ...buildSearchConditions(sql`assets.search_text`, searchText),
-  ];
+  const conditions = buildSearchConditions(sql`assets.search_text`, searchText);
+  if (filter.isArchived || !filter.assetIds) {
+    conditions.push(sql`assets.archived = ${filter.isArchived ? 1 : 0}`);
+  }
   if (filter.assetIds) {
     conditions.push(
       sql`assets.id in (select value from json_each(${JSON.stringify(filter.assetIds)}))`,

@@ -21,10 +21,10 @@ describe('joinDetails', () => {
 
 describe('formatFileSize', () => {
   it.each([
-    [1, '1 KB'],
-    [999 * 1024, '999 KB'],
-    [1000 * 1024, '1.0 MB'],
-    [15 * 1024 * 1024, '15.0 MB'],
+    [1, '1\u00a0KB'],
+    [999 * 1024, '999\u00a0KB'],
+    [1000 * 1024, '1.0\u00a0MB'],
+    [15 * 1024 * 1024, '15.0\u00a0MB'],
   ])('formats %d bytes as %s', (byteCount, expectedText) => {
     expect(formatFileSize(byteCount)).toBe(expectedText);
   });
@@ -32,13 +32,13 @@ describe('formatFileSize', () => {
 
 describe('formatDistance', () => {
   it.each([
-    [8.4, '8 m'],
-    [347, '350 m'],
-    [994, '990 m'],
-    [995, '1.0 km'],
-    [9949, '9.9 km'],
-    [9950, '10 km'],
-    [1_290_000, '1,290 km'],
+    [8.4, '8\u00a0m'],
+    [347, '350\u00a0m'],
+    [994, '990\u00a0m'],
+    [995, '1.0\u00a0km'],
+    [9949, '9.9\u00a0km'],
+    [9950, '10\u00a0km'],
+    [1_290_000, '1,290\u00a0km'],
   ])('formats %d m as %s', (metres, expectedText) => {
     expect(formatDistance(metres)).toBe(expectedText);
   });
@@ -49,7 +49,7 @@ describe('formatOffset', () => {
 
   it('gives the distance and the direction', () => {
     expect(formatOffset(t, origin, { lat: -12.41, lng: 130.89 })).toBe(
-      '1.6 km south-west',
+      '1.6\u00a0km south-west',
     );
   });
 

@@ -39,20 +39,20 @@ export function formatCoordinates({ lat, lng }: Position): string {
 export function formatFileSize(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / 1024);
   return kilobytes < 1000
-    ? `${kilobytes} KB`
-    : `${(kilobytes / 1024).toFixed(1)} MB`;
+    ? `${kilobytes}\u00a0KB`
+    : `${(kilobytes / 1024).toFixed(1)}\u00a0MB`;
 }
 
 export function formatDistance(metres: number): string {
   if (metres < 100) {
-    return `${Math.round(metres)} m`;
+    return `${Math.round(metres)}\u00a0m`;
   }
   if (metres < 995) {
-    return `${Math.round(metres / 10) * 10} m`;
+    return `${Math.round(metres / 10) * 10}\u00a0m`;
   }
   return metres < 9950
-    ? `${(metres / 1000).toFixed(1)} km`
-    : `${formatCount(Math.round(metres / 1000))} km`;
+    ? `${(metres / 1000).toFixed(1)}\u00a0km`
+    : `${formatCount(Math.round(metres / 1000))}\u00a0km`;
 }
 
 /** For example, "350 m north". */

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getTextbox, pressButton } from './steps';
 
 /** Starts on an admin's Home. */
@@ -24,4 +24,22 @@ export async function submitPasswordForm(
   await getTextbox(page, 'Current password').fill(currentPassword);
   await getTextbox(page, 'New password').fill(newPassword);
   await pressButton(page, 'Change password');
+}
+
+export const NEW_PASSWORD = 'a long new password';
+
+export async function readInviteCode(page: Page): Promise<string> {
+  const characters = page
+    .getByRole('group', { name: /^Invite code/ })
+    .getByText(/^\w$/);
+  await expect(characters).toHaveCount(12);
+  return (await characters.allTextContents()).join('');
+}
+
+export async function acceptInvite(page: Page, code: string): Promise<void> {
+  await pressButton(page, 'I have an invite');
+  await getTextbox(page, 'Invite code').fill(code);
+  await getTextbox(page, 'New password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Accept and sign in');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }

@@ -40,3 +40,29 @@ export function padForOverlays(bounds: Bounds): Bounds {
     south: bounds.south - padding,
   };
 }
+
+export function getPaddedBounds(positions: Position[]): Bounds {
+  const extent = { north: -90, south: 90, east: -180, west: 180 };
+  for (const { lat, lng } of positions) {
+    extent.north = Math.max(extent.north, lat);
+    extent.south = Math.min(extent.south, lat);
+    extent.east = Math.max(extent.east, lng);
+    extent.west = Math.min(extent.west, lng);
+  }
+  const longitudePadding = (extent.east - extent.west) / 6;
+  return padForOverlays({
+    ...extent,
+    east: extent.east + longitudePadding,
+    west: extent.west - longitudePadding,
+  });
+}
+
+/** Like `getPaddedBounds`, but never closer than a site view. */
+export function getPinViewBounds(positions: Position[]): Bounds {
+  return getPaddedBounds(
+    positions.map(getSiteViewBounds).flatMap(({ north, south, east, west }) => [
+      { lat: north, lng: east },
+      { lat: south, lng: west },
+    ]),
+  );
+}

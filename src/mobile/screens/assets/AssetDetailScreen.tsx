@@ -25,7 +25,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { AssetAssignmentCard } from '../assignments/AssetAssignmentCard';
 import { AssetSchedulesSection } from '../maintenance/AssetSchedulesSection';
 import { AssessmentActions } from './AssessmentActions';
-import { AssessmentHistory } from './AssessmentHistory';
+import { AssetHistory } from './AssetHistory';
 import { AssetMenu } from './AssetMenu';
 import { AssetStatusBanner } from './AssetStatusBanner';
 import { AssetTasksSection } from './AssetTasksSection';
@@ -92,7 +92,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         <AssetAssignmentCard asset={asset} />
         <SyncNotice concern="staleRatings" />
         <AssetTasksSection asset={asset} />
-        {canReadRegister && <AssessmentHistory assetId={asset.id} />}
+        {canReadRegister && <AssetHistory assetId={asset.id} />}
         {canReadRegister && <AssetSchedulesSection asset={asset} />}
         <Section title={t('common.details')}>
           <ListCard>

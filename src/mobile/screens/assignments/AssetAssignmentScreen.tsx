@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { AssetRow } from '../../components/assets/AssetRow';
 import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { hasCriteria } from '../../components/has-criteria';
 import { FilterBar } from '../../components/layout/FilterBar';
@@ -51,6 +52,27 @@ export function AssetAssignmentScreen({
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const assetsQuery = useAssetPages(criteria, null);
   const { data: matches = [] } = useAssetPins(criteria);
+
+  function renderEmptyState(): ReactElement {
+    if (criteria.isUnassigned && !criteria.searchText) {
+      return (
+        <EmptyState
+          icon="check-all"
+          title={t('assignments.allAssigned.title')}
+          message={t('assignments.allAssigned.message')}
+          action={{
+            label: t('common.clearFilters'),
+            onPress: () => setCriteria({ eventId }),
+          }}
+        />
+      );
+    }
+    return hasCriteria(criteria) ? (
+      <NoMatches onClear={() => setCriteria({})} />
+    ) : (
+      <NoAssets />
+    );
+  }
 
   return (
     <Screen>
@@ -101,16 +123,11 @@ export function AssetAssignmentScreen({
           </AssetRow>
         )}
         notices={<SyncNotice concern="onlineWrite" />}
-        emptyState={
-          hasCriteria(criteria) ? (
-            <NoMatches onClear={() => setCriteria({})} />
-          ) : (
-            <NoAssets />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
       <AssignmentFooter
         eventId={eventId}
+        canWithdraw={!criteria.isUnassigned}
         matchingIds={matches.map(({ id }) => id)}
         selectedIds={selectedIds}
         onSelectionChange={setSelectedIds}

@@ -11,6 +11,7 @@ import { AssessorSheet } from './AssessorSheet';
 
 interface AssignmentFooterProps {
   eventId: string;
+  canWithdraw: boolean;
   matchingIds: string[];
   selectedIds: string[];
   onSelectionChange: (assetIds: string[]) => void;
@@ -18,6 +19,7 @@ interface AssignmentFooterProps {
 
 export function AssignmentFooter({
   eventId,
+  canWithdraw,
   matchingIds,
   selectedIds,
   onSelectionChange,
@@ -59,7 +61,7 @@ export function AssignmentFooter({
       <AssessorSheet
         state={sheet}
         eventId={eventId}
-        canWithdraw
+        canWithdraw={canWithdraw}
         onSelect={assessor =>
           assignAssets.mutate(
             { eventId, assetIds: selectedIds, assessor },

@@ -70,5 +70,5 @@ export function ReassessmentCard({ asset }: { asset: RatedAsset }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, paddingTop: spacing.xs },
+  card: { paddingTop: spacing.xs },
 });

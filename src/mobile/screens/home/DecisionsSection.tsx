@@ -56,8 +56,9 @@ function useTaskDecision(name: keyof typeof TASK_DECISIONS): Shortcut {
     icon,
     tone,
     label: t(`home.decisions.${name}.title`, { count }),
-    description: t('home.decisions.example', {
+    description: t('home.decisions.assets', {
       count,
+      otherCount: count - 1,
       assetName: firstTask.assetName,
     }),
     onPress: () =>

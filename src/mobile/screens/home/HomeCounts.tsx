@@ -12,11 +12,13 @@ import { useAppNavigation } from '../../navigation/routes';
 export function HomeCounts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { contractor, selectedEvent } = useAccount();
+  const { user, contractor, selectedEvent } = useAccount();
   // A firm's own work is never hidden by the event that happens to be picked.
   const openFilter: TaskFilter = {
     statuses: OPEN_TASK_STATUSES,
     eventId: contractor ? undefined : selectedEvent?.id,
+    // An assessor can read every task, but is responsible for none of them.
+    assigneeId: user.role === 'assessor' ? user.id : undefined,
   };
   const overdueFilter = { ...openFilter, isOverdue: true };
   const { data: openCount } = useTaskCount(openFilter);

@@ -16,6 +16,7 @@ import { LocationNotice } from '../../components/LocationNotice';
 import {
   getCircleViewBounds,
   getDistrictViewBounds,
+  getPinViewBounds,
   padForOverlays,
 } from '../../components/map/view-bounds';
 import { Notice } from '../../components/Notice';
@@ -42,7 +43,9 @@ function AssetMap({
   const { territory } = useAccount();
   const mapRef = useRef<MapViewHandle>(null);
   const [criteria, setCriteria] = useState<AssetCriteria>({});
-  const { data: pins } = useAssetPins(criteria);
+  const { data: pins, isPlaceholderData } = useAssetPins(criteria);
+  const assignedPins =
+    criteria.assessorId !== undefined && !isPlaceholderData ? pins : undefined;
   const circle = useEvent(criteria.eventId)?.areaCircle ?? null;
   const locationRequest = useLocationRequest(fix =>
     mapRef.current?.showBounds(
@@ -58,6 +61,12 @@ function AssetMap({
       mapRef.current?.showBounds(getCircleViewBounds(circle));
     }
   }, [circle]);
+
+  useEffect(() => {
+    if (assignedPins?.length) {
+      mapRef.current?.showBounds(getPinViewBounds(assignedPins));
+    }
+  }, [assignedPins]);
 
   return (
     <View style={styles.screen}>

@@ -6,7 +6,7 @@ import {
   type RatingCounts,
 } from '@standfast/domain';
 import Supercluster from 'supercluster';
-import { padForOverlays } from '../../components/map/view-bounds';
+import { getPaddedBounds } from '../../components/map/view-bounds';
 import type { AssetPin } from '../../database/assets';
 
 const TILE_SIZE = 256;
@@ -29,22 +29,6 @@ export interface ClusterIndex {
   listClusterPins: (cluster: AssetCluster) => AssetPin[];
   /** The view that splits `cluster`, or null when its pins overlap at every zoom level. */
   findExpansionBounds: (cluster: AssetCluster) => Bounds | null;
-}
-
-function getPaddedBounds(positions: Position[]): Bounds {
-  const extent = { north: -90, south: 90, east: -180, west: 180 };
-  for (const { lat, lng } of positions) {
-    extent.north = Math.max(extent.north, lat);
-    extent.south = Math.min(extent.south, lat);
-    extent.east = Math.max(extent.east, lng);
-    extent.west = Math.min(extent.west, lng);
-  }
-  const longitudePadding = (extent.east - extent.west) / 6;
-  return padForOverlays({
-    ...extent,
-    east: extent.east + longitudePadding,
-    west: extent.west - longitudePadding,
-  });
 }
 
 export function createClusterIndex(pins: AssetPin[]): ClusterIndex {

@@ -1,6 +1,7 @@
 import type { Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import {
   AssetRatingPill,
   AssetTile,
@@ -9,7 +10,7 @@ import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { useRecentFix } from '../../hooks/location';
-import { formatOffset, joinDetails } from '../../locales/formatters';
+import { formatOffset } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 
 /** Where the work is, and what to know before entering. */
@@ -22,14 +23,16 @@ export function TaskSite({ asset }: { asset: Asset }): ReactNode {
       <ListCard>
         <ListRow
           title={asset.name}
-          subtitle={joinDetails(
-            asset.addressText || asset.code,
-            recentFix && formatOffset(t, recentFix, asset),
-          )}
+          subtitle={asset.addressText || asset.code}
           leading={<AssetTile asset={asset} />}
           onPress={() => navigation.push('AssetDetail', { assetId: asset.id })}
         >
           <AssetRatingPill asset={asset} />
+          {recentFix && (
+            <AppText variant="caption">
+              {formatOffset(t, recentFix, asset)}
+            </AppText>
+          )}
         </ListRow>
       </ListCard>
       <SiteWarnings hazards={asset.hazards} restrictions={asset.restrictions} />
