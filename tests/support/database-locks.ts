@@ -27,10 +27,11 @@ export async function listBlockedConnections(
   return rows.map(row => row.pid);
 }
 
-/** Starts `request` and waits until it has either blocked on a database lock or finished. */
+/** Starts `request` and waits until it has finished, or `blockedCount` connections wait for a lock. */
 export async function runUntilBlocked<Result>(
   database: Database,
   request: PromiseLike<Result>,
+  blockedCount = 1,
 ): Promise<{ result: Promise<Result> }> {
   let isSettled = false;
   const result = Promise.resolve(request).finally(() => {
@@ -39,8 +40,39 @@ export async function runUntilBlocked<Result>(
   await expect
     .poll(
       async () =>
-        isSettled || (await listBlockedConnections(database)).length > 0,
+        isSettled ||
+        (await listBlockedConnections(database)).length >= blockedCount,
+      { interval: 10 },
     )
     .toBe(true);
   return { result };
+}
+
+/** Makes the commit of an assessment or task update wait for its author's advisory lock. */
+export async function installCommitLock(database: Database): Promise<void> {
+  await sql`
+    create function wait_for_commit_lock() returns trigger language plpgsql as $$
+    begin
+      perform pg_advisory_xact_lock_shared(hashtext(to_jsonb(new) ->> tg_argv[0]));
+      return null;
+    end $$;
+    create constraint trigger wait_for_commit_lock after insert on assessments
+      initially deferred for each row execute function wait_for_commit_lock('assessor_id');
+    create constraint trigger wait_for_commit_lock after insert on task_updates
+      initially deferred for each row execute function wait_for_commit_lock('author_id');
+  `.execute(database);
+}
+
+/** Delays the commits of `authorId` until `callback` has finished. Requires `installCommitLock`. */
+export function holdCommits<Result>(
+  database: Database,
+  authorId: string,
+  callback: () => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtext(${authorId}))`.execute(
+      transaction,
+    );
+    return callback();
+  });
 }

@@ -38,11 +38,15 @@ export interface TestServer extends RunningServer {
   pushGateway: RecordingPushGateway;
   /** The server's settings, for running a command against the same database. */
   environment: Environment;
+  /** Starts again on the same data, with a new `url` and new `dependencies`. */
+  restart: () => Promise<void>;
 }
 
 export interface TestServerOptions {
   environment?: Environment;
   logger?: Logger;
+  /** The host and port of a proxy through which the server reaches PostgreSQL. */
+  databaseHost?: string;
 }
 
 /** Starts the real server on a free loopback port. `close` deletes its database and photos. */
@@ -51,8 +55,10 @@ export async function createTestServer(
 ): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'standfast-test-'));
+  const databaseUrl = new URL(testDatabase.url);
+  databaseUrl.host = options.databaseHost ?? databaseUrl.host;
   const environment = {
-    DATABASE_URL: testDatabase.url,
+    DATABASE_URL: databaseUrl.href,
     TOKEN_SECRET: 'test-token-secret-of-at-least-32-characters',
     PUBLIC_URL: 'https://standfast.test',
     PHOTO_DIRECTORY: photoDirectory,
@@ -68,19 +74,29 @@ export async function createTestServer(
     await rm(photoDirectory, { recursive: true, force: true });
   }
 
-  try {
-    const server = await startServer(loadConfig(environment), {
+  function startInstance(): Promise<RunningServer> {
+    return startServer(loadConfig(environment), {
       clock,
       logger,
       wrapPushGateway: pushGateway.wrapGateway,
     });
-    return {
-      ...server,
+  }
+
+  try {
+    let instance = await startInstance();
+    const server: TestServer = {
+      ...instance,
       clock,
       pushGateway,
       environment,
-      close: () => server.close().finally(deleteData),
+      async restart() {
+        await instance.close();
+        instance = await startInstance();
+        Object.assign(server, instance, { close: server.close });
+      },
+      close: () => instance.close().finally(deleteData),
     };
+    return server;
   } catch (error) {
     await deleteData();
     throw error;

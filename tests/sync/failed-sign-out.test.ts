@@ -24,3 +24,16 @@ it('signs out when the local data cannot be deleted', async ({ phone }) => {
 
   expect(phone.sessionState.status).toBe('signedOut');
 });
+
+it('signs out when the notifications cannot be cancelled', async ({
+  phone,
+}) => {
+  vi.spyOn(
+    phone.device.systemNotifications,
+    'cancelNotifications',
+  ).mockRejectedValue(FAULT);
+
+  await phone.signOut();
+
+  expect(phone.sessionState.status).toBe('signedOut');
+});

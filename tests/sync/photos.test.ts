@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { NetworkError } from '../../src/mobile/services/api/request-errors';
 import { getPhotoUri } from '../../src/mobile/services/photos/photo-files';
 import { createJpeg } from '../support/images';
-import { DAY_MS } from '../support/phone/durations';
+import { DAY_MS, HOUR_MS } from '../support/phone/durations';
 import {
   dropRequest,
   respondAsCaptivePortal,
@@ -82,9 +82,22 @@ describe('a queued photo', () => {
     await phone.syncFully();
     expect(phone.device.documentFiles.listFiles()).toHaveLength(1);
 
-    server.clock.advanceTime(1);
+    server.clock.advanceTime(HOUR_MS);
     await phone.syncFully();
     expect(phone.device.documentFiles.listFiles()).toEqual([]);
+  });
+
+  it('keeps its file when the phone’s clock is corrected by over 7 days', async ({
+    phone,
+    saveAssessment,
+  }) => {
+    phone.device.clock.offsetMs = -30 * DAY_MS;
+    await saveAssessment({ photoCount: 1 });
+
+    phone.device.clock.offsetMs = 0;
+    await phone.syncFully();
+
+    expect(phone.device.documentFiles.listFiles()).toHaveLength(1);
   });
 });
 

@@ -1,5 +1,9 @@
+import { COLLECTION_NAMES } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { openUserDatabase } from '../../src/mobile/database/open-database';
+import { listQueueItems } from '../../src/mobile/database/queue';
+import { listRecords } from '../../src/mobile/database/replica';
 import { findStoredSignIn } from '../../src/mobile/services/auth/stored-sign-in';
 import { expectError } from '../support/api-fixtures';
 import { dropRequest, respondWithError } from '../support/phone/network-faults';
@@ -50,16 +54,51 @@ describe('the unsent work of the previous user', () => {
 });
 
 describe('signing out', () => {
-  it('deletes the database and the photos when nothing is unsent', async ({
+  it('deletes the database of a user who saved nothing', async ({ phone }) => {
+    await phone.signOut();
+
+    expect(phone.device.sqlDriver.listDatabaseFiles()).toEqual([]);
+  });
+
+  it('keeps only the user’s own sent work when nothing is unsent', async ({
     phone,
     saveAssessment,
+    assessor,
+    onTestFinished,
   }) => {
     await saveAssessment({ photoCount: 1 });
 
     await phone.signOut();
 
-    expect(phone.device.sqlDriver.listDatabaseFiles()).toEqual([]);
-    expect(phone.device.documentFiles.listFiles()).toEqual([]);
+    const database = await openUserDatabase(
+      phone.device.sqlDriver,
+      assessor.user.id,
+    );
+    onTestFinished(() => database.destroy());
+    for (const collectionName of COLLECTION_NAMES) {
+      expect(await listRecords(database, collectionName)).toEqual([]);
+    }
+    expect(await listQueueItems(database, {})).toMatchObject([
+      { kind: 'assessment' },
+      { kind: 'photo' },
+    ]);
+    expect(phone.device.documentFiles.listFiles()).toHaveLength(1);
+  });
+
+  it('is followed by a full download, and no resend, at the next sign-in', async ({
+    phone,
+    saveAssessment,
+    assessor,
+    asset,
+  }) => {
+    await saveAssessment({ rating: 'red', photoCount: 1 });
+
+    await phone.signOut();
+    await phone.signIn(assessor.user);
+
+    expect(await phone.getRating(asset.id)).toBe('red');
+    expect(phone.network.countRequests('POST /assessments')).toBe(1);
+    expect(phone.network.countRequests('POST /photos')).toBe(1);
   });
 
   it.for([

@@ -90,7 +90,7 @@ export async function createSignIn(
 
 /** Runs `createGrant` in a transaction and adds an access token to its result. */
 export async function issueCredentials(
-  { database, accessTokenKey, clock }: Dependencies,
+  { database, accessTokenKey, clock, logger }: Dependencies,
   createGrant: (transaction: Transaction, now: Date) => Promise<Grant>,
 ): Promise<Credentials> {
   const now = clock.now();
@@ -103,6 +103,8 @@ export async function issueCredentials(
     { id: signInId, userId: user.id },
     now,
   );
+  // After a restore, this is the server's only record of the id of an account newer than the backup.
+  logger.info({ userId: user.id, email: user.email }, 'credentials issued');
   return { accessToken, refreshToken, user };
 }
 

@@ -47,7 +47,11 @@ describe('createRequiredTextSchema', () => {
     expect(createRequiredTextSchema(5).parse(' Depot ')).toBe('Depot');
   });
 
-  it.for([' ', 'Depots', 'a\0b'])('rejects %j', text => {
+  it('accepts a surrogate pair', () => {
+    expect(createRequiredTextSchema(5).parse('\u{1F6A7}')).toBe('\u{1F6A7}');
+  });
+
+  it.for([' ', 'Depots', 'a\0b', 'a\uD83D', '\uDEA7a'])('rejects %j', text => {
     expect(createRequiredTextSchema(5).safeParse(text).success).toBe(false);
   });
 });

@@ -21,13 +21,21 @@ export const timestampSchema = z.iso
   .transform(value => new Date(value).toISOString())
   .refine(timestamp => timestamp >= '1900', 'year must be 1900 to 9999');
 
-/** PostgreSQL cannot store U+0000 in a text column. */
+/** Removes U+0000 and lone surrogates, which PostgreSQL cannot store. */
+export function removeInvalidCharacters(text: string): string {
+  // With the `u` flag, the range does not match the halves of a surrogate pair.
+  return text.replace(/[\0\uD800-\uDFFF]/gu, '');
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
-    .refine(text => !text.includes('\0'), 'must not contain a NUL character');
+    .refine(
+      text => text === removeInvalidCharacters(text),
+      'must not contain a NUL character or a lone surrogate',
+    );
 }
 
 export function createRequiredTextSchema(maxLength: number): z.ZodString {

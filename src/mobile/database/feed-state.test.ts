@@ -9,7 +9,7 @@ import {
   SQL_FAULT_MESSAGE,
 } from '../../../tests/support/phone/sql-faults';
 import { findAsset, listAssetPins } from './assets';
-import { getFeedState, resetCursor, storeChangePage } from './feed-state';
+import { getFeedState, storeChangePage } from './feed-state';
 
 describe('storeChangePage', () => {
   it.for([
@@ -49,17 +49,16 @@ describe('storeChangePage', () => {
     ]);
   });
 
-  it('accepts a lower changeSequence after resetCursor', async ({
+  it('accepts a lower changeSequence from a snapshot', async ({
     database,
     storeAsset,
   }) => {
     const asset = await storeAsset({ changeSequence: 900 });
     const restoredAsset = { ...asset, name: 'Restored', changeSequence: 5 };
-    await resetCursor(database);
 
     await storeChangePage(
       database,
-      createChangePage({ assets: [restoredAsset] }),
+      { ...createChangePage({ assets: [restoredAsset] }), isSnapshot: true },
       new Date(),
     );
 

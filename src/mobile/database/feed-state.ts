@@ -4,6 +4,7 @@ import {
   type Territory,
   type Timestamp,
 } from '@standfast/domain';
+import { sql } from 'kysely';
 import { deleteStaleRecords, markRecordsStale, upsertRecords } from './replica';
 import type { LocalDatabase } from './tables';
 
@@ -31,20 +32,37 @@ export async function getFeedState(
   };
 }
 
+/**
+ * The old records stay readable until the download that replaces them is
+ * complete, so losing signal halfway does not leave the user without assets.
+ */
 async function markReplicaStale(transaction: LocalDatabase): Promise<void> {
   await markRecordsStale(transaction);
   await transaction
     .updateTable('feed_state')
-    .set({ cursor: null, is_replica_stale: 1 })
+    .set({ is_replica_stale: 1 })
     .execute();
 }
 
-/**
- * Makes the next pull a full download. The old records stay readable until it
- * completes, so losing signal halfway does not leave the user without assets.
- */
-export async function resetCursor(database: LocalDatabase): Promise<void> {
-  await database.transaction().execute(markReplicaStale);
+/** Deletes everything except the queue and the cursor. */
+export async function deleteDownloadedData(
+  database: LocalDatabase,
+): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    const { rows } = await sql<{ name: string }>`
+      select name from sqlite_schema
+      where type = 'table' and name not in ('queue_items', 'feed_state', 'sqlite_sequence')
+    `.execute(transaction);
+    for (const { name } of rows) {
+      await sql`delete from ${sql.table(name)}`.execute(transaction);
+    }
+    await transaction
+      .updateTable('feed_state')
+      .set({ territory: null, last_synced_at: null })
+      .execute();
+  });
+  // Deleted rows stay in the file until it is rebuilt.
+  await sql`vacuum`.execute(database);
 }
 
 /** Stores a page of the change feed and its cursor in one transaction. */

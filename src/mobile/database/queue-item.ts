@@ -12,6 +12,8 @@ import type {
 export interface AssessmentPayload extends AssessmentInput {
   /** The `changeSequence` of the asset in the replica at the time of capture. */
   assetSequence: number | null;
+  /** Set on confirmation: the `capturedAt`, on the server's clock, to send after a restore. */
+  confirmedCapturedAt?: Timestamp;
 }
 
 export interface PhotoPayload
@@ -61,6 +63,7 @@ export type QueueItem = NewQueueItem & {
   sequence: number;
   status: QueueItemStatus;
   attemptCount: number;
+  /** On the phone's clock while the item is unsent, and on the server's once it is confirmed. */
   lastAttemptAt: Timestamp | null;
   errorCode: string | null;
 };

@@ -11,7 +11,7 @@ import {
 } from './queue-item';
 import type { LocalDatabase, Tables } from './tables';
 
-const UNATTEMPTED_COLUMNS = {
+export const UNATTEMPTED_COLUMNS = {
   status: 'pending',
   attempt_count: 0,
   last_attempt_at: null,
@@ -130,6 +130,30 @@ export async function findNextSendableItem(
   return row ? parseQueueItem(row) : null;
 }
 
+export async function hasSendableItem(
+  database: LocalDatabase,
+): Promise<boolean> {
+  const item =
+    (await findNextSendableItem(database, 'records', 0)) ??
+    (await findNextSendableItem(database, 'photos', 0));
+  return item !== null;
+}
+
+/** An item fails before its dependency is confirmed only when a restore removed that dependency. */
+async function requeueFailedDependants(
+  database: LocalDatabase,
+  itemId: string,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set(UNATTEMPTED_COLUMNS)
+    .where('status', '=', 'failed')
+    .where(
+      sql<boolean>`${itemId} in (select value from json_each(dependency_ids))`,
+    )
+    .execute();
+}
+
 export interface AttemptResult {
   status: QueueItemStatus;
   errorCode: string | null;
@@ -141,6 +165,9 @@ export async function recordAttempt(
   result: AttemptResult,
   now: Date,
 ): Promise<void> {
+  if (result.status === 'confirmed') {
+    await requeueFailedDependants(database, itemId);
+  }
   await database
     .updateTable('queue_items')
     .set(eb => ({
@@ -153,15 +180,13 @@ export async function recordAttempt(
     .execute();
 }
 
-/** Makes every item that has one of `statuses` pending and due now. */
-export async function requeueItems(
-  database: LocalDatabase,
-  statuses: QueueItemStatus[],
-): Promise<void> {
+/** Makes every pending item due now. */
+export async function resetRetryDelays(database: LocalDatabase): Promise<void> {
   await database
     .updateTable('queue_items')
     .set(UNATTEMPTED_COLUMNS)
-    .where('status', 'in', statuses)
+    .where('status', '=', 'pending')
+    .where('attempt_count', '>', 0)
     .execute();
 }
 
@@ -175,6 +200,18 @@ export async function replaceQueuedWrite(
     .set({ ...UNATTEMPTED_COLUMNS, kind, payload: JSON.stringify(payload) })
     .where('id', '=', payload.id)
     .where('status', 'in', UNSENT_STATUSES)
+    .execute();
+}
+
+/** Files an assessment and its photos under the asset that its payload names. */
+export async function updateAssessmentAsset(
+  database: LocalDatabase,
+  { id, assetId }: Pick<Assessment, 'id' | 'assetId'>,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set({ asset_id: assetId })
+    .where(sql<boolean>`${id} in (id, payload ->> '$.ownerId')`)
     .execute();
 }
 
@@ -199,18 +236,6 @@ export async function advancePreviousRatedAt(
         .where('id', '=', id),
     )
     .where(sql`coalesce(payload ->> '$.previousRatedAt', '')`, '<', capturedAt)
-    .execute();
-}
-
-export async function markItemsReplicated(
-  database: LocalDatabase,
-  itemIds: string[],
-): Promise<void> {
-  await database
-    .updateTable('queue_items')
-    .set({ status: 'replicated' })
-    .where('id', 'in', itemIds)
-    .where('status', '=', 'confirmed')
     .execute();
 }
 

@@ -60,8 +60,8 @@ export async function getRecordsById<Name extends CollectionName>(
   );
 }
 
-/** For the small collections, which need no paging. */
-export async function listRecords<Name extends 'users' | 'contractors'>(
+/** Reads the whole collection, so screens use it only for the small ones. */
+export async function listRecords<Name extends CollectionName>(
   database: LocalDatabase,
   collectionName: Name,
 ): Promise<ReplicaRecord<Name>[]> {

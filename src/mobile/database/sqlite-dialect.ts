@@ -10,6 +10,13 @@ import {
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../device/sql-driver';
 
+/** SQLite rolls back by itself on a full disk, and this second error would hide that cause. */
+function ignoreMissingTransaction(error: unknown): void {
+  if (!String(error).includes('no transaction is active')) {
+    throw error;
+  }
+}
+
 function createDriver(sqlConnection: SqlConnection): Driver {
   // There is one connection. Without the mutex, a statement issued during another
   // caller's transaction would join it, and be discarded by its rollback.
@@ -40,7 +47,8 @@ function createDriver(sqlConnection: SqlConnection): Driver {
     },
     beginTransaction: () => executeStatement('begin'),
     commitTransaction: () => executeStatement('commit'),
-    rollbackTransaction: () => executeStatement('rollback'),
+    rollbackTransaction: () =>
+      executeStatement('rollback').catch(ignoreMissingTransaction),
     destroy: () => mutex.runExclusive(sqlConnection.close),
   };
 }

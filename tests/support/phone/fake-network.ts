@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import axios, {
+  AxiosHeaders,
   type AxiosInstance,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
@@ -8,6 +9,7 @@ import type { FakeConnectivity } from './fake-connectivity';
 import {
   createHold,
   dropRequest,
+  type ForwardOverrides,
   type Hold,
   type NetworkFault,
 } from './network-faults';
@@ -35,6 +37,8 @@ export interface FakeNetwork {
   /** Of the faults that match a request, the one injected first applies. */
   injectFault: (fault: NetworkFault, scope?: FaultScope) => void;
   clearFaults: () => void;
+  /** Null makes the server unreachable. */
+  setServerUrl: (url: string | null) => void;
   holdNextRequest: (route: string) => Hold;
   holdNextResponse: (route: string) => Hold;
   /**
@@ -58,14 +62,15 @@ function findRecordId(data: unknown): string | undefined {
   return typeof data === 'string' ? JSON.parse(data).id : undefined;
 }
 
-/** With a null `serverUrl`, every request that no fault answers is dropped. */
+/** Without a server URL, every request that no fault answers is dropped. */
 export function createFakeNetwork(
-  serverUrl: string | null,
+  initialServerUrl: string | null,
   connectivity: FakeConnectivity,
 ): FakeNetwork {
   const requestLog: RequestLogEntry[] = [];
   const responsesInFlight = new Set<Promise<AxiosResponse>>();
   let rules: FaultRule[] = [];
+  let serverUrl = initialServerUrl;
 
   function injectFault(
     fault: NetworkFault,
@@ -96,11 +101,18 @@ export function createFakeNetwork(
 
   async function forwardRequest(
     config: InternalAxiosRequestConfig,
+    { adapter = 'http', ...overrides }: ForwardOverrides = {},
   ): Promise<AxiosResponse> {
     if (serverUrl === null) {
       return dropRequest(config);
     }
-    const response = axios.getAdapter('http')(config);
+    const response = axios.getAdapter(adapter)({
+      ...config,
+      ...overrides,
+      baseURL: serverUrl,
+      // The adapter writes its multipart boundary into the headers.
+      headers: new AxiosHeaders(config.headers),
+    });
     responsesInFlight.add(response);
     return response.finally(() => responsesInFlight.delete(response));
   }
@@ -113,8 +125,10 @@ export function createFakeNetwork(
     if (!connectivity.isConnected) {
       return dropRequest(config);
     }
-    const fault = consumeFault(route) ?? forwardRequest;
-    return fault(config, () => forwardRequest(config));
+    const fault = consumeFault(route);
+    return fault
+      ? fault(config, overrides => forwardRequest(config, overrides))
+      : forwardRequest(config);
   }
 
   return {
@@ -129,6 +143,9 @@ export function createFakeNetwork(
     injectFault,
     clearFaults() {
       rules = [];
+    },
+    setServerUrl(url) {
+      serverUrl = url;
     },
     holdNextRequest: route => injectHold(createHold('request'), route),
     holdNextResponse: route => injectHold(createHold('response'), route),

@@ -17,12 +17,18 @@ export function createFakeSqlDriver(directory: string): FakeSqlDriver {
   return {
     async openDatabase(fileName) {
       const database = new SqliteDatabase(join(directory, fileName));
-      // No test cuts the power, so fsync would only cost time.
+      // No test cuts the power, so fsync and a journal file would only cost time.
       database.pragma('synchronous = off');
+      database.pragma('journal_mode = memory');
       databases.push(database);
+      const statements = new Map<string, SqliteDatabase.Statement>();
       return {
         async executeSql(sql, parameters) {
-          const statement = database.prepare(sql);
+          const statement = statements.get(sql) ?? database.prepare(sql);
+          // Some pragmas take effect when they are prepared.
+          if (!sql.startsWith('pragma')) {
+            statements.set(sql, statement);
+          }
           if (statement.reader) {
             return statement.all(...parameters);
           }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request as requestHttp } from 'node:http';
 import type { ErrorResponse } from '@standfast/domain';
 import {
   AxiosError,
@@ -6,10 +8,15 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+export type ForwardOverrides = Pick<
+  InternalAxiosRequestConfig,
+  'adapter' | 'signal'
+>;
+
 /** Handles a request in place of the network. `forwardRequest` sends it to the server. */
 export type NetworkFault = (
   config: InternalAxiosRequestConfig,
-  forwardRequest: () => Promise<AxiosResponse>,
+  forwardRequest: (overrides?: ForwardOverrides) => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
 export function dropRequest(
@@ -25,6 +32,44 @@ export const loseResponse: NetworkFault = async (config, forwardRequest) => {
   await forwardRequest();
   return dropRequest(config);
 };
+
+/** The server handles two copies in parallel, and the phone gets the response to the second. */
+export const duplicateRequest: NetworkFault = async (
+  _config,
+  forwardRequest,
+) => {
+  const [, response] = await Promise.all([forwardRequest(), forwardRequest()]);
+  return response;
+};
+
+/** Long enough for the server to start reading the body. */
+const TRUNCATION_DELAY_MS = 10;
+const TRUNCATION_RATIO = 0.9;
+
+async function sendTruncatedRequest(
+  config: InternalAxiosRequestConfig,
+): Promise<never> {
+  const content = new Response(config.data);
+  const body = Buffer.from(await content.arrayBuffer());
+  config.headers.setContentLength(body.length);
+  if (config.data instanceof FormData) {
+    config.headers.setContentType(content.headers.get('Content-Type'));
+  }
+  const request = requestHttp(`${config.baseURL}${config.url}`, {
+    method: config.method,
+    headers: config.headers.toJSON(true),
+    signal: AbortSignal.timeout(TRUNCATION_DELAY_MS),
+  });
+  request.write(body.subarray(0, body.length * TRUNCATION_RATIO));
+  await Promise.allSettled([once(request, 'close')]);
+  return dropRequest(config);
+}
+
+/** The connection closes when the server has received only part of the body. */
+export const truncateRequest: NetworkFault = (config, forwardRequest) =>
+  config.data === undefined
+    ? dropRequest(config)
+    : forwardRequest({ adapter: sendTruncatedRequest });
 
 function respondWith(
   status: number,

@@ -22,3 +22,31 @@ export async function injectSqlFault(
     await sql`drop trigger ${triggerName}`.execute(database);
   };
 }
+
+/**
+ * Makes SQLite report a full disk for every write that needs a new page.
+ * Returns the function that removes the fault.
+ */
+export async function limitDatabaseSize(
+  database: LocalDatabase,
+): Promise<() => Promise<void>> {
+  await sql`vacuum`.execute(database);
+  // A limit below the current size becomes the current size.
+  await sql`pragma max_page_count = 1`.execute(database);
+  return async () => {
+    await sql`pragma max_page_count = 1000000`.execute(database);
+  };
+}
+
+/**
+ * Fails every write, as a disk without room for the journal does.
+ * Returns the function that removes the fault.
+ */
+export async function rejectAllWrites(
+  database: LocalDatabase,
+): Promise<() => Promise<void>> {
+  await sql`pragma query_only = on`.execute(database);
+  return async () => {
+    await sql`pragma query_only = off`.execute(database);
+  };
+}

@@ -168,6 +168,8 @@ export class TestPhone {
   }
 
   async close(): Promise<void> {
+    // The server would finish an aborted request during the next test.
+    await this.network.waitUntilIdle();
     await this.sessionManager.suspendSession();
     await this.network.waitUntilIdle();
     this.device.deleteData();

@@ -46,10 +46,10 @@ async function getSelectedEvent(
     events.find(event => event.status === 'active') ??
     null;
   if (selectedEvent && selectedEvent.id !== storedId) {
-    await device.settingsStorage.setItem(
-      getSelectionKey(userId),
-      selectedEvent.id,
-    );
+    // Every screen waits for the account, so a full disk must not fail this read.
+    await Promise.allSettled([
+      device.settingsStorage.setItem(getSelectionKey(userId), selectedEvent.id),
+    ]);
   }
   return selectedEvent;
 }

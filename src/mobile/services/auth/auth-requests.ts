@@ -11,6 +11,8 @@ import {
 export interface CheckedCredentials extends Credentials {
   /** A duration, because the token's absolute expiry is useless on a phone whose clock is wrong. */
   accessTokenLifetimeMs: number;
+  /** On the server's clock. */
+  issuedAt: Date;
 }
 
 /** Checks the token's claims. Only the server holds the secret that verifies its signature. */
@@ -26,7 +28,11 @@ export async function requestCredentials(
       `accessToken lacks valid sub, iat and exp claims for user ${credentials.user.id}`,
     );
   }
-  return { ...credentials, accessTokenLifetimeMs: (exp - iat) * 1000 };
+  return {
+    ...credentials,
+    accessTokenLifetimeMs: (exp - iat) * 1000,
+    issuedAt: new Date(iat * 1000),
+  };
 }
 
 /** Never rejects: without a connection, the token is left to expire. */

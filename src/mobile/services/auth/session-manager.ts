@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../../device/device-services';
 import { requestCredentials, revokeRefreshToken } from './auth-requests';
-import { countUnsentWork, deleteLocalData } from './local-data';
+import { pruneLocalData } from './local-data';
 import {
   deleteStoredSignIn,
   findStoredSignIn,
@@ -36,7 +36,7 @@ export interface SessionManager {
   suspendSession: () => Promise<void>;
   signIn: (input: LoginInput) => Promise<void>;
   acceptInvite: (input: InviteAcceptanceInput) => Promise<void>;
-  /** Deletes the user's local data unless it includes unsent work. */
+  /** Deletes the user's local data, except what `pruneLocalData` keeps. */
   signOut: () => Promise<void>;
 }
 
@@ -59,8 +59,10 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     const session = findSession();
     await session?.stopNetworkActivity();
     if (nextState.status === 'signedOut') {
-      // The next user of this phone must not see them.
-      await device.systemNotifications.cancelNotifications();
+      // The next user of this phone must not see them. A failure must not leave the stopped session open.
+      await Promise.allSettled([
+        device.systemNotifications.cancelNotifications(),
+      ]);
     }
     setState(nextState);
     await session?.database.destroy();
@@ -127,18 +129,15 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   }
 
   async function endSession(session: UserSession): Promise<void> {
-    // Sync can requeue items, so it stops before they are counted.
+    // A token refresh stores the sign-in again, so requests stop before it is deleted.
     await session.stopNetworkActivity();
-    const unsentCount = await countUnsentWork(session);
     const signIn = await findStoredSignIn(device.secureStorage);
     await deleteStoredSignIn(device.secureStorage);
     await closeSession({ status: 'signedOut', revocation: null });
     if (signIn) {
       void revokeRefreshToken(device.httpClient, signIn.refreshToken);
     }
-    if (unsentCount === 0) {
-      await deleteLocalData(session);
-    }
+    await pruneLocalData(session);
   }
 
   async function signOut(): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Clock } from '@standfast/domain';
 import type { LocalDatabase } from '../../database/tables';
 import type { DeviceServices } from '../../device/device-services';
 import type { ApiClient } from '../api/api-client';
@@ -11,6 +12,8 @@ export interface SessionResources {
   device: DeviceServices;
   database: LocalDatabase;
   apiClient: ApiClient;
+  /** Unaffected by the phone's clock. After a successful request, it is at most 15 minutes behind. */
+  serverClock: Clock;
   /** Makes the screens read `database` again. */
   notifyDataChange: () => void;
 }

@@ -13,6 +13,8 @@ export interface TokenProvider {
   /** Refreshes the token if needed. Concurrent callers share one refresh. */
   getAccessToken: () => Promise<string>;
   invalidateAccessToken: (accessToken: string) => void;
+  /** The server's time at the last refresh; null before the first. */
+  findLastIssueTime: () => Date | null;
   /** Resolves when no refresh is in progress. */
   waitUntilIdle: () => Promise<void>;
 }
@@ -34,6 +36,7 @@ export function createTokenProvider({
   const mutex = new Mutex();
   let refreshToken = initialRefreshToken;
   let cached: { accessToken: string; expiresAtMs: number } | null = null;
+  let lastIssuedAt: Date | null = null;
 
   async function refreshCredentials(): Promise<CheckedCredentials> {
     try {
@@ -51,15 +54,27 @@ export function createTokenProvider({
     }
   }
 
+  /**
+   * The stored token stops working when its successor is used. A successor that cannot
+   * be stored, as on a full disk, is therefore discarded, and the stored token stays in use.
+   */
+  async function adoptRefreshToken(
+    credentials: CheckedCredentials,
+  ): Promise<void> {
+    const signIn = await storeSignIn(device.secureStorage, credentials).catch(
+      () => null,
+    );
+    refreshToken = signIn?.refreshToken ?? refreshToken;
+  }
+
   async function getAccessToken(): Promise<string> {
     const nowMs = device.clock.now().getTime();
     if (cached && nowMs < cached.expiresAtMs) {
       return cached.accessToken;
     }
     const credentials = await refreshCredentials();
-    // The stored token stops working when its successor is used, so store before use.
-    await storeSignIn(device.secureStorage, credentials);
-    refreshToken = credentials.refreshToken;
+    await adoptRefreshToken(credentials);
+    lastIssuedAt = credentials.issuedAt;
     cached = {
       accessToken: credentials.accessToken,
       expiresAtMs: nowMs + credentials.accessTokenLifetimeMs - EXPIRY_MARGIN_MS,
@@ -74,6 +89,7 @@ export function createTokenProvider({
         cached = null;
       }
     },
+    findLastIssueTime: () => lastIssuedAt,
     waitUntilIdle: () => mutex.waitForUnlock(),
   };
 }

@@ -46,6 +46,9 @@ export async function openUserSession(
       tokenProvider,
       signal,
     }),
+    serverClock: {
+      now: () => tokenProvider.findLastIssueTime() ?? device.clock.now(),
+    },
     notifyDataChange: () => listeners.forEach(listener => listener()),
   };
   const syncEngine = await createSyncEngine(resources).catch(

@@ -51,5 +51,11 @@ export async function deleteUserPhotos({
   device,
 }: SessionResources): Promise<void> {
   await device.documentFiles.deletePath(getUserDirectory(userId));
+}
+
+export async function deleteCachedPhotos({
+  userId,
+  device,
+}: SessionResources): Promise<void> {
   await device.cacheFiles.deletePath(getUserDirectory(userId));
 }

@@ -2,6 +2,7 @@ import {
   deleteQueueItems,
   listQueueItems,
   replaceQueuedWrite,
+  updateAssessmentAsset,
 } from '../../database/queue';
 import {
   UNSENT_STATUSES,
@@ -33,7 +34,12 @@ export async function retryFailedItem(
   session: UserSession,
   write: QueuedWrite,
 ): Promise<void> {
-  await replaceQueuedWrite(session.database, write);
+  await session.database.transaction().execute(async transaction => {
+    await replaceQueuedWrite(transaction, write);
+    if (write.kind === 'assessment') {
+      await updateAssessmentAsset(transaction, write.payload);
+    }
+  });
   session.notifyDataChange();
   void session.syncEngine.requestSync();
 }
@@ -62,7 +68,7 @@ export async function deleteExpiredItems(
   session: SessionResources,
 ): Promise<void> {
   const cutoff = new Date(
-    session.device.clock.now().getTime() - RETENTION_MS,
+    session.serverClock.now().getTime() - RETENTION_MS,
   ).toISOString();
   const items = await listQueueItems(session.database, {
     statuses: ['replicated'],

@@ -10,13 +10,29 @@ export type QueueEntry = QueueItem & {
   assetName: string | null;
   /** The photos that were saved with the item, in order, whether sent or not. */
   photoIds: string[];
-  /** True when an item that this one depends on has failed. */
+  /** True when an item that this one depends on, directly or not, has failed. */
   isBlocked: boolean;
 };
 
 /** The id of the assessment or task update that a photo was saved with. */
 function getParentId(photo: Pick<Photo, 'ownerId' | 'taskUpdateId'>): string {
   return photo.taskUpdateId ?? photo.ownerId;
+}
+
+/** `items` is in queue order, so each item follows its dependencies. */
+function findBlockedIds(items: QueueItem[]): Set<string> {
+  const failedIds = new Set(
+    items.filter(item => item.status === 'failed').map(item => item.id),
+  );
+  const blockedIds = new Set<string>();
+  for (const item of items) {
+    if (
+      item.dependencyIds.some(id => failedIds.has(id) || blockedIds.has(id))
+    ) {
+      blockedIds.add(item.id);
+    }
+  }
+  return blockedIds;
 }
 
 export async function listQueueEntries({
@@ -35,9 +51,7 @@ export async function listQueueEntries({
       ),
     ),
   ]);
-  const failedIds = new Set(
-    items.filter(item => item.status === 'failed').map(item => item.id),
-  );
+  const blockedIds = findBlockedIds(items);
 
   return items.map(item => ({
     ...item,
@@ -49,6 +63,6 @@ export async function listQueueEntries({
           (item.kind === 'photo' ? getParentId(item.payload) : item.id),
       )
       .map(photo => photo.id),
-    isBlocked: item.dependencyIds.some(id => failedIds.has(id)),
+    isBlocked: blockedIds.has(item.id),
   }));
 }

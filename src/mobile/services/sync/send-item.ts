@@ -1,15 +1,14 @@
 import {
   assessmentSchema,
+  DEVICE_TIME_HEADER,
   photoInputSchema,
   photoSchema,
   taskReceiptSchema,
   taskUpdateSchema,
+  type Assessment,
 } from '@standfast/domain';
 import type { z } from 'zod';
-import {
-  advancePreviousRatedAt,
-  type AttemptResult,
-} from '../../database/queue';
+import type { AttemptResult } from '../../database/queue';
 import type {
   AssessmentPayload,
   PhotoPayload,
@@ -17,6 +16,7 @@ import type {
   QueueItem,
 } from '../../database/queue-item';
 import { getErrorCode, isRejection } from '../api/request-errors';
+import type { RequestConfig } from '../api/send-request';
 import type { SessionResources } from '../auth/session-resources';
 import { getLocalPhotoPath } from '../photos/photo-files';
 import { resolveTaskConflict } from '../tasks/task-conflicts';
@@ -24,12 +24,20 @@ import { resolveTaskConflict } from '../tasks/task-conflicts';
 /** Enough for a 400 KB photo at 6 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 600_000;
 
-const CONFIRMED: AttemptResult = { status: 'confirmed', errorCode: null };
+export interface SendResult extends AttemptResult {
+  /** The server's record of a confirmed assessment. */
+  assessment?: Assessment;
+}
+
+const CONFIRMED: AttemptResult = {
+  status: 'confirmed',
+  errorCode: null,
+};
 
 async function uploadPhoto(
   { userId, device, apiClient }: SessionResources,
   photo: PhotoPayload,
-): Promise<AttemptResult> {
+): Promise<SendResult> {
   const path = getLocalPhotoPath(userId, photo.id);
   if ((await device.documentFiles.findFileUri(path)) === null) {
     return { status: 'failed', errorCode: 'photo_file_missing' };
@@ -56,26 +64,46 @@ async function uploadPhoto(
   return CONFIRMED;
 }
 
+/**
+ * After a restore, an assessment is sent with the time that the server first gave it.
+ * A second correction, by a clock that was reset since, could order a green after a red.
+ */
+function createAssessmentRequest({
+  confirmedCapturedAt,
+  ...input
+}: AssessmentPayload): Pick<RequestConfig, 'data' | 'headerOverrides'> {
+  if (confirmedCapturedAt === undefined) {
+    return { data: input };
+  }
+  return {
+    data: { ...input, capturedAt: confirmedCapturedAt },
+    headerOverrides: { [DEVICE_TIME_HEADER]: null },
+  };
+}
+
 async function postAssessment(
-  { apiClient, database }: SessionResources,
+  { apiClient }: SessionResources,
   payload: AssessmentPayload,
-): Promise<AttemptResult> {
+): Promise<SendResult> {
   const assessment = await apiClient.requestJson(
-    { method: 'POST', url: '/assessments', data: payload },
+    {
+      method: 'POST',
+      url: '/assessments',
+      ...createAssessmentRequest(payload),
+    },
     assessmentSchema,
   );
-  await advancePreviousRatedAt(database, assessment);
-  return CONFIRMED;
+  return { ...CONFIRMED, assessment };
 }
 
 function sendWrite(
   session: SessionResources,
   write: QueuedWrite,
-): Promise<AttemptResult> {
+): Promise<SendResult> {
   async function postPayload(
     url: string,
     responseSchema: z.ZodType,
-  ): Promise<AttemptResult> {
+  ): Promise<SendResult> {
     await session.apiClient.requestJson(
       { method: 'POST', url, data: write.payload },
       responseSchema,
@@ -106,7 +134,7 @@ function sendWrite(
 async function sendOrResolveConflict(
   session: SessionResources,
   item: QueueItem,
-): Promise<AttemptResult> {
+): Promise<SendResult> {
   try {
     return await sendWrite(session, item);
   } catch (error) {
@@ -122,7 +150,7 @@ async function sendOrResolveConflict(
 export function sendItem(
   session: SessionResources,
   item: QueueItem,
-): Promise<AttemptResult> {
+): Promise<SendResult> {
   return sendOrResolveConflict(session, item).catch((error: unknown) => ({
     status: isRejection(error) ? 'failed' : 'pending',
     errorCode: getErrorCode(error),

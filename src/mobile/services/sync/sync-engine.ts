@@ -1,15 +1,17 @@
 import type { Timestamp } from '@standfast/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getFeedState } from '../../database/feed-state';
-import { requeueItems } from '../../database/queue';
+import { resetRetryDelays } from '../../database/queue';
 import { getErrorCode, NETWORK_ERROR_CODE } from '../api/request-errors';
 import type { SessionResources } from '../auth/session-resources';
 import { displayNewNotifications } from '../notifications/display-notifications';
 import { sendReadMarks } from '../notifications/read-marks';
+import { createThumbnailPrefetch } from '../photos/thumbnail-prefetch';
 import { createCoalescingRunner } from './coalescing-runner';
 import { processQueue } from './process-queue';
 import { pullChanges, type DownloadProgress } from './pull-changes';
 import { deleteExpiredItems } from './queue-actions';
+import type { SendResult } from './send-item';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -54,6 +56,11 @@ export async function createSyncEngine(
   const photoRunner = createCoalescingRunner(signal =>
     uploadPhotos(signal).catch(storeError),
   );
+  const prefetchThumbnails = createThumbnailPrefetch(session);
+  const thumbnailRunner = createCoalescingRunner(signal =>
+    prefetchThumbnails(signal).catch(storeError),
+  );
+  const unrecordedResults = new Map<string, SendResult>();
   let unsubscribeFromConnectivity: (() => void) | undefined;
 
   function storeError(error: unknown): void {
@@ -65,11 +72,11 @@ export async function createSyncEngine(
     const { retryDelayMs } = await processQueue(session, {
       channel: 'records',
       signal,
-    });
+      unrecordedResults,
+    }).finally(() => void photoRunner.requestRun());
     recordRunner.scheduleRun(Math.min(retryDelayMs, POLL_INTERVAL_MS));
-    void photoRunner.requestRun();
 
-    await pullChanges(session, downloadProgress =>
+    const { requeuedCount } = await pullChanges(session, downloadProgress =>
       store.setState({ downloadProgress }),
     );
     await displayNewNotifications(session);
@@ -79,16 +86,18 @@ export async function createSyncEngine(
     const wasUnreachable = store.getState().errorCode === NETWORK_ERROR_CODE;
     const { lastSyncedAt } = await getFeedState(database);
     store.setState({ errorCode: null, lastSyncedAt });
-    if (wasUnreachable) {
+    if (wasUnreachable || requeuedCount > 0) {
       void forceSync();
     }
     await sendReadMarks(session);
+    void thumbnailRunner.requestRun();
   }
 
   async function uploadPhotos(signal: AbortSignal): Promise<void> {
     const { confirmedCount, retryDelayMs } = await processQueue(session, {
       channel: 'photos',
       signal,
+      unrecordedResults,
       onSend: uploadingPhotoId => store.setState({ uploadingPhotoId }),
     }).finally(() => store.setState({ uploadingPhotoId: null }));
 
@@ -101,7 +110,7 @@ export async function createSyncEngine(
   }
 
   async function forceSync(): Promise<void> {
-    await requeueItems(database, ['pending']).catch(storeError);
+    await resetRetryDelays(database).catch(storeError);
     await recordRunner.requestRun();
   }
 
@@ -122,7 +131,11 @@ export async function createSyncEngine(
     },
     async stop() {
       unsubscribeFromConnectivity?.();
-      await Promise.all([recordRunner.stop(), photoRunner.stop()]);
+      await Promise.all([
+        recordRunner.stop(),
+        photoRunner.stop(),
+        thumbnailRunner.stop(),
+      ]);
     },
     requestSync: recordRunner.requestRun,
     forceSync,

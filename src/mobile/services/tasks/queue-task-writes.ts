@@ -102,16 +102,17 @@ export function queueTransition(
 }
 
 export interface AssignmentRequest {
+  id?: string;
   task: Task;
   assigneeId: string | null;
 }
 
 export function queueAssignment(
   session: UserSession,
-  { task, assigneeId }: AssignmentRequest,
+  { id = createUuid(), task, assigneeId }: AssignmentRequest,
 ): Promise<void> {
   const payload = {
-    id: createUuid(),
+    id,
     taskId: task.id,
     revision: task.revision,
     assigneeId,

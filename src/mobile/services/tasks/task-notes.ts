@@ -2,6 +2,7 @@ import {
   canReadTask,
   hasPermission,
   listAvailableActions,
+  removeInvalidCharacters,
   type Task,
   type User,
 } from '@standfast/domain';
@@ -50,7 +51,8 @@ async function submitTaskNote(
   const { id: taskId, revision } =
     task && purpose === draft.purpose ? task : draft.task;
   const { id } = draft;
-  const text = draft.text.trim();
+  // A rejected note would block the task's later items, and could not be edited.
+  const text = removeInvalidCharacters(draft.text).trim();
   const now = session.device.clock.now();
 
   const writes = draft.photos.map((photo): QueuedWrite => ({

@@ -1,0 +1,71 @@
+import type { Assessment } from '@standfast/domain';
+import { sql } from 'kysely';
+import { UNATTEMPTED_COLUMNS } from './queue';
+import type { LocalDatabase } from './tables';
+
+// A confirmed item is retained, because a restore from a backup can remove it from the server.
+
+/** The `error_code` of a confirmed item that an earlier database generation stored. */
+const UNVERIFIED_CODE = 'cursor_generation_changed';
+
+/** The server marks a time as uncertain when it is over a year old. */
+const UNTRUSTED_TIMESTAMP = new Date(0).toISOString();
+
+/** Overlays every retained item again, until a complete pull shows whether the server has it. */
+export async function markItemsUnverified(
+  database: LocalDatabase,
+): Promise<void> {
+  await database
+    .updateTable('queue_items')
+    .set({ status: 'confirmed', error_code: UNVERIFIED_CODE })
+    .where('status', 'in', ['confirmed', 'replicated'])
+    .execute();
+}
+
+/** Requeues the unverified items that the complete replica lacks, and returns their count. */
+export async function requeueLostItems(
+  database: LocalDatabase,
+): Promise<number> {
+  const rows = await database
+    .updateTable('queue_items')
+    .set(UNATTEMPTED_COLUMNS)
+    .where('status', '=', 'confirmed')
+    .where('error_code', '=', UNVERIFIED_CODE)
+    .where('id', 'not in', database.selectFrom('assessments').select('id'))
+    .where('id', 'not in', database.selectFrom('task_updates').select('id'))
+    .where('id', 'not in', database.selectFrom('photos').select('id'))
+    .returning('id')
+    .execute();
+  return rows.length;
+}
+
+/** Ends the overlay of `itemIds` and of the unverified items, and returns their count. */
+export async function markItemsReplicated(
+  database: LocalDatabase,
+  itemIds: string[],
+): Promise<number> {
+  const rows = await database
+    .updateTable('queue_items')
+    .set({ status: 'replicated', error_code: null })
+    .where('status', '=', 'confirmed')
+    .where(eb => eb('id', 'in', itemIds).or('error_code', '=', UNVERIFIED_CODE))
+    .returning('id')
+    .execute();
+  return rows.length;
+}
+
+export async function storeConfirmedCapturedAt(
+  database: LocalDatabase,
+  { id, capturedAt, isTimeUncertain }: Assessment,
+): Promise<void> {
+  const confirmedCapturedAt = isTimeUncertain
+    ? UNTRUSTED_TIMESTAMP
+    : capturedAt;
+  await database
+    .updateTable('queue_items')
+    .set({
+      payload: sql`json_set(payload, '$.confirmedCapturedAt', ${confirmedCapturedAt})`,
+    })
+    .where('id', '=', id)
+    .execute();
+}
