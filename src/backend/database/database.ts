@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const LOCK_TIMEOUT_MS = 10_000;
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
 
@@ -37,6 +38,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     options: '-c TimeZone=UTC -c DateStyle=ISO',
     types: createTypeParsers(),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a host that restarted without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // A feed reader that waits for a stalled writer blocks all new writers.
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,

@@ -2,28 +2,21 @@ import type { ErrorResponse, Task } from '@standfast/domain';
 import type { NextFunction, Request, Response } from 'express';
 import { z, ZodError } from 'zod';
 import { ApiError, TaskConflictError } from '../api-error';
+import { isTransientError } from '../transient-error';
 
 /** What Express and its body parser throw for a malformed request. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-/**
- * A lost connection or a full disk, or the SQLSTATE of a connection failure (08),
- * a deadlock (40), exhausted resources (53), a lock timeout or a shutdown (57).
- */
-const transientErrorSchema = z.object({
-  code: z
-    .string()
-    .regex(/^(ECONNREFUSED|ECONNRESET|ENOSPC|55P03|(08|40|53|57)\w{3})$/),
-});
+/** A long list of invalid items must not produce a response that is larger than its request. */
+const MAX_FIELD_ERROR_COUNT = 20;
 
 function convertZodError(error: ZodError): ApiError {
   return ApiError.fromFields(
     'invalid_input',
     Object.fromEntries(
-      error.issues.map(issue => [
-        issue.path.join('.') || 'body',
-        issue.message,
-      ]),
+      error.issues
+        .slice(0, MAX_FIELD_ERROR_COUNT)
+        .map(issue => [issue.path.join('.') || 'body', issue.message]),
     ),
   );
 }
@@ -49,7 +42,7 @@ function convertToApiError(error: unknown): ApiError {
         })
       : ApiError.fromFields('invalid_input', { body: 'must be UTF-8 JSON' });
   }
-  return transientErrorSchema.safeParse(error).success
+  return isTransientError(error)
     ? new ApiError('service_unavailable', 'storage is unavailable; retry later')
     : new ApiError('internal_error', 'unexpected server error');
 }

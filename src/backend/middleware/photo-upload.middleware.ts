@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { MAX_PHOTO_BYTES } from '@standfast/domain';
 import type { RequestHandler } from 'express';
 import multer from 'multer';
@@ -7,7 +10,9 @@ const UPLOAD_LIMITS = {
   fileSize: MAX_PHOTO_BYTES,
   files: 1,
   fields: 20,
+  parts: 21,
   fieldSize: 1024,
+  fieldNestingDepth: 0,
 };
 
 function convertUploadError(error: Error): Error {
@@ -29,17 +34,29 @@ function convertUploadError(error: Error): Error {
 }
 
 /**
- * Streams the `file` part into `uploadDirectory`. On an error, multer deletes the
- * partial file and reads the rest of the body, so the client receives the response.
+ * Streams the `file` part into `uploadDirectory`. On an error, multer reads
+ * the rest of the body, so the client receives the response.
  */
 export function receivePhotoUpload(uploadDirectory: string): RequestHandler {
-  const parseMultipart = multer({
-    dest: uploadDirectory,
-    limits: UPLOAD_LIMITS,
-  }).single('file');
+  return async (request, response, next) => {
+    const fileName = randomUUID();
+    const parseMultipart = multer({
+      storage: multer.diskStorage({
+        destination: (_request, _file, callback) =>
+          callback(null, uploadDirectory),
+        filename: (_request, _file, callback) => callback(null, fileName),
+      }),
+      limits: UPLOAD_LIMITS,
+    }).single('file');
 
-  return (request, response, next) =>
-    parseMultipart(request, response, (error: unknown) => {
-      next(error instanceof Error ? convertUploadError(error) : error);
+    const error = await new Promise(resolve => {
+      void parseMultipart(request, response, resolve);
     });
+    if (error instanceof Error) {
+      // multer leaves the partial file when writing it fails, as on a full disk.
+      await rm(path.join(uploadDirectory, fileName), { force: true });
+      throw convertUploadError(error);
+    }
+    next();
+  };
 }

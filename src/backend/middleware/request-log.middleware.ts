@@ -1,6 +1,12 @@
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
+import { serializeError } from '../logger';
+
+/** A mail client that percent-encodes the `#` of an invite link moves its code into the path. */
+function redactPath(path: string): string {
+  return path.replace(/^\/invite.+/i, '/invite[Redacted]');
+}
 
 /** Logs one entry per request. Headers and bodies hold credentials and are left out. */
 export function logRequests(logger: Logger): RequestHandler {
@@ -8,7 +14,12 @@ export function logRequests(logger: Logger): RequestHandler {
     logger,
     wrapSerializers: false,
     serializers: {
-      req: ({ method, path, ip }: Request) => ({ method, path, ip }),
+      err: serializeError,
+      req: ({ method, path, ip }: Request) => ({
+        method,
+        path: redactPath(path),
+        ip,
+      }),
       res: ({ statusCode, locals }: Response) => ({
         statusCode,
         userId: locals.session?.user.id,

@@ -66,6 +66,19 @@ export async function createDiskPhotoStore(
     return path.join(originalDirectory, storageKey);
   }
 
+  async function writeDurably(
+    targetPath: string,
+    content: Buffer,
+  ): Promise<void> {
+    const temporaryPath = path.join(uploadDirectory, randomUUID());
+    try {
+      await fs.writeFile(temporaryPath, content);
+      await moveDurably(temporaryPath, targetPath);
+    } finally {
+      await deleteFile(temporaryPath);
+    }
+  }
+
   async function readThumbnail(storageKey: string): Promise<Buffer> {
     const thumbnailPath = path.join(thumbnailDirectory, storageKey);
     const cached = await fs.readFile(thumbnailPath).catch(ignoreMissingFile);
@@ -74,13 +87,8 @@ export async function createDiskPhotoStore(
     }
 
     const thumbnail = await createThumbnail(getOriginalPath(storageKey));
-    const temporaryPath = path.join(uploadDirectory, randomUUID());
-    try {
-      await fs.writeFile(temporaryPath, thumbnail);
-      await moveDurably(temporaryPath, thumbnailPath);
-    } finally {
-      await deleteFile(temporaryPath);
-    }
+    // On a full disk, the thumbnail is served without being cached.
+    await Promise.allSettled([writeDurably(thumbnailPath, thumbnail)]);
     return thumbnail;
   }
 

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../api-error';
 
@@ -6,16 +7,16 @@ const MAX_PIXEL_COUNT = 50_000_000;
 const THUMBNAIL_EDGE_PIXELS = 400;
 const VALIDATION_EDGE_PIXELS = 32;
 
-function openImage(imagePath: string): Sharp {
+function openImage(input: string | Buffer): Sharp {
   // The default, 'warning', rejects usable JPEG files from some phone cameras.
-  return sharp(imagePath, {
+  return sharp(input, {
     failOn: 'error',
     limitInputPixels: MAX_PIXEL_COUNT,
   });
 }
 
-async function decodeImage(imagePath: string): Promise<string | null> {
-  const image = openImage(imagePath);
+async function decodeImage(content: Buffer): Promise<string | null> {
+  const image = openImage(content);
   const { format } = await image.metadata();
   if (!IMAGE_FORMATS.includes(format)) {
     return null;
@@ -32,7 +33,9 @@ async function decodeImage(imagePath: string): Promise<string | null> {
 export async function validateImage(
   imagePath: string,
 ): Promise<{ format: string }> {
-  const format = await decodeImage(imagePath).catch(() => null);
+  // Read apart from decoding: a file system failure must stay a 5xx, which phones retry.
+  const content = await fs.readFile(imagePath);
+  const format = await decodeImage(content).catch(() => null);
   if (format === null) {
     throw ApiError.fromFields('invalid_image', {
       file: `must be a complete JPEG, PNG or WebP image of at most ${MAX_PIXEL_COUNT} pixels`,
