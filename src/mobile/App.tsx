@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +13,7 @@ import type { DeviceServices } from './device/device-services';
 import { createI18n } from './locales/i18n';
 import { LINKING_OPTIONS, NAVIGATION_THEME } from './navigation/options';
 import { SessionGate } from './navigation/SessionGate';
+import { RecoveryScreen } from './screens/access/RecoveryScreen';
 import { createSessionManager } from './services/auth/session-manager';
 import { runBackgroundSync } from './services/sync/background-sync';
 
@@ -40,12 +42,15 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
           <QueryClientProvider client={queryClient}>
             <SessionManagerContext value={sessionManager}>
               <StatusBar barStyle="light-content" />
-              <NavigationContainer
-                linking={LINKING_OPTIONS}
-                theme={NAVIGATION_THEME}
-              >
-                <SessionGate />
-              </NavigationContainer>
+              {/* The session lives above the boundary, so sync outlasts a render error. */}
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <NavigationContainer
+                  linking={LINKING_OPTIONS}
+                  theme={NAVIGATION_THEME}
+                >
+                  <SessionGate />
+                </NavigationContainer>
+              </ErrorBoundary>
               <ToastHost />
             </SessionManagerContext>
           </QueryClientProvider>

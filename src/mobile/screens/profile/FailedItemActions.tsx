@@ -7,9 +7,11 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useActiveEvents } from '../../hooks/account';
+import { useMissingReference } from '../../hooks/failed-items';
 import { useDiscardFailedItem, useRetryFailedItem } from '../../hooks/sync';
 import { useAppNavigation } from '../../navigation/routes';
 import type { QueueEntry } from '../../services/sync/queue-entries';
+import { FailedItemAssetSheet } from './FailedItemAssetSheet';
 
 export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +21,13 @@ export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
   const discardItem = useDiscardFailedItem();
   const discardSheet = useSheetState();
   const eventSheet = useSheetState();
-  const canMove =
+  const assetSheet = useSheetState();
+  const missingReference = useMissingReference(entry);
+  const canMoveToAsset =
+    entry.kind === 'assessment' && missingReference === 'asset';
+  const canMoveToEvent =
     entry.kind === 'assessment' &&
-    entry.errorCode === 'event_closed' &&
+    (entry.errorCode === 'event_closed' || missingReference === 'event') &&
     activeEvents.length > 0;
   const subject =
     entry.kind === 'assessment' || entry.kind === 'photo'
@@ -31,7 +37,26 @@ export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
 
   return (
     <ScreenFooter>
-      {canMove && (
+      {canMoveToAsset && (
+        <>
+          <Button
+            icon="office-building-marker-outline"
+            label={t('failedItem.moveToAsset.action')}
+            onPress={assetSheet.openSheet}
+          />
+          <FailedItemAssetSheet
+            state={assetSheet}
+            position={entry.payload}
+            onSelect={assetId =>
+              retryItem.mutate(
+                { kind: 'assessment', payload: { ...entry.payload, assetId } },
+                closeOnSuccess,
+              )
+            }
+          />
+        </>
+      )}
+      {canMoveToEvent && (
         <>
           <Button
             icon="calendar-arrow-right"
@@ -59,7 +84,7 @@ export function FailedItemActions({ entry }: { entry: QueueEntry }): ReactNode {
           onPress={discardSheet.openSheet}
         />
         <Button
-          variant={canMove ? 'secondary' : 'primary'}
+          variant={canMoveToAsset || canMoveToEvent ? 'secondary' : 'primary'}
           label={t('failedItem.retry')}
           isBusy={retryItem.isPending}
           onPress={() => retryItem.mutate(entry, closeOnSuccess)}

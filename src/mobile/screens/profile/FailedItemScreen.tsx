@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { RatingPill } from '../../components/ratings/RatingPill';
 import { useTerritoryCalendar } from '../../hooks/account';
+import { useMissingReference } from '../../hooks/failed-items';
 import { useQueueEntry } from '../../hooks/sync';
 import { describeErrorCode } from '../../locales/error-text';
 import {
@@ -22,7 +23,28 @@ import {
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { QueueEntry } from '../../services/sync/queue-entries';
 import { FailedItemActions } from './FailedItemActions';
+import { FailedItemFindings } from './FailedItemFindings';
 import { getEntryTitle } from './QueueEntryRow';
+
+function RejectionNotice({ entry }: { entry: QueueEntry }): ReactNode {
+  const { t } = useTranslation();
+  const missingReference = useMissingReference(entry);
+  if (entry.errorCode === null) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="red"
+      icon="cloud-alert-outline"
+      title={t('failedItem.title')}
+      message={
+        missingReference === null
+          ? describeErrorCode(t, entry.errorCode)
+          : t(`failedItem.missing.${missingReference}`)
+      }
+    />
+  );
+}
 
 function EntryContent({ entry }: { entry: QueueEntry }): ReactNode {
   const { t } = useTranslation();
@@ -49,10 +71,13 @@ function EntryContent({ entry }: { entry: QueueEntry }): ReactNode {
         </ListCard>
       );
     case 'assessment':
+      if (entry.assetName === null) {
+        return <FailedItemFindings payload={entry.payload} />;
+      }
       return (
         <ListCard>
           <ListRow
-            title={entry.assetName ?? t('assets.unknown')}
+            title={entry.assetName}
             subtitle={joinDetails(
               capitaliseText(
                 formatTimestamp(t, entry.payload.capturedAt, calendar),
@@ -88,14 +113,7 @@ export function FailedItemScreen({
             subtitle={entry.assetName ?? undefined}
           />
           <ScrollBody>
-            {entry.errorCode !== null && (
-              <Notice
-                tone="red"
-                icon="cloud-alert-outline"
-                title={t('failedItem.title')}
-                message={describeErrorCode(t, entry.errorCode)}
-              />
-            )}
+            <RejectionNotice entry={entry} />
             <Section title={t('failedItem.keptOnPhone')}>
               <EntryContent entry={entry} />
             </Section>
