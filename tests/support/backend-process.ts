@@ -41,8 +41,9 @@ export function spawnBackendProcess(
 export async function waitForServerUrl({
   output,
 }: BackendProcess): Promise<string> {
-  await vi.waitUntil(() => output.stdout.includes('server listening'), {
-    timeout: 20_000,
-  });
-  return JSON.parse(output.stdout).url;
+  const [line] = await vi.waitUntil(
+    () => /^.*"server listening"}$/m.exec(output.stdout),
+    { timeout: 20_000 },
+  );
+  return JSON.parse(line).url;
 }

@@ -97,6 +97,13 @@ export function createAssessmentRecord(
     isTimeUncertain: false,
     arrivedAfterClosing: false,
     syncedAt: TIMESTAMP,
+    elements: [],
+    estCost: null,
+    recommendedActions: [],
+    reviewedAt: null,
+    voidedAt: null,
+    voidedBy: null,
+    voidReason: null,
     ...fields,
   };
 }
