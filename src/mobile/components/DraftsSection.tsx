@@ -5,6 +5,7 @@ import { useDrafts } from '../hooks/assessments';
 import { useTaskDrafts } from '../hooks/tasks';
 import { formatTimestamp, joinDetails } from '../locales/formatters';
 import { useAppNavigation } from '../navigation/routes';
+import { ASSESSMENT_FORM_ROUTES } from './assessments/form-routes';
 import { IconTile } from './IconTile';
 import { ListCard } from './layout/ListCard';
 import { Section } from './layout/Section';
@@ -34,7 +35,10 @@ export function DraftsSection(): ReactNode {
               )}
               leading={<IconTile icon="pencil-outline" tone="violet" />}
               onPress={() =>
-                navigation.navigate('RapidAssessment', { assetId, eventId })
+                navigation.navigate(ASSESSMENT_FORM_ROUTES[type], {
+                  assetId,
+                  eventId,
+                })
               }
             />
           ),

@@ -1,4 +1,7 @@
 import type {
+  AssessmentType,
+  BuildingElement,
+  Condition,
   DamageLevel,
   Hazard,
   Position,
@@ -20,13 +23,20 @@ export interface LocalPhoto {
   height: number;
   byteCount: number;
   takenAt: Timestamp;
+  /** In a detailed assessment: the element that the photo shows. */
+  element?: BuildingElement;
+}
+
+export interface ElementDraft {
+  condition: Condition | null;
+  note: string;
 }
 
 export interface AssessmentDraft {
   /** Becomes the id of the assessment, so saving a draft twice queues it once. */
   id: string;
   assetId: string;
-  type: 'rapid';
+  type: AssessmentType;
   eventId: string;
   rating: Rating | null;
   damageLevel: DamageLevel | null;
@@ -35,8 +45,21 @@ export interface AssessmentDraft {
   note: string;
   position: CapturedPosition | null;
   photos: LocalPhoto[];
+  elements: Record<BuildingElement, ElementDraft>;
+  /** The estimated cost as typed, which may not be a valid amount. */
+  costText: string;
+  /** The text of each input, including the blank ones. */
+  recommendedActions: string[];
   /** The asset's hazards and restrictions that the assessor has been shown. */
   knownWarnings: Pick<SafetyStatus, 'hazards' | 'restrictions'>;
+}
+
+export interface DraftTarget extends Pick<
+  AssessmentDraft,
+  'assetId' | 'eventId'
+> {
+  /** Defaults to `rapid`. */
+  type?: AssessmentType;
 }
 
 export async function upsertDraft(

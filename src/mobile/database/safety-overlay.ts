@@ -19,12 +19,19 @@ export async function getSafetyOverlay(
     'assets',
     items.map(item => item.assetId),
   );
+  // After a lost response, an item is still queued while its record is in the replica.
+  const assessmentsById = await getRecordsById(
+    database,
+    'assessments',
+    items.map(item => item.id),
+  );
 
   const overlay: SafetyOverlay = {};
-  for (const { assetId, payload, status } of items) {
+  for (const { id, assetId, payload, status } of items) {
     const asset = assetsById.get(assetId);
     const isRejected = status === 'failed';
-    if (!asset || (isRejected && payload.rating === 'green')) {
+    const isVoided = Boolean(assessmentsById.get(id)?.voidedAt);
+    if (!asset || isVoided || (isRejected && payload.rating === 'green')) {
       continue;
     }
     // A rating that arrived after this assessment was saved may be the later one.

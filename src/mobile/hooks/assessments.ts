@@ -1,10 +1,35 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { listDrafts, type DraftSummary } from '../database/assessment-drafts';
+import type {
+  AssessmentType,
+  Asset,
+  VoidInput,
+  VoidResult,
+} from '@standfast/domain';
 import {
+  keepPreviousData,
+  useMutation,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSession } from '../contexts/SessionContext';
+import { listDrafts, type DraftSummary } from '../database/assessment-drafts';
+import type { AssessmentFilter } from '../database/assessment-filter';
+import {
+  countAssessments,
+  listAssessments,
+  listAssessorIds,
   listAssetAssessments,
+  type AssessmentCounts,
   type AssessmentEntry,
+  type ListedAssessment,
 } from '../database/assessments';
-import { useLocalQuery } from './local-queries';
+import {
+  previewVoid,
+  voidAssessment,
+  type VoidPreview,
+} from '../services/assessments/void-assessment';
+import { useTerritoryCalendar } from './account';
+import { useLocalPages, useLocalQuery } from './local-queries';
 
 export function useAssetAssessments(
   assetId: string,
@@ -29,12 +54,68 @@ export function useAssessment(
   );
 }
 
+export function useAssessmentPages(
+  filter: AssessmentFilter,
+): UseInfiniteQueryResult<ListedAssessment[]> {
+  const { utcOffsetMinutes } = useTerritoryCalendar();
+  return useLocalPages(
+    ['assessmentPages', filter, utcOffsetMinutes],
+    ({ database, userId }, range) =>
+      listAssessments(database, { filter, userId, utcOffsetMinutes }, range),
+  );
+}
+
+export function useAssessmentCounts(
+  filter: AssessmentFilter,
+): UseQueryResult<AssessmentCounts> {
+  const { utcOffsetMinutes } = useTerritoryCalendar();
+  return useLocalQuery(
+    ['assessmentCounts', filter, utcOffsetMinutes],
+    ({ database, userId }) =>
+      countAssessments(database, { filter, userId, utcOffsetMinutes }),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useAssessorIds(
+  eventId: string | undefined,
+): UseQueryResult<string[]> {
+  return useLocalQuery(['assessorIds', eventId], ({ database, userId }) =>
+    listAssessorIds(database, { filter: { eventId }, userId }),
+  );
+}
+
+export function useVoidPreview(
+  asset: Asset,
+  assessmentId: string,
+): UseQueryResult<VoidPreview> {
+  return useLocalQuery(
+    ['voidPreview', asset, assessmentId],
+    session => previewVoid(session, asset, assessmentId),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useVoidAssessment(
+  assessmentId: string,
+): UseMutationResult<VoidResult, Error, VoidInput> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: input => voidAssessment(session, assessmentId, input),
+  });
+}
+
 export function useDrafts(): UseQueryResult<DraftSummary[]> {
   return useLocalQuery(['drafts'], ({ database }) => listDrafts(database));
 }
 
+export function useDraftTypes(assetId: string): AssessmentType[] {
+  const { data: drafts = [] } = useDrafts();
+  return drafts
+    .filter(({ draft }) => draft.assetId === assetId)
+    .map(({ draft }) => draft.type);
+}
+
 export function useHasDraft(assetId: string): boolean {
-  return (
-    useDrafts().data?.some(({ draft }) => draft.assetId === assetId) ?? false
-  );
+  return useDraftTypes(assetId).length > 0;
 }

@@ -1,10 +1,16 @@
 import type { Asset } from '@standfast/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useStore } from 'zustand';
-import type { AssessmentDraft } from '../database/assessment-drafts';
+import type {
+  AssessmentDraft,
+  DraftTarget,
+  ElementDraft,
+} from '../database/assessment-drafts';
 import { describeIssue } from '../locales/error-text';
+import { formatCost } from '../locales/format-cost';
 import {
   openDraftEditor,
   type AssessmentEditor,
@@ -14,19 +20,59 @@ import {
   mergeWarnings,
   type Warnings,
 } from '../services/assessments/drafts';
-import { completeDraftSchema } from '../services/assessments/submit-assessment';
+import {
+  parseDraft,
+  type ParsedDraft,
+} from '../services/assessments/parse-draft';
 import type { DraftEditorState } from '../services/drafts/draft-editor';
 import { useEditorQuery } from './local-queries';
 
 export function useDraftEditor(
-  target: Pick<AssessmentDraft, 'assetId' | 'eventId'>,
+  target: Required<DraftTarget>,
 ): UseQueryResult<AssessmentEditor | null> {
-  return useEditorQuery(['assessment', target.assetId], session =>
+  return useEditorQuery(['assessment', target.assetId, target.type], session =>
     openDraftEditor(session, target),
   );
 }
 
-export type DraftErrors = Partial<Record<keyof AssessmentDraft, string[]>>;
+/** Messages by the path of the field in the result of `parseDraft`. */
+export type DraftErrors = Partial<
+  Record<
+    | keyof ParsedDraft
+    | `elements.${number}.${keyof ElementDraft}`
+    | `recommendedActions.${number}`,
+    string
+  >
+>;
+
+function describeCostIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'too_big') {
+    return t('assessment.cost.tooLarge', {
+      maximum: formatCost(Number(issue.maximum)),
+    });
+  }
+  return t(
+    issue.code === 'too_small'
+      ? 'assessment.cost.negative'
+      : 'assessment.cost.unreadable',
+  );
+}
+
+function findDraftErrors(
+  t: TFunction,
+  draft: AssessmentDraft,
+): DraftErrors | null {
+  const { error } = parseDraft(draft, issue =>
+    issue.path?.[0] === 'estCost'
+      ? describeCostIssue(t, issue)
+      : describeIssue(t, issue),
+  );
+  return error
+    ? Object.fromEntries(
+        error.issues.map(issue => [issue.path.join('.'), issue.message]),
+      )
+    : null;
+}
 
 interface DraftState extends DraftEditorState<AssessmentDraft> {
   /** Null when the draft is complete and valid. */
@@ -41,13 +87,10 @@ export function useDraftState(
 ): DraftState {
   const { t } = useTranslation();
   const state = useStore(editor.store);
-  const { error } = completeDraftSchema.safeParse(state.draft, {
-    error: issue => describeIssue(t, issue),
-  });
   const newWarnings = findNewWarnings(state.draft, asset);
   return {
     ...state,
-    errors: error ? z.flattenError(error).fieldErrors : null,
+    errors: findDraftErrors(t, state.draft),
     newWarnings,
     addNewWarnings() {
       if (newWarnings) {

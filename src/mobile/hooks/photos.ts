@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@standfast/domain';
+import type { BuildingElement, PhotoSize } from '@standfast/domain';
 import {
   useMutation,
   useQuery,
@@ -28,9 +28,16 @@ export function usePhotoUri(
   });
 }
 
+interface CaptureRequest {
+  source: PhotoSource;
+  element: BuildingElement | undefined;
+}
+
 export interface PhotoCapture {
-  startCapture: (source: PhotoSource) => void;
+  startCapture: (request: CaptureRequest) => void;
   isCapturing: boolean;
+  /** The `element` of the last request. */
+  element: BuildingElement | undefined;
   /** Why the last capture added fewer photos than the user intended. */
   problem: PhotoProblem | null;
 }
@@ -40,13 +47,18 @@ export function usePhotoCapture(
   onPhoto: (photo: LocalPhoto) => Promise<void>,
 ): PhotoCapture {
   const session = useSession();
-  const { mutate, isPending, data } = useMutation({
-    mutationFn: (source: PhotoSource) =>
-      capturePhotos(session, { source, maxCount, onPhoto }),
+  const { mutate, isPending, data, variables } = useMutation({
+    mutationFn: ({ source, element }: CaptureRequest) =>
+      capturePhotos(session, {
+        source,
+        maxCount,
+        onPhoto: photo => onPhoto({ ...photo, element }),
+      }),
   });
   return {
     startCapture: mutate,
     isCapturing: isPending,
+    element: variables?.element,
     problem: data ?? null,
   };
 }

@@ -16,6 +16,8 @@ interface NumberChoiceProps<Value> {
   value: Value | null;
   /** The option's accessibility label. */
   describeOption: (option: Value) => string;
+  /** A word to show under the number. */
+  getCaption?: (option: Value) => string;
   onChange: (value: Value) => void;
 }
 
@@ -24,32 +26,47 @@ export function NumberChoice<Value extends number>({
   options,
   value,
   describeOption,
+  getCaption,
   onChange,
 }: NumberChoiceProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
-      {options.map(option => (
-        <Touchable
-          key={option}
-          role="radio"
-          aria-label={describeOption(option)}
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[
-            inputStyles.box,
-            styles.option,
-            option === value && styles.selected,
-          ]}
-        >
-          <AppText
-            variant="row"
-            color={option === value ? colors.textOnDark : colors.text}
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+      {options.map(option => {
+        const color = option === value ? colors.textOnDark : colors.text;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-label={describeOption(option)}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[
+              inputStyles.box,
+              styles.option,
+              getCaption && styles.captioned,
+              option === value && styles.selected,
+            ]}
           >
-            {option}
-          </AppText>
-        </Touchable>
-      ))}
+            <AppText
+              variant="row"
+              color={color}
+              maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+            >
+              {option}
+            </AppText>
+            {getCaption && (
+              <AppText
+                variant="axis"
+                color={color}
+                isCentred
+                maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+              >
+                {getCaption(option)}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -61,6 +78,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  captioned: {
+    justifyContent: 'flex-start',
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xs,
   },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 });

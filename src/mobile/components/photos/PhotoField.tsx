@@ -1,3 +1,4 @@
+import type { BuildingElement } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import {
 import { useSession } from '../../contexts/SessionContext';
 import type { LocalPhoto } from '../../database/assessment-drafts';
 import type { PhotoCapture } from '../../hooks/photos';
+import { joinDetails } from '../../locales/formatters';
 import { AppText } from '../AppText';
 import { FormField } from '../forms/FormField';
 import { Icon } from '../Icon';
@@ -26,7 +28,10 @@ const SOURCES = [
 ] as const;
 
 interface PhotoFieldProps {
+  /** All the photos of the form, which share `maxCount` and `capture`. */
   photos: LocalPhoto[];
+  /** Limits the field to the photos of one element. */
+  element?: BuildingElement;
   maxCount: number;
   capture: PhotoCapture;
   error?: string;
@@ -35,6 +40,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({
   photos,
+  element,
   maxCount,
   capture,
   error,
@@ -42,7 +48,10 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const { openSettings } = useSession().device;
-  const { startCapture, isCapturing, problem } = capture;
+  const { startCapture, isCapturing } = capture;
+  const isCaptureTarget = capture.element === element;
+  const problem = isCaptureTarget ? capture.problem : null;
+  const fieldPhotos = photos.filter(photo => photo.element === element);
   const sheet = useSheetState();
   const [selectedPhoto, setSelectedPhoto] = useState<LocalPhoto>();
 
@@ -50,13 +59,16 @@ export function PhotoField({
     <FormField
       label={t('photos.title')}
       error={error}
-      hint={t('photos.countOfMax', { photoCount: photos.length, maxCount })}
+      hint={t(element ? 'photos.countOfSharedMax' : 'photos.countOfMax', {
+        photoCount: photos.length,
+        maxCount,
+      })}
     >
       <PhotoGrid
-        photos={photos}
+        photos={fieldPhotos}
         columnCount={4}
         onPressPhoto={index => {
-          setSelectedPhoto(photos[index]);
+          setSelectedPhoto(fieldPhotos[index]);
           sheet.openSheet();
         }}
       >
@@ -64,8 +76,15 @@ export function PhotoField({
           SOURCES.map(({ source, icon }) => (
             <Touchable
               key={source}
+              aria-label={
+                element &&
+                joinDetails(
+                  t(`photos.${source}`),
+                  t(`elements.${element}.label`),
+                )
+              }
               disabled={isCapturing}
-              onPress={() => startCapture(source)}
+              onPress={() => startCapture({ source, element })}
               style={styles.sourceTile}
             >
               <Icon name={icon} color={colors.primary} size="lg" />
@@ -78,7 +97,7 @@ export function PhotoField({
               </AppText>
             </Touchable>
           ))}
-        {isCapturing && (
+        {isCapturing && isCaptureTarget && (
           <View style={styles.sourceTile}>
             <ActivityIndicator
               aria-label={t('photos.adding')}

@@ -1,39 +1,64 @@
-import {
-  getDistanceMetres,
-  isAccuracyPoor,
-  isFarFromAsset,
-  type Asset,
-} from '@standfast/domain';
+import type { Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { AssetLoader } from '../../components/assets/AssetLoader';
-import { DetailRow } from '../../components/DetailRow';
-import { IconTile } from '../../components/IconTile';
 import { Card } from '../../components/layout/Card';
-import { ListCard } from '../../components/layout/ListCard';
-import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RatingBanner } from '../../components/ratings/RatingBanner';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
+import { MenuButton } from '../../components/sheets/MenuButton';
 import { getSyncFlags } from '../../components/sync-flags';
 import type { AssessmentEntry } from '../../database/assessments';
-import { useEvent, useTerritoryCalendar } from '../../hooks/account';
-import { useAssessment } from '../../hooks/assessments';
+import { useTerritoryCalendar } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';
-import {
-  formatDistance,
-  formatTimestamp,
-  joinDetails,
-} from '../../locales/formatters';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import type { ScreenProps } from '../../navigation/routes';
+import { AssessmentDetailsSection } from './AssessmentDetailsSection';
+import { AssessmentLoader } from './AssessmentLoader';
+import { ElementFindingsSection } from './ElementFindingsSection';
 import { OutdatedRatingNotice } from './OutdatedRatingNotice';
+import { RepairsSection } from './RepairsSection';
+import { useVoidMenuItem } from './useVoidMenuItem';
+import { VoidedBanner } from './VoidedBanner';
+
+function AssessmentBanner({
+  assessment,
+}: {
+  assessment: AssessmentEntry;
+}): ReactNode {
+  const { t } = useTranslation();
+  const calendar = useTerritoryCalendar();
+  const { rating, assessorId, capturedAt, voidedAt, voidedBy, voidReason } =
+    assessment;
+  const details = joinDetails(
+    useUserName(assessorId),
+    formatTimestamp(t, capturedAt, calendar),
+  );
+
+  if (voidedAt === null) {
+    return <RatingBanner rating={rating} details={details} />;
+  }
+  return (
+    <>
+      <VoidedBanner
+        voidedAt={voidedAt}
+        voidedBy={voidedBy}
+        voidReason={voidReason}
+      />
+      <Notice
+        tone="grey"
+        icon="clipboard-off-outline"
+        title={t('voiding.wasRated', { rating: t(`ratings.${rating}.label`) })}
+        message={details}
+      />
+    </>
+  );
+}
 
 function AssessmentDetail({
   asset,
@@ -43,36 +68,30 @@ function AssessmentDetail({
   assessment: AssessmentEntry;
 }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const calendar = useTerritoryCalendar();
-  const event = useEvent(assessment.eventId);
-  const assessorName = useUserName(assessment.assessorId);
-  const { photos, note, lat, lng, accuracyMetres } = assessment;
-  const isPositionDoubtful =
-    isAccuracyPoor(accuracyMetres) || isFarFromAsset(assessment, asset);
+  const voidMenuItem = useVoidMenuItem(assessment);
+  const { type, hazards, restrictions, note } = assessment;
+  const title = t(`assessment.types.${type}.label`);
+  const generalPhotos = assessment.photos.filter(
+    photo => photo.element === null,
+  );
 
   return (
     <Screen>
       <ScreenHeader
-        title={t(`assessment.types.${assessment.type}.label`)}
+        title={title}
         subtitle={asset.name}
+        trailing={
+          voidMenuItem && <MenuButton title={title} items={[voidMenuItem]} />
+        }
       />
       <SyncingScrollBody>
-        <OutdatedRatingNotice asset={asset} rating={assessment.rating} />
-        <RatingBanner
-          rating={assessment.rating}
-          details={joinDetails(
-            assessorName,
-            formatTimestamp(t, assessment.capturedAt, calendar),
-          )}
-        />
-        <SiteWarnings
-          hazards={assessment.hazards}
-          restrictions={assessment.restrictions}
-        />
+        <OutdatedRatingNotice asset={asset} assessment={assessment} />
+        <AssessmentBanner assessment={assessment} />
+        <SiteWarnings hazards={hazards} restrictions={restrictions} />
         {getSyncFlags(t, assessment).map(({ label, explanation, ...style }) => (
           <Notice key={label} {...style} title={label} message={explanation} />
         ))}
+        <RepairsSection assessment={assessment} />
         {note !== '' && (
           <Section title={t('assessment.note')}>
             <Card>
@@ -80,52 +99,22 @@ function AssessmentDetail({
             </Card>
           </Section>
         )}
-        {photos.length > 0 && (
+        {type === 'detailed' && (
+          <ElementFindingsSection
+            assessment={assessment}
+            assetName={asset.name}
+          />
+        )}
+        {generalPhotos.length > 0 && (
           <Section title={t('photos.title')}>
-            <PhotoGallery title={asset.name} photos={photos} columnCount={3} />
+            <PhotoGallery
+              title={asset.name}
+              photos={generalPhotos}
+              columnCount={3}
+            />
           </Section>
         )}
-        <Section title={t('common.details')}>
-          <ListCard>
-            <DetailRow
-              label={t('assessment.damageLevel')}
-              value={t(`damageLevels.${assessment.damageLevel}.label`)}
-            />
-            {assessment.hazards.length === 0 && (
-              <DetailRow
-                label={t('assessment.hazards')}
-                value={t('assessment.noHazards')}
-              />
-            )}
-            {event && (
-              <DetailRow label={t('events.event')} value={event.name} />
-            )}
-            <ListRow
-              title={t('assessment.distanceFromAsset', {
-                distance: formatDistance(getDistanceMetres(asset, assessment)),
-              })}
-              subtitle={
-                accuracyMetres === null
-                  ? t('assessment.position.byHand')
-                  : t('assessment.gpsAccuracy', {
-                      distance: formatDistance(accuracyMetres),
-                    })
-              }
-              leading={
-                <IconTile
-                  icon="crosshairs-gps"
-                  tone={isPositionDoubtful ? 'yellow' : 'blue'}
-                />
-              }
-              onPress={() =>
-                navigation.navigate('AssetLocation', {
-                  assetId: asset.id,
-                  recordedPosition: { lat, lng },
-                })
-              }
-            />
-          </ListCard>
-        </Section>
+        <AssessmentDetailsSection asset={asset} assessment={assessment} />
       </SyncingScrollBody>
     </Screen>
   );
@@ -134,16 +123,11 @@ function AssessmentDetail({
 export function AssessmentDetailScreen({
   route,
 }: ScreenProps<'AssessmentDetail'>): ReactNode {
-  const { t } = useTranslation();
-  const { assetId, assessmentId } = route.params;
-  const assessmentQuery = useAssessment(assetId, assessmentId);
   return (
-    <RecordLoader title={t('assessment.title')} query={assessmentQuery}>
-      {assessment => (
-        <AssetLoader assetId={assetId}>
-          {asset => <AssessmentDetail asset={asset} assessment={assessment} />}
-        </AssetLoader>
+    <AssessmentLoader {...route.params}>
+      {(assessment, asset) => (
+        <AssessmentDetail asset={asset} assessment={assessment} />
       )}
-    </RecordLoader>
+    </AssessmentLoader>
   );
 }

@@ -7,29 +7,22 @@ import { NumberChoice } from '../../components/forms/NumberChoice';
 import { TextField } from '../../components/forms/TextField';
 import { WrappingRow } from '../../components/layout/WrappingRow';
 import { toggleValue } from '../../components/toggle-value';
-import type { AssessmentDraft } from '../../database/assessment-drafts';
-import type { DraftErrors } from '../../hooks/draft-editor';
+import type { DraftFieldProps } from './AssessmentFormScreen';
 import { RatingField } from './RatingField';
-
-interface FindingsFieldsProps {
-  draft: AssessmentDraft;
-  errors: DraftErrors;
-  onChange: (changes: Partial<AssessmentDraft>) => void;
-}
 
 /** The rating, entry restrictions, damage level and hazards. */
 export function FindingsFields({
   draft,
   errors,
   onChange,
-}: FindingsFieldsProps): ReactNode {
+}: DraftFieldProps): ReactNode {
   const { t } = useTranslation();
   const { rating, damageLevel, hazards } = draft;
   return (
     <>
       <RatingField
         value={rating}
-        error={errors.rating?.[0]}
+        error={errors.rating}
         onChange={value => onChange({ rating: value })}
       />
       <FormField
@@ -39,7 +32,7 @@ export function FindingsFields({
             ? t('assessment.damageScale')
             : t(`damageLevels.${damageLevel}.label`)
         }
-        error={errors.damageLevel?.[0]}
+        error={errors.damageLevel}
       >
         <NumberChoice
           label={t('assessment.damageLevel')}
@@ -56,7 +49,7 @@ export function FindingsFields({
           placeholder={t('assessment.restrictionsExample')}
           multiline
           value={draft.restrictions}
-          error={errors.restrictions?.[0]}
+          error={errors.restrictions}
           onChangeText={restrictions => onChange({ restrictions })}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Asset, Rating } from '@standfast/domain';
+import type { Assessment, Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
@@ -6,18 +6,18 @@ import { RATING_ICONS } from '../../config/icons';
 import { RATING_TONES } from '../../config/theme';
 import { useCurrentRating } from '../../hooks/assets';
 
-/** Prevents an earlier assessment's `rating` from being read as the asset's state today. */
+/** Prevents an earlier or voided assessment's rating from being read as the asset's state today. */
 export function OutdatedRatingNotice({
   asset,
-  rating,
+  assessment,
 }: {
   asset: Asset;
-  rating: Rating;
+  assessment: Pick<Assessment, 'rating' | 'voidedAt'>;
 }): ReactNode {
   const { t } = useTranslation();
   const { rating: currentRating, label } = useCurrentRating(asset);
 
-  if (currentRating === rating) {
+  if (currentRating === assessment.rating && assessment.voidedAt === null) {
     return null;
   }
   return (

@@ -2,6 +2,7 @@ import {
   getDistanceMetres,
   isAccuracyPoor,
   isFarFromAsset,
+  type AssessmentType,
   type Asset,
 } from '@standfast/domain';
 import type { TFunction } from 'i18next';
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ASSESSMENT_FORM_ROUTES } from '../../components/assessments/form-routes';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
 import { colors, spacing, tones } from '../../config/theme';
@@ -19,6 +21,7 @@ import { useAppNavigation } from '../../navigation/routes';
 
 interface PositionStatusProps {
   asset: Asset;
+  assessmentType: AssessmentType;
   position: CapturedPosition | null;
   locationStatus: LocationRequest['status'];
 }
@@ -58,7 +61,7 @@ function describePosition(
 export function PositionStatus(props: PositionStatusProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { asset, position } = props;
+  const { asset, assessmentType, position } = props;
   const { text, isWarning } = describePosition(t, props);
   const { lat, lng } = position ?? asset;
 
@@ -85,7 +88,7 @@ export function PositionStatus(props: PositionStatusProps): ReactNode {
         )}
         onPress={() =>
           navigation.navigate('PinPicker', {
-            returnTo: 'RapidAssessment',
+            returnTo: ASSESSMENT_FORM_ROUTES[assessmentType],
             initialPosition: { lat, lng },
             assetId: asset.id,
           })

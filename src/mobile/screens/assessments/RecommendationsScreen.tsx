@@ -1,5 +1,77 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useSheetState } from '../../components/sheets/useSheetState';
+import { SyncNotice } from '../../components/SyncNotice';
+import { spacing } from '../../config/theme';
+import type { PendingReview } from '../../database/recommendations';
+import {
+  useMarkReviewed,
+  usePendingReviewPages,
+  usePendingReviewSummary,
+} from '../../hooks/recommendations';
+import { PendingReviewCard } from './PendingReviewCard';
 
 export function RecommendationsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const pagesQuery = usePendingReviewPages();
+  const summary = usePendingReviewSummary();
+  const markReviewed = useMarkReviewed();
+  const finishSheet = useSheetState();
+  const [selectedReview, setSelectedReview] = useState<PendingReview>();
+
+  function confirmFinish(review: PendingReview): void {
+    setSelectedReview(review);
+    finishSheet.openSheet();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('recommendations.title')} subtitle={summary} />
+      <View style={styles.list}>
+        <PagedList
+          query={pagesQuery}
+          hasSeparateCards
+          renderRow={review => (
+            <PendingReviewCard
+              review={review}
+              isFinishing={
+                markReviewed.isPending && markReviewed.variables === review.id
+              }
+              onFinish={() => confirmFinish(review)}
+            />
+          )}
+          notices={<SyncNotice concern="lastSync" />}
+          emptyState={
+            <EmptyState
+              icon="clipboard-check-outline"
+              title={t('recommendations.empty.title')}
+              message={t('recommendations.empty.message')}
+            />
+          }
+        />
+      </View>
+      {selectedReview && (
+        <ConfirmSheet
+          state={finishSheet}
+          title={t('recommendations.review.title')}
+          message={t('recommendations.review.message', {
+            count: selectedReview.pendingActionCount,
+            assetName: selectedReview.assetName,
+          })}
+          confirmLabel={t('recommendations.review.confirm')}
+          onConfirm={() => markReviewed.mutate(selectedReview.id)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1, paddingTop: spacing.lg },
+});

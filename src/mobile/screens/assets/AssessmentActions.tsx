@@ -1,18 +1,27 @@
-import type { Asset } from '@standfast/domain';
+import type { AssessmentType, Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ASSESSMENT_FORM_ROUTES } from '../../components/assessments/form-routes';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
-import { useHasDraft } from '../../hooks/assessments';
+import { useDraftTypes } from '../../hooks/assessments';
 import { useAppNavigation } from '../../navigation/routes';
+
+const BUTTONS = [
+  { type: 'detailed', variant: 'secondary' },
+  { type: 'rapid', variant: 'primary' },
+] as const;
 
 export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { selectedEvent } = useAccount();
-  const hasDraft = useHasDraft(asset.id);
+  const draftTypes = useDraftTypes(asset.id);
 
   function getDisabledReason(): string | null {
     if (asset.archived) {
@@ -26,9 +35,9 @@ export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
       : null;
   }
 
-  function openForm(): void {
+  function openForm(type: AssessmentType): void {
     if (selectedEvent) {
-      navigation.navigate('RapidAssessment', {
+      navigation.navigate(ASSESSMENT_FORM_ROUTES[type], {
         assetId: asset.id,
         eventId: selectedEvent.id,
       });
@@ -43,14 +52,26 @@ export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
           {disabledReason}
         </AppText>
       )}
-      <Button
-        icon={hasDraft ? 'pencil-outline' : 'clipboard-edit-outline'}
-        label={t(
-          hasDraft ? 'drafts.continue.rapid' : 'assessment.types.rapid.label',
-        )}
-        isDisabled={disabledReason !== null}
-        onPress={openForm}
-      />
+      <ButtonRow>
+        {BUTTONS.map(({ type, variant }) => (
+          <Button
+            key={type}
+            variant={variant}
+            label={t(
+              draftTypes.includes(type)
+                ? `drafts.continue.${type}`
+                : `assessment.types.${type}.label`,
+            )}
+            isDisabled={disabledReason !== null}
+            onPress={() => openForm(type)}
+            style={styles.button}
+          />
+        ))}
+      </ButtonRow>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.xs },
+});

@@ -15,7 +15,9 @@ export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
   const { latestRating, ratedAt } = asset;
   const source = useAssetAssessments(asset.id).data?.find(
     assessment =>
-      assessment.capturedAt === ratedAt && assessment.rating === latestRating,
+      assessment.voidedAt === null &&
+      assessment.capturedAt === ratedAt &&
+      assessment.rating === latestRating,
   );
   const assessorName = useUserName(source?.assessorId ?? null);
 

@@ -68,6 +68,9 @@ export function QueueEntryRow({
       title={getEntryTitle(t, entry)}
       subtitle={joinDetails(
         entry.task?.title ?? entry.assetName,
+        isPhoto &&
+          entry.payload.element &&
+          t(`elements.${entry.payload.element}.label`),
         isPhoto && formatFileSize(entry.payload.byteCount),
       )}
       leading={

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FormField } from '../../components/forms/FormField';
@@ -22,8 +22,15 @@ export function AttachedPhotosField({
 }: AttachedPhotosFieldProps): ReactNode {
   const { t } = useTranslation();
   const { data: assessments = [] } = useAssetAssessments(assetId);
+  const [initialPhotoIds] = useState(photoIds);
+  // A voided assessment's photo is listed only if it is already attached, so that it can be removed.
   const photos = assessments
-    .flatMap(assessment => assessment.photos)
+    .flatMap(assessment =>
+      assessment.photos.filter(
+        photo =>
+          assessment.voidedAt === null || initialPhotoIds.includes(photo.id),
+      ),
+    )
     .filter(photo => photo.syncStatus === 'replicated');
 
   if (photos.length === 0) {

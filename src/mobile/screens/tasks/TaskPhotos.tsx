@@ -44,7 +44,8 @@ export function TaskPhotos({ task }: { task: Task }): ReactNode {
 
   if (task.status === 'completed' || task.status === 'verified') {
     const illustrated = assessments.filter(
-      assessment => assessment.photos.length > 0,
+      assessment =>
+        assessment.voidedAt === null && assessment.photos.length > 0,
     );
     const source =
       illustrated.find(

@@ -4,6 +4,7 @@ import {
   upsertDraft,
   type AssessmentDraft,
   type CapturedPosition,
+  type DraftTarget,
 } from '../../database/assessment-drafts';
 import { findAsset } from '../../database/assets';
 import type { UserSession } from '../auth/user-session';
@@ -17,19 +18,17 @@ export interface AssessmentEditor extends DraftEditor<AssessmentDraft> {
 }
 
 /**
- * Resumes the asset's stored draft, or starts one under `eventId`.
+ * Resumes the asset's stored draft of `type`, or starts one under `eventId`.
  * Returns null when the replica has no such asset.
  */
 export async function openDraftEditor(
   session: UserSession,
-  { assetId, eventId }: Pick<AssessmentDraft, 'assetId' | 'eventId'>,
+  { assetId, eventId, type = 'rapid' }: DraftTarget,
 ): Promise<AssessmentEditor | null> {
-  const storedDraft = await findDraft(session.database, {
-    assetId,
-    type: 'rapid',
-  });
+  const storedDraft = await findDraft(session.database, { assetId, type });
   const asset = await findAsset(session.database, assetId);
-  const initialDraft = storedDraft ?? (asset && createDraft(asset, eventId));
+  const initialDraft =
+    storedDraft ?? (asset && createDraft(asset, eventId, type));
   if (!initialDraft) {
     return null;
   }

@@ -15,7 +15,7 @@ const asset = createAssetRecord({
   hazards: ['roofDamage'],
   restrictions: 'Keep out of the hall.',
 });
-const draft = createDraft(asset, createEventRecord().id);
+const draft = createDraft(asset, createEventRecord().id, 'rapid');
 const newWarnings: Warnings = {
   hazards: ['liveWires'],
   restrictions: 'Stay off the oval.',

@@ -1,18 +1,24 @@
-import type { Asset, SafetyStatus } from '@standfast/domain';
+import type { AssessmentType, Asset, SafetyStatus } from '@standfast/domain';
 import { v4 as createUuid } from 'uuid';
-import type { AssessmentDraft } from '../../database/assessment-drafts';
+import type {
+  AssessmentDraft,
+  ElementDraft,
+} from '../../database/assessment-drafts';
 
 export type Warnings = AssessmentDraft['knownWarnings'];
+
+const UNINSPECTED_ELEMENT: ElementDraft = { condition: null, note: '' };
 
 /** Starts from the asset's hazards and restrictions, so that none is dropped unnoticed. */
 export function createDraft(
   { id, hazards, restrictions }: Asset,
   eventId: string,
+  type: AssessmentType,
 ): AssessmentDraft {
   return {
     id: createUuid(),
     assetId: id,
-    type: 'rapid',
+    type,
     eventId,
     rating: null,
     damageLevel: null,
@@ -21,6 +27,15 @@ export function createDraft(
     note: '',
     position: null,
     photos: [],
+    elements: {
+      structure: UNINSPECTED_ELEMENT,
+      roof: UNINSPECTED_ELEMENT,
+      walls: UNINSPECTED_ELEMENT,
+      services: UNINSPECTED_ELEMENT,
+      access: UNINSPECTED_ELEMENT,
+    },
+    costText: '',
+    recommendedActions: [],
     knownWarnings: { hazards, restrictions },
   };
 }

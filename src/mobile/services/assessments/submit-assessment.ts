@@ -1,9 +1,4 @@
-import {
-  findingsSchema,
-  positionSchema,
-  type Timestamp,
-} from '@standfast/domain';
-import { z } from 'zod';
+import type { Timestamp } from '@standfast/domain';
 import {
   deleteDraft,
   type AssessmentDraft,
@@ -13,11 +8,7 @@ import type { NewQueueItem } from '../../database/queue-item';
 import { findRecord } from '../../database/replica';
 import type { LocalDatabase } from '../../database/tables';
 import type { UserSession } from '../auth/user-session';
-
-/** The fields that a draft needs before it can be submitted. */
-export const completeDraftSchema = findingsSchema.extend({
-  position: positionSchema.extend({ accuracyMetres: z.number().nullable() }),
-});
+import { parseDraft } from './parse-draft';
 
 /** Keeps this phone's assessments of one asset in order, even if its clock was set back. */
 async function getCaptureTime(
@@ -42,7 +33,11 @@ export async function submitAssessment(
   draft: AssessmentDraft,
 ): Promise<void> {
   const { id, assetId, eventId, type } = draft;
-  const { position, ...findings } = completeDraftSchema.parse(draft);
+  const { data, error } = parseDraft(draft);
+  if (error) {
+    throw error;
+  }
+  const { position, ...findings } = data;
 
   const photoItems = draft.photos.map((photo): NewQueueItem => ({
     kind: 'photo',
@@ -52,7 +47,7 @@ export async function submitAssessment(
       ownerId: id,
       lat: position.lat,
       lng: position.lng,
-      element: null,
+      element: photo.element ?? null,
       revision: null,
       taskUpdateId: null,
       authorContractorId: null,
@@ -70,9 +65,6 @@ export async function submitAssessment(
       type,
       ...findings,
       ...position,
-      elements: [],
-      estCost: null,
-      recommendedActions: [],
       restrictions: findings.rating === 'green' ? '' : findings.restrictions,
       capturedAt: await getCaptureTime(
         transaction,

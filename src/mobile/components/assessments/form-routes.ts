@@ -1,0 +1,7 @@
+import type { AssessmentType } from '@standfast/domain';
+import type { MainStackParams } from '../../navigation/routes';
+
+export const ASSESSMENT_FORM_ROUTES = {
+  rapid: 'RapidAssessment',
+  detailed: 'DetailedAssessment',
+} as const satisfies Record<AssessmentType, keyof MainStackParams>;

@@ -1,0 +1,84 @@
+import { RATINGS, type Assessment, type Task } from '@standfast/domain';
+import { sql } from 'kysely';
+import type { LocalDatabase, PageRange } from './tables';
+import { getTaskOverlay } from './task-overlay';
+import { buildValueIndex } from './tasks';
+
+/** The assessments that are neither reviewed nor voided, and have an action without a task. */
+const PENDING_REVIEWS = sql`
+  select * from (
+    select id, asset_id, rating, captured_at, record,
+      json_array_length(record, '$.recommendedActions') - (
+        select count(source_action_index) from tasks
+        where tasks.asset_id = assessments.asset_id and source_assessment_id = assessments.id
+      ) as action_count
+    from assessments
+    where type = 'detailed' and voided_at is null and record ->> '$.reviewedAt' is null
+  )
+  where action_count > 0`;
+
+export interface PendingReview extends Assessment {
+  assetName: string;
+  /** The tasks that were made from the assessment. */
+  tasks: Task[];
+  pendingActionCount: number;
+}
+
+/** Includes a red rating's urgent task, which has no `sourceActionIndex`. */
+export async function listAssessmentTasks(
+  database: LocalDatabase,
+  assessmentIds: string[],
+): Promise<Task[]> {
+  const rows = await database
+    .selectFrom('tasks')
+    .select('record')
+    .where('source_assessment_id', 'in', assessmentIds)
+    .execute();
+  const overlay = await getTaskOverlay(database);
+  return rows
+    .map(row => JSON.parse(row.record) as Task)
+    .map(task => overlay[task.id] ?? task);
+}
+
+/** The most severe rating first, then the oldest. */
+export async function listPendingReviews(
+  database: LocalDatabase,
+  { offset, limit }: PageRange,
+): Promise<PendingReview[]> {
+  const { rows } = await sql<{
+    id: string;
+    record: string;
+    action_count: number;
+    name: string | null;
+  }>`
+    select review.id, review.record, action_count, assets.name
+    from (${PENDING_REVIEWS}) as review left join assets on assets.id = asset_id
+    order by ${buildValueIndex(sql`rating`, RATINGS)} desc, captured_at, review.id
+    limit ${limit} offset ${offset}
+  `.execute(database);
+  const tasks = await listAssessmentTasks(
+    database,
+    rows.map(row => row.id),
+  );
+  return rows.map(row => ({
+    ...(JSON.parse(row.record) as Assessment),
+    assetName: row.name ?? '',
+    tasks: tasks.filter(task => task.sourceAssessmentId === row.id),
+    pendingActionCount: row.action_count,
+  }));
+}
+
+export interface PendingReviewCounts {
+  assessmentCount: number;
+  actionCount: number;
+}
+
+export async function countPendingReviews(
+  database: LocalDatabase,
+): Promise<PendingReviewCounts> {
+  const { rows } = await sql<PendingReviewCounts>`
+    select count(*) as assessmentCount, coalesce(sum(action_count), 0) as actionCount
+    from (${PENDING_REVIEWS})
+  `.execute(database);
+  return rows[0] ?? { assessmentCount: 0, actionCount: 0 };
+}
