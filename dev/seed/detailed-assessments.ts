@@ -187,8 +187,11 @@ async function seedCycloneVisits(
     await convertFirstAction(context, assessment);
   }
   await reviewAssessments(context, assessments.slice(-REVIEWED_COUNT));
-  if (plans[0]) {
-    await seedVoidedAssessment(context, cyclone, plans[0]);
+  const [latestPlan] = plans.toSorted((first, second) =>
+    second.capturedAt.localeCompare(first.capturedAt),
+  );
+  if (latestPlan) {
+    await seedVoidedAssessment(context, cyclone, latestPlan);
   }
 }
 

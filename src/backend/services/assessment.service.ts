@@ -4,6 +4,7 @@ import {
   isCapturedAfterClosing,
   type Assessment,
   type AssessmentInput,
+  type ElementFinding,
   type RequestTimes,
   type Timestamp,
   type User,
@@ -37,6 +38,16 @@ export async function getAssessment(
   id: string,
 ): Promise<Assessment> {
   return requireVisibleAssessment(actor, await findAssessment(database, id));
+}
+
+/** jsonb rejects an unpaired surrogate. Encoding as UTF-8 replaces it, as happens in a text column. */
+function serialiseElements(elements: ElementFinding[]): string {
+  return JSON.stringify(
+    elements.map(finding => ({
+      ...finding,
+      note: Buffer.from(finding.note).toString(),
+    })),
+  );
 }
 
 /** The caller holds the asset's lock. */
@@ -86,7 +97,7 @@ export function createAssessment(
       const record = await insertAssessment(transaction, {
         ...input,
         hazards: [...new Set(input.hazards)],
-        elements: JSON.stringify(input.elements),
+        elements: serialiseElements(input.elements),
         assessorId: actor.id,
         capturedAt,
         deviceCapturedAt: input.capturedAt,

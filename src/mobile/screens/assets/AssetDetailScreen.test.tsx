@@ -8,11 +8,12 @@ import {
   createEventRecord,
 } from '../../../../tests/support/phone/replica-records';
 
-const ROLE_DEPENDENT_BUTTONS = ['Rapid assessment', 'More actions'];
+const ASSESSMENT_BUTTONS = ['Rapid assessment', 'Detailed assessment'];
+const ROLE_DEPENDENT_BUTTONS = [...ASSESSMENT_BUTTONS, 'More actions'];
 
 it.each([
-  ['assessor', ['Rapid assessment']],
-  ['coordinator', ['Rapid assessment', 'More actions']],
+  ['assessor', ASSESSMENT_BUTTONS],
+  ['coordinator', [...ASSESSMENT_BUTTONS, 'More actions']],
   ['admin', ['More actions']],
 ] as const)('offers the %s %j', async (role, expectedButtons) => {
   const asset = createAssetRecord();

@@ -1,0 +1,101 @@
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {
+  openAsset,
+  pressElement,
+  renderApp,
+} from '../../../../tests/support/phone/app-steps';
+import {
+  createAssetRecord,
+  createEventRecord,
+} from '../../../../tests/support/phone/replica-records';
+
+const COST_LABEL = 'Estimated repair cost';
+
+async function openForm() {
+  const asset = createAssetRecord();
+  const device = await renderApp({
+    user: { role: 'assessor' },
+    changes: { events: [createEventRecord()], assets: [asset] },
+  });
+  await openAsset(asset.name);
+  await pressElement('button', 'Detailed assessment');
+  return device;
+}
+
+async function fillRequiredFields(): Promise<void> {
+  await pressElement('radio', 'Restricted use');
+  await pressElement('radio', '2 · Moderate');
+}
+
+async function expandElement(elementName: string): Promise<void> {
+  const section = await screen.findByLabelText(elementName);
+  await userEvent.press(within(section).getByText('Add note or photos'));
+}
+
+it.each([
+  ['12,5', 'Enter dollars like 12,500 or 12500.50.'],
+  ['-500', 'The cost can’t be less than $0.'],
+])(
+  'keeps the cost %j and shows why it is refused',
+  async (text, expectedMessage) => {
+    await openForm();
+    await fillRequiredFields();
+    await userEvent.paste(screen.getByLabelText(COST_LABEL), text);
+
+    await pressElement('button', 'Save assessment');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText(COST_LABEL)).toHaveDisplayValue(text);
+  },
+);
+
+it('asks for the condition of an element that has a note', async () => {
+  await openForm();
+  await fillRequiredFields();
+  await expandElement('Roof');
+  await userEvent.paste(screen.getByLabelText('Roof note'), 'Sheets lifted.');
+
+  await pressElement('button', 'Save assessment');
+
+  expect(
+    await screen.findByText(/^Choose a condition for Roof/),
+  ).toBeOnTheScreen();
+});
+
+it('saves an action whose input still has the focus', async () => {
+  await openForm();
+  await fillRequiredFields();
+  await userEvent.type(screen.getByLabelText('Action 1'), 'Tarp', {
+    skipBlur: true,
+  });
+
+  await pressElement('button', 'Save assessment');
+
+  await pressElement('button', 'Waiting to send');
+  expect(await screen.findByText('Tarp')).toBeOnTheScreen();
+});
+
+it('limits the photos of all elements to 30 in total', async () => {
+  const { imagePicker } = await openForm();
+  const image = await imagePicker.createImage({ width: 16, height: 12 });
+  imagePicker.galleryResult = {
+    status: 'picked',
+    images: Array(30).fill(image),
+  };
+  await expandElement('Roof');
+  await expandElement('Walls');
+  await userEvent.press(screen.getByLabelText('Camera · Roof'));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Gallery · Walls')).toBeEnabled(),
+  );
+
+  await userEvent.press(screen.getByLabelText('Gallery · Walls'));
+
+  await screen.findByText('Some photos weren’t added', {}, { timeout: 30_000 });
+  expect(screen.getByLabelText('Photo 29 of 29')).toBeOnTheScreen();
+});

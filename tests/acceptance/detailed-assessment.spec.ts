@@ -1,0 +1,98 @@
+import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import {
+  addElementDetails,
+  chooseCondition,
+  getElementSection,
+  insertAssessment,
+  openAssessmentList,
+} from '../support/browser/assessment-steps';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  chooseOption,
+  getButton,
+  getHeading,
+  getTextbox,
+  getVisibleText,
+  openAsset,
+  pressButton,
+  pressSheetButton,
+  saveAssessment,
+} from '../support/browser/steps';
+import {
+  getServerRating,
+  listServerPhotos,
+} from '../support/phone/server-records';
+import { insertAsset, insertEvent } from '../support/records';
+
+test('a detailed assessment made offline survives a reload, and its action becomes a draft task', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  await server.insertTestLogins();
+  await insertEvent(database);
+  const asset = await insertAsset(database, DEFAULT_PHONE_POSITION);
+  const { page, setDeviceSettings } = await openPhoneAs('assessor');
+
+  await setDeviceSettings({ hasSignal: false });
+  await openAsset(page, asset.name);
+  await pressButton(page, 'Detailed assessment');
+  await chooseCondition(page, 'Roof', '4 · Poor');
+  await addElementDetails(page, 'Roof', 'Sheets lifted.');
+  await chooseOption(page, 'Restricted use');
+  await chooseOption(page, '2 · Moderate');
+  await getTextbox(page, 'Estimated repair cost').fill('12 500');
+  await getTextbox(page, 'Action 1').fill('Tarp the roof');
+  await pressButton(page, 'Close');
+  await expect(getButton(page, 'Continue detailed assessment')).toBeVisible();
+
+  await page.goto('/');
+  await pressButton(page, /Detailed assessment · /);
+  await saveAssessment(page);
+  await setDeviceSettings({ hasSignal: true });
+  await expect.poll(() => listServerPhotos(database)).toHaveLength(1);
+
+  const { page: coordinatorPage } = await openPhoneAs('coordinator');
+  await pressButton(coordinatorPage, /^Recommendations to review/);
+  await pressButton(coordinatorPage, /\$12,500 estimated/);
+  const roof = getElementSection(coordinatorPage, 'Roof');
+  await expect(roof).toContainText(/4 · Poor.*Sheets lifted\./);
+  await expect(getButton(roof, 'Photo 1 of 1')).toBeVisible();
+  await pressButton(coordinatorPage, 'Create task: Tarp the roof');
+  await expect(
+    getButton(coordinatorPage, /^Tarp the roof.*Draft.*T-0001/),
+  ).toBeVisible();
+});
+
+test('voiding a red from the list warns of the safer rating, then restores the earlier green', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  const { assessor } = await server.insertTestLogins();
+  const event = await insertEvent(database);
+  const asset = await insertAsset(database);
+  const target = { assetId: asset.id, eventId: event.id };
+  await insertAssessment(server, assessor, { ...target, rating: 'green' });
+  await insertAssessment(server, assessor, { ...target, rating: 'red' });
+  const { page } = await openPhoneAs('coordinator');
+
+  await openAssessmentList(page, event.name);
+  await getButton(page, `More actions for ${asset.name}`).first().click();
+  await pressSheetButton(page, /^Void assessment/);
+  await expect(
+    getVisibleText(page, 'This asset will look safer'),
+  ).toBeVisible();
+  await expect(getHeading(page, 'Safe to use')).toBeVisible();
+  await getTextbox(page, 'Why is it being voided?').fill('Wrong building');
+  await pressButton(page, 'Void assessment');
+  await pressSheetButton(page, 'Void and change rating');
+
+  await expect(
+    getVisibleText(page, 'Voided by Dana Reid: Wrong building'),
+  ).toBeVisible();
+  await expect(
+    getVisibleText(page, `${event.name} · 1 assessment · 1 voided`),
+  ).toBeVisible();
+  expect(await getServerRating(database, asset.id)).toBe('green');
+});
