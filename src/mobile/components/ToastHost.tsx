@@ -8,6 +8,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import type { IconName } from '../config/icons';
 import { colors, radii, shadows, spacing, tones } from '../config/theme';
+import { useAnnouncement } from '../hooks/announcement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -25,15 +26,14 @@ function ToastCard({
   backgroundColor: string;
 }): ReactNode {
   const { t } = useTranslation();
-  if (!toast.isVisible) {
+  const { isVisible, text1 = '', text2 = '' } = toast;
+  useAnnouncement(isVisible ? `${text1}\n${text2}` : null);
+
+  if (!isVisible) {
     return null;
   }
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.card, { backgroundColor }]}
-    >
+    <View role="alert" style={[styles.card, { backgroundColor }]}>
       <Icon name={icon} color={colors.textOnDark} />
       <View style={styles.text}>
         <AppText variant="label" color={colors.textOnDark}>

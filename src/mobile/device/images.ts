@@ -24,6 +24,6 @@ export interface ResizeOptions {
 }
 
 export interface ImageResizer {
-  /** Writes an upright JPEG. Never enlarges the image. */
+  /** Writes an upright JPEG. Never enlarges the image. May delete the file at `uri`. */
   resizeImage: (uri: string, options: ResizeOptions) => Promise<LocalImage>;
 }

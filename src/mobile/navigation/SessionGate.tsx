@@ -1,5 +1,5 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { SheetProvider } from '../components/sheets/SheetProvider';
 import { AccountContext } from '../contexts/AccountContext';
 import { SessionProvider } from '../contexts/SessionContext';
 import { useSessionManager } from '../contexts/SessionManagerContext';
@@ -22,10 +22,10 @@ function AccountGate(): ReactNode {
   }
   return (
     <AccountContext value={account}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <MainNavigator />
         <NotificationListener />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </AccountContext>
   );
 }

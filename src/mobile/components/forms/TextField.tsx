@@ -43,6 +43,8 @@ export function TextField({
           autoCapitalize={isPassword ? 'none' : 'sentences'}
           autoCorrect={!isPassword}
           secureTextEntry={isPassword && !isRevealed}
+          // On iOS, the form follows the caret only if a multiline input does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           maxFontSizeMultiplier={2}
           placeholderTextColor={tones.grey.fill}
           onFocus={() => setIsFocused(true)}

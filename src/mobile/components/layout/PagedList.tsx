@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../config/theme';
 import { useForceSync } from '../../hooks/sync';
 import { QueryView } from '../QueryView';
@@ -29,11 +30,13 @@ export function PagedList<Item extends { id: string }>({
   notices,
   emptyState,
 }: PagedListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
   const forceSync = useForceSync();
   const items = query.data ?? [];
   const contentStyle = {
     ...styles.content,
     paddingTop: hasFilterBar ? 0 : spacing.lg,
+    paddingBottom: insets.bottom + spacing.lg,
   };
 
   if (query.isError || items.length === 0) {
@@ -88,7 +91,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xxl,
   },
   notices: { gap: spacing.md },
   separateCard: { gap: spacing.sm, paddingBottom: spacing.md },

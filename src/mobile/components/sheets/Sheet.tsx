@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
   useEffect,
@@ -36,6 +37,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityLabel={t('common.dismiss')}
     />
   );
+}
+
+// The library's own background and handle present themselves to screen readers as sliders.
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={styles.handle} />;
 }
 
 export interface SheetProps {
@@ -87,11 +98,13 @@ export function Sheet({
       ref={modalRef}
       // By default, iOS would expose the whole sheet as one element.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={() => {
         isPresentedRef.current = false;
         closeSheet();
@@ -119,8 +132,19 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.lg, backgroundColor: colors.card },
-  handle: { backgroundColor: colors.border },
+  background: {
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: spacing.xxl,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginVertical: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -25,7 +25,9 @@ function Tile({ label, icon, onPress }: TileProps): ReactNode {
     <Touchable onPress={onPress} style={styles.tile}>
       <Card style={styles.card}>
         <IconTile icon={icon} tone="blue" />
-        <AppText variant="link">{label}</AppText>
+        <AppText variant="link" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </AppText>
       </Card>
     </Touchable>
   );

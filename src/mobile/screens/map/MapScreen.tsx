@@ -134,7 +134,8 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'box-none',
   },
-  bottomOverlay: { bottom: spacing.md },
+  // Leaves the map provider's logo and legal link uncovered, as their terms require.
+  bottomOverlay: { bottom: spacing.xxl },
   stack: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
