@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as requestHttp } from 'node:http';
 import supertest from 'supertest';
 import { describe, expect } from 'vitest';
-import { it } from '../../tests/support/api-fixtures';
+import { it, listPhotoFiles } from '../../tests/support/api-fixtures';
 import {
   spawnBackendProcess,
   waitForServerUrl,
@@ -9,6 +12,7 @@ import {
   openTransaction,
   runUntilBlocked,
 } from '../../tests/support/database-locks';
+import { createJpeg } from '../../tests/support/images';
 import { lockEventForUpdate } from './models/event.model';
 
 describe('the server process', () => {
@@ -36,6 +40,50 @@ describe('the server process', () => {
 
     expect((await request.result).status).toBe(200);
     expect((await result).exitCode).toBe(0);
+  });
+
+  it('stores a photo whose upload is incomplete at SIGTERM', async ({
+    server,
+    assessor,
+    assessment,
+  }) => {
+    const backendProcess = spawnBackendProcess('server.ts', server.environment);
+    const { child, output, result } = backendProcess;
+    const id = randomUUID();
+    const jpeg = await createJpeg();
+    const fields = {
+      id,
+      ownerType: 'assessment',
+      ownerId: assessment.id,
+      width: '800',
+      height: '600',
+      takenAt: assessment.capturedAt,
+    };
+    const form = new FormData();
+    Object.entries(fields).forEach(([name, value]) => form.set(name, value));
+    form.set('file', new Blob([jpeg]));
+    const content = new Response(form);
+    const body = Buffer.from(await content.arrayBuffer());
+    const request = requestHttp(
+      `${await waitForServerUrl(backendProcess)}/photos`,
+      {
+        method: 'POST',
+        headers: {
+          ...Object.fromEntries(content.headers),
+          Authorization: `Bearer ${assessor.accessToken}`,
+        },
+      },
+    );
+    request.write(body.subarray(0, -100));
+    await expect.poll(() => listPhotoFiles(server)).toHaveLength(1);
+
+    child.kill('SIGTERM');
+    await expect.poll(() => output.stdout).toContain('server stopping');
+    const [response] = await once(request.end(body.subarray(-100)), 'response');
+
+    expect(response.resume().statusCode).toBe(201);
+    expect((await result).exitCode).toBe(0);
+    await assessor.get(`/photos/${id}`).expect(200, jpeg);
   });
 
   it('reports invalid settings without a stack trace', async ({ server }) => {

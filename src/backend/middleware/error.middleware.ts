@@ -7,16 +7,14 @@ import { isTransientError } from '../transient-error';
 /** What Express and its body parser throw for a malformed request. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-/** A long list of invalid items must not produce a response that is larger than its request. */
-const MAX_FIELD_ERROR_COUNT = 20;
-
 function convertZodError(error: ZodError): ApiError {
   return ApiError.fromFields(
     'invalid_input',
     Object.fromEntries(
-      error.issues
-        .slice(0, MAX_FIELD_ERROR_COUNT)
-        .map(issue => [issue.path.join('.') || 'body', issue.message]),
+      error.issues.map(issue => [
+        issue.path.join('.') || 'body',
+        issue.message,
+      ]),
     ),
   );
 }

@@ -1,0 +1,59 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  openAsset,
+  pressElement,
+  renderApp,
+} from '../../../../tests/support/phone/app-steps';
+import type { FakeDevice } from '../../../../tests/support/phone/fake-device';
+import {
+  createAssetRecord,
+  createEventRecord,
+} from '../../../../tests/support/phone/replica-records';
+
+function FailingMapView(): never {
+  throw new Error('injected render error');
+}
+
+/** Queues an assessment, and then opens a map that throws. */
+async function causeRenderError(): Promise<FakeDevice> {
+  const asset = createAssetRecord();
+  const device = await renderApp({
+    user: { role: 'assessor' },
+    changes: { events: [createEventRecord()], assets: [asset] },
+  });
+  await openAsset(asset.name);
+  await pressElement('button', 'Rapid assessment');
+  await pressElement('radio', 'Restricted use');
+  await pressElement('radio', '1 · Minor');
+  await pressElement('button', 'Save assessment');
+  await screen.findByText('Waiting to send');
+  await pressElement('button', 'Back');
+
+  // React reports every error that a boundary catches.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+  device.MapView = FailingMapView;
+  await pressElement('tab', 'Map');
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  consoleSpy.mockRestore();
+  return device;
+}
+
+it('restarts the app with its queue after a render error', async () => {
+  await causeRenderError();
+
+  await pressElement('button', 'Restart Standfast');
+  await pressElement('tab', /Profile/);
+
+  expect(await screen.findByText('Waiting to send (1)')).toBeOnTheScreen();
+});
+
+it('keeps syncing while it is shown', async () => {
+  const { connectivity, network } = await causeRenderError();
+  const requestCount = network.requestLog.length;
+
+  connectivity.setConnected(false);
+  connectivity.setConnected(true);
+  await act(network.waitUntilIdle);
+
+  expect(network.requestLog.length).toBeGreaterThan(requestCount);
+});
