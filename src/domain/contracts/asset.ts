@@ -10,7 +10,7 @@ import {
 import { positionSchema } from './geography';
 import { safetyStatusSchema } from './safety';
 
-const MAX_ADDRESS_LENGTH = 300;
+export const MAX_ADDRESS_LENGTH = 300;
 
 export const ASSET_CATEGORIES = [
   'school',

@@ -1,0 +1,30 @@
+import type { ExportedAsset } from '../models/export.model';
+import type { CsvColumn } from './csv';
+import {
+  formatBoolean,
+  formatEnumValue,
+  formatHazards,
+  RATING_LABELS,
+} from './labels';
+
+/** The import recognises the columns before "Rating", and ignores the others. */
+export const ASSET_CSV_COLUMNS: CsvColumn<ExportedAsset>[] = [
+  { header: 'Standfast code', getValue: row => row.code },
+  { header: 'Name', getValue: row => row.name },
+  { header: 'Category', getValue: row => formatEnumValue(row.category) },
+  { header: 'Criticality', getValue: row => formatEnumValue(row.criticality) },
+  { header: 'Address', getValue: row => row.addressText },
+  { header: 'Latitude', getValue: row => row.lat },
+  { header: 'Longitude', getValue: row => row.lng },
+  { header: 'Standfast register', getValue: row => row.registerName },
+  { header: 'Register ID', getValue: row => row.externalId },
+  {
+    header: 'Rating',
+    getValue: row =>
+      row.latestRating ? RATING_LABELS[row.latestRating] : 'Not assessed',
+  },
+  { header: 'Rated at', getTime: row => row.ratedAt },
+  { header: 'Hazards', getValue: row => formatHazards(row.hazards) },
+  { header: 'Restrictions', getValue: row => row.restrictions },
+  { header: 'Archived', getValue: row => formatBoolean(row.archived) },
+];

@@ -1,0 +1,134 @@
+import type { AssetFields, Timestamp } from '@standfast/domain';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../database/database';
+import type { Transaction } from '../database/transaction';
+
+const IMPORT_LOCK_ID = 7015;
+/** Longer than an import of the maximum size. */
+const IMPORT_LOCK_TIMEOUT = '2min';
+
+export interface ImportedAsset extends AssetFields {
+  id: string;
+  externalId: string | null;
+  registerName: string | null;
+}
+
+export interface StoredAsset extends ImportedAsset {
+  code: string;
+  archived: boolean;
+}
+
+export type AssetChanges = Partial<Omit<ImportedAsset, 'id'>>;
+
+/** The column definitions of `jsonb_to_recordset` for an `ImportedAsset`. */
+const IMPORTED_COLUMNS = sql`(
+  id uuid, name text, category text, criticality text, "addressText" text,
+  lat float8, lng float8, "externalId" text, "registerName" text
+)`;
+
+/**
+ * Serialises imports across server processes. The lock belongs to `connection`,
+ * not to a transaction, so it spans the batches without blocking the change feed.
+ */
+export function runWithImportLock<Result>(
+  database: Database,
+  callback: (connection: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.connection().execute(async connection => {
+    await connection.transaction().execute(async transaction => {
+      await sql`set local lock_timeout = ${sql.lit(IMPORT_LOCK_TIMEOUT)}`.execute(
+        transaction,
+      );
+      await sql`select pg_advisory_lock(${IMPORT_LOCK_ID})`.execute(
+        transaction,
+      );
+    });
+    try {
+      return await callback(connection);
+    } finally {
+      await sql`select pg_advisory_unlock(${IMPORT_LOCK_ID})`.execute(
+        connection,
+      );
+    }
+  });
+}
+
+/** Includes archived assets. The order is stable, so equally near assets match the same rows each time. */
+export function listStoredAssets(database: Database): Promise<StoredAsset[]> {
+  return database
+    .selectFrom('assets')
+    .select([
+      'id',
+      'code',
+      'name',
+      'category',
+      'criticality',
+      'addressText',
+      'lat',
+      'lng',
+      'externalId',
+      'registerName',
+      'archived',
+    ])
+    .orderBy('code')
+    .execute();
+}
+
+export async function listRegisterNames(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('assets')
+    .select('registerName')
+    .distinct()
+    .where('registerName', 'is not', null)
+    .$narrowType<{ registerName: NotNull }>()
+    .orderBy('registerName')
+    .execute();
+  return rows.map(row => row.registerName);
+}
+
+export async function insertImportedAssets(
+  transaction: Transaction,
+  assets: ImportedAsset[],
+  createdBy: string | null,
+  updatedAt: Timestamp,
+): Promise<void> {
+  await sql`
+    insert into assets (
+      id, name, category, criticality, address_text,
+      lat, lng, external_id, register_name, created_by, updated_at
+    )
+    select imported.*, ${createdBy}, ${updatedAt}
+    from jsonb_to_recordset(${JSON.stringify(assets)}) as imported ${IMPORTED_COLUMNS}
+  `.execute(transaction);
+}
+
+/** Writes only the fields that each update has, so a concurrent edit of other fields survives. */
+export async function updateImportedAssets(
+  transaction: Transaction,
+  updates: (AssetChanges & { id: string })[],
+  updatedAt: Timestamp,
+): Promise<void> {
+  const ids = updates.map(update => update.id);
+  // Every writer locks assets in id order; UPDATE alone would lock in any order.
+  await transaction
+    .selectFrom('assets')
+    .select('id')
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await sql`
+    update assets set
+      name = coalesce(imported.name, assets.name),
+      category = coalesce(imported.category, assets.category),
+      criticality = coalesce(imported.criticality, assets.criticality),
+      address_text = coalesce(imported."addressText", assets.address_text),
+      lat = coalesce(imported.lat, assets.lat),
+      lng = coalesce(imported.lng, assets.lng),
+      external_id = coalesce(imported."externalId", assets.external_id),
+      register_name = coalesce(imported."registerName", assets.register_name),
+      updated_at = ${updatedAt}
+    from jsonb_to_recordset(${JSON.stringify(updates)}) as imported ${IMPORTED_COLUMNS}
+    where assets.id = imported.id
+  `.execute(transaction);
+}

@@ -1,0 +1,102 @@
+import {
+  getTerritoryDate,
+  type AssessmentExportFilter,
+  type AssetExportFilter,
+  type CalendarDate,
+  type ExportKind,
+  type TaskExportFilter,
+} from '@standfast/domain';
+import type { Dependencies } from '../dependencies';
+import { ASSET_CSV_COLUMNS } from '../export/asset-columns';
+import { formatCsv, type CsvFile } from '../export/csv';
+import {
+  ASSESSMENT_CSV_COLUMNS,
+  LESSON_CSV_COLUMNS,
+  listTaskCsvColumns,
+} from '../export/event-columns';
+import {
+  listExportedAssessments,
+  listExportedAssets,
+  listExportedLessons,
+  listExportedTasks,
+} from '../models/export.model';
+import { getEvent } from './event.service';
+import { getTerritory } from './territory.service';
+
+function getCalendar(dependencies: Dependencies): {
+  today: CalendarDate;
+  timeZone: string;
+} {
+  const { timeZone, utcOffsetMinutes } = getTerritory(dependencies);
+  const today = getTerritoryDate(dependencies.clock.now(), utcOffsetMinutes);
+  return { today, timeZone };
+}
+
+/** For example, `standfast-cyclone-ilka-tasks-2025-03-10.csv`. */
+function formatFileName(
+  kind: ExportKind,
+  date: CalendarDate,
+  eventName = '',
+): string {
+  const baseName = `standfast ${eventName} ${kind} ${date}`
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '-');
+  return `${baseName}.csv`;
+}
+
+export async function exportAssets(
+  dependencies: Dependencies,
+  filter: AssetExportFilter,
+): Promise<CsvFile> {
+  const { today, timeZone } = getCalendar(dependencies);
+  const rows = await listExportedAssets(dependencies.database, filter);
+  return {
+    name: formatFileName('assets', today),
+    text: formatCsv(ASSET_CSV_COLUMNS, rows, timeZone),
+  };
+}
+
+export async function exportAssessments(
+  dependencies: Dependencies,
+  eventId: string,
+  filter: AssessmentExportFilter,
+): Promise<CsvFile> {
+  const { today, timeZone } = getCalendar(dependencies);
+  const event = await getEvent(dependencies, eventId);
+  const rows = await listExportedAssessments(
+    dependencies.database,
+    eventId,
+    filter,
+  );
+  return {
+    name: formatFileName('assessments', today, event.name),
+    text: formatCsv(ASSESSMENT_CSV_COLUMNS, rows, timeZone),
+  };
+}
+
+export async function exportTasks(
+  dependencies: Dependencies,
+  eventId: string,
+  filter: TaskExportFilter,
+): Promise<CsvFile> {
+  const { today, timeZone } = getCalendar(dependencies);
+  const event = await getEvent(dependencies, eventId);
+  const rows = await listExportedTasks(dependencies.database, eventId, filter);
+  return {
+    name: formatFileName('tasks', today, event.name),
+    text: formatCsv(listTaskCsvColumns(today), rows, timeZone),
+  };
+}
+
+export async function exportLessons(
+  dependencies: Dependencies,
+  eventId: string,
+): Promise<CsvFile> {
+  const { today, timeZone } = getCalendar(dependencies);
+  const event = await getEvent(dependencies, eventId);
+  const rows = await listExportedLessons(dependencies.database, eventId);
+  return {
+    name: formatFileName('lessons', today, event.name),
+    text: formatCsv(LESSON_CSV_COLUMNS, rows, timeZone),
+  };
+}
