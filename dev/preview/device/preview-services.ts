@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { DeviceServices } from '../../../src/mobile/device/device-services';
 import { PreviewMapView } from '../map/PreviewMapView';
 import type { DeviceSettingsStore } from './device-settings';
+import { createDocumentPicker } from './document-picker';
 import { createFileStore } from './file-store';
 import { createGeolocation } from './geolocation';
 import { createImagePicker, resizeImage } from './images';
@@ -29,6 +30,7 @@ export function createPreviewServices(
     settingsStorage: createKeyValueStorage('settings:'),
     documentFiles: createFileStore('documents'),
     cacheFiles: createFileStore('cache'),
+    documentPicker: createDocumentPicker(),
     geolocation: createGeolocation(settings),
     imagePicker: createImagePicker(settings),
     imageResizer: { resizeImage },

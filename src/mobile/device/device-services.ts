@@ -4,6 +4,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { BackgroundFetch } from './background-fetch';
 import type { Connectivity } from './connectivity';
+import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
 import type { Geolocation } from './geolocation';
 import type { ImagePicker, ImageResizer } from './images';
@@ -28,6 +29,7 @@ export interface DeviceServices {
   documentFiles: FileStore;
   /** Files that the operating system may delete to free space. */
   cacheFiles: FileStore;
+  documentPicker: DocumentPicker;
   geolocation: Geolocation;
   imagePicker: ImagePicker;
   imageResizer: ImageResizer;

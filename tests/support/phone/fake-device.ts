@@ -7,6 +7,7 @@ import type { DeviceServices } from '../../../src/mobile/device/device-services'
 import { FakeBackgroundFetch } from './fake-background-fetch';
 import { FakeDeviceClock } from './fake-clock';
 import { FakeConnectivity } from './fake-connectivity';
+import { FakeDocumentPicker } from './fake-document-picker';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { FakeGeolocation } from './fake-geolocation';
 import { createFakeImageResizer, FakeImagePicker } from './fake-images';
@@ -23,6 +24,7 @@ export interface FakeDevice extends DeviceServices {
   sqlDriver: FakeSqlDriver;
   documentFiles: FakeFileStore;
   cacheFiles: FakeFileStore;
+  documentPicker: FakeDocumentPicker;
   geolocation: FakeGeolocation;
   imagePicker: FakeImagePicker;
   systemNotifications: FakeSystemNotifications;
@@ -61,6 +63,7 @@ export function createFakeDevice({
     settingsStorage: createFakeStorage(),
     documentFiles: createFakeFileStore(join(directory, 'documents')),
     cacheFiles: createFakeFileStore(join(directory, 'cache')),
+    documentPicker: new FakeDocumentPicker(),
     geolocation: new FakeGeolocation(),
     imagePicker: new FakeImagePicker(directory),
     imageResizer: createFakeImageResizer(directory),

@@ -18,6 +18,7 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
 }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-background-fetch', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));

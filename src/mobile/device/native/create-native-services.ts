@@ -11,6 +11,7 @@ import type { DeviceServices } from '../device-services';
 import { createBackgroundFetch } from './background-fetch';
 import { getApiUrl, hasGoogleMapsApiKey } from './build-settings';
 import { createConnectivity } from './connectivity';
+import { createDocumentPicker } from './document-picker';
 import { createFileStore } from './file-store';
 import { createGeolocation } from './geolocation';
 import { createImagePicker } from './image-picker';
@@ -25,6 +26,7 @@ export function createNativeServices(): DeviceServices {
   const socketUrl = apiUrl.replace(/^http/, 'ws').replace(/\/$/, '');
   // Google Maps crashes the process without a key. Apple Maps needs none.
   const canDrawMap = Platform.OS === 'ios' || hasGoogleMapsApiKey();
+  const cacheFiles = createFileStore(CachesDirectoryPath);
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
@@ -35,7 +37,8 @@ export function createNativeServices(): DeviceServices {
     secureStorage: createSecureStorage(),
     settingsStorage: createAsyncStorage('settings'),
     documentFiles: createFileStore(DocumentDirectoryPath),
-    cacheFiles: createFileStore(CachesDirectoryPath),
+    cacheFiles,
+    documentPicker: createDocumentPicker(cacheFiles),
     geolocation: createGeolocation(),
     imagePicker: createImagePicker(),
     imageResizer: createImageResizer(),

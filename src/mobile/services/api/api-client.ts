@@ -1,11 +1,12 @@
 import { DEVICE_TIME_HEADER, type Clock } from '@standfast/domain';
 import type { AxiosInstance, AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { CsvDocument } from '../../device/document-picker';
 import type { TokenProvider } from '../auth/token-provider';
 import { NetworkError } from './request-errors';
 import { parseResponse, sendRequest, type RequestConfig } from './send-request';
 
-const IMAGE_DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 type ApiRequest = Omit<RequestConfig, 'headers'> & {
   headers?: Record<string, string>;
@@ -18,6 +19,7 @@ export interface ApiClient {
     schema: z.ZodType<Body>,
   ) => Promise<Body>;
   downloadImage: (url: string) => Promise<Uint8Array>;
+  downloadCsv: (request: ApiRequest) => Promise<CsvDocument>;
 }
 
 interface ApiClientOptions {
@@ -26,6 +28,15 @@ interface ApiClientOptions {
   clock: Clock;
   /** Aborts the requests in flight, and all later ones. */
   signal: AbortSignal;
+}
+
+/** Null unless `bytes` is JSON. Reads them as ASCII, which is enough for an error's `code`. */
+function parseErrorBody(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(String.fromCharCode(...bytes));
+  } catch {
+    return null;
+  }
 }
 
 export function createApiClient({
@@ -70,7 +81,7 @@ export function createApiClient({
       const { status, headers, data } = await sendAuthenticated({
         url,
         responseType: 'arraybuffer',
-        timeout: IMAGE_DOWNLOAD_TIMEOUT_MS,
+        timeout: DOWNLOAD_TIMEOUT_MS,
       });
       const contentType = headers['content-type'];
       if (
@@ -83,6 +94,25 @@ export function createApiClient({
         );
       }
       return new Uint8Array(data as ArrayBuffer);
+    },
+
+    async downloadCsv(request) {
+      const response = await sendAuthenticated({
+        ...request,
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      });
+      const bytes = new Uint8Array(response.data as ArrayBuffer);
+      const disposition = String(response.headers['content-disposition']);
+      const name = /filename="?([\w-]+\.csv)/.exec(disposition)?.[1];
+      if (response.status === 200 && name !== undefined) {
+        return { name, bytes };
+      }
+      // Throws `ServerError` for an API error, and `NetworkError` for any other body.
+      return parseResponse(
+        { ...response, data: parseErrorBody(bytes) },
+        z.never(),
+      );
     },
   };
 }

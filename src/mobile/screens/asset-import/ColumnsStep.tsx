@@ -1,0 +1,104 @@
+import {
+  ASSET_CATEGORIES,
+  CRITICALITIES,
+  type ImportOptions,
+  type ImportResult,
+} from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConnectionNotice } from '../../components/ConnectionNotice';
+import { ControlledChipField } from '../../components/forms/ControlledChipField';
+import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Notice } from '../../components/Notice';
+import { CRITICALITY_ICONS } from '../../config/icons';
+import { usePreviewImport } from '../../hooks/asset-import';
+import { describeImportError } from '../../locales/import-text';
+import type { ImportFile } from '../../services/spreadsheets/asset-import';
+import { ColumnMappingField } from './ColumnMappingField';
+import { FileSummary } from './FileSummary';
+import { RegisterNameField } from './RegisterNameField';
+import type { ImportForm } from './useImportForm';
+import { useStepHeader } from './useStepHeader';
+
+interface ColumnsStepProps {
+  file: ImportFile;
+  form: ImportForm;
+  onChangeFile: () => void;
+  onPreview: (options: ImportOptions, result: ImportResult) => void;
+}
+
+export function ColumnsStep({
+  file,
+  form: { control, handleSubmit },
+  onChangeFile,
+  onPreview,
+}: ColumnsStepProps): ReactNode {
+  const { t } = useTranslation();
+  const header = useStepHeader('columns');
+  const { isDirty, submitCount } = useFormState({ control });
+  const previewImport = usePreviewImport();
+
+  const submitForm = handleSubmit(options =>
+    previewImport.mutate(
+      { document: file.document, options },
+      { onSuccess: result => onPreview(options, result) },
+    ),
+  );
+
+  return (
+    <FormScreen
+      {...header}
+      submitCount={submitCount}
+      footer={
+        <>
+          {previewImport.error && (
+            <Notice
+              tone="red"
+              icon="alert-circle-outline"
+              title={t('assetImport.preview.failed')}
+              message={describeImportError(t, previewImport.error)}
+            />
+          )}
+          <Button
+            label={t('assetImport.preview.action')}
+            isBusy={previewImport.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <ConnectionNotice message={t('assetImport.needsConnection')} />
+      <FileSummary file={file} onChangeFile={onChangeFile} />
+      <ColumnMappingField control={control} layout={file.layout} />
+      <ControlledPickerField
+        control={control}
+        name="defaultCategory"
+        label={t('assetImport.defaults.category')}
+        options={ASSET_CATEGORIES.map(value => ({
+          value,
+          label: t(`categories.${value}`),
+        }))}
+      />
+      <ControlledChipField
+        control={control}
+        name="defaultCriticality"
+        label={t('assetImport.defaults.criticality')}
+        options={CRITICALITIES.map(value => ({
+          value,
+          label: t(`criticalities.${value}`),
+          description: t('assetImport.defaults.hint'),
+          icon: CRITICALITY_ICONS[value],
+        }))}
+      />
+      <RegisterNameField
+        control={control}
+        earlierNames={file.layout.registerNames}
+      />
+      <DiscardGuard hasUnsavedInput={isDirty} />
+    </FormScreen>
+  );
+}
