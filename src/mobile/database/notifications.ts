@@ -1,4 +1,4 @@
-import type { UserNotification } from '@standfast/domain';
+import type { Timestamp, UserNotification } from '@standfast/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { LocalDatabase, Tables } from './tables';
 
@@ -64,18 +64,33 @@ export async function listUndisplayedNotifications(
   return rows.map(parseNotification);
 }
 
-/** Null when the replica lacks the notification, or it was read on this phone. */
+/** Includes local reminders. Null when there is no such notification, or it was read on this phone. */
 export async function findUnopenedNotification(
   database: LocalDatabase,
   id: string,
 ): Promise<UserNotification | null> {
+  const { rows } = await sql<{ record: string }>`
+    select record from (
+      select id, record from notifications
+      union all
+      select id, record from overdue_reminders
+    ) as notifications
+    where id = ${id} and ${lacksFlag('is_read')}
+  `.execute(database);
+  return rows[0] ? parseNotification(rows[0]) : null;
+}
+
+export async function hasOverdueDigestSince(
+  database: LocalDatabase,
+  startTime: Timestamp,
+): Promise<boolean> {
   const row = await database
     .selectFrom('notifications')
-    .select('record')
-    .where('id', '=', id)
-    .where(lacksFlag('is_read'))
+    .select('id')
+    .where('created_at', '>=', startTime)
+    .where(sql`record ->> '$.kind'`, '=', 'overdue')
     .executeTakeFirst();
-  return row ? parseNotification(row) : null;
+  return row !== undefined;
 }
 
 /** The notifications that were read on this phone and are unread on the server. */

@@ -1,3 +1,5 @@
+import type { Timestamp } from '@standfast/domain';
+
 export type NotificationPriority = 'urgent' | 'high' | 'normal';
 
 export interface SystemNotification {
@@ -15,7 +17,17 @@ export interface SystemNotifications {
   requestPermission: () => Promise<void>;
   /** Replaces a displayed notification that has the same `id`. Does nothing without permission. */
   displayNotification: (notification: SystemNotification) => Promise<void>;
-  /** Removes the displayed notifications with `ids`; by default, all. Does not reject. */
+  /**
+   * Has the system display `notification` at or after `displayAt`, also while the app is
+   * closed. Replaces a scheduled notification that has the same `id`. Requires permission.
+   */
+  scheduleNotification: (
+    notification: SystemNotification,
+    displayAt: Timestamp,
+  ) => Promise<void>;
+  /** The scheduled notifications that the system has yet to display. */
+  listScheduledIds: () => Promise<string[]>;
+  /** Removes the displayed and scheduled notifications with `ids`; by default, all. Does not reject. */
   cancelNotifications: (ids?: string[]) => Promise<void>;
   /**
    * Calls `listener` once for each press, including the last one that had no

@@ -1,3 +1,4 @@
+import { MAX_INTERVAL_MONTHS, MIN_INTERVAL_MONTHS } from '@standfast/domain';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 import { getErrorCode, ServerError } from '../services/api/request-errors';
@@ -62,6 +63,15 @@ export function describeIssue(
   }
   if (PHONE_FIELD_NAMES.includes(fieldName)) {
     return t('validation.phone');
+  }
+  if (fieldName === 'intervalMonths') {
+    return t('validation.intervalMonths', {
+      minimum: MIN_INTERVAL_MONTHS,
+      maximum: MAX_INTERVAL_MONTHS,
+    });
+  }
+  if (fieldName === 'nextDue') {
+    return t('validation.date');
   }
   return t('validation.invalid');
 }

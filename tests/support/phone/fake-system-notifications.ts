@@ -1,3 +1,4 @@
+import type { Timestamp } from '@standfast/domain';
 import type {
   SystemNotification,
   SystemNotifications,
@@ -5,12 +6,17 @@ import type {
 
 type PressListener = (notificationId: string) => void;
 
+interface ScheduledNotification extends SystemNotification {
+  displayAt: Timestamp;
+}
+
 export class FakeSystemNotifications implements SystemNotifications {
   isGranted = true;
   permissionRequestCount = 0;
   /** Every notification displayed so far, in order, including repeats and cancelled ones. */
   displayLog: SystemNotification[] = [];
   visibleIds = new Set<string>();
+  scheduledById = new Map<string, ScheduledNotification>();
   private listener: PressListener | null = null;
   private undeliveredPressIds: string[] = [];
 
@@ -29,8 +35,24 @@ export class FakeSystemNotifications implements SystemNotifications {
     }
   };
 
-  cancelNotifications = async (ids = [...this.visibleIds]): Promise<void> => {
-    ids.forEach(id => this.visibleIds.delete(id));
+  scheduleNotification = async (
+    notification: SystemNotification,
+    displayAt: Timestamp,
+  ): Promise<void> => {
+    this.scheduledById.set(notification.id, { ...notification, displayAt });
+  };
+
+  listScheduledIds = async (): Promise<string[]> => [
+    ...this.scheduledById.keys(),
+  ];
+
+  cancelNotifications = async (
+    ids = [...this.visibleIds, ...this.scheduledById.keys()],
+  ): Promise<void> => {
+    for (const id of ids) {
+      this.visibleIds.delete(id);
+      this.scheduledById.delete(id);
+    }
   };
 
   subscribeToPresses = (listener: PressListener): (() => void) => {
@@ -40,6 +62,16 @@ export class FakeSystemNotifications implements SystemNotifications {
       this.listener = null;
     };
   };
+
+  /** Simulates the system's timer: displays the scheduled notifications that are due at `now`. */
+  async displayDueNotifications(now: Date): Promise<void> {
+    for (const { displayAt, ...notification } of this.scheduledById.values()) {
+      if (displayAt <= now.toISOString()) {
+        this.scheduledById.delete(notification.id);
+        await this.displayNotification(notification);
+      }
+    }
+  }
 
   /** A press before the app is mounted simulates a cold start. */
   pressNotification(id: string): void {

@@ -101,6 +101,13 @@ export function TaskCard({
                 icon="chevron-up"
               />
             )}
+            {task.scheduleId !== null && (
+              <Pill
+                label={t('schedules.task.label')}
+                tone="grey"
+                icon="calendar-sync-outline"
+              />
+            )}
           </WrappingRow>
           {selection && (
             <SelectionIndicator

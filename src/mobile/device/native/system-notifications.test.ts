@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createI18n } from '../../locales/i18n';
@@ -79,7 +80,7 @@ describe('displayNotification', () => {
   it.each([
     ['urgent', 'Unsafe critical assets', AndroidImportance.HIGH],
     ['high', 'New and changed work', AndroidImportance.HIGH],
-    ['normal', 'Completed repairs', AndroidImportance.DEFAULT],
+    ['normal', 'Completed and overdue work', AndroidImportance.DEFAULT],
   ])(
     'posts priority %s to the channel "%s"',
     async (priority, name, importance) => {
@@ -141,20 +142,67 @@ describe('displayNotification', () => {
   });
 });
 
+describe('scheduleNotification', () => {
+  const displayAt = '2099-08-19T22:30:00.000Z';
+
+  it('creates a timestamp trigger that does not use AlarmManager', async () => {
+    await notifications.scheduleNotification(NOTIFICATION, displayAt);
+
+    expect(library.createTriggerNotification.mock.lastCall[1]).toEqual({
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.UTC(2099, 7, 19, 22, 30),
+    });
+  });
+
+  it('schedules the same content that displayNotification shows', async () => {
+    await notifications.displayNotification(NOTIFICATION);
+
+    await notifications.scheduleNotification(NOTIFICATION, displayAt);
+
+    expect(library.createTriggerNotification.mock.lastCall[0]).toEqual(
+      library.displayNotification.mock.lastCall[0],
+    );
+  });
+
+  it('creates the channel, without which Android displays nothing', async () => {
+    await notifications.scheduleNotification(NOTIFICATION, displayAt);
+
+    expect(library.createChannel.mock.lastCall).toMatchObject([
+      { id: 'urgent' },
+    ]);
+  });
+
+  it('rejects when the system fails', async () => {
+    library.createTriggerNotification.mockRejectedValue(
+      new Error('No storage'),
+    );
+
+    await expect(
+      notifications.scheduleNotification(NOTIFICATION, displayAt),
+    ).rejects.toThrow('No storage');
+  });
+});
+
+describe('listScheduledIds', () => {
+  it('returns the ids of the pending triggers', async () => {
+    library.getTriggerNotificationIds.mockResolvedValue([NOTIFICATION.id]);
+
+    expect(await notifications.listScheduledIds()).toEqual([NOTIFICATION.id]);
+  });
+});
+
 describe('cancelNotifications', () => {
   it.each([{ ids: ['notification-1'] }, { ids: undefined }])(
     'passes ids $ids to the system',
     async ({ ids }) => {
       await notifications.cancelNotifications(ids);
 
-      expect(library.cancelDisplayedNotifications).toHaveBeenCalledWith(ids);
+      expect(library.cancelAllNotifications).toHaveBeenCalledWith(ids);
     },
   );
 
   it('resolves when the system fails', async () => {
-    library.cancelDisplayedNotifications.mockRejectedValue(
-      new Error('No service'),
-    );
+    library.cancelAllNotifications.mockRejectedValue(new Error('No service'));
 
     await expect(notifications.cancelNotifications()).resolves.toBeUndefined();
   });

@@ -2,6 +2,8 @@ import notifee, {
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
+  TriggerType,
+  type Notification,
 } from '@notifee/react-native';
 import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
@@ -32,20 +34,18 @@ async function isPermissionGranted(): Promise<boolean> {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-async function displayNotification(
+/** Creates the Android channel for `priority`, and returns the notification in notifee's format. */
+async function prepareNotification(
   t: TFunction,
   { id, title, body, priority }: SystemNotification,
-): Promise<void> {
-  if (!(await isPermissionGranted())) {
-    return;
-  }
+): Promise<Notification> {
   await notifee.createChannel({
     id: priority,
     name: t(`notificationChannels.${priority}`),
     importance: CHANNEL_IMPORTANCES[priority],
     sound: 'default',
   });
-  await notifee.displayNotification({
+  return {
     id,
     title: escapeText(title),
     body: escapeText(body),
@@ -63,7 +63,7 @@ async function displayNotification(
       sound: 'default',
       foregroundPresentationOptions: { banner: true, list: true, sound: true },
     },
-  });
+  };
 }
 
 export function createSystemNotifications(t: TFunction): SystemNotifications {
@@ -72,9 +72,24 @@ export function createSystemNotifications(t: TFunction): SystemNotifications {
     async requestPermission() {
       await Promise.allSettled([notifee.requestPermission()]);
     },
-    displayNotification: notification => displayNotification(t, notification),
+    async displayNotification(notification) {
+      if (await isPermissionGranted()) {
+        await notifee.displayNotification(
+          await prepareNotification(t, notification),
+        );
+      }
+    },
+    async scheduleNotification(notification, displayAt) {
+      // Without `alarmManager`, notifee uses Android's WorkManager, which
+      // survives a restart and needs no exact-alarm permission.
+      await notifee.createTriggerNotification(
+        await prepareNotification(t, notification),
+        { type: TriggerType.TIMESTAMP, timestamp: Date.parse(displayAt) },
+      );
+    },
+    listScheduledIds: () => notifee.getTriggerNotificationIds(),
     async cancelNotifications(ids) {
-      await Promise.allSettled([notifee.cancelDisplayedNotifications(ids)]);
+      await Promise.allSettled([notifee.cancelAllNotifications(ids)]);
     },
     subscribeToPresses: createPressSubscriber(),
   };

@@ -4,6 +4,7 @@ import {
   useNotificationPermissionPrompt,
   useNotificationPresses,
 } from '../../hooks/notifications';
+import { useOverdueReminderUpdates } from '../../hooks/overdue-reminders';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Mounts with the main navigator: the user has signed in, and a press has a screen to open. */
@@ -12,6 +13,7 @@ export function NotificationListener(): ReactNode {
   const openNotification = useOpenNotification();
 
   useNotificationPermissionPrompt();
+  useOverdueReminderUpdates();
   useNotificationPresses(notification => {
     // An open sheet would cover the destination.
     dismissAll();

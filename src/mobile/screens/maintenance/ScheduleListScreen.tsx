@@ -1,5 +1,115 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/forms/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { FilterBar } from '../../components/layout/FilterBar';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { WrappingRow } from '../../components/layout/WrappingRow';
+import { SyncNotice } from '../../components/SyncNotice';
+import type { ScheduleFilter } from '../../database/schedules';
+import { useScheduleCount, useSchedulePages } from '../../hooks/schedules';
+import type { ScreenProps } from '../../navigation/routes';
+import { useListKey } from '../people/useListKey';
+import { ScheduleListItem } from './ScheduleListItem';
 
-export function ScheduleListScreen(): ReactNode {
-  return null;
+const STATUS_FILTERS = [
+  { name: 'all', active: undefined },
+  { name: 'active', active: true },
+  { name: 'paused', active: false },
+] as const;
+
+export function ScheduleListScreen({
+  navigation,
+}: ScreenProps<'ScheduleList'>): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<ScheduleFilter>({});
+  const schedulesQuery = useSchedulePages(filter);
+  const listKey = useListKey(filter, schedulesQuery);
+  const { data: scheduleCount } = useScheduleCount(filter);
+  const isFiltered = Boolean(filter.searchText) || filter.active !== undefined;
+
+  function openAssetPicker(): void {
+    navigation.navigate('AssetPicker', { nextScreen: 'ScheduleForm' });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('schedules.title')}
+        subtitle={
+          scheduleCount === undefined
+            ? t('common.loading')
+            : t('schedules.count', { count: scheduleCount })
+        }
+        trailing={
+          <IconButton
+            icon="plus"
+            label={t('schedules.new')}
+            onPress={openAssetPicker}
+          />
+        }
+      >
+        <SearchField
+          label={t('schedules.search')}
+          value={filter.searchText ?? ''}
+          onChange={searchText => setFilter({ ...filter, searchText })}
+        />
+      </ScreenHeader>
+      <FilterBar>
+        <WrappingRow
+          role="radiogroup"
+          aria-label={t('schedules.filters.label')}
+        >
+          {STATUS_FILTERS.map(({ name, active }) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`schedules.filters.${name}`)}
+              isSelected={filter.active === active}
+              onPress={() => setFilter({ ...filter, active })}
+            />
+          ))}
+        </WrappingRow>
+      </FilterBar>
+      <PagedList
+        key={listKey}
+        query={schedulesQuery}
+        hasSeparateCards
+        renderRow={(schedule, previousSchedule) => (
+          <ScheduleListItem
+            schedule={schedule}
+            previousSchedule={previousSchedule}
+          />
+        )}
+        notices={<SyncNotice concern="lastSync" />}
+        emptyState={
+          isFiltered ? (
+            <EmptyState
+              icon="magnify"
+              title={t('schedules.noMatches.title')}
+              message={t('schedules.noMatches.message')}
+              action={{
+                label: t('common.clearFilters'),
+                onPress: () => setFilter({}),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="calendar-sync-outline"
+              title={t('schedules.empty.title')}
+              message={t('schedules.empty.message')}
+              action={{
+                label: t('schedules.empty.action'),
+                onPress: openAssetPicker,
+              }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
 }

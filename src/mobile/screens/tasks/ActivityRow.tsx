@@ -31,6 +31,12 @@ function useActivitySummary(entry: ActivityEntry): {
   };
   const action = fromStatus && toStatus && findTaskAction(fromStatus, toStatus);
 
+  if (kind === 'scheduledCreation') {
+    return {
+      icon: 'calendar-sync-outline',
+      summary: t('taskActivity.createBySchedule'),
+    };
+  }
   if (kind === 'assignment') {
     return {
       icon: 'account-arrow-right-outline',
@@ -43,7 +49,10 @@ function useActivitySummary(entry: ActivityEntry): {
   if (kind === 'statusChange' && action) {
     return {
       icon: TASK_ACTION_ICONS[action],
-      summary: t(`taskActivity.${action}`, names),
+      summary:
+        action === 'allocate' && entry.authorId === null
+          ? t('taskActivity.allocateBySchedule', names)
+          : t(`taskActivity.${action}`, names),
     };
   }
   if (toStatus) {

@@ -15,6 +15,7 @@ import { useTerritoryCalendar } from '../../hooks/account';
 import { useQueueTransition } from '../../hooks/task-actions';
 import { formatDueDate, joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { TaskScheduleCard } from '../maintenance/TaskScheduleCard';
 import { AllocateSheet } from './AllocateSheet';
 import { AssignSheet } from './AssignSheet';
 import { getCommandLayout, type TaskCommand } from './task-commands';
@@ -87,7 +88,12 @@ export function TaskDetailLayout({
           )
         }
       />
-      <SyncingScrollBody>{children}</SyncingScrollBody>
+      <SyncingScrollBody>
+        {task.scheduleId !== null && (
+          <TaskScheduleCard scheduleId={task.scheduleId} />
+        )}
+        {children}
+      </SyncingScrollBody>
       {primary && (
         <ScreenFooter>
           <ButtonRow>

@@ -15,7 +15,8 @@ import {
 } from '../../database/task-updates';
 import type { SessionResources } from '../auth/session-resources';
 
-export interface ActivityEntry extends TaskUpdateEntry {
+export interface ActivityEntry extends Omit<TaskUpdateEntry, 'kind'> {
+  kind: TaskUpdateEntry['kind'] | 'scheduledCreation';
   photos: PhotoSummary[];
 }
 
@@ -41,6 +42,25 @@ function createPhotoEntry(photo: PhotoEntry, userId: string): ActivityEntry {
     createdAt: photo.takenAt,
     isTimeUncertain: false,
     syncStatus: photo.syncStatus,
+    photos: [],
+  };
+}
+
+/** The first entry of a maintenance task. The server stores no update for its creation. */
+function createScheduleEntry(task: Task): ActivityEntry {
+  return {
+    id: task.id,
+    taskId: task.id,
+    authorId: null,
+    kind: 'scheduledCreation',
+    fromStatus: null,
+    toStatus: null,
+    text: '',
+    contractorId: null,
+    assigneeId: null,
+    createdAt: task.createdAt,
+    isTimeUncertain: false,
+    syncStatus: 'replicated',
     photos: [],
   };
 }
@@ -77,13 +97,17 @@ function buildActivity(
       photos: [...entry.photos, photo],
     });
   }
+  const entries = [...entriesById.values()]
+    .sort(
+      (first, second) =>
+        Date.parse(first.createdAt) - Date.parse(second.createdAt),
+    )
+    .reverse();
   return {
-    entries: [...entriesById.values()]
-      .sort(
-        (first, second) =>
-          Date.parse(first.createdAt) - Date.parse(second.createdAt),
-      )
-      .reverse(),
+    entries:
+      task.scheduleId === null
+        ? entries
+        : [...entries, createScheduleEntry(task)],
     attachedPhotos,
     completionPhotos: photos
       .filter(photo => isCompletionPhoto(photo, task))

@@ -1,0 +1,51 @@
+import { isTaskOverdue, type Task } from '@standfast/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import { colors, spacing, TASK_STATUS_TONES } from '../../config/theme';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { capitaliseText, formatDueDate } from '../../locales/formatters';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function OpenTaskRow({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { today } = useTerritoryCalendar();
+  return (
+    <Touchable
+      onPress={() => navigation.push('TaskDetail', { taskId: task.id })}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText variant="link">
+          {t('schedules.openTask', { code: task.code })}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isTaskOverdue(task, today) ? colors.danger : undefined}
+        >
+          {capitaliseText(formatDueDate(t, task, today))}
+        </AppText>
+      </View>
+      <Pill
+        label={t(`taskStatuses.${task.status}`)}
+        tone={TASK_STATUS_TONES[task.status]}
+      />
+      <Icon name="chevron-right" color={colors.iconSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,115 @@
+import { processDailyJobs } from '../../src/backend/jobs/daily-jobs';
+import { test } from '../support/browser/fixtures';
+import {
+  chooseOption,
+  getTextbox,
+  openAsset,
+  openTab,
+  pressButton,
+  pressSheetButton,
+} from '../support/browser/steps';
+import { openTask } from '../support/browser/task-steps';
+import { insertSchedule } from '../support/maintenance-records';
+import { insertAsset, insertContractor } from '../support/records';
+import { captureScreen, scrollToEnd } from './capture-screen';
+
+test('schedules and their tasks', async ({ server, openPhoneAs }) => {
+  await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('admin');
+  await openAsset(page, 'Karama Health Clinic');
+  await scrollToEnd(page);
+  await captureScreen(page, 'maintenance-asset');
+
+  await page.goto('/');
+  await pressButton(page, /^Maintenance/);
+  await captureScreen(page, 'maintenance-list');
+
+  await chooseOption(page, 'Paused');
+  await pressButton(page, /^Repaint/);
+  await captureScreen(page, 'maintenance-form-paused');
+
+  await pressButton(page, 'Close');
+  await getTextbox(page, 'Search by title, asset or ID').fill('lighthouse');
+  await captureScreen(page, 'maintenance-list-no-matches');
+
+  await pressButton(page, 'New schedule');
+  await getTextbox(page, 'Search by name or ID').fill('Parap Primary');
+  await pressButton(page, /^Parap Primary School/);
+  await getTextbox(page, 'Interval in months').fill('61');
+  await getTextbox(page, 'Next due').fill('31/02/2031');
+  await pressButton(page, 'Create schedule');
+  await captureScreen(page, 'maintenance-form-errors');
+
+  await getTextbox(page, 'Title').fill('Clear gutters');
+  await chooseOption(page, 'Quarterly');
+  await getTextbox(page, 'Next due').fill('15/07/2031');
+  await pressButton(page, 'Choose from the calendar');
+  await captureScreen(page, 'maintenance-form-calendar');
+
+  await pressButton(page, 'Next month');
+  await pressSheetButton(page, /31 August 2031/);
+  await pressButton(page, /^Default contractor/);
+  await captureScreen(page, 'maintenance-form-contractor');
+
+  await chooseOption(page, /^Top End Roofing/);
+  await captureScreen(page, 'maintenance-form');
+
+  await setDeviceSettings({ hasSignal: false });
+  await pressButton(page, 'Create schedule');
+  await captureScreen(page, 'maintenance-form-offline');
+
+  const lead = await openPhoneAs('contractorLead');
+  await pressButton(lead.page, /^Inbox/);
+  await captureScreen(lead.page, 'maintenance-inbox');
+
+  await pressButton(lead.page, 'Back');
+  await openTask(lead.page, 'Clear gutters');
+  await captureScreen(lead.page, 'maintenance-task-offer');
+});
+
+test('no schedules, long names and a disabled firm', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  await server.insertTestLogins();
+  const { page, setDeviceSettings } = await openPhoneAs('admin');
+  await pressButton(page, /^Maintenance/);
+  await captureScreen(page, 'maintenance-list-empty');
+
+  const contractor = await insertContractor(database, {
+    name: 'Greater Darwin and Tiwi Islands Fire Protection Services',
+    active: false,
+  });
+  const asset = await insertAsset(database, {
+    name: 'Wurrumiyanga Community Health, Aged Care and Renal Dialysis Centre (Eastern Wing)',
+  });
+  await insertSchedule(database, {
+    assetId: asset.id,
+    contractorId: contractor.id,
+    title:
+      'Inspect, pressure-test and retag all fire extinguishers, hose reels and hydrants',
+  });
+  const archivedAsset = await insertAsset(database, { archived: true });
+  await insertSchedule(database, { assetId: archivedAsset.id });
+  await processDailyJobs(server.dependencies);
+  await page.goto('/');
+  await openTask(page, 'T-0001');
+  await scrollToEnd(page);
+  await captureScreen(page, 'maintenance-task-draft');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'maintenance-task-card');
+
+  await setDeviceSettings({ hasSignal: false });
+  await openTab(page, 'Home');
+  await pressButton(page, /^Maintenance/);
+  await captureScreen(page, 'maintenance-list-offline');
+
+  await setDeviceSettings({ hasSignal: true });
+  await pressButton(page, /^Clear gutters/);
+  await captureScreen(page, 'maintenance-form-archived');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'maintenance-form-past-date');
+});
