@@ -11,6 +11,7 @@ import { performTaskAction } from '../support/phone/task-steps';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertAsset, insertTask } from '../support/records';
 
+const TODAY = '2025-08-20';
 const FIRST_PAGE = { offset: 0, limit: 10 };
 
 const it = syncIt
@@ -25,7 +26,11 @@ function listPhoneSchedules(
   phone: TestPhone,
   filter: ScheduleFilter = {},
 ): Promise<ListedSchedule[]> {
-  return listSchedules(phone.session.database, filter, FIRST_PAGE);
+  return listSchedules(
+    phone.session.database,
+    { filter, today: TODAY },
+    FIRST_PAGE,
+  );
 }
 
 describe('the schedule list', () => {
@@ -55,6 +60,29 @@ describe('the schedule list', () => {
       expect(schedules.map(({ title }) => title)).toEqual(expectedTitles);
     },
   );
+
+  it('orders the groups from work under way to archived assets', async ({
+    database,
+    openPhone,
+    admin,
+    maintenanceTask,
+  }) => {
+    const archivedAsset = await insertAsset(database, { archived: true });
+    await insertSchedule(database, { assetId: archivedAsset.id });
+    await insertSchedule(database, { active: false });
+    await insertSchedule(database, { nextDue: '2025-09-20' });
+    await insertSchedule(database, { nextDue: '2025-09-19' });
+
+    expect(await listPhoneSchedules(await openPhone(admin.user))).toMatchObject(
+      [
+        { group: 'hasOpenTask', id: maintenanceTask.scheduleId },
+        { group: 'dueSoon', nextDue: '2025-09-19' },
+        { group: 'later', nextDue: '2025-09-20' },
+        { group: 'paused' },
+        { group: 'archived' },
+      ],
+    );
+  });
 
   it("includes a schedule's open task", async ({
     openPhone,
@@ -92,7 +120,7 @@ it('lists a maintenance task under an event filter', async ({
 
   const tasks = await listTasks(
     session.database,
-    { filter: { eventId: event.id }, today: '2025-08-20' },
+    { filter: { eventId: event.id }, today: TODAY },
     FIRST_PAGE,
   );
 

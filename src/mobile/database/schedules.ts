@@ -1,7 +1,9 @@
 import {
+  addDays,
   isTaskOpen,
   OPEN_TASK_STATUSES,
   type Asset,
+  type CalendarDate,
   type MaintenanceSchedule,
   type Task,
 } from '@standfast/domain';
@@ -9,6 +11,19 @@ import { sql, type RawBuilder } from 'kysely';
 import { buildSearchConditions } from './search-terms';
 import type { LocalDatabase, PageRange } from './tables';
 import { getTaskOverlay, type TaskOverlay } from './task-overlay';
+import { buildValueIndex } from './tasks';
+
+const DUE_SOON_DAY_COUNT = 30;
+
+/** The sections of the schedule list, in order. */
+const SCHEDULE_GROUPS = [
+  'hasOpenTask',
+  'dueSoon',
+  'later',
+  'paused',
+  'archived',
+] as const;
+type ScheduleGroup = (typeof SCHEDULE_GROUPS)[number];
 
 /** An omitted field matches every schedule. */
 export interface ScheduleFilter {
@@ -21,6 +36,7 @@ export interface ListedSchedule extends MaintenanceSchedule {
   asset: Pick<Asset, 'name' | 'category' | 'archived'>;
   /** With the queue overlaid. */
   openTask: Task | null;
+  group: ScheduleGroup;
 }
 
 function buildFromClause({
@@ -49,10 +65,10 @@ function parseOpenTask(record: string, overlay: TaskOverlay): Task | null {
   return isTaskOpen(task) ? task : null;
 }
 
-/** Active schedules first, then by next due date. */
+/** By group, then by the due date of the open task or else of the next one. */
 export async function listSchedules(
   database: LocalDatabase,
-  filter: ScheduleFilter,
+  { filter, today }: { filter: ScheduleFilter; today: CalendarDate },
   { offset, limit }: PageRange,
 ): Promise<ListedSchedule[]> {
   const overlay = await getTaskOverlay(database);
@@ -60,21 +76,36 @@ export async function listSchedules(
     record: string;
     asset: string;
     task: string | null;
+    schedule_group: ScheduleGroup;
   }>`
-    select schedule.record, assets.record as asset, (
-      select tasks.record from tasks
-      where tasks.asset_id = schedule.asset_id
-        and tasks.status in (${sql.join(OPEN_TASK_STATUSES)})
-        and tasks.record ->> '$.scheduleId' = schedule.id
-    ) as task
-    ${buildFromClause(filter)}
-    order by schedule.active desc, schedule.next_due, assets.name, schedule.id
+    with listed as materialized (
+      select schedule.*, assets.archived, assets.record as asset, (
+        select tasks.record from tasks
+        where tasks.asset_id = schedule.asset_id
+          and tasks.status in (${sql.join(OPEN_TASK_STATUSES)})
+          and tasks.record ->> '$.scheduleId' = schedule.id
+      ) as task
+      ${buildFromClause(filter)}
+    )
+    select record, asset, task, case
+      when archived then 'archived'
+      when not active then 'paused'
+      when task is not null then 'hasOpenTask'
+      when next_due <= ${addDays(today, DUE_SOON_DAY_COUNT)} then 'dueSoon'
+      else 'later' end as schedule_group
+    from listed
+    order by
+      ${buildValueIndex(sql`schedule_group`, SCHEDULE_GROUPS)},
+      coalesce(task ->> '$.dueDate', next_due),
+      search_text,
+      id
     limit ${limit} offset ${offset}
   `.execute(database);
   return rows.map(row => ({
     ...(JSON.parse(row.record) as MaintenanceSchedule),
     asset: JSON.parse(row.asset) as Asset,
     openTask: row.task === null ? null : parseOpenTask(row.task, overlay),
+    group: row.schedule_group,
   }));
 }
 

@@ -12,14 +12,16 @@ import {
   type ScheduleFilter,
 } from '../database/schedules';
 import { sendOnlineWrite } from '../services/api/online-writes';
+import { useTerritoryCalendar } from './account';
 import { useAction } from './actions';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 export function useSchedulePages(
   filter: ScheduleFilter,
 ): UseInfiniteQueryResult<ListedSchedule[]> {
-  return useLocalPages(['schedulePages', filter], ({ database }, range) =>
-    listSchedules(database, filter, range),
+  const query = { filter, today: useTerritoryCalendar().today };
+  return useLocalPages(['schedulePages', query], ({ database }, range) =>
+    listSchedules(database, query, range),
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 import { colors, fonts } from '../../config/theme';
+import { useTerritoryCalendar } from '../../hooks/account';
 import { Sheet, type SheetProps } from '../sheets/Sheet';
 import { CalendarHeader, WEEKDAY_INDEXES } from './CalendarHeader';
 
@@ -15,7 +16,7 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
 };
 
 interface CalendarSheetProps extends SheetProps {
-  /** When undefined, the calendar opens on the current month. */
+  /** When undefined, the calendar opens on the territory's current month. */
   value: CalendarDate | undefined;
   onChange: (value: CalendarDate) => void;
 }
@@ -27,6 +28,7 @@ export function CalendarSheet({
   onChange,
 }: CalendarSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { today } = useTerritoryCalendar();
   const marking = {
     selected: true,
     accessibilityLabel: t('calendar.selected'),
@@ -34,7 +36,7 @@ export function CalendarSheet({
   return (
     <Sheet state={state} title={title}>
       <Calendar
-        current={value}
+        current={value ?? today}
         markedDates={value === undefined ? {} : { [value]: marking }}
         firstDay={WEEKDAY_INDEXES[0]}
         hideExtraDays

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
+import { ListCard } from '../../components/layout/ListCard';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -14,7 +16,8 @@ import type { ScheduleFilter } from '../../database/schedules';
 import { useScheduleCount, useSchedulePages } from '../../hooks/schedules';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListKey } from '../people/useListKey';
-import { ScheduleListItem } from './ScheduleListItem';
+import { OpenTaskRow } from './OpenTaskRow';
+import { ScheduleRow } from './ScheduleRow';
 
 const STATUS_FILTERS = [
   { name: 'all', active: undefined },
@@ -80,10 +83,17 @@ export function ScheduleListScreen({
         query={schedulesQuery}
         hasSeparateCards
         renderRow={(schedule, previousSchedule) => (
-          <ScheduleListItem
-            schedule={schedule}
-            previousSchedule={previousSchedule}
-          />
+          <>
+            {schedule.group !== previousSchedule?.group && (
+              <AppText role="heading" variant="row">
+                {t(`schedules.groups.${schedule.group}`)}
+              </AppText>
+            )}
+            <ListCard>
+              <ScheduleRow schedule={schedule} showsAsset />
+              {schedule.openTask && <OpenTaskRow task={schedule.openTask} />}
+            </ListCard>
+          </>
         )}
         notices={<SyncNotice concern="lastSync" />}
         emptyState={
