@@ -78,6 +78,7 @@ test('voiding a red from the list warns of the safer rating, then restores the e
   const { page } = await openPhoneAs('coordinator');
 
   await openAssessmentList(page, event.name);
+  await expect(getButton(page, /Safe to use.*Now: Unsafe/)).toBeVisible();
   await getButton(page, `More actions for ${asset.name}`).first().click();
   await pressSheetButton(page, /^Void assessment/);
   await expect(

@@ -122,7 +122,7 @@ test('detailed form, its recommendations and its voiding', async ({
 });
 
 test('assessment list and read view', async ({ server, openPhoneAs }) => {
-  const { events } = await server.insertSeed();
+  await server.insertSeed();
   const { page, setDeviceSettings } = await openPhoneAs('coordinator');
   await pressButton(page, /^Recommendations to review/);
   await captureScreen(page, 'recommendations');
@@ -143,7 +143,13 @@ test('assessment list and read view', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'void-form-same-rating');
 
   await page.goto('/');
-  await openAssessmentList(page, events.cyclone.name);
+  await pressButton(page, /^Analysis/);
+  await getButton(page, /\d+ assessments$/)
+    .first()
+    .click();
+  await captureScreen(page, 'assessment-list-date');
+
+  await page.getByRole('checkbox', { checked: true }).click();
   await captureScreen(page, 'assessment-list');
 
   await pressButton(page, 'Type');

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { getTerritoryDate } from '@standfast/domain';
 import { describe, expect } from 'vitest';
+import { countAssessments } from '../../src/mobile/database/assessments';
 import {
   previewVoid,
   voidAssessment,
 } from '../../src/mobile/services/assessments/void-assessment';
 import { MINUTE_MS } from '../support/phone/durations';
 import { dropRequest, loseResponse } from '../support/phone/network-faults';
+import { TEST_TERRITORY } from '../support/phone/replica-records';
 import { it as syncIt } from '../support/phone/sync-fixtures';
 
 const VOID_INPUT = { reason: 'Wrong building' };
@@ -130,4 +133,31 @@ describe('a voided green', () => {
     expect(await phone.listQueue()).toHaveLength(1);
     expect(await phone.getRating(asset.id)).toBeNull();
   });
+});
+
+it("a date's count is the same in the list and in the analysis", async ({
+  rateAsset,
+  postVoid,
+  phone,
+  coordinator,
+  event,
+}) => {
+  const { utcOffsetMinutes } = TEST_TERRITORY;
+  const capturedAt = new Date().toISOString();
+  const date = getTerritoryDate(capturedAt, utcOffsetMinutes);
+  await rateAsset('green', { capturedAt });
+  await postVoid(await rateAsset('red', { capturedAt }));
+  await phone.syncFully();
+
+  const { database, userId } = phone.session;
+  const filter = { eventId: event.id, date };
+  const counts = await countAssessments(database, {
+    filter,
+    userId,
+    utcOffsetMinutes,
+  });
+  const { body } = await coordinator.get(`/events/${event.id}/analysis`);
+
+  expect(counts).toEqual({ assessmentCount: 1, voidedCount: 0 });
+  expect(body.assessmentsPerDay).toContainEqual({ date, count: 1 });
 });

@@ -15,6 +15,7 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Pill } from '../Pill';
 import { RatingPill } from '../ratings/RatingPill';
 import { getSyncFlags } from '../sync-flags';
+import { CurrentRatingPill } from './CurrentRatingPill';
 
 interface AssessmentProps {
   assessment: AssessmentEntry;
@@ -109,6 +110,7 @@ export function AssessmentRow({
       ) : (
         <VoidSummary assessment={assessment} />
       )}
+      {assetName !== undefined && <CurrentRatingPill assessment={assessment} />}
     </ListRow>
   );
 }

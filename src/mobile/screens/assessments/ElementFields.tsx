@@ -81,7 +81,7 @@ export function ElementFields({
             options={CONDITIONS}
             value={condition}
             describeOption={option => t(`conditions.${option}.label`)}
-            getCaption={option => t(`conditions.${option}.word`)}
+            getCaption={option => t(`conditions.${option}.caption`)}
             onChange={value => updateElement({ condition: value })}
           />
         </FormField>

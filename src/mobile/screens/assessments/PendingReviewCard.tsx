@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CurrentRatingPill } from '../../components/assessments/CurrentRatingPill';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
@@ -48,6 +49,7 @@ export function PendingReviewCard({
         }
       >
         <RatingPill rating={rating} />
+        <CurrentRatingPill assessment={review} />
         {estCost !== null && (
           <AppText variant="caption">
             {t('assessment.cost.summary', { cost: formatCost(estCost) })}

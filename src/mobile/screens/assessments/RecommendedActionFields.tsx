@@ -52,6 +52,8 @@ export function RecommendedActionFields({
           label={t('assessment.actions.numbered', { number: index + 1 })}
           placeholder={t('assessment.actions.example')}
           autoFocus={index === addedIndex}
+          multiline
+          submitBehavior="blurAndSubmit"
           value={action}
           error={errors[`recommendedActions.${index}`]}
           onChangeText={text => editAction(index, text)}

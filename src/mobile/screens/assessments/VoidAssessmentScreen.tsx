@@ -91,6 +91,7 @@ function VoidForm({
           <RatingPill rating={assessment.rating} />
         </ListRow>
       </ListCard>
+      <AppText variant="caption">{t('voiding.explanation')}</AppText>
       <VoidConsequences
         asset={asset}
         assessmentId={assessment.id}
@@ -103,7 +104,6 @@ function VoidForm({
         placeholder={t('voiding.reasonExample')}
         multiline
       />
-      <AppText variant="caption">{t('voiding.explanation')}</AppText>
       <ConfirmSheet
         state={saferRatingSheet}
         title={t('voiding.confirm.title')}

@@ -1,9 +1,12 @@
+import type { Photo } from '@standfast/domain';
 import { screen } from '@testing-library/react-native';
 import {
   openAsset,
+  pressElement,
   renderApp,
 } from '../../../../tests/support/phone/app-steps';
 import {
+  createAssessmentRecord,
   createAssetRecord,
   createEventRecord,
 } from '../../../../tests/support/phone/replica-records';
@@ -43,4 +46,92 @@ it('does not show as safe a green from before an active event', async () => {
 
   expect(screen.getByText(`Not checked since ${event.name}`)).toBeOnTheScreen();
   expect(screen.queryByText('Safe to use')).not.toBeOnTheScreen();
+});
+
+it('disables both assessment buttons, with the reason, when the only event is closed', async () => {
+  const asset = createAssetRecord();
+  const event = createEventRecord({
+    status: 'closed',
+    endDate: '2025-03-09',
+    closedAt: '2025-03-09T00:00:00.000Z',
+  });
+  await renderApp({
+    user: { role: 'assessor' },
+    changes: { events: [event], assets: [asset] },
+  });
+
+  await openAsset(asset.name);
+
+  for (const name of ASSESSMENT_BUTTONS) {
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  }
+  expect(
+    screen.getByText('Assessments need an active event.'),
+  ).toBeOnTheScreen();
+});
+
+describe('a voided green assessment', () => {
+  async function openAssetWithVoidedGreen(): Promise<void> {
+    const event = createEventRecord();
+    const asset = createAssetRecord();
+    const assessment = createAssessmentRecord({
+      assetId: asset.id,
+      eventId: event.id,
+      rating: 'green',
+      voidedAt: '2025-03-03T00:00:00.000Z',
+      voidedBy: 'coordinator-1',
+      voidReason: 'Wrong building',
+    });
+    const photo: Photo = {
+      id: 'photo-1',
+      changeSequence: 1,
+      ownerType: 'assessment',
+      ownerId: assessment.id,
+      authorId: assessment.assessorId,
+      width: 800,
+      height: 600,
+      lat: null,
+      lng: null,
+      takenAt: assessment.capturedAt,
+      element: null,
+      revision: null,
+      taskUpdateId: null,
+      authorContractorId: null,
+    };
+    await renderApp({
+      user: {
+        id: 'coordinator-1',
+        role: 'coordinator',
+        displayName: 'Dana Reid',
+      },
+      changes: {
+        events: [event],
+        assets: [asset],
+        assessments: [assessment],
+        photos: [photo],
+      },
+    });
+    await openAsset(asset.name);
+    await screen.findByText('Voided by Dana Reid: Wrong building');
+  }
+
+  it('opens without its rating banner', async () => {
+    await openAssetWithVoidedGreen();
+
+    await pressElement('button', 'Voided');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Voided' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Safe to use')).not.toBeOnTheScreen();
+  });
+
+  it('offers no photo to attach to a new task', async () => {
+    await openAssetWithVoidedGreen();
+
+    await pressElement('button', 'New task');
+
+    await screen.findByRole('button', { name: 'Close' });
+    expect(screen.queryByText('Assessment photos')).not.toBeOnTheScreen();
+  });
 });
