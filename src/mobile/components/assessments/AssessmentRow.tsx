@@ -6,7 +6,11 @@ import type { AssessmentEntry } from '../../database/assessments';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';
 import { formatCost } from '../../locales/format-cost';
-import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import {
+  capitaliseText,
+  formatTimestamp,
+  joinDetails,
+} from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
@@ -87,6 +91,7 @@ export function AssessmentRow({
   const calendar = useTerritoryCalendar();
   const assessorName = useUserName(assessment.assessorId);
   const { id, assetId, type, damageLevel, capturedAt, voidedAt } = assessment;
+  const time = formatTimestamp(t, capturedAt, calendar);
   const typeName = t(`assessment.types.${type}.short`);
   return (
     <ListRow
@@ -94,11 +99,11 @@ export function AssessmentRow({
         assetName ??
         joinDetails(typeName, t(`damageLevels.${damageLevel}.summary`))
       }
-      subtitle={joinDetails(
-        assetName !== undefined && typeName,
-        assessorName,
-        formatTimestamp(t, capturedAt, calendar),
-      )}
+      subtitle={
+        assetName === undefined
+          ? joinDetails(assessorName, time)
+          : `${joinDetails(typeName, assessorName)}\n${capitaliseText(time)}`
+      }
       leading={<AssessmentTile assessment={assessment} />}
       trailing={hasChevron ? undefined : false}
       onPress={() =>
