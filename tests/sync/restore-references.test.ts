@@ -7,7 +7,8 @@ import {
   listServerPhotos,
 } from '../support/phone/server-records';
 import { it } from '../support/phone/sync-fixtures';
-import { insertAsset, insertEvent } from '../support/records';
+import { saveTaskNote } from '../support/phone/task-steps';
+import { insertAsset, insertEvent, insertTask } from '../support/records';
 
 describe.for([
   ['assetId', insertAsset],
@@ -61,3 +62,25 @@ describe.for([
     });
   },
 );
+
+it('fails a comment and its photo when their task is newer than the restored backup', async ({
+  phone,
+  database,
+}) => {
+  const restoreBackup = await backUpDatabase(database);
+  const task = await insertTask(database);
+  await phone.syncFully();
+  await saveTaskNote(phone, task.id, {
+    purpose: 'comment',
+    text: 'Gate is locked',
+    photoCount: 1,
+  });
+  await restoreBackup();
+
+  await phone.syncFully();
+
+  expect(await phone.listQueue()).toMatchObject([
+    { kind: 'photo', status: 'failed', errorCode: 'not_found' },
+    { kind: 'taskUpdate', status: 'failed', errorCode: 'not_found' },
+  ]);
+});

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { backUpDatabase } from '../support/database-backup';
-import { DAY_MS, HOUR_MS } from '../support/phone/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/phone/durations';
 import { dropRequest } from '../support/phone/network-faults';
 import {
   getServerRating,
@@ -139,10 +139,10 @@ describe('a green that is sent again does not replace a later red', () => {
     server,
     asset,
   }) => {
-    await postAssessment({ rating: 'red' }).expect(201);
-    server.clock.advanceTime(-HOUR_MS);
     phone.device.clock.offsetMs = 3 * HOUR_MS;
     await phone.syncFully();
+    const capturedAt = new Date(Date.now() + 2 * MINUTE_MS).toISOString();
+    await postAssessment({ rating: 'red', capturedAt }).expect(201);
     const restoreBackup = await backUpDatabase(database);
     await saveAssessment({ rating: 'green' });
     phone.device.clock.offsetMs = 0;

@@ -157,7 +157,7 @@ export async function expectReplicaEqualsDownload(
   for (const name of COLLECTION_NAMES) {
     expect(
       sortById(await listRecords(database, name)),
-      `${name} on the phone of a ${user.role}`,
+      `${name} in the replica of role ${user.role}`,
     ).toEqual(sortById<{ id: string }>(expectedRecords[name]));
   }
   expect(
