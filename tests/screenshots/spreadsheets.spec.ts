@@ -161,6 +161,7 @@ test('exports', async ({ server, openPhoneAs }) => {
   await saveFile(page, 'Save CSV file');
   await captureScreen(page, 'export-saved');
 
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Clear filters');
   await pressButton(page, /^Event:/);
   await captureScreen(page, 'export-event');

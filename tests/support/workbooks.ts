@@ -31,8 +31,9 @@ function formatSheet(rows: CellValue[][]): string {
   return `<worksheet xmlns="${SPREADSHEET}"><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
 }
 
+/** A sheet whose rows are null is a chart sheet. */
 export function createWorkbook(
-  rowsBySheetName: Record<string, CellValue[][]>,
+  rowsBySheetName: Record<string, CellValue[][] | null>,
   extraFiles: Record<string, Uint8Array> = {},
 ): Buffer {
   const sheets = Object.entries(rowsBySheetName).map(([name, rows], index) => ({
@@ -44,8 +45,8 @@ export function createWorkbook(
     ({ name, id }) => `<sheet name="${name}" sheetId="${id}" r:id="rId${id}"/>`,
   );
   const relationshipElements = sheets.map(
-    ({ id }) =>
-      `<Relationship Id="rId${id}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
+    ({ id, rows }) =>
+      `<Relationship Id="rId${id}" Type="${RELATIONSHIPS}/${rows ? 'worksheet' : 'chartsheet'}" Target="worksheets/sheet${id}.xml"/>`,
   );
   return Buffer.from(
     zipSync({
@@ -58,7 +59,7 @@ export function createWorkbook(
       ...Object.fromEntries(
         sheets.map(({ id, rows }) => [
           `xl/worksheets/sheet${id}.xml`,
-          strToU8(formatSheet(rows)),
+          strToU8(rows ? formatSheet(rows) : '<chartsheet/>'),
         ]),
       ),
       ...extraFiles,

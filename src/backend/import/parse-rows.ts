@@ -139,7 +139,8 @@ export function parseRows(
       name: text.name,
       registerName: text.registerName || registerName,
       code: text.code.toUpperCase() || undefined,
-      externalId: text.externalId || undefined,
+      // Some GIS tools write the whole number 12 as 12.0.
+      externalId: text.externalId.replace(/^(\d+)\.0$/, '$1') || undefined,
       category,
       criticality: parseCriticality(text.criticality),
       addressText: text.addressText || undefined,

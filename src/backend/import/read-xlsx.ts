@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 // Unlike the Node entry, this one never unpacks a file beyond its declared size.
-import readXlsxFile from 'read-excel-file/universal';
+import readXlsxFile, { type SheetData } from 'read-excel-file/universal';
 import { ApiError } from '../api-error';
-import { createSheetRow, hasContent, type Sheet } from './sheet';
+import { createSheetRow, hasContent, type Sheet, type SheetRow } from './sheet';
 
 export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 const MAX_CELL_COUNT = 10_000_000;
@@ -63,26 +63,31 @@ function assertWorkbookSize(content: Uint8Array): void {
   }
 }
 
+/** Despite the library's types, a chart sheet has no `data`. */
+function convertRows(data: SheetData = []): SheetRow[] {
+  return data
+    .map(values =>
+      values.map(value =>
+        value instanceof Date ? value.toISOString() : String(value ?? ''),
+      ),
+    )
+    .map(createSheetRow)
+    .filter(hasContent);
+}
+
 export async function readXlsx(content: Uint8Array): Promise<Sheet[]> {
   try {
     assertWorkbookSize(content);
     const sheets = await readXlsxFile(new Uint8Array(content).buffer);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
-      rows: data
-        .map(values =>
-          values.map(value =>
-            value instanceof Date ? value.toISOString() : String(value ?? ''),
-          ),
-        )
-        .map(createSheetRow)
-        .filter(hasContent),
+      rows: convertRows(data),
     }));
   } catch (error) {
     throw error instanceof ApiError
       ? error
       : ApiError.fromFields('invalid_workbook', {
-          file: 'is not a readable XLSX workbook; save it as XLSX or "CSV UTF-8"',
+          file: `is not a readable XLSX workbook (${String(error)}); save it as XLSX or "CSV UTF-8"`,
         });
   }
 }

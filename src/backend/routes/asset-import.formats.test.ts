@@ -35,6 +35,7 @@ describe('a file as people save it', () => {
       'spaces around fields',
       ' NAME , lat , LONG \n Café  Hall , -12.38 , 130.85\n "Depot, North" , -12.46, 130.84',
     ],
+    ['a chart sheet', createWorkbook({ Chart: null, Assets: SHEET_ROWS })],
     ['the XLSX format', createWorkbook({ Assets: SHEET_ROWS })],
     [
       'a cover sheet',

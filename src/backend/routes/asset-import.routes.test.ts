@@ -27,6 +27,12 @@ describe('POST /assets/import', () => {
     ]);
   });
 
+  it('reads the ID 12.0 as 12', async ({ importFile, listAssets }) => {
+    await importFile([HEADER, '12.0,Bore,-12.43,130.84']);
+
+    expect(await listAssets()).toMatchObject([{ externalId: '12' }]);
+  });
+
   it('applies the defaults to empty cells', async ({
     importFile,
     listAssets,
