@@ -1,6 +1,7 @@
 import type { DisasterEvent } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { EventSheet } from '../../components/events/EventSheet';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +23,9 @@ import { EventOverview } from './EventOverview';
 
 const SECTION_NAMES = ['overview', 'contractors', 'lessons'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];
+
+/** On a narrower screen, the three chips fit only without the lesson count. */
+const MIN_WIDTH_FOR_LESSON_COUNT = 360;
 
 function AnalysisHeader({ event }: { event: DisasterEvent }): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +71,9 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
   const { t } = useTranslation();
   const [sectionName, setSectionName] = useState<SectionName>('overview');
   const lessonCount = useLessons([event.id]).data?.length ?? 0;
+  const { width } = useWindowDimensions();
+  const isLessonCountShown =
+    lessonCount > 0 && width >= MIN_WIDTH_FOR_LESSON_COUNT;
   const Figures =
     sectionName === 'overview' ? EventOverview : ContractorAnalysis;
   return (
@@ -80,7 +87,7 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
               label={joinDetails(
                 t(`analysis.sections.${name}`),
                 name === 'lessons' &&
-                  lessonCount > 0 &&
+                  isLessonCountShown &&
                   formatCount(lessonCount),
               )}
               isSelected={name === sectionName}

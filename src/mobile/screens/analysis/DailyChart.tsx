@@ -101,7 +101,7 @@ export function DailyChart({
           <SeriesOverview
             series={series}
             tone={tone}
-            visibleRange={{ firstIndex, dayCount }}
+            visibleRange={{ firstIndex, days: visibleDays }}
             onSelectIndex={index =>
               setRequestedIndex(index - Math.floor(dayCount / 2))
             }

@@ -13,23 +13,27 @@ interface SeriesOverviewProps {
   series: DailyCount[];
   tone: Tone;
   /** The days that the chart above shows as bars. */
-  visibleRange: { firstIndex: number; dayCount: number };
+  visibleRange: { firstIndex: number; days: DailyCount[] };
   onSelectIndex: (index: number) => void;
 }
 
-/** A step area in which each day is one unit wide. */
-function buildAreaPath(series: DailyCount[], peakCount: number): string {
-  const steps = series.map(
+/** A step area that starts at x = `firstIndex`, in which each day is one unit wide. */
+function buildAreaPath(
+  days: DailyCount[],
+  firstIndex: number,
+  peakCount: number,
+): string {
+  const steps = days.map(
     ({ count }) => `V${PLOT_HEIGHT * (1 - count / Math.max(peakCount, 1))}h1`,
   );
-  return `M0 ${PLOT_HEIGHT}${steps.join('')}V${PLOT_HEIGHT}Z`;
+  return `M${firstIndex} ${PLOT_HEIGHT}${steps.join('')}V${PLOT_HEIGHT}Z`;
 }
 
 /** The shape of a whole series. A tap selects the day under it. */
 export function SeriesOverview({
   series,
   tone,
-  visibleRange,
+  visibleRange: { firstIndex, days },
   onSelectIndex,
 }: SeriesOverviewProps): ReactNode {
   const { t } = useTranslation();
@@ -64,17 +68,20 @@ export function SeriesOverview({
           viewBox={`0 0 ${series.length} ${PLOT_HEIGHT}`}
           preserveAspectRatio="none"
         >
-          <Path
-            d={buildAreaPath(series, peakCount)}
-            fill={colors.iconSecondary}
-            fillOpacity={0.6}
-          />
           <Rect
-            x={visibleRange.firstIndex}
-            width={visibleRange.dayCount}
+            x={firstIndex}
+            width={days.length}
             height={PLOT_HEIGHT}
+            fill={colors.divider}
+          />
+          <Path
+            d={buildAreaPath(series, 0, peakCount)}
             fill={tones[tone].fill}
             fillOpacity={0.3}
+          />
+          <Path
+            d={buildAreaPath(days, firstIndex, peakCount)}
+            fill={tones[tone].fill}
           />
         </Svg>
       </View>
@@ -87,6 +94,6 @@ export function SeriesOverview({
 
 const styles = StyleSheet.create({
   // `locationX` is relative to the touch target, which therefore must not be a child.
-  overview: { flex: 1, pointerEvents: 'box-only' },
+  overview: { flex: 1, gap: spacing.xxs, pointerEvents: 'box-only' },
   plot: { borderBottomWidth: 1, borderBottomColor: colors.border },
 });

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { radii, sizes, spacing, tones, type Tone } from '../../config/theme';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  type Tone,
+} from '../../config/theme';
 import type { TaskFilter } from '../../database/task-filter';
 import { formatCount } from '../../locales/formatters';
 import { ChartCard } from './ChartCard';
-
-/** Leaves room for the count after the longest bar. */
-const MAX_BAR_PERCENT = 80;
 
 export interface TaskBar {
   label: string;
@@ -57,20 +62,27 @@ export function TaskBarChart({
             onPress={() => onPressBar(filter)}
             style={styles.row}
           >
-            <AppText variant="caption" style={styles.label}>
-              {label}
-            </AppText>
+            <View style={styles.labelRow}>
+              <AppText variant="chip" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText variant="label">{formatCount(count)}</AppText>
+              <Icon
+                name="chevron-right"
+                color={colors.iconSecondary}
+                size="sm"
+              />
+            </View>
             <View style={styles.track}>
               <View
                 style={[
                   styles.bar,
                   {
-                    width: `${(MAX_BAR_PERCENT * count) / maxCount}%`,
+                    width: `${(100 * count) / maxCount}%`,
                     backgroundColor: tones[tone].fill,
                   },
                 ]}
               />
-              <AppText variant="link">{formatCount(count)}</AppText>
             </View>
           </Touchable>
         ))}
@@ -80,25 +92,18 @@ export function TaskBarChart({
 }
 
 const styles = StyleSheet.create({
-  rows: { marginVertical: -spacing.sm },
+  rows: { marginVertical: -spacing.xs },
   row: {
     minHeight: sizes.iconTile,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
-  track: {
-    flex: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  track: { borderRadius: radii.sm, backgroundColor: tones.grey.tint },
   bar: {
-    height: spacing.lg + spacing.xs,
-    minWidth: spacing.xs,
-    flexShrink: 1,
+    height: spacing.sm + spacing.xxs,
+    minWidth: spacing.sm,
     borderRadius: radii.sm,
   },
 });

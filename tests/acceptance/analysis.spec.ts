@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+import {
+  createCompletionSteps,
+  insertTaskWithHistory,
+} from '../support/analysis-records';
+import { insertAssessedEvent } from '../support/browser/analysis-scenarios';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  chooseOption,
+  getButton,
+  getHeading,
+  getTextbox,
+  getVisibleText,
+  pressButton,
+} from '../support/browser/steps';
+import { insertContractor, insertEvent, insertTask } from '../support/records';
+
+async function expectListCount(
+  page: Page,
+  barName: string | RegExp,
+  expectedCount: number,
+): Promise<void> {
+  await pressButton(page, barName);
+  await expect(
+    getVisibleText(page, new RegExp(`\\b${expectedCount} found$`)),
+  ).toBeVisible();
+  await pressButton(page, 'Back');
+}
+
+async function addLesson(
+  page: Page,
+  category: string,
+  text: string,
+): Promise<void> {
+  await pressButton(page, 'Add lesson');
+  await getTextbox(page, 'Lesson').fill(text);
+  await getTextbox(page, 'Category').fill(category);
+  await pressButton(page, 'Save lesson');
+}
+
+test.beforeEach(({ server }) => server.insertTestLogins());
+
+test('tasks of 2, 4 and 9 days show a median of 4 days', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  const event = await insertEvent(database);
+  const contractor = await insertContractor(database, {
+    name: 'Harbour Glass',
+  });
+  for (const durationDays of [2, 4, 9]) {
+    await insertTaskWithHistory(
+      database,
+      event,
+      contractor.id,
+      createCompletionSteps(durationDays),
+    );
+  }
+  const { page } = await openPhoneAs('coordinator');
+
+  await pressButton(page, 'Analysis');
+
+  await expect(
+    getButton(page, '4 days Median, allocation to completion'),
+  ).toBeVisible();
+});
+
+test('each bar opens a list with the same count', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  const event = await insertAssessedEvent(server, [4, 3]);
+  const overdueFields = { status: 'accepted', dueDate: '2025-01-01' } as const;
+  const { contractorId } = await insertTask(database, {
+    ...overdueFields,
+    eventId: event.id,
+  });
+  await insertTask(database, { ...overdueFields, contractorId, eventId: null });
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+
+  await expectListCount(page, '2 Unsafe', 2);
+  await expectListCount(page, /: 3 assets out of service$/, 3);
+  await expectListCount(page, 'Accepted: 1 task', 1);
+  await expectListCount(page, 'Top End Roofing: 1 task', 1);
+  await expectListCount(page, /: 4 assessments$/, 4);
+});
+
+test('a long chart pages back to its first day', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await insertAssessedEvent(server, [5, 1, 1, 1, 1, 1, 1, 1, 1, 2]);
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await expect(getButton(page, /: 2 assessments$/)).toBeVisible();
+
+  await pressButton(page, 'Assessments per day: earlier days');
+
+  await expect(getButton(page, /: 5 assessments$/)).toBeVisible();
+  await expect(
+    getButton(page, 'Assessments per day: earlier days'),
+  ).toBeDisabled();
+});
+
+test('the stored figures show offline, and refresh after reconnecting', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  const event = await insertAssessedEvent(server, [1]);
+  const contractor = await insertContractor(database, {
+    name: 'Harbour Glass',
+  });
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await expect(getVisibleText(page, /^Updated today/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await setDeviceSettings({ hasSignal: false });
+  await insertTaskWithHistory(
+    database,
+    event,
+    contractor.id,
+    createCompletionSteps(0.5),
+  );
+
+  await pressButton(page, 'Analysis');
+  await expect(
+    getVisibleText(page, /^These figures are from today/),
+  ).toBeVisible();
+  await expect(getVisibleText(page, 'No completed tasks yet')).toBeVisible();
+
+  await setDeviceSettings({ hasSignal: true });
+  await expect(getButton(page, /^0\.5 days Median/)).toBeVisible();
+});
+
+test('a lesson joins an existing category whatever its letter case', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await insertEvent(server.dependencies.database);
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await chooseOption(page, 'Lessons');
+
+  await addLesson(page, 'Generators', 'Test them monthly.');
+  await addLesson(page, 'GENERATORS', 'Store fuel on site.');
+
+  await expect(getHeading(page, 'Generators · 2')).toBeVisible();
+});
+
+test('an edited lesson shows when the next event of its type is created', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await insertEvent(server.dependencies.database, { type: 'cyclone' });
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await chooseOption(page, 'Lessons');
+  await addLesson(page, 'Supplies', 'Hold 100 tarpaulins.');
+  await pressButton(page, /^Hold 100 tarpaulins/);
+  await getTextbox(page, 'Lesson').fill('Hold 200 tarpaulins.');
+  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Events/);
+  await pressButton(page, 'New event');
+
+  await chooseOption(page, 'Cyclone');
+  await expect(getVisibleText(page, 'Hold 200 tarpaulins.')).toBeVisible();
+
+  await chooseOption(page, 'Flood');
+  await expect(getVisibleText(page, 'Hold 200 tarpaulins.')).toBeHidden();
+});

@@ -1,0 +1,168 @@
+import type { Page } from '@playwright/test';
+import {
+  createCompletionSteps,
+  insertTaskWithHistory,
+} from '../support/analysis-records';
+import { insertAssessedEvent } from '../support/browser/analysis-scenarios';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  chooseOption,
+  getHeading,
+  getTextbox,
+  getVisibleText,
+  pressButton,
+} from '../support/browser/steps';
+import { insertContractor, insertEvent, insertTask } from '../support/records';
+import { captureScreen, scrollToEnd } from './capture-screen';
+
+const ANALYSIS_URL = '**/events/*/analysis';
+const LONG_EVENT_NAME =
+  'Victoria River, Timber Creek, Kalkarindji and Daguragu Wet Season Major Flooding';
+const LONG_FIRM_NAME =
+  'Arnhem Land and Groote Eylandt Remote Building, Plumbing and Electrical Services';
+
+async function changeEvent(page: Page, eventName: RegExp): Promise<void> {
+  await pressButton(page, 'Change event');
+  await chooseOption(page, eventName);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await getHeading(page, name).evaluate(heading =>
+    heading.scrollIntoView({ block: 'center' }),
+  );
+}
+
+test('analysis of six days, and lessons', async ({ server, openPhoneAs }) => {
+  await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await expect(getHeading(page, 'Ratings')).toBeVisible();
+  await captureScreen(page, 'analysis-6-days');
+
+  await scrollToHeading(page, 'Tasks by status');
+  await captureScreen(page, 'analysis-6-days-middle');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'analysis-6-days-end');
+
+  await pressButton(page, /^\d+ Unsafe$/);
+  await captureScreen(page, 'analysis-asset-list');
+
+  await pressButton(page, 'Back');
+  await chooseOption(page, 'Contractors');
+  await captureScreen(page, 'analysis-contractors');
+
+  await chooseOption(page, 'Overview');
+  await changeEvent(page, /^Katherine River Flood/);
+  await captureScreen(page, 'analysis-closed');
+
+  await changeEvent(page, /^Cyclone Ilka/);
+  await chooseOption(page, /^Lessons/);
+  await captureScreen(page, 'lesson-list');
+
+  await pressButton(page, 'Add lesson');
+  await pressButton(page, 'Save lesson');
+  await captureScreen(page, 'lesson-form-errors');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Mobile coverage/);
+  await captureScreen(page, 'lesson-form');
+
+  await setDeviceSettings({ hasSignal: false });
+  await getTextbox(page, 'Category').fill('Radio and phones');
+  await pressButton(page, 'Save changes');
+  await expect(getVisibleText(page, 'Not saved')).toBeVisible();
+  await captureScreen(page, 'lesson-form-offline');
+
+  await setDeviceSettings({ hasSignal: true });
+  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Events/);
+  await pressButton(page, 'New event');
+  await chooseOption(page, 'Flood');
+  await captureScreen(page, 'lesson-earlier-events');
+});
+
+test('analysis of 0, 1 and 120 days, and its states', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  await server.insertTestLogins();
+  await insertEvent(database, { name: 'Cyclone Marcus' });
+  await insertAssessedEvent(server, [14], { name: 'Palmerston Storm' });
+  const flood = await insertAssessedEvent(
+    server,
+    Array.from({ length: 120 }, (_, dayIndex) =>
+      Math.round(
+        14 * dayIndex * Math.exp(-dayIndex / 8) + ((dayIndex * 3) % 7),
+      ),
+    ),
+    { name: LONG_EVENT_NAME },
+  );
+  const { id: contractorId } = await insertContractor(database, {
+    name: LONG_FIRM_NAME,
+  });
+  await insertTaskWithHistory(
+    database,
+    flood,
+    contractorId,
+    createCompletionSteps(24.56),
+  );
+  await insertTask(database, {
+    eventId: flood.id,
+    contractorId,
+    status: 'accepted',
+    dueDate: flood.startDate,
+  });
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+
+  await page.route(ANALYSIS_URL, route =>
+    route.fulfill({
+      status: 500,
+      json: { error: { code: 'internal_error', message: 'injected fault' } },
+    }),
+  );
+  await pressButton(page, 'Analysis');
+  await captureScreen(page, 'analysis-error');
+
+  await page.route(ANALYSIS_URL, () => undefined);
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'analysis-loading');
+
+  await page.unrouteAll();
+  await changeEvent(page, /^Victoria River/);
+  await page
+    .getByRole('img', { name: /^120 days/ })
+    .first()
+    .click({ position: { x: 12, y: 20 } });
+  await captureScreen(page, 'analysis-120-days');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'analysis-120-days-end');
+
+  await chooseOption(page, 'Contractors');
+  await captureScreen(page, 'analysis-contractors-long-name');
+
+  await chooseOption(page, 'Overview');
+  await changeEvent(page, /^Palmerston Storm/);
+  await captureScreen(page, 'analysis-1-day');
+
+  await setDeviceSettings({ hasSignal: false });
+  await captureScreen(page, 'analysis-offline');
+
+  await changeEvent(page, /^Cyclone Marcus/);
+  await expect(getHeading(page, 'No figures on this phone yet')).toBeVisible();
+  await captureScreen(page, 'analysis-offline-nothing-stored');
+
+  await setDeviceSettings({ hasSignal: true });
+  await expect(getHeading(page, 'Nothing to analyse yet')).toBeVisible();
+  await captureScreen(page, 'analysis-empty');
+
+  await chooseOption(page, 'Contractors');
+  await captureScreen(page, 'analysis-contractors-empty');
+
+  await chooseOption(page, 'Lessons');
+  await captureScreen(page, 'lesson-list-empty');
+});

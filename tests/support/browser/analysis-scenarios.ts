@@ -1,0 +1,49 @@
+import {
+  addDays,
+  getStartOfDate,
+  getTerritoryDate,
+  type DisasterEvent,
+  type Rating,
+} from '@standfast/domain';
+import type { NewEvent } from '../../../src/backend/models/event.model';
+import { getTerritory } from '../../../src/backend/services/territory.service';
+import { insertEventAssessments } from '../analysis-records';
+import { insertAssets, insertEvent } from '../records';
+import type { PreviewServer } from './preview-server';
+
+const RATING_CYCLE: Rating[] = ['red', 'green', 'yellow', 'green', 'green'];
+/** Not a multiple of the cycle's length, so that a reassessment changes the rating. */
+const MAX_ASSET_COUNT = 301;
+
+/** Inserts an active event that has `dailyCounts` assessments on its days, of which today is the last. */
+export async function insertAssessedEvent(
+  { dependencies }: PreviewServer,
+  dailyCounts: number[],
+  overrides: Partial<NewEvent> = {},
+): Promise<DisasterEvent> {
+  const { database, clock } = dependencies;
+  const { utcOffsetMinutes } = getTerritory(dependencies);
+  const today = getTerritoryDate(clock.now(), utcOffsetMinutes);
+  const startDate = addDays(today, 1 - dailyCounts.length);
+  const event = await insertEvent(database, { startDate, ...overrides });
+
+  const captureTimes = dailyCounts.flatMap((count, dayIndex) =>
+    Array<string>(count).fill(
+      getStartOfDate(addDays(startDate, dayIndex), utcOffsetMinutes),
+    ),
+  );
+  const assetIds = await insertAssets(
+    database,
+    Math.min(captureTimes.length, MAX_ASSET_COUNT),
+  );
+  await insertEventAssessments(
+    database,
+    event,
+    captureTimes.map((capturedAt, index) => ({
+      assetId: assetIds[index % assetIds.length],
+      rating: RATING_CYCLE[index % RATING_CYCLE.length],
+      capturedAt,
+    })),
+  );
+  return event;
+}
