@@ -17,20 +17,26 @@ function selectCountedAssessments(
     .where('voidedAt', 'is', null);
 }
 
-export function listServiceEvidence(
+/**
+ * PostgreSQL formats the names and timestamps, which is slow in Node for 50,000 rows.
+ * `to_char` uses the session's time zone, which `createPool` sets to UTC.
+ */
+export async function listServiceEvidence(
   database: Database,
   eventId: string,
   timeZone: string,
 ): Promise<ServiceEvidence[]> {
-  return selectCountedAssessments(database, eventId)
-    .select([
-      'assetId',
-      'rating',
-      'capturedAt',
-      'isTimeUncertain',
-      sql<string>`(captured_at at time zone ${timeZone})::date`.as('date'),
-    ])
-    .execute();
+  const { rows } = await sql<ServiceEvidence>`
+    select
+      asset_id as "assetId",
+      rating,
+      to_char(captured_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "capturedAt",
+      is_time_uncertain as "isTimeUncertain",
+      (captured_at at time zone ${timeZone})::date as date
+    from assessments
+    where event_id = ${eventId} and voided_at is null
+  `.execute(database.withoutPlugins());
+  return rows;
 }
 
 export function listUnassessedAssets(

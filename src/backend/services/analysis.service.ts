@@ -1,8 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import { getTerritoryDate, type EventAnalysis } from '@standfast/domain';
 import { requireRecord } from '../api-error';
 import { runInSnapshot } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
-import { sumRepairEstimates } from '../models/asset-analysis.model';
+import {
+  listServiceEvidence,
+  listUnassessedAssets,
+  sumRepairEstimates,
+} from '../models/asset-analysis.model';
 import { findEvent } from '../models/event.model';
 import { analyseAssets } from './asset-analysis';
 import { analyseTasks } from './task-analysis';
@@ -18,12 +23,23 @@ export function getEventAnalysis(
 
   return runInSnapshot(dependencies.database, async snapshot => {
     const event = requireRecord(await findEvent(snapshot, eventId));
+    const repairEstimate = await sumRepairEstimates(snapshot, eventId);
+    const unassessedAssets = await listUnassessedAssets(snapshot, eventId);
+    const assessments = await listServiceEvidence(snapshot, eventId, timeZone);
+
+    // `setImmediate` lets the first task query start, so that it runs while Node computes.
+    const [taskAnalysis, assetAnalysis] = await Promise.all([
+      analyseTasks(snapshot, eventId, today),
+      setImmediate().then(() =>
+        analyseAssets(event, assessments, unassessedAssets, today),
+      ),
+    ]);
     return {
       eventId,
       generatedAt,
-      ...(await analyseAssets(snapshot, event, { timeZone, today })),
-      ...(await sumRepairEstimates(snapshot, eventId)),
-      ...(await analyseTasks(snapshot, eventId, today)),
+      ...assetAnalysis,
+      ...repairEstimate,
+      ...taskAnalysis,
     };
   });
 }

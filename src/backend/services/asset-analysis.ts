@@ -6,12 +6,9 @@ import {
   type AssetAnalysis,
   type CalendarDate,
   type DisasterEvent,
+  type ServiceEvidence,
+  type UnassessedAsset,
 } from '@standfast/domain';
-import type { Transaction } from '../database/transaction';
-import {
-  listServiceEvidence,
-  listUnassessedAssets,
-} from '../models/asset-analysis.model';
 import {
   countAssessmentsPerDay,
   countOutOfServicePerDay,
@@ -27,13 +24,12 @@ function computeMedian(values: number[]): number | null {
     : (lower + upper) / 2;
 }
 
-export async function analyseAssets(
-  snapshot: Transaction,
+export function analyseAssets(
   event: DisasterEvent,
-  { timeZone, today }: { timeZone: string; today: CalendarDate },
-): Promise<AssetAnalysis> {
-  const unassessedAssets = await listUnassessedAssets(snapshot, event.id);
-  const assessments = await listServiceEvidence(snapshot, event.id, timeZone);
+  assessments: ServiceEvidence[],
+  unassessedAssets: UnassessedAsset[],
+  today: CalendarDate,
+): AssetAnalysis {
   const histories = computeServiceHistories(assessments);
 
   const ratingDistribution = createRatingCounts({

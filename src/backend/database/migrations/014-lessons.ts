@@ -12,5 +12,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on lessons (event_id);
     call add_to_change_feed('lessons');
+
+    -- The analysis reads these few rows of two large tables.
+    create index assessments_estimates
+      on assessments (event_id, asset_id, captured_at desc, est_cost desc)
+      where est_cost is not null and voided_at is null;
+    create index task_updates_rejections on task_updates (task_id)
+      where to_status = 'declined' or (from_status = 'completed' and to_status = 'inProgress');
   `.execute(database);
 }
