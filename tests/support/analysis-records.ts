@@ -80,6 +80,12 @@ export function createCompletionSteps(durationDays: number): StatusStep[] {
   ];
 }
 
+/** Completed after 2 days, and reopened a day later. */
+export const REOPENED_STEPS: StatusStep[] = [
+  ...createCompletionSteps(2),
+  ['inProgress', 3],
+];
+
 /** Inserts a task of the firm, in the status of the last of `steps`, with an update for each. */
 export async function insertTaskWithHistory(
   database: Database,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { colors, sizes, tones, type Tone } from '../../config/theme';
+import { colors, sizes, spacing, tones, type Tone } from '../../config/theme';
 import { formatDate } from '../../locales/formatters';
 
 const PLOT_HEIGHT = sizes.iconTile;
@@ -69,7 +69,7 @@ export function SeriesOverview({
           preserveAspectRatio="none"
         >
           <Rect
-            x={firstIndex}
+            transform={`translate(${firstIndex} 0)`}
             width={days.length}
             height={PLOT_HEIGHT}
             fill={colors.divider}
