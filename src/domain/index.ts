@@ -6,6 +6,7 @@ export * from './contracts/asset-import';
 export * from './contracts/auth';
 export * from './contracts/change-feed';
 export * from './contracts/contractor';
+export * from './contracts/csv-export';
 export * from './contracts/error';
 export * from './contracts/event';
 export * from './contracts/fields';

@@ -109,7 +109,7 @@ test('import problems', async ({ server, openPhoneAs }) => {
   await chooseImportFile(
     page,
     'export.csv',
-    'ID,Name,South,East\n1,Berrimah Depot,-12.43,130.92',
+    'ID,Name,South,East\n1,Berrimah Depot,-12.43,130.92\n2,Winnellie Store,-12.43,130.88',
   );
   await pressButton(page, 'Preview import');
   await captureScreen(page, 'import-problem-columns');
@@ -135,7 +135,7 @@ test('import problems', async ({ server, openPhoneAs }) => {
   await setDeviceSettings({ hasSignal: true });
   await pressButton(page, 'Preview import');
   await expect(getButton(page, 'Import 1 asset')).toBeVisible();
-  await captureScreen(page, 'import-problem-replaced');
+  await captureScreen(page, 'import-problem-conflicting-id');
 
   const heldRoutes: Route[] = [];
   await page.route(/dryRun=false/, route => heldRoutes.push(route));

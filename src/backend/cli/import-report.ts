@@ -1,14 +1,12 @@
 import type { ImportResult } from '@standfast/domain';
 
 function listWarnings(result: ImportResult): string[] {
-  const { ignoredSheetNames, unknownCategories, replacedCount } = result;
+  const { ignoredSheetNames, unknownCategories } = result;
   return [
     ignoredSheetNames.length > 0 &&
       `these sheets were not read: ${ignoredSheetNames.join(', ')}`,
     unknownCategories.length > 0 &&
       `these categories were read as empty: ${unknownCategories.join(', ')}`,
-    replacedCount > 0 &&
-      `${replacedCount} of the updates change both name and position; if the IDs are another register's, set --register-name`,
   ].filter(warning => warning !== false);
 }
 

@@ -1,6 +1,6 @@
-import type { SkippedRow } from '@standfast/domain';
+import { getDistanceMetres, type SkippedRow } from '@standfast/domain';
 import type { StoredAsset } from '../models/asset-import.model';
-import { normaliseText } from './cell-text';
+import { foldText, normaliseText } from './cell-text';
 import type { AssetRow } from './parse-rows';
 import { SAME_SITE_METRES, SiteIndex } from './site-index';
 
@@ -12,7 +12,7 @@ export interface RowMatch {
 
 interface MatchedRows {
   matches: RowMatch[];
-  repeatedRows: SkippedRow[];
+  skippedRows: SkippedRow[];
 }
 
 export function getRegisterKey(registerName: string): string {
@@ -42,6 +42,28 @@ function matchByIdentifier(
   }));
 }
 
+/**
+ * Detects an ID that matches an asset of another name at another site, as when two
+ * registers share a file name. Updating it would give its rating to a different building.
+ */
+function findIdConflict({ row, asset }: RowMatch): SkippedRow | undefined {
+  if (
+    !asset ||
+    row.code === asset.code ||
+    getDistanceMetres(asset, row) <= SAME_SITE_METRES ||
+    foldText(row.name) === foldText(asset.name)
+  ) {
+    return undefined;
+  }
+  return {
+    rowNumber: row.rowNumber,
+    name: row.name,
+    code: 'conflicting_id',
+    value: `${asset.code} ${asset.name}`,
+    message: `has the ID of ${asset.code}, which has another name and position; a different register needs its own registerName`,
+  };
+}
+
 function describeRepeat(
   { rowNumber, name }: AssetRow,
   originalRowNumber: number,
@@ -59,7 +81,7 @@ function removeRepeats(candidates: RowMatch[]): MatchedRows {
   const rowsByIdentifier = new Map<string, AssetRow>();
   const rowsBySite = new SiteIndex<AssetRow>();
   const matches: RowMatch[] = [];
-  const repeatedRows: SkippedRow[] = [];
+  const skippedRows: SkippedRow[] = [];
 
   for (const { row, asset } of candidates) {
     const identifier = asset?.id ?? getIdKey(row);
@@ -68,7 +90,7 @@ function removeRepeats(candidates: RowMatch[]): MatchedRows {
       : rowsBySite.findEntries(row)[0];
     if (original) {
       const code = identifier ? 'repeated_id' : 'repeated_asset';
-      repeatedRows.push(describeRepeat(row, original.rowNumber, code));
+      skippedRows.push(describeRepeat(row, original.rowNumber, code));
       continue;
     }
     if (identifier) {
@@ -77,7 +99,7 @@ function removeRepeats(candidates: RowMatch[]): MatchedRows {
     rowsBySite.addEntry(row);
     matches.push({ row, asset });
   }
-  return { matches, repeatedRows };
+  return { matches, skippedRows };
 }
 
 /** Gives each unmatched row the nearest asset of its name that no other row has, preferring one in use. */
@@ -119,13 +141,15 @@ export function matchRows(
   const rankedRows = rows.toSorted(
     (first, second) => getPrecedence(first) - getPrecedence(second),
   );
-  const { matches, repeatedRows } = removeRepeats(
+  const { matches, skippedRows } = removeRepeats(
     matchByIdentifier(rankedRows, assets),
   );
+  const conflictingRows = matches.flatMap(match => findIdConflict(match) ?? []);
+  const validMatches = matches.filter(match => !findIdConflict(match));
   return {
-    matches: matchBySite(matches, assets).sort(
+    matches: matchBySite(validMatches, assets).sort(
       (first, second) => first.row.rowNumber - second.row.rowNumber,
     ),
-    repeatedRows,
+    skippedRows: [...conflictingRows, ...skippedRows],
   };
 }

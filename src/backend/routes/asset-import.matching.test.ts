@@ -111,7 +111,7 @@ describe('matching', () => {
     ]);
   });
 
-  it('counts an update of both name and position as a replacement', async ({
+  it('skips a row whose ID matches an asset with another name and position', async ({
     importFile,
   }) => {
     await importFile([HEADER, '1,Hall,-12.4,130.9', '2,Shed,-12.5,130.9']);
@@ -122,7 +122,10 @@ describe('matching', () => {
       '2,Shed,-13,131',
     ]);
 
-    expect(result).toMatchObject({ updatedCount: 2, replacedCount: 1 });
+    expect(result).toMatchObject({
+      updatedCount: 1,
+      skippedRows: [{ rowNumber: 2, code: 'conflicting_id' }],
+    });
   });
 });
 

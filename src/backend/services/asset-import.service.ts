@@ -131,7 +131,7 @@ export async function importAssets(
 
   async function processRows(connection: Database): Promise<ImportResult> {
     const assets = await listStoredAssets(connection);
-    const { matches, repeatedRows } = matchRows(assetRows, assets);
+    const { matches, skippedRows } = matchRows(assetRows, assets);
     const plan = createImportPlan(matches, options);
     if (!isDryRun) {
       await commitPlan({ database: connection, clock }, plan, authorId);
@@ -139,7 +139,7 @@ export async function importAssets(
     return {
       ...summariseTable(table, columnMapping),
       ...summarisePlan(plan),
-      skippedRows: [...invalidRows, ...repeatedRows].sort(
+      skippedRows: [...invalidRows, ...skippedRows].sort(
         (first, second) => first.rowNumber - second.rowNumber,
       ),
       unknownCategories: unknownCategories.slice(0, MAX_UNKNOWN_CATEGORY_COUNT),

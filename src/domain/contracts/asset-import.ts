@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { ASSET_CATEGORIES, CRITICALITIES } from './asset';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from './fields';
 
-export * from './csv-export';
-
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 
@@ -88,6 +86,7 @@ export const SKIP_CODES = [
   'text_too_long',
   'repeated_id',
   'repeated_asset',
+  'conflicting_id',
   'outside_territory',
 ] as const;
 export type SkipCode = (typeof SKIP_CODES)[number];
@@ -126,8 +125,6 @@ export const importResultSchema = tableSummarySchema.extend({
     z.enum(['created', 'updated', 'unchanged']),
     z.array(sampleRowSchema),
   ),
-  /** The updates that both rename and move an asset, which suggests another register's IDs. */
-  replacedCount: z.number(),
   /** The first category values that were not recognised, and so were read as empty. */
   unknownCategories: z.array(z.string()),
 });

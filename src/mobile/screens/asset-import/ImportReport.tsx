@@ -19,9 +19,7 @@ export function ImportReport({ result }: { result: ImportResult }): ReactNode {
     skipped: result.skippedRows.length,
   };
   const [outcome, setOutcome] = useState<Outcome>(
-    result.replacedCount > 0
-      ? 'updated'
-      : (REVIEW_ORDER.find(name => counts[name] > 0) ?? 'unchanged'),
+    REVIEW_ORDER.find(name => counts[name] > 0) ?? 'unchanged',
   );
 
   function renderRows(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 
 export function PreviewNotices({
-  result: { unchangedCount, replacedCount, unknownCategories },
+  result: { unchangedCount, unknownCategories },
   changeCount,
 }: {
   result: ImportResult;
@@ -29,25 +29,15 @@ export function PreviewNotices({
     );
   }
   return (
-    <>
-      {replacedCount > 0 && (
-        <Notice
-          tone="red"
-          icon="map-marker-alert-outline"
-          title={t('assetImport.replaced.title', { count: replacedCount })}
-          message={t('assetImport.replaced.message')}
-        />
-      )}
-      {unknownCategories.length > 0 && (
-        <Notice
-          tone="yellow"
-          icon="tag-off-outline"
-          title={t('assetImport.unknownCategories.title')}
-          message={t('assetImport.unknownCategories.message', {
-            values: unknownCategories.join(', '),
-          })}
-        />
-      )}
-    </>
+    unknownCategories.length > 0 && (
+      <Notice
+        tone="yellow"
+        icon="tag-off-outline"
+        title={t('assetImport.unknownCategories.title')}
+        message={t('assetImport.unknownCategories.message', {
+          values: unknownCategories.join(', '),
+        })}
+      />
+    )
   );
 }
