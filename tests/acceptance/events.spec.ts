@@ -68,6 +68,7 @@ test('closing an event disables its assessment buttons', async ({
   await pressButton(page, 'Back');
   await openAsset(page, asset.name);
   await expect(getButton(page, 'Rapid assessment')).toBeDisabled();
+  await expect(getButton(page, 'Detailed assessment')).toBeDisabled();
   await expect(
     getVisibleText(page, new RegExp(`^${event.name} is closed`)),
   ).toBeVisible();

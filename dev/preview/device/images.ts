@@ -6,27 +6,7 @@ import type {
 } from '../../../src/mobile/device/images';
 import type { DeviceSettingsStore } from './device-settings';
 import { JPEG_MIME_TYPE, readBlob } from './file-store';
-
-/** Resolves with no files when the user cancels the browser's file dialog. */
-function selectFiles(maxCount: number): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.multiple = maxCount > 1;
-  input.hidden = true;
-  // A detached input can be garbage-collected while its dialog is open.
-  document.body.append(input);
-
-  return new Promise(resolve => {
-    function resolveSelection(): void {
-      resolve(Array.from(input.files ?? []).slice(0, maxCount));
-      input.remove();
-    }
-    input.addEventListener('change', resolveSelection);
-    input.addEventListener('cancel', resolveSelection);
-    input.click();
-  });
-}
+import { selectFiles } from './select-files';
 
 async function createLocalImage(blob: Blob): Promise<LocalImage> {
   const bitmap = await createImageBitmap(blob);
@@ -36,7 +16,7 @@ async function createLocalImage(blob: Blob): Promise<LocalImage> {
 }
 
 async function pickImages(maxCount: number): Promise<ImagePickerResult> {
-  const files = await selectFiles(maxCount);
+  const files = await selectFiles('image/*', maxCount);
   if (files.length === 0) {
     return { status: 'cancelled' };
   }

@@ -46,7 +46,8 @@ interface UserRow extends Omit<User, 'hasJoined'> {
 interface AssetRow extends Asset {
   /** The imported register within which `externalId` is unique. */
   registerName: string | null;
-  createdBy: string;
+  /** Null for an import from the command line. */
+  createdBy: string | null;
 }
 
 interface AssessmentRow extends Omit<Assessment, 'elements'> {
@@ -55,8 +56,6 @@ interface AssessmentRow extends Omit<Assessment, 'elements'> {
 }
 
 interface ScheduleRow extends MaintenanceSchedule {
-  /** The day of the month that `nextDue` returns to after a shorter month. */
-  anchorDay: number;
   createdBy: string;
 }
 
@@ -113,6 +112,8 @@ export interface Tables {
   assignmentRequests: { id: string; createdBy: string };
   /** The days on which each user has been sent the overdue digest. */
   overdueDigests: { userId: string; digestDate: CalendarDate };
+  /** The daily job's allocations that the firm's leads have not yet been notified of. */
+  pendingAllocationNotifications: { taskId: string; contractorId: string };
   deviceTokens: DeviceToken & { userId: string };
   invites: { userId: string; codeHash: string; expiresAt: Timestamp };
   signIns: { id: string; userId: string; expiresAt: Timestamp };

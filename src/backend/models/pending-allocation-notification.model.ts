@@ -1,25 +1,14 @@
 import type { Task } from '@standfast/domain';
 import type { Database } from '../database/database';
+import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { TASK_COLUMNS } from './task.model';
 
-/** An allocation by the daily job that the firm's leads have not yet been notified of. */
-interface PendingNotification {
-  taskId: string;
-  contractorId: string;
-}
-
-type OutboxTables = Record<
-  'pendingAllocationNotifications',
-  PendingNotification
->;
-
 export async function insertPendingNotification(
   database: Database,
-  notification: PendingNotification,
+  notification: Tables['pendingAllocationNotifications'],
 ): Promise<void> {
   await database
-    .withTables<OutboxTables>()
     .insertInto('pendingAllocationNotifications')
     .values(notification)
     .execute();
@@ -29,7 +18,6 @@ export async function listPendingContractorIds(
   database: Database,
 ): Promise<string[]> {
   const rows = await database
-    .withTables<OutboxTables>()
     .selectFrom('pendingAllocationNotifications')
     .select('contractorId')
     .distinct()
@@ -43,7 +31,6 @@ export function dequeuePendingNotifications(
   contractorId: string,
 ): Promise<Task[]> {
   return transaction
-    .withTables<OutboxTables>()
     .with('dequeued', query =>
       query
         .deleteFrom('pendingAllocationNotifications')

@@ -15,7 +15,6 @@ type Route = [
 ];
 
 const MANAGER_ROLES = ['admin', 'coordinator'] as const;
-const GOVERNMENT_ROLES = [...MANAGER_ROLES, 'assessor'] as const;
 const PUBLIC_ROUTES = [
   ['get', '/health'],
   ['get', '/invite'],
@@ -59,8 +58,8 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['post', '/tasks/:id/transition', ROLES],
   ['post', '/tasks/:id/assignee', ['contractorLead']],
   ['post', '/task-updates', ROLES],
-  ['get', '/maintenance-schedules', GOVERNMENT_ROLES],
-  ['get', '/maintenance-schedules/:id', GOVERNMENT_ROLES],
+  ['get', '/maintenance-schedules', ROLES],
+  ['get', '/maintenance-schedules/:id', ROLES],
   ['post', '/maintenance-schedules', ['admin']],
   ['patch', '/maintenance-schedules/:id', ['admin']],
   ['get', '/events/:id/analysis', ['coordinator']],
@@ -69,6 +68,8 @@ const AUTHENTICATED_ROUTES: Route[] = [
   ['post', '/lessons', ['coordinator']],
   ['patch', '/lessons/:id', ['coordinator']],
   ['post', '/assets/import', MANAGER_ROLES],
+  ['post', '/assets/import/layout', MANAGER_ROLES],
+  ['get', '/assets/import/template.csv', MANAGER_ROLES],
   ['get', '/exports/assets.csv', ['coordinator']],
   ['get', '/events/:id/exports/assessments.csv', ['coordinator']],
   ['get', '/events/:id/exports/tasks.csv', ['coordinator']],

@@ -61,7 +61,9 @@ export function useChangeEventStatus(
   );
 }
 
-export function useSetActive<Name extends 'users' | 'contractors'>(
+export function useSetActive<
+  Name extends 'users' | 'contractors' | 'maintenanceSchedules',
+>(
   collectionName: Name,
   id: string,
 ): UseMutationResult<ReplicaRecord<Name>, Error, boolean> {

@@ -1,8 +1,6 @@
-import type { MaintenanceSchedule } from '@standfast/domain';
 import {
   keepPreviousData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -11,9 +9,7 @@ import {
   type ListedSchedule,
   type ScheduleFilter,
 } from '../database/schedules';
-import { sendOnlineWrite } from '../services/api/online-writes';
 import { useTerritoryCalendar } from './account';
-import { useAction } from './actions';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 export function useSchedulePages(
@@ -32,17 +28,5 @@ export function useScheduleCount(
     ['scheduleCount', filter],
     ({ database }) => countSchedules(database, filter),
     { placeholderData: keepPreviousData },
-  );
-}
-
-export function useSetScheduleActive(
-  scheduleId: string,
-): UseMutationResult<MaintenanceSchedule, Error, boolean> {
-  return useAction((session, active: boolean) =>
-    sendOnlineWrite(session, 'maintenanceSchedules', {
-      method: 'PATCH',
-      path: `/${scheduleId}`,
-      data: { active },
-    }),
   );
 }

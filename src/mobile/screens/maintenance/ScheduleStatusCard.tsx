@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { useSetScheduleActive } from '../../hooks/schedules';
+import { useSetActive } from '../../hooks/online-writes';
 
 /** Pausing and resuming apply at once, and leave the form's unsaved input as it is. */
 export function ScheduleStatusCard({
@@ -13,7 +13,7 @@ export function ScheduleStatusCard({
   schedule: MaintenanceSchedule;
 }): ReactNode {
   const { t } = useTranslation();
-  const setActive = useSetScheduleActive(id);
+  const setActive = useSetActive('maintenanceSchedules', id);
   const status = active ? 'active' : 'paused';
   return (
     <ListCard>

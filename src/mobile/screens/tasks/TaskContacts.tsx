@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import type { IconName } from '../../config/icons';
 import { useAccount } from '../../contexts/AccountContext';
 import { useRecord } from '../../hooks/local-queries';
+import { useUsers } from '../../hooks/people';
 import { useTaskActivity } from '../../hooks/tasks';
 
 function ContactRow({
@@ -44,9 +45,13 @@ export function TaskContacts({ task }: { task: Task }): ReactNode {
     'contractors',
     isContractorUser ? null : task.contractorId,
   );
+  // The daily job allocates maintenance tasks, which then have no allocator to call.
+  const coordinator = useUsers().data?.find(
+    ({ role, active }) => role === 'coordinator' && active,
+  );
   const { data: allocator } = useRecord(
     'users',
-    isContractorUser ? (allocation?.authorId ?? null) : null,
+    isContractorUser ? (allocation?.authorId ?? coordinator?.id ?? null) : null,
   );
 
   if (!assignee && !contractor && !allocator) {

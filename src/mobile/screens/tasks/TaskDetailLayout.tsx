@@ -1,4 +1,4 @@
-import type { Task } from '@standfast/domain';
+import { isTaskOpen, type Task } from '@standfast/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -80,7 +80,7 @@ export function TaskDetailLayout({
         subtitle={joinDetails(
           task.code,
           t(`priorities.${task.priority}`),
-          formatDueDate(t, task, today),
+          isTaskOpen(task) && formatDueDate(t, task, today),
         )}
         trailing={
           menu.length > 0 && (
