@@ -1,12 +1,14 @@
 import {
   DISPLAY_RATINGS,
   RATINGS,
+  sumRatingCounts,
   type DisasterEvent,
 } from '@standfast/domain';
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import type { Database } from '../../src/backend/database/database';
 import { findAnalysis } from '../../src/mobile/database/analyses';
+import { countAssetsByRating } from '../../src/mobile/database/assets';
 import { countTasks } from '../../src/mobile/database/tasks';
 import {
   listGroupAssetIds,
@@ -56,7 +58,11 @@ async function insertMixedEvent(database: Database): Promise<DisasterEvent> {
     .map((fields, index) =>
       index % 5 === 0 ? { ...fields, ...createVoidFields(event) } : fields,
     );
-  await insertEventAssessments(database, event, assessments);
+  const archivedAsset = await insertAsset(database, { archived: true });
+  await insertEventAssessments(database, event, [
+    ...assessments,
+    { assetId: archivedAsset.id, rating: 'red' },
+  ]);
   return event;
 }
 
@@ -77,8 +83,12 @@ const it = syncIt
         { database, event, utcOffsetMinutes },
         group,
       );
+      const listCounts = await countAssetsByRating(database, {
+        assetIds,
+        event: { ...event, startedAt: getEventTime(event, 0) },
+      });
       expect(expectedCount).toBeGreaterThan(0);
-      expect(assetIds).toHaveLength(expectedCount);
+      expect(sumRatingCounts(listCounts)).toBe(expectedCount);
     };
   });
 

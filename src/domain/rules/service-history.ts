@@ -4,7 +4,12 @@ import type { DisasterEvent } from '../contracts/event';
 import type { CalendarDate } from '../contracts/fields';
 import { isInEventArea } from './event-coverage';
 import type { DisplayRating } from './rating-counts';
-import { applyAssessment, computeSafetyStatus } from './safety-status';
+import {
+  applyAssessment,
+  compareAssessments,
+  computeSafetyStatus,
+  type RatingEvidence,
+} from './safety-status';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
@@ -47,35 +52,39 @@ export function isAwaitingAssessment(
   return asset.hasEventWork || (!asset.archived && isInEventArea(asset, event));
 }
 
-function compareEvidence(
-  first: ServiceEvidence,
-  second: ServiceEvidence,
-): number {
-  if (first.capturedAt === second.capturedAt) {
-    return Number(first.isTimeUncertain) - Number(second.isTimeUncertain);
-  }
-  return first.capturedAt < second.capturedAt ? -1 : 1;
+type CompleteEvidence = ServiceEvidence & RatingEvidence;
+
+/** The empty fields do not affect the rating, so no caller has to load them. */
+function completeEvidence({
+  assetId,
+  rating,
+  capturedAt,
+  isTimeUncertain,
+  date,
+}: ServiceEvidence): CompleteEvidence {
+  return {
+    assetId,
+    rating,
+    capturedAt,
+    isTimeUncertain,
+    date,
+    id: '',
+    hazards: [],
+    restrictions: '',
+  };
 }
 
 function computeServiceHistory(
   assetId: string,
-  sortedAssessments: ServiceEvidence[],
+  sortedAssessments: CompleteEvidence[],
 ): ServiceHistory {
   const outages: Outage[] = [];
   let status = computeSafetyStatus([]);
 
   for (const [index, assessment] of sortedAssessments.entries()) {
-    const { rating, capturedAt, isTimeUncertain } = assessment;
-    status = applyAssessment(status, {
-      id: '',
-      rating,
-      capturedAt,
-      isTimeUncertain,
-      hazards: [],
-      restrictions: '',
-    });
+    status = applyAssessment(status, assessment);
     // The rating is final only after the last assessment with this `capturedAt`.
-    if (sortedAssessments[index + 1]?.capturedAt === capturedAt) {
+    if (sortedAssessments[index + 1]?.capturedAt === assessment.capturedAt) {
       continue;
     }
     const openOutage = outages.find(outage => outage.end === null);
@@ -92,14 +101,14 @@ function computeServiceHistory(
 export function computeServiceHistories(
   assessments: ServiceEvidence[],
 ): ServiceHistory[] {
-  const assessmentsByAssetId = new Map<string, ServiceEvidence[]>();
+  const assessmentsByAssetId = new Map<string, CompleteEvidence[]>();
   for (const assessment of assessments) {
     const group = assessmentsByAssetId.get(assessment.assetId) ?? [];
-    group.push(assessment);
+    group.push(completeEvidence(assessment));
     assessmentsByAssetId.set(assessment.assetId, group);
   }
   return Array.from(assessmentsByAssetId, ([assetId, group]) =>
-    computeServiceHistory(assetId, group.sort(compareEvidence)),
+    computeServiceHistory(assetId, group.sort(compareAssessments)),
   );
 }
 
