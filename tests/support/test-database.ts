@@ -19,12 +19,21 @@ async function executeOnServer(statement: string): Promise<void> {
   }
 }
 
+/** `with (force)` fails while an autovacuum worker is connected, unless the role is a superuser. */
+async function dropDatabase(name: string): Promise<void> {
+  await executeOnServer(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user
+  `);
+  await executeOnServer(`drop database if exists ${name}`);
+}
+
 /** Creates an empty database on the PostgreSQL server at DATABASE_URL. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `standfast_test_${randomBytes(8).toString('hex')}`;
   await executeOnServer(`create database ${name}`);
   return {
     url: replaceDatabaseName(getDatabaseUrl(), name),
-    drop: () => executeOnServer(`drop database if exists ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }
