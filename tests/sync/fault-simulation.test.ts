@@ -59,7 +59,7 @@ it.beforeAll(({ fileServer }) =>
   installCommitLock(fileServer.dependencies.database),
 );
 
-it.for(parseSeeds(process.env.SIMULATION_SEEDS ?? '1-8'))(
+it.for(parseSeeds(process.env.SIMULATION_SEEDS ?? '1-12'))(
   'loses and duplicates nothing under the faults of seed %i',
   async (seed, { server, openPhone, logLines, onTestFailed }) => {
     const stepLog: string[] = [];
