@@ -8,6 +8,8 @@ const UPLOAD_LIMITS = {
   fileSize: MAX_IMPORT_BYTES,
   files: 1,
   fields: 10,
+  parts: 11,
+  fieldNestingDepth: 0,
   fieldSize: 8192,
 };
 

@@ -2,7 +2,7 @@ import type { ListPage } from '@standfast/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../database/tables';
 
-export const LIST_PAGE_SIZE = 500;
+const LIST_PAGE_SIZE = 500;
 
 /** Reads the page of `query` that follows the id `cursor`, in id order. */
 export async function readListPage<

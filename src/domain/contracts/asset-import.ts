@@ -89,7 +89,6 @@ export const SKIP_CODES = [
   'conflicting_id',
   'outside_territory',
 ] as const;
-export type SkipCode = (typeof SKIP_CODES)[number];
 
 const reportedRowSchema = z.object({
   /** As a spreadsheet program numbers it, counting title and empty rows. */

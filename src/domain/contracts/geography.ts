@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_AREA_RADIUS_KM = 2000;
+const MAX_AREA_RADIUS_KM = 2000;
 
 export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),

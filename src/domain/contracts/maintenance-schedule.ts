@@ -24,7 +24,6 @@ export const scheduleFieldsSchema = z.object({
   contractorId: idSchema.nullable(),
   active: z.boolean(),
 });
-export type ScheduleFields = z.infer<typeof scheduleFieldsSchema>;
 
 export const scheduleInputSchema = scheduleFieldsSchema.extend({
   id: idSchema,

@@ -10,7 +10,7 @@ import {
   syncedRecordSchema,
 } from './fields';
 
-export const MAX_ATTACHED_PHOTO_COUNT = 30;
+const MAX_ATTACHED_PHOTO_COUNT = 30;
 
 /** The due date that the app proposes for a new task, in days from today. */
 export const DEFAULT_TASK_DURATION_DAYS = 7;

@@ -11,7 +11,7 @@ export type QueryState<Data> = Pick<
   refetch: () => Promise<unknown>;
 };
 
-export function ReadError({
+function ReadError({
   onRetry,
 }: {
   onRetry: () => Promise<unknown>;
