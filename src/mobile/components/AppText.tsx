@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, typography, type TextVariant } from '../config/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../config/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +26,7 @@ export function AppText({
     <Text
       // Unlike `View`, `Text` ignores `aria-live`.
       accessibilityLiveRegion={liveRegion}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color, textAlign: isCentred ? 'center' : undefined },

@@ -1,22 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
-import { useSession } from '../contexts/SessionContext';
 import { IconButton } from './IconButton';
-
-export function useStartCall(): (phone: string) => void {
-  const { t } = useTranslation();
-  const { openUrl } = useSession().device;
-  return phone => {
-    openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      Toast.show({
-        type: 'error',
-        text1: t('common.cannotCall'),
-        text2: phone,
-      }),
-    );
-  };
-}
+import { useStartCall } from './useStartCall';
 
 /** Renders nothing when `phone` is empty. */
 export function CallButton({

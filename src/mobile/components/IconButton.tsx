@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../config/icons';
-import { colors, radii, shadows, sizes, spacing } from '../config/theme';
+import { colors, radii, shadows, sizes, spacing, tones } from '../config/theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,11 +11,13 @@ const ICON_COLORS = {
   floating: colors.primary,
   plain: colors.textSecondary,
   tinted: colors.primaryDark,
+  disabled: colors.iconSecondary,
 };
 
 interface IconButtonProps extends Action {
   icon: IconName;
-  variant?: keyof typeof ICON_COLORS;
+  variant?: 'header' | 'floating' | 'plain' | 'tinted';
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -23,15 +25,19 @@ export function IconButton({
   icon,
   onPress,
   variant = 'header',
+  isDisabled = false,
 }: IconButtonProps): ReactNode {
+  const appearance = isDisabled ? 'disabled' : variant;
+
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       hitSlop={spacing.xxs}
       onPress={onPress}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[appearance]]}
     >
-      <Icon name={icon} color={ICON_COLORS[variant]} />
+      <Icon name={icon} color={ICON_COLORS[appearance]} />
     </Touchable>
   );
 }
@@ -48,4 +54,5 @@ const styles = StyleSheet.create({
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
   plain: { backgroundColor: 'transparent' },
   tinted: { backgroundColor: colors.primaryTint },
+  disabled: { backgroundColor: tones.grey.tint },
 });

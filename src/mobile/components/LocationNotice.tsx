@@ -1,10 +1,8 @@
-import { isAccuracyPoor } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../contexts/SessionContext';
 import { useRecentFix, type LocationRequest } from '../hooks/location';
-import { formatDistance } from '../locales/formatters';
 import { Notice } from './Notice';
+import { useOpenSettingsAction } from './useOpenSettingsAction';
 
 interface LocationNoticeProps {
   request: LocationRequest;
@@ -18,7 +16,7 @@ export function LocationNotice({
   message,
 }: LocationNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useSession().device;
+  const openSettingsAction = useOpenSettingsAction();
   // A fix after a denial means that the user has since allowed location in Settings.
   const hasRecentFix = useRecentFix() !== null;
 
@@ -29,10 +27,7 @@ export function LocationNotice({
         icon="map-marker-off-outline"
         title={t('position.denied')}
         message={message}
-        action={{
-          label: t('common.openSettings'),
-          onPress: () => void openSettings(),
-        }}
+        action={openSettingsAction}
       />
     );
   }
@@ -48,26 +43,4 @@ export function LocationNotice({
     );
   }
   return null;
-}
-
-/** Renders nothing for an accurate fix, or for a position entered by hand. */
-export function PoorAccuracyNotice({
-  accuracyMetres,
-}: {
-  accuracyMetres: number | null;
-}): ReactNode {
-  const { t } = useTranslation();
-  if (accuracyMetres === null || !isAccuracyPoor(accuracyMetres)) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="yellow"
-      icon="crosshairs-question"
-      title={t('position.poorAccuracy.title')}
-      message={t('position.poorAccuracy.message', {
-        distance: formatDistance(accuracyMetres),
-      })}
-    />
-  );
 }

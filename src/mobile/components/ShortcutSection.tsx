@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { IconTile } from './IconTile';
 import { ListCard } from './layout/ListCard';
 import { Section } from './layout/Section';
-import { ListRow } from './ListRow';
-import type { MenuItem } from './sheets/MenuButton';
+import { MenuItemRow, type MenuItem } from './MenuItemRow';
 
 /** A `false` shortcut does not apply, and is omitted. */
 export type Shortcut = MenuItem | false;
@@ -23,14 +21,8 @@ export function ShortcutSection({
   return (
     <Section title={title}>
       <ListCard>
-        {items.map(({ label, description, icon, tone, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            leading={<IconTile icon={icon} tone={tone} />}
-            onPress={onPress}
-          />
+        {items.map(item => (
+          <MenuItemRow key={item.label} {...item} />
         ))}
       </ListCard>
     </Section>

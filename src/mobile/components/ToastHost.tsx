@@ -13,8 +13,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-/** Clears the tab bar or a screen's footer. */
-const FOOTER_CLEARANCE = 88;
+/** Exceeds the height of the tab bar and of a screen's footer. */
+const BOTTOM_OFFSET = 88;
 
 function ToastCard({
   toast,
@@ -85,7 +85,7 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
 }

@@ -145,6 +145,8 @@ export const shadows = {
 
 export const PRESSED_OPACITY = 0.65;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Limits enlarged text in headers and the tab bar, which do not scroll out of the way. */
 export const FIXED_BAR_FONT_SCALE = 1.3;
 

@@ -32,6 +32,10 @@ export function formatDate(date: CalendarDate): string {
   return dayjs(date).format('D MMM YYYY');
 }
 
+export function formatDayAndMonth(date: CalendarDate): string {
+  return dayjs(date).format('D MMM');
+}
+
 export function formatCoordinates({ lat, lng }: Position): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

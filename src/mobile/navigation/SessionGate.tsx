@@ -7,10 +7,8 @@ import { useAccountQuery } from '../hooks/account';
 import { useSessionState } from '../hooks/authentication';
 import { useSyncState } from '../hooks/sync';
 import { FirstDownloadScreen } from '../screens/access/FirstDownloadScreen';
-import {
-  LaunchErrorScreen,
-  LaunchScreen,
-} from '../screens/access/LaunchScreen';
+import { LaunchErrorScreen } from '../screens/access/LaunchErrorScreen';
+import { LaunchScreen } from '../screens/access/LaunchScreen';
 import { NotificationListener } from '../screens/inbox/NotificationListener';
 import { AccessNavigator } from './AccessNavigator';
 import { MainNavigator } from './MainNavigator';

@@ -5,23 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import type { IconName } from '../config/icons';
 import { colors, FIXED_BAR_FONT_SCALE, radii, spacing } from '../config/theme';
 import type { TabParams } from './routes';
-
-export const TAB_ICONS: Record<
-  keyof TabParams,
-  { selected: IconName; unselected: IconName }
-> = {
-  Home: { selected: 'home-variant', unselected: 'home-variant-outline' },
-  Map: { selected: 'map', unselected: 'map-outline' },
-  Assets: {
-    selected: 'office-building',
-    unselected: 'office-building-outline',
-  },
-  Tasks: { selected: 'clipboard-check', unselected: 'clipboard-check-outline' },
-  Profile: { selected: 'account-circle', unselected: 'account-circle-outline' },
-};
+import { TAB_ICONS } from './tab-icons';
 
 export function TabBar({
   state,

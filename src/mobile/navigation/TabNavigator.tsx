@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTaskConflictToast } from '../components/tasks/TaskConflictNotices';
+import { useTaskConflictToast } from '../components/tasks/useTaskConflictToast';
 import { AssetsTabScreen } from '../screens/assets/AssetListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';

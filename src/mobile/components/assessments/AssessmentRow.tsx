@@ -18,7 +18,7 @@ import { ListRow } from '../ListRow';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Pill } from '../Pill';
 import { RatingPill } from '../ratings/RatingPill';
-import { getSyncFlags } from '../sync-flags';
+import { getSyncFlags } from '../sync/sync-flags';
 import { CurrentRatingPill } from './CurrentRatingPill';
 
 interface AssessmentProps {

@@ -1,10 +1,8 @@
 import { isSaferRating, type Assessment } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RATING_ICONS } from '../../config/icons';
-import { RATING_TONES } from '../../config/theme';
 import { useAsset } from '../../hooks/assets';
-import { Pill } from '../Pill';
+import { RatingPill } from '../ratings/RatingPill';
 
 /** Shows the asset's rating when it is more severe than the assessment's, and otherwise nothing. */
 export function CurrentRatingPill({
@@ -18,9 +16,8 @@ export function CurrentRatingPill({
     return null;
   }
   return (
-    <Pill
-      tone={RATING_TONES[currentRating]}
-      icon={RATING_ICONS[currentRating]}
+    <RatingPill
+      rating={currentRating}
       label={t('assessment.outdated.title', {
         rating: t(`ratings.${currentRating}.label`),
       })}

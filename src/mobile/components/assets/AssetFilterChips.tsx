@@ -1,18 +1,13 @@
-import {
-  ASSET_CATEGORIES,
-  CRITICALITIES,
-  DISPLAY_RATINGS,
-} from '@standfast/domain';
+import { DISPLAY_RATINGS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CATEGORY_ICONS,
-  CRITICALITY_ICONS,
-  RATING_ICONS,
-} from '../../config/icons';
-import { RATING_TONES } from '../../config/theme';
 import type { AssetCriteria } from '../../hooks/assets';
 import { EventFilterChip } from '../events/EventFilterChip';
+import {
+  listCategoryOptions,
+  listCriticalityOptions,
+  listRatingOptions,
+} from '../option-lists';
 import { FilterChip } from '../sheets/FilterChip';
 import { AssessorFilterChip } from './AssessorFilterChip';
 
@@ -38,32 +33,19 @@ export function AssetFilterChips({
       />
       <FilterChip
         title={t('assets.rating')}
-        options={DISPLAY_RATINGS.map(value => ({
-          value,
-          label: t(`ratings.${value}.label`),
-          icon: RATING_ICONS[value],
-          tone: RATING_TONES[value],
-        }))}
+        options={listRatingOptions(t, DISPLAY_RATINGS)}
         values={criteria.ratings}
         onChange={ratings => onChange({ ...criteria, ratings })}
       />
       <FilterChip
         title={t('assets.category')}
-        options={ASSET_CATEGORIES.map(value => ({
-          value,
-          label: t(`categories.${value}`),
-          icon: CATEGORY_ICONS[value],
-        }))}
+        options={listCategoryOptions(t)}
         values={criteria.categories}
         onChange={categories => onChange({ ...criteria, categories })}
       />
       <FilterChip
         title={t('assets.criticality')}
-        options={CRITICALITIES.map(value => ({
-          value,
-          label: t(`criticalities.${value}`),
-          icon: CRITICALITY_ICONS[value],
-        }))}
+        options={listCriticalityOptions(t)}
         values={criteria.criticalities}
         onChange={criticalities => onChange({ ...criteria, criticalities })}
       />

@@ -10,7 +10,8 @@ import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import type { Selection } from '../SelectionIndicator';
-import { AssetRatingPill, AssetTile } from './AssetRating';
+import { AssetRatingPill } from './AssetRatingPill';
+import { AssetTile } from './AssetTile';
 
 /** An address ends with its suburb or community: "14 Trower Road, Malak". */
 function getLocality(addressText: string): string | undefined {

@@ -5,8 +5,8 @@ import { EVENT_TYPE_ICONS } from '../../config/icons';
 import { EVENT_STATUS_TONES } from '../../config/theme';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { formatEventStatus } from '../../locales/formatters';
-import { OptionList } from '../sheets/OptionList';
-import { Sheet, type SheetProps } from '../sheets/Sheet';
+import { OptionSheet } from '../sheets/OptionSheet';
+import type { SheetProps } from '../sheets/Sheet';
 
 interface EventSheetProps extends SheetProps {
   events: DisasterEvent[];
@@ -17,29 +17,22 @@ interface EventSheetProps extends SheetProps {
 export function EventSheet({
   events,
   selectedEventId,
-  onSelect,
-  children,
+
   ...sheetProps
 }: PropsWithChildren<EventSheetProps>): ReactNode {
   const { t } = useTranslation();
   const { today } = useTerritoryCalendar();
   return (
-    <Sheet {...sheetProps}>
-      <OptionList
-        role="radio"
-        options={events.map(event => ({
-          value: event.id,
-          label: event.name,
-          description: formatEventStatus(t, event, today),
-          icon: EVENT_TYPE_ICONS[event.type],
-          tone: EVENT_STATUS_TONES[event.status],
-        }))}
-        selectedValues={selectedEventId === undefined ? [] : [selectedEventId]}
-        onPress={eventId =>
-          sheetProps.state.closeAndRun(() => onSelect(eventId))
-        }
-      />
-      {children}
-    </Sheet>
+    <OptionSheet
+      {...sheetProps}
+      options={events.map(event => ({
+        value: event.id,
+        label: event.name,
+        description: formatEventStatus(t, event, today),
+        icon: EVENT_TYPE_ICONS[event.type],
+        tone: EVENT_STATUS_TONES[event.status],
+      }))}
+      selectedValue={selectedEventId}
+    />
   );
 }

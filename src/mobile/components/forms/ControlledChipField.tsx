@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { WrappingRow } from '../layout/WrappingRow';
+import { RadioChips } from '../RadioChips';
 import type { Option } from '../sheets/OptionList';
 import { FormField } from './FormField';
 import { useControlledField, type ControlProps } from './useControlledField';
@@ -27,18 +26,12 @@ export function ControlledChipField<Values extends FieldValues, Output>({
   )?.description;
   return (
     <FormField label={label} error={error}>
-      <WrappingRow role="radiogroup" aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={value === option.value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </WrappingRow>
+      <RadioChips
+        label={label}
+        options={options}
+        selectedValue={value}
+        onSelect={onChange}
+      />
       {description !== undefined && (
         <AppText variant="caption">{description}</AppText>
       )}

@@ -4,8 +4,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../config/theme';
-import { OptionList, type Option } from '../sheets/OptionList';
-import { Sheet } from '../sheets/Sheet';
+import type { Option } from '../sheets/OptionList';
+import { OptionSheet } from '../sheets/OptionSheet';
 import { useSheetState } from '../sheets/useSheetState';
 import type { ChoiceFieldProps } from './ControlledChipField';
 import { FormField } from './FormField';
@@ -72,14 +72,13 @@ function SheetPicker({
         isInvalid={isInvalid}
         onPress={sheet.openSheet}
       />
-      <Sheet state={sheet} title={label}>
-        <OptionList
-          role="radio"
-          options={options}
-          selectedValues={selectedOption ? [selectedOption.value] : []}
-          onPress={value => sheet.closeAndRun(() => onChange(value))}
-        />
-      </Sheet>
+      <OptionSheet
+        state={sheet}
+        title={label}
+        options={options}
+        selectedValue={selectedOption?.value}
+        onSelect={onChange}
+      />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../locales/error-text';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { SyncNotice } from '../SyncNotice';
+import { SyncNotice } from '../sync/SyncNotice';
 import { DiscardGuard } from './DiscardGuard';
 import { FormScreen } from './FormScreen';
 import { SaveErrorContext } from './SaveErrorContext';

@@ -1,7 +1,14 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, sizes, spacing, tones, typography } from '../../config/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  sizes,
+  spacing,
+  tones,
+  typography,
+} from '../../config/theme';
 import { IconButton } from '../IconButton';
 import { FormField, type FormFieldProps } from './FormField';
 import { inputStyles } from './input-styles';
@@ -45,7 +52,7 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           // On iOS, the form follows the caret only if a multiline input does not scroll itself.
           scrollEnabled={!inputProps.multiline}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={tones.grey.fill}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -8,9 +8,12 @@ import { useForceSync } from '../../hooks/sync';
 import { QueryView } from '../QueryView';
 import { Divider } from './Divider';
 import { SyncingScrollBody } from './SyncingScrollBody';
+import { useListKey } from './useListKey';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
+  /** The arguments of `query`. A change scrolls the list to the top. */
+  filter?: unknown;
   renderRow: (item: Item, previousItem: Item | undefined) => ReactElement;
   /** True when each row draws its own card. */
   hasSeparateCards?: boolean;
@@ -24,6 +27,7 @@ interface PagedListProps<Item> {
 /** A virtualised list that looks like a `ListCard` and loads pages as it scrolls. */
 export function PagedList<Item extends { id: string }>({
   query,
+  filter = null,
   renderRow,
   hasSeparateCards = false,
   hasFilterBar = true,
@@ -32,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
   const forceSync = useForceSync();
+  const listKey = useListKey(filter, query);
   const items = query.data ?? [];
   const contentStyle = {
     ...styles.content,
@@ -49,6 +54,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      key={listKey}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) =>

@@ -28,7 +28,7 @@ export function PositionPicker({
   // Each tap remounts the fields with its coordinates; typing leaves their text alone.
   const [tapCount, setTapCount] = useState(0);
 
-  function placePin(tappedPosition: Position): void {
+  function selectPosition(tappedPosition: Position): void {
     Keyboard.dismiss();
     onChange(tappedPosition);
     setTapCount(count => count + 1);
@@ -42,7 +42,7 @@ export function PositionPicker({
         markers={
           position ? [...markers, createPositionMarker(t, position)] : markers
         }
-        onPress={placePin}
+        onPress={selectPosition}
         unavailableMessage={t('position.typeCoordinates')}
       />
       <ScreenFooter>

@@ -15,7 +15,7 @@ import type { AssetPin } from '../../database/assets';
 import type { MapMarker } from '../../device/map-view';
 import { Icon } from '../Icon';
 
-/** Larger than the pin, for its shadow and for a thumb. */
+/** Exceeds `PIN_SIZE`, to contain the pin's shadow and to enlarge the touch target. */
 const MARKER_SIZE = 44;
 const PIN_SIZE = 32;
 const DEVICE_DOT_SIZE = 18;

@@ -8,7 +8,6 @@ import {
   radii,
   spacing,
 } from '../../config/theme';
-import { useSession } from '../../contexts/SessionContext';
 import type { LocalPhoto } from '../../database/assessment-drafts';
 import type { PhotoCapture } from '../../hooks/photos';
 import { joinDetails } from '../../locales/formatters';
@@ -19,6 +18,7 @@ import { Notice } from '../Notice';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { useSheetState } from '../sheets/useSheetState';
 import { Touchable } from '../Touchable';
+import { useOpenSettingsAction } from '../useOpenSettingsAction';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
@@ -47,7 +47,7 @@ export function PhotoField({
   onRemove,
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useSession().device;
+  const openSettingsAction = useOpenSettingsAction();
   const { startCapture, isCapturing } = capture;
   const isCaptureTarget = capture.element === element;
   const problem = isCaptureTarget ? capture.problem : null;
@@ -115,10 +115,7 @@ export function PhotoField({
           message={t(`photos.problems.${problem}.message`)}
           action={
             problem === 'cameraDenied' || problem === 'galleryDenied'
-              ? {
-                  label: t('common.openSettings'),
-                  onPress: () => void openSettings(),
-                }
+              ? openSettingsAction
               : undefined
           }
         />

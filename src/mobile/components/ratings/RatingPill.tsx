@@ -5,11 +5,17 @@ import { RATING_ICONS } from '../../config/icons';
 import { RATING_TONES } from '../../config/theme';
 import { Pill } from '../Pill';
 
-export function RatingPill({ rating }: { rating: DisplayRating }): ReactNode {
+interface RatingPillProps {
+  rating: DisplayRating;
+  /** Defaults to the rating's label. */
+  label?: string;
+}
+
+export function RatingPill({ rating, label }: RatingPillProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Pill
-      label={t(`ratings.${rating}.label`)}
+      label={label ?? t(`ratings.${rating}.label`)}
       icon={RATING_ICONS[rating]}
       tone={RATING_TONES[rating]}
     />

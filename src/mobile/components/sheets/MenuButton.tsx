@@ -1,20 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { IconName } from '../../config/icons';
-import type { Tone } from '../../config/theme';
-import type { Action } from '../Button';
 import { IconButton } from '../IconButton';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { Sheet } from './Sheet';
+import type { MenuItem } from '../MenuItemRow';
+import { MenuSheet } from './MenuSheet';
 import { useSheetState } from './useSheetState';
-
-export interface MenuItem extends Action {
-  icon: IconName;
-  description?: string;
-  tone?: Tone;
-}
 
 /** A header button that opens a sheet of secondary actions. */
 export function MenuButton({
@@ -33,19 +22,7 @@ export function MenuButton({
         label={t('common.moreActions')}
         onPress={sheet.openSheet}
       />
-      <Sheet state={sheet} title={title}>
-        <View>
-          {items.map(({ label, description, icon, tone, onPress }) => (
-            <ListRow
-              key={label}
-              title={label}
-              subtitle={description}
-              leading={<IconTile icon={icon} tone={tone} />}
-              onPress={() => sheet.closeAndRun(onPress)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <MenuSheet state={sheet} title={title} items={items} />
     </>
   );
 }

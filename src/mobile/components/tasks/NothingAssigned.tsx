@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useUsers } from '../../hooks/people';
-import { useStartCall } from '../CallButton';
 import { EmptyState } from '../EmptyState';
+import { useStartCall } from '../useStartCall';
 
 export function NothingAssigned(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../config/icons';
-import { colors, spacing, TASK_STATUS_TONES } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import type { ListedTask } from '../../database/tasks';
 import { useTerritoryCalendar } from '../../hooks/account';
@@ -25,6 +25,7 @@ import {
   type Selection,
 } from '../SelectionIndicator';
 import { Touchable } from '../Touchable';
+import { TaskStatusPill } from './TaskStatusPill';
 
 function Detail({
   icon,
@@ -65,7 +66,7 @@ export function TaskCard({
   const contractorName = useRecord('contractors', task.contractorId).data?.name;
   const assigneeName = useUserName(task.assigneeId);
 
-  function getHolderName(): string {
+  function getOwnerName(): string {
     if (isContractorUser) {
       return task.assigneeId === null ? t('tasks.unassigned') : assigneeName;
     }
@@ -82,11 +83,7 @@ export function TaskCard({
       <Card style={styles.card}>
         <View style={styles.topRow}>
           <WrappingRow style={styles.pills}>
-            <Pill
-              label={t(`taskStatuses.${task.status}`)}
-              tone={TASK_STATUS_TONES[task.status]}
-              icon={task.status === 'verified' ? 'check-decagram' : undefined}
-            />
+            <TaskStatusPill status={task.status} />
             {task.priority === 'urgent' && (
               <Pill
                 label={t('priorities.urgent')}
@@ -123,7 +120,7 @@ export function TaskCard({
           </AppText>
         </View>
         <WrappingRow style={styles.details}>
-          <Detail icon="account-hard-hat-outline" text={getHolderName()} />
+          <Detail icon="account-hard-hat-outline" text={getOwnerName()} />
           <Detail
             icon="calendar-outline"
             text={capitaliseText(formatDueDate(t, task, today))}

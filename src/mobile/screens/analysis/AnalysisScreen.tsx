@@ -2,14 +2,13 @@ import type { DisasterEvent } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { EventSheet } from '../../components/events/EventSheet';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { WrappingRow } from '../../components/layout/WrappingRow';
+import { RadioChips } from '../../components/RadioChips';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAccountQuery, useEvent } from '../../hooks/account';
@@ -48,7 +47,7 @@ function AnalysisHeader({ event }: { event: DisasterEvent }): ReactNode {
             )}
             <IconButton
               icon="tray-arrow-down"
-              label={t('analysis.export')}
+              label={t('exports.title')}
               onPress={() =>
                 navigation.navigate('Exports', { eventId: event.id })
               }
@@ -79,22 +78,20 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
   return (
     <>
       <FilterBar>
-        <WrappingRow role="radiogroup" aria-label={t('analysis.title')}>
-          {SECTION_NAMES.map(name => (
-            <Chip
-              key={name}
-              role="radio"
-              label={joinDetails(
-                t(`analysis.sections.${name}`),
-                name === 'lessons' &&
-                  isLessonCountShown &&
-                  formatCount(lessonCount),
-              )}
-              isSelected={name === sectionName}
-              onPress={() => setSectionName(name)}
-            />
-          ))}
-        </WrappingRow>
+        <RadioChips
+          label={t('analysis.title')}
+          options={SECTION_NAMES.map(name => ({
+            value: name,
+            label: joinDetails(
+              t(`analysis.sections.${name}`),
+              name === 'lessons' &&
+                isLessonCountShown &&
+                formatCount(lessonCount),
+            ),
+          }))}
+          selectedValue={sectionName}
+          onSelect={setSectionName}
+        />
       </FilterBar>
       {sectionName === 'lessons' ? (
         <EventLessons key={event.id} eventId={event.id} />

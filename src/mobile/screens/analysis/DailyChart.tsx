@@ -2,43 +2,14 @@ import type { CalendarDate, DailyCount } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Action } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import type { IconName } from '../../config/icons';
-import {
-  colors,
-  radii,
-  sizes,
-  spacing,
-  tones,
-  type Tone,
-} from '../../config/theme';
+import { IconButton } from '../../components/IconButton';
+import { spacing, tones, type Tone } from '../../config/theme';
 import { ChartCard, type ChartCardProps } from './ChartCard';
 import { DayBar } from './DayBar';
 import { SeriesOverview } from './SeriesOverview';
 
 const MIN_COLUMN_WIDTH = 44;
 const MAX_VISIBLE_DAY_COUNT = 7;
-
-function PageButton({
-  label,
-  icon,
-  isDisabled,
-  onPress,
-}: Action & { icon: IconName; isDisabled: boolean }): ReactNode {
-  const { tint, onTint } = tones[isDisabled ? 'grey' : 'blue'];
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.pageButton, { backgroundColor: tint }]}
-    >
-      <Icon name={icon} color={isDisabled ? colors.iconSecondary : onTint} />
-    </Touchable>
-  );
-}
 
 interface DailyChartProps extends ChartCardProps {
   series: DailyCount[];
@@ -92,7 +63,8 @@ export function DailyChart({
       </View>
       {maxFirstIndex > 0 && (
         <View style={styles.pager}>
-          <PageButton
+          <IconButton
+            variant="tinted"
             icon="chevron-left"
             label={t('analysis.earlierDays', { title })}
             isDisabled={firstIndex === 0}
@@ -106,7 +78,8 @@ export function DailyChart({
               setRequestedIndex(index - Math.floor(dayCount / 2))
             }
           />
-          <PageButton
+          <IconButton
+            variant="tinted"
             icon="chevron-right"
             label={t('analysis.laterDays', { title })}
             isDisabled={firstIndex === maxFirstIndex}
@@ -122,11 +95,4 @@ const styles = StyleSheet.create({
   // Extends into the card's padding, so that six days fit on a screen 320 points wide.
   bars: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   pager: { flexDirection: 'row', gap: spacing.sm },
-  pageButton: {
-    width: sizes.iconTile,
-    height: sizes.iconTile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
 });

@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing, typography } from '../../config/theme';
-import { formatCount } from '../../locales/formatters';
-import { formatDayAndMonth } from './analysis-formatters';
+import { formatCount, formatDayAndMonth } from '../../locales/formatters';
 
 const MAX_BAR_HEIGHT = 88;
 const MAX_BAR_WIDTH = 64;

@@ -1,5 +1,3 @@
-import type { CalendarDate } from '@standfast/domain';
-import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 /** In ascending order. Hermes has no compact notation in `Intl.NumberFormat` on iOS. */
@@ -27,8 +25,4 @@ export function formatCompactCost(dollars: number): string {
     }
   }
   return `$${roundNumber(dollars / 1e9, 1)}b`;
-}
-
-export function formatDayAndMonth(date: CalendarDate): string {
-  return dayjs(date).format('D MMM');
 }

@@ -12,7 +12,7 @@ import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RatingBanner } from '../../components/ratings/RatingBanner';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { MenuButton } from '../../components/sheets/MenuButton';
-import { getSyncFlags } from '../../components/sync-flags';
+import { getSyncFlags } from '../../components/sync/sync-flags';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';

@@ -6,7 +6,7 @@ import {
 } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssetTile } from '../../components/assets/AssetRating';
+import { AssetTile } from '../../components/assets/AssetTile';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
@@ -28,7 +28,7 @@ export function AssessmentDetailsSection({
   const navigation = useAppNavigation();
   const event = useEvent(assessment.eventId);
   const { damageLevel, hazards, lat, lng, accuracyMetres } = assessment;
-  const isPositionDoubtful =
+  const hasPositionWarning =
     isAccuracyPoor(accuracyMetres) || isFarFromAsset(assessment, asset);
 
   return (
@@ -59,7 +59,7 @@ export function AssessmentDetailsSection({
           leading={
             <IconTile
               icon="crosshairs-gps"
-              tone={isPositionDoubtful ? 'yellow' : 'blue'}
+              tone={hasPositionWarning ? 'yellow' : 'blue'}
             />
           }
           onPress={() =>

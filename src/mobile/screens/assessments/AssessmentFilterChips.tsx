@@ -1,10 +1,12 @@
-import { ASSESSMENT_TYPES, RATINGS } from '@standfast/domain';
+import { RATINGS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import {
+  listAssessmentTypeOptions,
+  listRatingOptions,
+} from '../../components/option-lists';
 import { FilterChip } from '../../components/sheets/FilterChip';
-import { RATING_ICONS } from '../../config/icons';
-import { RATING_TONES } from '../../config/theme';
 import type { AssessmentFilter } from '../../database/assessment-filter';
 import { useAssessorIds } from '../../hooks/assessments';
 import { useUsers } from '../../hooks/people';
@@ -36,21 +38,13 @@ export function AssessmentFilterChips({
       )}
       <FilterChip
         title={t('assets.rating')}
-        options={RATINGS.map(value => ({
-          value,
-          label: t(`ratings.${value}.label`),
-          icon: RATING_ICONS[value],
-          tone: RATING_TONES[value],
-        }))}
+        options={listRatingOptions(t, RATINGS)}
         values={filter.ratings}
         onChange={ratings => onChange({ ratings })}
       />
       <FilterChip
         title={t('assessmentList.type')}
-        options={ASSESSMENT_TYPES.map(value => ({
-          value,
-          label: t(`assessment.types.${value}.short`),
-        }))}
+        options={listAssessmentTypeOptions(t)}
         values={filter.types}
         onChange={types => onChange({ types })}
       />

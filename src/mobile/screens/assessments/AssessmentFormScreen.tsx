@@ -12,30 +12,16 @@ import { FieldError } from '../../components/forms/FieldError';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import type { AssessmentDraft } from '../../database/assessment-drafts';
 import { useEvent } from '../../hooks/account';
-import {
-  useDraftEditor,
-  useDraftState,
-  type DraftErrors,
-} from '../../hooks/draft-editor';
+import { useDraftEditor, useDraftState } from '../../hooks/draft-editor';
 import { useLocationRequest } from '../../hooks/location';
-import { usePhotoCapture, type PhotoCapture } from '../../hooks/photos';
+import { usePhotoCapture } from '../../hooks/photos';
 import type { MainStackParams } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/draft-editor';
 import { EventField } from './EventField';
+import type { AssessmentFieldsProps } from './field-props';
 import { PositionField } from './PositionField';
 import { PositionStatus } from './PositionStatus';
 import { SaveAssessmentButton } from './SaveAssessmentButton';
-
-export interface DraftFieldProps {
-  draft: AssessmentDraft;
-  errors: DraftErrors;
-  onChange: (changes: Partial<AssessmentDraft>) => void;
-}
-
-export interface AssessmentFieldsProps extends DraftFieldProps {
-  capture: PhotoCapture;
-  onRemovePhoto: (photoId: string) => void;
-}
 
 interface AssessmentFormProps {
   asset: Asset;

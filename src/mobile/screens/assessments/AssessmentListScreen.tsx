@@ -2,15 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { hasCriteria } from '../../components/has-criteria';
-import { IconTile } from '../../components/IconTile';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/sheets/Sheet';
+import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useEvent } from '../../hooks/account';
 import {
   useAssessmentCounts,
@@ -85,7 +83,7 @@ export function AssessmentListScreen({
         />
       </FilterBar>
       <PagedList
-        key={JSON.stringify(filter)}
+        filter={filter}
         query={pagesQuery}
         renderRow={assessment => (
           <ListedAssessmentRow assessment={assessment} onOpenMenu={openMenu} />
@@ -99,14 +97,7 @@ export function AssessmentListScreen({
         }
       />
       {menu && (
-        <Sheet state={menuSheet} title={menu.title}>
-          <ListRow
-            title={menu.item.label}
-            subtitle={menu.item.description}
-            leading={<IconTile icon={menu.item.icon} tone={menu.item.tone} />}
-            onPress={() => menuSheet.closeAndRun(menu.item.onPress)}
-          />
-        </Sheet>
+        <MenuSheet state={menuSheet} title={menu.title} items={[menu.item]} />
       )}
     </Screen>
   );

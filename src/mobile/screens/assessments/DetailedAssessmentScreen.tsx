@@ -7,11 +7,9 @@ import { TextField } from '../../components/forms/TextField';
 import { Divider } from '../../components/layout/Divider';
 import { spacing } from '../../config/theme';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  AssessmentFormScreen,
-  type AssessmentFieldsProps,
-} from './AssessmentFormScreen';
+import { AssessmentFormScreen } from './AssessmentFormScreen';
 import { ElementFields } from './ElementFields';
+import type { AssessmentFieldsProps } from './field-props';
 import { FindingsFields } from './FindingsFields';
 import { NoteField } from './NoteField';
 import { RecommendedActionFields } from './RecommendedActionFields';

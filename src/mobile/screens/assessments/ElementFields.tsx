@@ -17,8 +17,8 @@ import { PhotoField } from '../../components/photos/PhotoField';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../config/theme';
 import type { ElementDraft } from '../../database/assessment-drafts';
-import type { AssessmentFieldsProps } from './AssessmentFormScreen';
 import { ELEMENT_ICONS } from './element-styles';
+import type { AssessmentFieldsProps } from './field-props';
 
 /** One element's condition, and on request its note and photos. */
 export function ElementFields({

@@ -7,7 +7,7 @@ import { NumberChoice } from '../../components/forms/NumberChoice';
 import { TextField } from '../../components/forms/TextField';
 import { WrappingRow } from '../../components/layout/WrappingRow';
 import { toggleValue } from '../../components/toggle-value';
-import type { DraftFieldProps } from './AssessmentFormScreen';
+import type { DraftFieldProps } from './field-props';
 import { RatingField } from './RatingField';
 
 /** The rating, entry restrictions, damage level and hazards. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AssessmentRow } from '../../components/assessments/AssessmentRow';
 import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/sheets/MenuButton';
+import type { MenuItem } from '../../components/MenuItemRow';
 import { spacing } from '../../config/theme';
 import type { ListedAssessment } from '../../database/assessments';
 import { useVoidMenuItem } from './useVoidMenuItem';

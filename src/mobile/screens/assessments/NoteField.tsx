@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
-import type { DraftFieldProps } from './AssessmentFormScreen';
+import type { DraftFieldProps } from './field-props';
 
 export function NoteField({
   draft,

@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ASSESSMENT_FORM_ROUTES } from '../../components/assessments/form-routes';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
 import { colors, spacing, tones } from '../../config/theme';
 import type { CapturedPosition } from '../../database/assessment-drafts';
 import type { LocationRequest } from '../../hooks/location';
 import { formatDistance } from '../../locales/formatters';
+import { ASSESSMENT_FORM_ROUTES } from '../../navigation/assessment-form-routes';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface PositionStatusProps {

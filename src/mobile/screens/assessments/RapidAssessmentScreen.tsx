@@ -2,10 +2,8 @@ import { MAX_ASSESSMENT_PHOTO_COUNTS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { PhotoField } from '../../components/photos/PhotoField';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  AssessmentFormScreen,
-  type AssessmentFieldsProps,
-} from './AssessmentFormScreen';
+import { AssessmentFormScreen } from './AssessmentFormScreen';
+import type { AssessmentFieldsProps } from './field-props';
 import { FindingsFields } from './FindingsFields';
 import { NoteField } from './NoteField';
 

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
-import { SyncNotice } from '../../components/SyncNotice';
-import { spacing } from '../../config/theme';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import type { PendingReview } from '../../database/recommendations';
 import {
   useMarkReviewed,
@@ -33,29 +31,28 @@ export function RecommendationsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('recommendations.title')} subtitle={summary} />
-      <View style={styles.list}>
-        <PagedList
-          query={pagesQuery}
-          hasSeparateCards
-          renderRow={review => (
-            <PendingReviewCard
-              review={review}
-              isFinishing={
-                markReviewed.isPending && markReviewed.variables === review.id
-              }
-              onFinish={() => confirmFinish(review)}
-            />
-          )}
-          notices={<SyncNotice concern="lastSync" />}
-          emptyState={
-            <EmptyState
-              icon="clipboard-check-outline"
-              title={t('recommendations.empty.title')}
-              message={t('recommendations.empty.message')}
-            />
-          }
-        />
-      </View>
+      <PagedList
+        query={pagesQuery}
+        hasFilterBar={false}
+        hasSeparateCards
+        renderRow={review => (
+          <PendingReviewCard
+            review={review}
+            isFinishing={
+              markReviewed.isPending && markReviewed.variables === review.id
+            }
+            onFinish={() => confirmFinish(review)}
+          />
+        )}
+        notices={<SyncNotice concern="lastSync" />}
+        emptyState={
+          <EmptyState
+            icon="clipboard-check-outline"
+            title={t('recommendations.empty.title')}
+            message={t('recommendations.empty.message')}
+          />
+        }
+      />
       {selectedReview && (
         <ConfirmSheet
           state={finishSheet}
@@ -71,7 +68,3 @@ export function RecommendationsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1, paddingTop: spacing.lg },
-});

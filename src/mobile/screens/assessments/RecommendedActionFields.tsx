@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
-import type { DraftFieldProps } from './AssessmentFormScreen';
+import type { DraftFieldProps } from './field-props';
 
 /** Each input edits the draft directly, so no text is waiting for an Add button when the form is saved. */
 export function RecommendedActionFields({

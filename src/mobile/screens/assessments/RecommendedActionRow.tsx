@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { WrappingRow } from '../../components/layout/WrappingRow';
-import { Pill } from '../../components/Pill';
+import { TaskStatusPill } from '../../components/tasks/TaskStatusPill';
 import { Touchable } from '../../components/Touchable';
 import {
   colors,
@@ -13,7 +13,6 @@ import {
   radii,
   sizes,
   spacing,
-  TASK_STATUS_TONES,
 } from '../../config/theme';
 import { useCreateActionTask } from '../../hooks/recommendations';
 import { useAppNavigation } from '../../navigation/routes';
@@ -43,11 +42,7 @@ function ConvertedActionRow({
       <View style={styles.text}>
         <AppText>{action}</AppText>
         <WrappingRow>
-          <Pill
-            tone={TASK_STATUS_TONES[task.status]}
-            icon="clipboard-check-outline"
-            label={t(`taskStatuses.${task.status}`)}
-          />
+          <TaskStatusPill status={task.status} />
           <AppText variant="caption">{task.code}</AppText>
         </WrappingRow>
       </View>
@@ -102,7 +97,7 @@ export function RecommendedActionRow({
             color={isBusy ? 'transparent' : colors.primaryDark}
             maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
           >
-            {t('recommendations.createTask')}
+            {t('tasks.create')}
           </AppText>
         </Touchable>
       )}

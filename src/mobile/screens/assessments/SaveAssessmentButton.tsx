@@ -2,6 +2,7 @@ import { isSaferRating, type Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
+import { AssetStatusBanner } from '../../components/assets/AssetStatusBanner';
 import { Button } from '../../components/Button';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -11,7 +12,6 @@ import { useDraftState } from '../../hooks/draft-editor';
 import { useSyncProblem } from '../../hooks/sync';
 import { useAppNavigation } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/draft-editor';
-import { AssetStatusBanner } from '../assets/AssetStatusBanner';
 
 interface SaveAssessmentButtonProps {
   asset: Asset;

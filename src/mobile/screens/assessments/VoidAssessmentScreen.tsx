@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { AppText } from '../../components/AppText';
+import { AssetStatusBanner } from '../../components/assets/AssetStatusBanner';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { IconTile } from '../../components/IconTile';
@@ -26,7 +27,6 @@ import { useUserName } from '../../hooks/local-queries';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { VoidPreview } from '../../services/assessments/void-assessment';
-import { AssetStatusBanner } from '../assets/AssetStatusBanner';
 import { AssessmentLoader } from './AssessmentLoader';
 import { VoidConsequences } from './VoidConsequences';
 

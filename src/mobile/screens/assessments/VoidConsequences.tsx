@@ -2,13 +2,13 @@ import { isTaskOpen, type Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { AssetStatusBanner } from '../../components/assets/AssetStatusBanner';
 import { FormField } from '../../components/forms/FormField';
 import { Notice } from '../../components/Notice';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { useCurrentRating } from '../../hooks/assets';
 import { useAssessmentTasks } from '../../hooks/recommendations';
 import type { VoidPreview } from '../../services/assessments/void-assessment';
-import { AssetStatusBanner } from '../assets/AssetStatusBanner';
 
 export function VoidConsequences({
   asset,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { MenuItem } from '../../components/sheets/MenuButton';
+import type { MenuItem } from '../../components/MenuItemRow';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';

@@ -9,8 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { OptionList, type Option } from '../../components/sheets/OptionList';
-import { Sheet } from '../../components/sheets/Sheet';
+import type { Option } from '../../components/sheets/OptionList';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { Touchable } from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../config/theme';
@@ -75,14 +75,13 @@ export function ColumnRow({
         </View>
         <Icon name="chevron-down" color={colors.iconSecondary} />
       </Touchable>
-      <Sheet state={sheet} title={label}>
-        <OptionList
-          role="radio"
-          options={options}
-          selectedValues={[selectedHeader]}
-          onPress={header => sheet.closeAndRun(() => onSelect(header))}
-        />
-      </Sheet>
+      <OptionSheet
+        state={sheet}
+        title={label}
+        options={options}
+        selectedValue={selectedHeader}
+        onSelect={onSelect}
+      />
     </>
   );
 }

@@ -1,20 +1,18 @@
-import {
-  ASSET_CATEGORIES,
-  CRITICALITIES,
-  type ImportOptions,
-  type ImportResult,
-} from '@standfast/domain';
+import type { ImportOptions, ImportResult } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { ControlledChipField } from '../../components/forms/ControlledChipField';
 import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Notice } from '../../components/Notice';
-import { CRITICALITY_ICONS } from '../../config/icons';
+import {
+  listCategoryOptions,
+  listCriticalityOptions,
+} from '../../components/option-lists';
+import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import { usePreviewImport } from '../../hooks/asset-import';
 import { describeImportError } from '../../locales/import-text';
 import type { ImportFile } from '../../services/spreadsheets/asset-import';
@@ -78,20 +76,15 @@ export function ColumnsStep({
         control={control}
         name="defaultCategory"
         label={t('assetImport.defaults.category')}
-        options={ASSET_CATEGORIES.map(value => ({
-          value,
-          label: t(`categories.${value}`),
-        }))}
+        options={listCategoryOptions(t)}
       />
       <ControlledChipField
         control={control}
         name="defaultCriticality"
         label={t('assetImport.defaults.criticality')}
-        options={CRITICALITIES.map(value => ({
-          value,
-          label: t(`criticalities.${value}`),
+        options={listCriticalityOptions(t).map(option => ({
+          ...option,
           description: t('assetImport.defaults.hint'),
-          icon: CRITICALITY_ICONS[value],
         }))}
       />
       <RegisterNameField

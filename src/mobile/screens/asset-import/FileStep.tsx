@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/layout/Screen';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import { useSaveImportTemplate } from '../../hooks/csv-exports';
 import { describeImportError } from '../../locales/import-text';
 import { StatusCard } from './StatusCard';

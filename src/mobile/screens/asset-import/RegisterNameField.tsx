@@ -5,8 +5,7 @@ import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
 import { IconButton } from '../../components/IconButton';
-import { OptionList } from '../../components/sheets/OptionList';
-import { Sheet } from '../../components/sheets/Sheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { spacing } from '../../config/theme';
 import type { ImportForm } from './useImportForm';
@@ -44,14 +43,13 @@ export function RegisterNameField({
         }
       />
       <AppText variant="caption">{t('assetImport.register.hint')}</AppText>
-      <Sheet state={sheet} title={t('assetImport.register.earlier')}>
-        <OptionList
-          role="radio"
-          options={earlierNames.map(name => ({ value: name, label: name }))}
-          selectedValues={[value]}
-          onPress={name => sheet.closeAndRun(() => onChange(name))}
-        />
-      </Sheet>
+      <OptionSheet
+        state={sheet}
+        title={t('assetImport.register.earlier')}
+        options={earlierNames.map(name => ({ value: name, label: name }))}
+        selectedValue={value}
+        onSelect={onChange}
+      />
     </View>
   );
 }

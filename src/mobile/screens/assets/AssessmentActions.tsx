@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ASSESSMENT_FORM_ROUTES } from '../../components/assessments/form-routes';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDraftTypes } from '../../hooks/assessments';
+import { ASSESSMENT_FORM_ROUTES } from '../../navigation/assessment-form-routes';
 import { useAppNavigation } from '../../navigation/routes';
 
 const BUTTONS = [

@@ -2,6 +2,7 @@ import type { Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetLoader } from '../../components/assets/AssetLoader';
+import { AssetStatusBanner } from '../../components/assets/AssetStatusBanner';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
@@ -12,7 +13,7 @@ import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useHasPermission } from '../../hooks/account';
 import { useAssetCount } from '../../hooks/assets';
 import { useRecentFix } from '../../hooks/location';
@@ -27,7 +28,6 @@ import { AssetSchedulesSection } from '../maintenance/AssetSchedulesSection';
 import { AssessmentActions } from './AssessmentActions';
 import { AssetHistory } from './AssetHistory';
 import { AssetMenu } from './AssetMenu';
-import { AssetStatusBanner } from './AssetStatusBanner';
 import { AssetTasksSection } from './AssetTasksSection';
 
 function AssetDetail({ asset }: { asset: Asset }): ReactNode {

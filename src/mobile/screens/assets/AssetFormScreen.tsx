@@ -1,7 +1,5 @@
 import {
-  ASSET_CATEGORIES,
   assetFieldsSchema,
-  CRITICALITIES,
   isWithinBounds,
   positionSchema,
   type Asset,
@@ -15,7 +13,10 @@ import { ControlledChipField } from '../../components/forms/ControlledChipField'
 import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
-import { CRITICALITY_ICONS } from '../../config/icons';
+import {
+  listCategoryOptions,
+  listCriticalityOptions,
+} from '../../components/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
 import { useValidatedForm } from '../../hooks/forms';
 import { useSaveRecord } from '../../hooks/online-writes';
@@ -79,20 +80,13 @@ function AssetForm({
         control={control}
         name="category"
         label={t('assets.category')}
-        options={ASSET_CATEGORIES.map(value => ({
-          value,
-          label: t(`categories.${value}`),
-        }))}
+        options={listCategoryOptions(t)}
       />
       <ControlledChipField
         control={control}
         name="criticality"
         label={t('assets.criticality')}
-        options={CRITICALITIES.map(value => ({
-          value,
-          label: t(`criticalities.${value}`),
-          icon: CRITICALITY_ICONS[value],
-        }))}
+        options={listCriticalityOptions(t)}
       />
       <ControlledTextField
         control={control}

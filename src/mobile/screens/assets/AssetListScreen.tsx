@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { AssetBrowser } from '../../components/assets/AssetBrowser';
 import type { ScreenProps } from '../../navigation/routes';
-import { AssetBrowser } from './AssetBrowser';
 
 export function AssetsTabScreen(): ReactNode {
   return <AssetBrowser exit="none" />;
 }
 
-/** The list behind a count. It leaves the filters of the Assets tab as they are. */
+/** Opened from a count. Its filter state is independent of the Assets tab. */
 export function AssetListScreen({
   route,
 }: ScreenProps<'AssetList'>): ReactNode {

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { SelectBox } from '../../components/forms/SelectBox';
-import {
-  LocationNotice,
-  PoorAccuracyNotice,
-} from '../../components/LocationNotice';
+import { LocationNotice } from '../../components/LocationNotice';
 import type { GpsFix } from '../../device/geolocation';
 import { useLocationRequest } from '../../hooks/location';
 import { formatCoordinates } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { PoorAccuracyNotice } from './PoorAccuracyNotice';
 
 interface AssetPositionFieldProps {
   position: Position | undefined;
@@ -31,7 +29,7 @@ export function AssetPositionField({
     setFix(newFix);
     onChange({ lat: newFix.lat, lng: newFix.lng });
   });
-  const isFixInUse =
+  const isPositionFromFix =
     fix !== null && fix.lat === position?.lat && fix.lng === position.lng;
 
   return (
@@ -59,7 +57,9 @@ export function AssetPositionField({
         request={locationRequest}
         message={t('position.placeByHand')}
       />
-      {isFixInUse && <PoorAccuracyNotice accuracyMetres={fix.accuracyMetres} />}
+      {isPositionFromFix && (
+        <PoorAccuracyNotice accuracyMetres={fix.accuracyMetres} />
+      )}
     </FormField>
   );
 }

@@ -21,7 +21,7 @@ export function AssetTasksSection({ asset }: { asset: Asset }): ReactNode {
   });
   return (
     <Section
-      title={t('home.openTasks')}
+      title={t('tasks.openTasks')}
       action={
         canCreateTask
           ? {

@@ -1,5 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  NoAssets,
+  NoMatchingAssets,
+} from '../../components/assets/AssetEmptyStates';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { AssetRow } from '../../components/assets/AssetRow';
 import { Chip } from '../../components/Chip';
@@ -11,7 +15,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Pill } from '../../components/Pill';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { toggleValue } from '../../components/toggle-value';
 import { useEvent } from '../../hooks/account';
 import {
@@ -22,7 +26,6 @@ import {
 import { useOpenAssignments } from '../../hooks/assignments';
 import { useUserName } from '../../hooks/local-queries';
 import type { ScreenProps } from '../../navigation/routes';
-import { NoAssets, NoMatches } from '../assets/AssetEmptyStates';
 import { AssignmentFooter } from './AssignmentFooter';
 
 function AssessorPill({
@@ -51,7 +54,7 @@ export function AssetAssignmentScreen({
   });
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const assetsQuery = useAssetPages(criteria, null);
-  const { data: matches = [] } = useAssetPins(criteria);
+  const { data: matchingAssets = [] } = useAssetPins(criteria);
 
   function renderEmptyState(): ReactElement {
     if (criteria.isUnassigned && !criteria.searchText) {
@@ -68,7 +71,7 @@ export function AssetAssignmentScreen({
       );
     }
     return hasCriteria(criteria) ? (
-      <NoMatches onClear={() => setCriteria({})} />
+      <NoMatchingAssets onClear={() => setCriteria({})} />
     ) : (
       <NoAssets />
     );
@@ -96,18 +99,18 @@ export function AssetAssignmentScreen({
         )}
         <AssetFilterChips
           criteria={criteria}
-          onChange={changed =>
+          onChange={nextCriteria =>
             setCriteria({
-              ...changed,
+              ...nextCriteria,
               isUnassigned:
-                changed.isUnassigned && changed.assessorId === undefined,
+                nextCriteria.isUnassigned &&
+                nextCriteria.assessorId === undefined,
             })
           }
         />
       </FilterBar>
       <PagedList
-        // Remounting scrolls back to the top.
-        key={JSON.stringify(criteria)}
+        filter={criteria}
         query={assetsQuery}
         renderRow={asset => (
           <AssetRow
@@ -128,7 +131,7 @@ export function AssetAssignmentScreen({
       <AssignmentFooter
         eventId={eventId}
         canWithdraw={!criteria.isUnassigned}
-        matchingIds={matches.map(({ id }) => id)}
+        matchingIds={matchingAssets.map(({ id }) => id)}
         selectedIds={selectedIds}
         onSelectionChange={setSelectedIds}
       />

@@ -11,12 +11,7 @@ import { useAssetCount, type AssetCriteria } from '../../hooks/assets';
 import { useAssessorProgress } from '../../hooks/assignments';
 import { useUserName } from '../../hooks/local-queries';
 import { useAppNavigation } from '../../navigation/routes';
-
-export const UNASSIGNED_CRITICAL_CRITERIA: AssetCriteria = {
-  criticalities: ['critical'],
-  ratings: ['unassessed'],
-  isUnassigned: true,
-};
+import { UNASSIGNED_CRITICAL_CRITERIA } from './assignment-criteria';
 
 function ProgressRow({
   progress: { assessorId, assignedCount, remainingCount },

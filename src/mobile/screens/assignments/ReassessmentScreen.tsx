@@ -5,16 +5,12 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Notice } from '../../components/Notice';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useActiveEvents } from '../../hooks/account';
-import { useAssetPages, type AssetCriteria } from '../../hooks/assets';
+import { useAssetPages } from '../../hooks/assets';
 import type { ScreenProps } from '../../navigation/routes';
+import { REASSESSMENT_CRITERIA } from './assignment-criteria';
 import { ReassessmentCard } from './ReassessmentCard';
-
-export const REASSESSMENT_CRITERIA: AssetCriteria = {
-  recoveryStage: 'readyToReassess',
-  isUnassigned: true,
-};
 
 export function ReassessmentScreen({
   navigation,

@@ -15,7 +15,7 @@ import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useRecord, useUserName } from '../../hooks/local-queries';
 import { useChangeEventStatus } from '../../hooks/online-writes';
@@ -30,7 +30,7 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
   const { today } = useTerritoryCalendar();
   const creatorName = useUserName(event.createdBy);
   const changeStatus = useChangeEventStatus(event.id);
-  const closeSheet = useSheetState();
+  const closeEventSheet = useSheetState();
   const isActive = event.status === 'active';
 
   return (
@@ -98,13 +98,13 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
           isBusy={changeStatus.isPending}
           onPress={
             isActive
-              ? closeSheet.openSheet
+              ? closeEventSheet.openSheet
               : () => changeStatus.mutate('reopen')
           }
         />
       </ScreenFooter>
       <ConfirmSheet
-        state={closeSheet}
+        state={closeEventSheet}
         title={t('events.close.title', { eventName: event.name })}
         message={t('events.close.message')}
         confirmLabel={t('events.close.action')}

@@ -4,12 +4,12 @@ import {
   type DisasterEvent,
 } from '@standfast/domain';
 import { useEffect, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ControlledChipField } from '../../components/forms/ControlledChipField';
+import { ControlledDateField } from '../../components/forms/ControlledDateField';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
-import { DateField } from '../../components/forms/DateField';
 import { FormField } from '../../components/forms/FormField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { SelectBox } from '../../components/forms/SelectBox';
@@ -23,7 +23,7 @@ import { useValidatedForm } from '../../hooks/forms';
 import { useSaveRecord } from '../../hooks/online-writes';
 import { formatCoordinates } from '../../locales/formatters';
 import type { ScreenProps } from '../../navigation/routes';
-import { EarlierLessons } from '../lessons/EarlierLessons';
+import { EarlierLessons } from './EarlierLessons';
 
 export function EventFormScreen({
   navigation,
@@ -91,17 +91,10 @@ export function EventFormScreen({
       {!event && eventType && (
         <EarlierLessons key={eventType} eventType={eventType} />
       )}
-      <Controller
+      <ControlledDateField
         control={control}
         name="startDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label={t('events.startDate')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('events.startDate')}
       />
       <ControlledTextField
         control={control}

@@ -17,21 +17,21 @@ export function EventRecordsSection({
       title={t('events.records.title')}
       shortcuts={[
         {
-          label: t('assets.assessments'),
+          label: t('assessmentList.title'),
           description: t('events.records.assessments'),
           icon: 'clipboard-text-search-outline',
           onPress: () =>
             navigation.navigate('AssessmentList', { filter: { eventId } }),
         },
         canAnalyseEvents && {
-          label: t('home.analysis'),
+          label: t('analysis.title'),
           description: t('events.records.analysis'),
           icon: 'chart-box-outline',
           onPress: () => navigation.navigate('Analysis', { eventId }),
         },
         canAnalyseEvents && {
-          label: t('home.manage.exports.title'),
-          description: t('home.manage.exports.hint'),
+          label: t('exports.title'),
+          description: t('home.manage.exports'),
           icon: 'file-export-outline',
           onPress: () => navigation.navigate('Exports', { eventId }),
         },

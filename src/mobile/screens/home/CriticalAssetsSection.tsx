@@ -9,7 +9,7 @@ import { RATING_TONES } from '../../config/theme';
 import { useRatingCounts, type AssetCriteria } from '../../hooks/assets';
 import { useAppNavigation } from '../../navigation/routes';
 
-const RATINGS_OF_CONCERN = ['red', 'yellow', 'unassessed'] as const;
+const NON_GREEN_RATINGS = ['red', 'yellow', 'unassessed'] as const;
 
 /** The event's critical assets that are not known to be safe. */
 export function CriticalAssetsSection({
@@ -21,7 +21,7 @@ export function CriticalAssetsSection({
   const navigation = useAppNavigation();
   const criteria: AssetCriteria = { eventId, criticalities: ['critical'] };
   const { data: counts } = useRatingCounts(criteria);
-  const ratings = RATINGS_OF_CONCERN.filter(
+  const ratings = NON_GREEN_RATINGS.filter(
     rating => counts && counts[rating] > 0,
   );
 

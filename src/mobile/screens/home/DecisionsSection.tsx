@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MenuItem } from '../../components/sheets/MenuButton';
+import type { MenuItem } from '../../components/MenuItemRow';
 import {
   ShortcutSection,
   type Shortcut,
@@ -16,9 +16,11 @@ import {
 } from '../../hooks/assets';
 import { useTaskCount, useTaskPages } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
-import { useRecommendationsShortcut } from '../assessments/useRecommendationsShortcut';
-import { UNASSIGNED_CRITICAL_CRITERIA } from '../assignments/EventAssignmentsSection';
-import { REASSESSMENT_CRITERIA } from '../assignments/ReassessmentScreen';
+import {
+  REASSESSMENT_CRITERIA,
+  UNASSIGNED_CRITICAL_CRITERIA,
+} from '../assignments/assignment-criteria';
+import { useRecommendationsShortcut } from './useRecommendationsShortcut';
 
 const TASK_DECISIONS = {
   urgent: {

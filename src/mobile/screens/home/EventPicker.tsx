@@ -81,7 +81,7 @@ export function EventPicker(): ReactNode {
   return (
     <>
       <Touchable
-        accessibilityHint={t('home.chooseEvent')}
+        accessibilityHint={t('events.choose')}
         onPress={sheet.openSheet}
         style={styles.panel}
       >
@@ -98,7 +98,7 @@ export function EventPicker(): ReactNode {
       </Touchable>
       <EventSheet
         state={sheet}
-        title={t('home.chooseEvent')}
+        title={t('events.choose')}
         events={events}
         selectedEventId={selectedEvent?.id}
         onSelect={selectEvent.mutate}

@@ -28,13 +28,13 @@ export function HomeCounts(): ReactNode {
     <CountCard
       items={[
         {
-          label: t('home.openTasks'),
+          label: t('tasks.openTasks'),
           count: openCount,
           onPress: () =>
             navigation.navigate('TaskList', { filter: openFilter }),
         },
         {
-          label: t('home.overdue'),
+          label: t('tasks.overdue'),
           count: overdueCount,
           alertColor: colors.danger,
           onPress: () =>

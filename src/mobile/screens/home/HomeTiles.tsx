@@ -10,7 +10,7 @@ import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
-import { TAB_ICONS } from '../../navigation/TabBar';
+import { TAB_ICONS } from '../../navigation/tab-icons';
 
 const TILE_TABS = ['Map', 'Assets', 'Tasks'] as const;
 
@@ -50,7 +50,7 @@ export function HomeTiles(): ReactNode {
       ))}
       {canAnalyseEvents && selectedEvent && (
         <Tile
-          label={t('home.analysis')}
+          label={t('analysis.title')}
           icon="chart-box-outline"
           onPress={() =>
             navigation.navigate('Analysis', { eventId: selectedEvent.id })

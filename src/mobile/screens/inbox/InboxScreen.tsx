@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { TextButton } from '../../components/TextButton';
 import { colors } from '../../config/theme';
 import {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useSession } from '../../contexts/SessionContext';
+import { useOpenSettingsAction } from '../../components/useOpenSettingsAction';
 import { useIsNotificationPermissionDenied } from '../../hooks/notifications';
 
 /** Renders nothing while the app may display notifications. */
 export function PermissionNotice(): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useSession().device;
+  const openSettingsAction = useOpenSettingsAction();
   const isDenied = useIsNotificationPermissionDenied();
   return (
     isDenied && (
@@ -16,10 +16,7 @@ export function PermissionNotice(): ReactNode {
         icon="bell-off-outline"
         title={t('inbox.permissionDenied.title')}
         message={t('inbox.permissionDenied.message')}
-        action={{
-          label: t('common.openSettings'),
-          onPress: () => void openSettings(),
-        }}
+        action={openSettingsAction}
       />
     )
   );

@@ -2,10 +2,9 @@ import type { LessonFields } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
-import { WrappingRow } from '../../components/layout/WrappingRow';
+import { RadioChips } from '../../components/RadioChips';
 import { isSameCategory } from './lesson-categories';
 
 export function CategoryField({
@@ -29,17 +28,12 @@ export function CategoryField({
         error={error}
         onChangeText={onChange}
       />
-      <WrappingRow role="radiogroup" aria-label={t('lessons.categoryOptions')}>
-        {options.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={option}
-            isSelected={isSameCategory(option, value)}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </WrappingRow>
+      <RadioChips
+        label={t('lessons.categoryOptions')}
+        options={options.map(option => ({ value: option, label: option }))}
+        selectedValue={options.find(option => isSameCategory(option, value))}
+        onSelect={onChange}
+      />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { Section } from '../../components/layout/Section';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { QueryView } from '../../components/QueryView';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { Touchable } from '../../components/Touchable';
 import { colors, spacing } from '../../config/theme';
 import { useTerritoryCalendar } from '../../hooks/account';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/forms/FormField';
 import { SelectBox } from '../../components/forms/SelectBox';
 import { useControlledField } from '../../components/forms/useControlledField';
-import { OptionList, type Option } from '../../components/sheets/OptionList';
-import { Sheet } from '../../components/sheets/Sheet';
+import type { Option } from '../../components/sheets/OptionList';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useContractors, useUsers } from '../../hooks/people';
 import { joinDetails } from '../../locales/formatters';
@@ -29,7 +29,7 @@ export function DefaultContractorField({
     return active
       ? joinDetails(
           trades.join(', '),
-          users && !hasActiveLead(id, users) && t('tasks.noActiveLead'),
+          users && !hasActiveLead(id, users) && t('contractors.noLead.title'),
         )
       : t('schedules.contractorDisabled.message');
   }
@@ -63,16 +63,13 @@ export function DefaultContractorField({
         description={selectedOption?.description}
         onPress={sheet.openSheet}
       />
-      <Sheet state={sheet} title={label}>
-        <OptionList
-          role="radio"
-          options={options}
-          selectedValues={[value]}
-          onPress={contractorId =>
-            sheet.closeAndRun(() => onChange(contractorId))
-          }
-        />
-      </Sheet>
+      <OptionSheet
+        state={sheet}
+        title={label}
+        options={options}
+        selectedValue={value}
+        onSelect={onChange}
+      />
     </FormField>
   );
 }

@@ -2,10 +2,9 @@ import { MAX_INTERVAL_MONTHS, MIN_INTERVAL_MONTHS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
-import { WrappingRow } from '../../components/layout/WrappingRow';
+import { RadioChips } from '../../components/RadioChips';
 import { spacing } from '../../config/theme';
 import type { ScheduleFormControl } from './schedule-form-schema';
 
@@ -34,17 +33,15 @@ export function IntervalField({
         onChangeText={onChange}
         error={error}
       />
-      <WrappingRow role="radiogroup" aria-label={t('schedules.interval')}>
-        {PRESET_INTERVALS.map(interval => (
-          <Chip
-            key={interval}
-            role="radio"
-            label={t(`schedules.intervalPresets.${interval}`)}
-            isSelected={value === interval}
-            onPress={() => onChange(interval)}
-          />
-        ))}
-      </WrappingRow>
+      <RadioChips
+        label={t('schedules.interval')}
+        options={PRESET_INTERVALS.map(interval => ({
+          value: interval,
+          label: t(`schedules.intervalPresets.${interval}`),
+        }))}
+        selectedValue={value}
+        onSelect={onChange}
+      />
     </View>
   );
 }

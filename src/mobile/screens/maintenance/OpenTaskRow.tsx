@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
+import { TaskStatusPill } from '../../components/tasks/TaskStatusPill';
 import { Touchable } from '../../components/Touchable';
-import { colors, spacing, TASK_STATUS_TONES } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { capitaliseText, formatDueDate } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -31,10 +31,7 @@ export function OpenTaskRow({ task }: { task: Task }): ReactNode {
           {capitaliseText(formatDueDate(t, task, today))}
         </AppText>
       </View>
-      <Pill
-        label={t(`taskStatuses.${task.status}`)}
-        tone={TASK_STATUS_TONES[task.status]}
-      />
+      <TaskStatusPill status={task.status} />
       <Icon name="chevron-right" color={colors.iconSecondary} />
     </Touchable>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/IconButton';
@@ -10,12 +9,11 @@ import { ListCard } from '../../components/layout/ListCard';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { WrappingRow } from '../../components/layout/WrappingRow';
-import { SyncNotice } from '../../components/SyncNotice';
+import { RadioChips } from '../../components/RadioChips';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import type { ScheduleFilter } from '../../database/schedules';
 import { useScheduleCount, useSchedulePages } from '../../hooks/schedules';
 import type { ScreenProps } from '../../navigation/routes';
-import { useListKey } from '../people/useListKey';
 import { OpenTaskRow } from './OpenTaskRow';
 import { ScheduleRow } from './ScheduleRow';
 
@@ -31,7 +29,6 @@ export function ScheduleListScreen({
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ScheduleFilter>({});
   const schedulesQuery = useSchedulePages(filter);
-  const listKey = useListKey(filter, schedulesQuery);
   const { data: scheduleCount } = useScheduleCount(filter);
   const isFiltered = Boolean(filter.searchText) || filter.active !== undefined;
 
@@ -63,23 +60,18 @@ export function ScheduleListScreen({
         />
       </ScreenHeader>
       <FilterBar>
-        <WrappingRow
-          role="radiogroup"
-          aria-label={t('schedules.filters.label')}
-        >
-          {STATUS_FILTERS.map(({ name, active }) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`schedules.filters.${name}`)}
-              isSelected={filter.active === active}
-              onPress={() => setFilter({ ...filter, active })}
-            />
-          ))}
-        </WrappingRow>
+        <RadioChips
+          label={t('schedules.filters.label')}
+          options={STATUS_FILTERS.map(({ name, active }) => ({
+            value: active,
+            label: t(`schedules.filters.${name}`),
+          }))}
+          selectedValue={filter.active}
+          onSelect={active => setFilter({ ...filter, active })}
+        />
       </FilterBar>
       <PagedList
-        key={listKey}
+        filter={filter}
         query={schedulesQuery}
         hasSeparateCards
         renderRow={(schedule, previousSchedule) => (
@@ -90,7 +82,7 @@ export function ScheduleListScreen({
               </AppText>
             )}
             <ListCard>
-              <ScheduleRow schedule={schedule} showsAsset />
+              <ScheduleRow schedule={schedule} isAssetShown />
               {schedule.openTask && <OpenTaskRow task={schedule.openTask} />}
             </ListCard>
           </>

@@ -13,10 +13,10 @@ import { useAppNavigation } from '../../navigation/routes';
 /** Opens the form for an admin, and is read-only for other users. */
 export function ScheduleRow({
   schedule,
-  showsAsset = false,
+  isAssetShown = false,
 }: {
   schedule: ListedSchedule;
-  showsAsset?: boolean;
+  isAssetShown?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -50,11 +50,11 @@ export function ScheduleRow({
   return (
     <ListRow
       title={schedule.title}
-      subtitle={showsAsset ? `${asset.name}\n${details}` : details}
+      subtitle={isAssetShown ? `${asset.name}\n${details}` : details}
       leading={
         <IconTile
           icon={
-            showsAsset
+            isAssetShown
               ? CATEGORY_ICONS[asset.category]
               : 'calendar-sync-outline'
           }

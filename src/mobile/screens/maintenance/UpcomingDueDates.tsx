@@ -16,7 +16,7 @@ import { WrappingRow } from '../../components/layout/WrappingRow';
 import { Notice } from '../../components/Notice';
 import { colors, radii, spacing } from '../../config/theme';
 import { useTerritoryCalendar } from '../../hooks/account';
-import { formatDate } from '../../locales/formatters';
+import { formatDate, formatDayAndMonth } from '../../locales/formatters';
 import {
   scheduleFormSchema,
   type ScheduleFormControl,
@@ -59,7 +59,7 @@ export function UpcomingDueDates({
             style={styles.tile}
           >
             <AppText variant="row" color={colors.primaryDark}>
-              {dayjs(date).format('D MMM')}
+              {formatDayAndMonth(date)}
             </AppText>
             <AppText variant="caption">{dayjs(date).format('YYYY')}</AppText>
           </View>

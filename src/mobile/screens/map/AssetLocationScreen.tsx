@@ -28,6 +28,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAssetMarker } from './useAssetMarker';
 
 const VIEW_MARGIN_METRES = 400;
+const VIEW_MARGIN_FACTOR = 1.2;
 
 interface AssetLocationProps {
   asset: Asset;
@@ -54,7 +55,7 @@ function AssetLocation({
         accessibilityLabel={t('map.label')}
         initialBounds={getBoundsAround(
           asset,
-          1.2 * recordedDistanceMetres + VIEW_MARGIN_METRES,
+          VIEW_MARGIN_FACTOR * recordedDistanceMetres + VIEW_MARGIN_METRES,
         )}
         markers={[
           assetMarker,

@@ -28,9 +28,7 @@ export function MapLegend({
           <Card>
             <TitleRow
               variant="row"
-              title={t(
-                isFiltered ? 'assets.noMatches.title' : 'assets.empty.title',
-              )}
+              title={t(isFiltered ? 'assets.noMatches' : 'assets.empty.title')}
             >
               {isFiltered && (
                 <TextButton

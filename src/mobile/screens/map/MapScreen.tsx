@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AssetBrowser } from '../../components/assets/AssetBrowser';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
@@ -20,7 +21,7 @@ import {
   padForOverlays,
 } from '../../components/map/view-bounds';
 import { Notice } from '../../components/Notice';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -28,7 +29,6 @@ import type { MapViewHandle, MapViewProps } from '../../device/map-view';
 import { useEvent } from '../../hooks/account';
 import { useAssetPins, type AssetCriteria } from '../../hooks/assets';
 import { useLocationRequest } from '../../hooks/location';
-import { AssetBrowser } from '../assets/AssetBrowser';
 import { ClusteredMap } from './ClusteredMap';
 import { MapLegend } from './MapLegend';
 

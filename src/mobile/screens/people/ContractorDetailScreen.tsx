@@ -2,7 +2,6 @@ import {
   hasActiveLead,
   OPEN_TASK_STATUSES,
   type Contractor,
-  type User,
 } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { TaskCardsSection } from '../../components/tasks/TaskCardsSection';
 import { useHasPermission } from '../../hooks/account';
 import { useRecord } from '../../hooks/local-queries';
@@ -28,28 +27,8 @@ import { useUsers } from '../../hooks/people';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { ContractorMenu } from './ContractorMenu';
 import { PhoneRow } from './PhoneRow';
-import { UserRow } from './UserRow';
+import { StaffCard } from './StaffCard';
 import { WorkloadCard } from './WorkloadCard';
-
-function StaffCard({ staff }: { staff: User[] }): ReactNode {
-  const { t } = useTranslation();
-  const leads = staff.filter(user => user.role === 'contractorLead');
-  const tradeStaff = staff.filter(user => user.role === 'tradeStaff');
-  return (
-    <ListCard>
-      {[...leads, ...tradeStaff].map(user => (
-        <UserRow key={user.id} user={user} />
-      ))}
-      {staff.length === 0 && (
-        <ListRow
-          title={t('contractors.noStaff.title')}
-          subtitle={t('contractors.noStaff.message')}
-          leading={<IconTile icon="account-multiple-outline" />}
-        />
-      )}
-    </ListCard>
-  );
-}
 
 function ContractorDetail({
   contractor,
@@ -119,7 +98,7 @@ function ContractorDetail({
           </QueryView>
         </Section>
         <TaskCardsSection
-          title={t('people.openTasks')}
+          title={t('tasks.openTasks')}
           filter={{ contractorIds: [id], statuses: OPEN_TASK_STATUSES }}
         />
       </SyncingScrollBody>

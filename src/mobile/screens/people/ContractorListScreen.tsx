@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import {
   useContractorPages,
   useContractors,
@@ -16,7 +16,6 @@ import {
 import { useContractorWorkloads } from '../../hooks/tasks';
 import type { ScreenProps } from '../../navigation/routes';
 import { ContractorRow } from './ContractorRow';
-import { useListKey } from './useListKey';
 
 export function ContractorListScreen({
   navigation,
@@ -24,7 +23,6 @@ export function ContractorListScreen({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const contractorsQuery = useContractorPages(searchText);
-  const listKey = useListKey(searchText, contractorsQuery);
   const firmCount = useContractors().data?.length;
   const { data: users } = useUsers();
   const { data: workloads } = useContractorWorkloads();
@@ -58,7 +56,7 @@ export function ContractorListScreen({
       </ScreenHeader>
       <PagedList
         hasFilterBar={false}
-        key={listKey}
+        filter={searchText}
         query={contractorsQuery}
         renderRow={contractor => (
           <ContractorRow

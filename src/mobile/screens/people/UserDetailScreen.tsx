@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
 import { ListRow } from '../../components/ListRow';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useHasPermission, useTerritoryCalendar } from '../../hooks/account';
 import { useRecord } from '../../hooks/local-queries';
 import { useSetActive } from '../../hooks/online-writes';

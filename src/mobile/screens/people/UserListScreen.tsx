@@ -10,12 +10,11 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { FilterChip } from '../../components/sheets/FilterChip';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { toggleValue } from '../../components/toggle-value';
 import { useContractors, useUserCount, useUserPages } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/routes';
 import type { UserFilter } from '../../services/people/search';
-import { useListKey } from './useListKey';
 import { ROLE_STYLES, STATUS_STYLES } from './user-styles';
 import { UserRow } from './UserRow';
 
@@ -32,7 +31,6 @@ export function UserListScreen({
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const usersQuery = useUserPages(filter);
-  const listKey = useListKey(filter, usersQuery);
   const { data: userCount } = useUserCount(filter);
   const { data: contractors = [] } = useContractors();
 
@@ -87,7 +85,7 @@ export function UserListScreen({
         ))}
       </FilterBar>
       <PagedList
-        key={listKey}
+        filter={filter}
         query={usersQuery}
         renderRow={user => (
           <UserRow
@@ -100,8 +98,8 @@ export function UserListScreen({
         emptyState={
           <EmptyState
             icon="account-search-outline"
-            title={t('users.noMatches.title')}
-            message={t('users.noMatches.message')}
+            title={t('users.noMatches')}
+            message={t('common.noMatchesHint')}
             action={{
               label: t('common.clearFilters'),
               onPress: () => setFilter(EMPTY_FILTER),

@@ -1,8 +1,9 @@
 import type { User } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MenuItem } from '../../components/MenuItemRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { MenuButton, type MenuItem } from '../../components/sheets/MenuButton';
+import { MenuButton } from '../../components/sheets/MenuButton';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSetActive } from '../../hooks/online-writes';

@@ -20,8 +20,8 @@ function useTaskCountItem(label: string, filter: TaskFilter): CountItem {
 export function WorkloadCard({ scope }: { scope: TaskFilter }): ReactNode {
   const { t } = useTranslation();
   const openFilter = { ...scope, statuses: OPEN_TASK_STATUSES };
-  const openItem = useTaskCountItem(t('people.openTasks'), openFilter);
-  const overdueItem = useTaskCountItem(t('people.overdue'), {
+  const openItem = useTaskCountItem(t('tasks.openTasks'), openFilter);
+  const overdueItem = useTaskCountItem(t('tasks.overdue'), {
     ...openFilter,
     isOverdue: true,
   });

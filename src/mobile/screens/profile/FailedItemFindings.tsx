@@ -55,7 +55,7 @@ export function FailedItemFindings({
           value={t(`damageLevels.${payload.damageLevel}.label`)}
         />
         <DetailRow
-          label={t('failedItem.position')}
+          label={t('position.label')}
           value={formatCoordinates(payload)}
         />
       </ListCard>

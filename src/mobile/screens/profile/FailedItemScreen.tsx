@@ -24,7 +24,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { QueueEntry } from '../../services/sync/queue-entries';
 import { FailedItemActions } from './FailedItemActions';
 import { FailedItemFindings } from './FailedItemFindings';
-import { getEntryTitle } from './QueueEntryRow';
+import { getEntryTitle } from './queue-entry-title';
 
 function RejectionNotice({ entry }: { entry: QueueEntry }): ReactNode {
   const { t } = useTranslation();

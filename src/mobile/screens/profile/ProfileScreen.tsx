@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftsSection } from '../../components/DraftsSection';
+import { DraftsSection } from '../../components/drafts/DraftsSection';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/layout/Screen';
@@ -46,7 +46,7 @@ export function ProfileScreen(): ReactNode {
             )}
             {contractor && (
               <ListRow
-                title={t('profile.firm')}
+                title={t('users.firm')}
                 subtitle={contractor.name}
                 leading={<IconTile icon="account-hard-hat-outline" />}
               />

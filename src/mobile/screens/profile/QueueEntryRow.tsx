@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
@@ -9,26 +8,7 @@ import { sizes } from '../../config/theme';
 import { useSyncState } from '../../hooks/sync';
 import { formatFileSize, joinDetails } from '../../locales/formatters';
 import type { QueueEntry } from '../../services/sync/queue-entries';
-
-export function getEntryTitle(t: TFunction, entry: QueueEntry): string {
-  switch (entry.kind) {
-    case 'assessment':
-      return t(`assessment.types.${entry.payload.type}.label`);
-    case 'transition':
-      return t('queue.transition', {
-        status: t(`taskStatuses.${entry.payload.toStatus}`),
-      });
-    case 'assignment':
-      return t('queue.assignment');
-    case 'taskUpdate':
-      return t(`queue.${entry.payload.kind}`);
-    case 'photo':
-      return t('photos.numbered', {
-        number: entry.photoIds.indexOf(entry.id) + 1,
-        total: entry.photoIds.length,
-      });
-  }
-}
+import { getEntryTitle } from './queue-entry-title';
 
 function EntryStatusPill({ entry }: { entry: QueueEntry }): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/ListRow';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useForceSync, useSyncProblem, useSyncState } from '../../hooks/sync';
 import { formatTimestamp } from '../../locales/formatters';

@@ -7,16 +7,19 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
-import { Sheet, type SheetProps } from '../../components/sheets/Sheet';
+import { Sheet } from '../../components/sheets/Sheet';
+import type { SheetState } from '../../components/sheets/useSheetState';
 import { useContractors, useUsers } from '../../hooks/people';
 import { useContractorWorkloads } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function AllocateSheet({
   state,
-  title,
   onSelect,
-}: SheetProps & { onSelect: (contractorId: string) => void }): ReactNode {
+}: {
+  state: SheetState;
+  onSelect: (contractorId: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: users = [] } = useUsers();
@@ -26,7 +29,7 @@ export function AllocateSheet({
   );
 
   return (
-    <Sheet state={state} title={title}>
+    <Sheet state={state} title={t('tasks.chooseContractor')}>
       <View>
         {contractors?.map(({ id, name, trades }) => {
           const { openCount = 0, overdueCount = 0 } = workloads[id] ?? {};
@@ -50,7 +53,7 @@ export function AllocateSheet({
                 <Pill
                   tone="yellow"
                   icon="account-alert"
-                  label={t('tasks.noActiveLead')}
+                  label={t('contractors.noLead.title')}
                 />
               )}
             </ListRow>

@@ -55,7 +55,7 @@ export function BulkAllocationFooter({
       />
       <AllocateSheet
         state={sheet}
-        title={t('tasks.chooseContractor')}
+
         onSelect={contractorId =>
           allocateTasks.mutate(
             { tasks, contractorId },

@@ -8,7 +8,7 @@ import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { Selection } from '../../components/SelectionIndicator';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import type { TaskFilter } from '../../database/task-filter';
 import { BulkAllocationFooter } from './BulkAllocationFooter';
 import { GroupedTaskList } from './GroupedTaskList';

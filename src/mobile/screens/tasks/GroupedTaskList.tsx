@@ -27,9 +27,8 @@ export function GroupedTaskList({
   const { data: groupCounts } = useTaskGroupCounts(filter);
   return (
     <PagedList
-      // Remounting scrolls back to the top.
-      key={JSON.stringify(filter)}
       {...listProps}
+      filter={filter}
       query={tasksQuery}
       hasSeparateCards
       renderRow={(task, previousTask) => (

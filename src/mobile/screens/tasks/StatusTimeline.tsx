@@ -23,7 +23,8 @@ const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 function Steps({ status }: { status: TaskStatus }): ReactNode {
   const { t } = useTranslation();
-  const hasRoomForLabels = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ALL_LABELS;
+  const areAllLabelsShown =
+    useSafeAreaFrame().width >= MIN_WIDTH_FOR_ALL_LABELS;
   const currentIndex = STEPS.indexOf(status);
   const summary = t('tasks.step', {
     status: t(`taskStatuses.${status}`),
@@ -63,7 +64,7 @@ function Steps({ status }: { status: TaskStatus }): ReactNode {
                   ]}
                 />
               </View>
-              {hasRoomForLabels && (
+              {areAllLabelsShown && (
                 <AppText
                   variant="axis"
                   color={
@@ -80,7 +81,7 @@ function Steps({ status }: { status: TaskStatus }): ReactNode {
           );
         })}
       </View>
-      {!hasRoomForLabels && (
+      {!areAllLabelsShown && (
         <AppText variant="link" color={colors.primaryDark} isCentred>
           {summary}
         </AppText>

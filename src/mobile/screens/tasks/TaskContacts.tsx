@@ -62,7 +62,7 @@ export function TaskContacts({ task }: { task: Task }): ReactNode {
       {contractor && (
         <ContactRow
           name={contractor.name}
-          details={t('tasks.contractor')}
+          details={t('contractors.contractor')}
           phone={contractor.contactPhone}
           icon="domain"
         />

@@ -7,7 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
-import { MenuButton, type MenuItem } from '../../components/sheets/MenuButton';
+import type { MenuItem } from '../../components/MenuItemRow';
+import { MenuButton } from '../../components/sheets/MenuButton';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { TASK_ACTION_ICONS, type IconName } from '../../config/icons';
 import { useAccount } from '../../contexts/AccountContext';
@@ -15,7 +16,6 @@ import { useTerritoryCalendar } from '../../hooks/account';
 import { useQueueTransition } from '../../hooks/task-actions';
 import { formatDueDate, joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { TaskScheduleCard } from '../maintenance/TaskScheduleCard';
 import { AllocateSheet } from './AllocateSheet';
 import { AssignSheet } from './AssignSheet';
 import { getCommandLayout, type TaskCommand } from './task-commands';
@@ -88,12 +88,7 @@ export function TaskDetailLayout({
           )
         }
       />
-      <SyncingScrollBody>
-        {task.scheduleId !== null && (
-          <TaskScheduleCard scheduleId={task.scheduleId} />
-        )}
-        {children}
-      </SyncingScrollBody>
+      <SyncingScrollBody>{children}</SyncingScrollBody>
       {primary && (
         <ScreenFooter>
           <ButtonRow>
@@ -113,7 +108,7 @@ export function TaskDetailLayout({
       )}
       <AllocateSheet
         state={allocateSheet}
-        title={t('tasks.chooseContractor')}
+
         onSelect={contractorId =>
           queueTransition.mutate({ task, action: 'allocate', contractorId })
         }

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Card } from '../../components/layout/Card';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { TitleRow } from '../../components/layout/TitleRow';
-import { SyncNotice } from '../../components/SyncNotice';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { TaskConflictNotices } from '../../components/tasks/TaskConflictNotices';
 import { useAccount } from '../../contexts/AccountContext';
 import { useEvent } from '../../hooks/account';
@@ -18,6 +18,7 @@ import { StatusTimeline } from './StatusTimeline';
 import { TaskContacts } from './TaskContacts';
 import { TaskDetailLayout } from './TaskDetailLayout';
 import { TaskPhotos } from './TaskPhotos';
+import { TaskScheduleCard } from './TaskScheduleCard';
 import { TaskSite } from './TaskSite';
 
 function TaskDetail({ task }: { task: Task }): ReactNode {
@@ -35,6 +36,9 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
         </TitleRow>
         <AppText selectable>{task.description || task.title}</AppText>
       </Card>
+      {task.scheduleId !== null && (
+        <TaskScheduleCard scheduleId={task.scheduleId} />
+      )}
       <TaskPhotos task={task} />
       <TaskContacts task={task} />
       <SyncNotice concern="queuedWork" />

@@ -1,13 +1,12 @@
-import {
-  OPEN_TASK_STATUSES,
-  TASK_PRIORITIES,
-  TASK_STATUSES,
-  type TaskStatus,
-} from '@standfast/domain';
+import { OPEN_TASK_STATUSES, type TaskStatus } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { EventFilterChip } from '../../components/events/EventFilterChip';
+import {
+  listPriorityOptions,
+  listTaskStatusOptions,
+} from '../../components/option-lists';
 import { FilterChip } from '../../components/sheets/FilterChip';
 import { useAccount } from '../../contexts/AccountContext';
 import type { TaskFilter } from '../../database/task-filter';
@@ -38,10 +37,7 @@ export function StatusFilterChip({
           label: t('tasks.open'),
           description: t('tasks.openHint'),
         },
-        ...TASK_STATUSES.map(value => ({
-          value,
-          label: t(`taskStatuses.${value}`),
-        })),
+        ...listTaskStatusOptions(t),
       ]}
       values={isOpenSelected ? ['open'] : filter.statuses}
       onChange={values =>
@@ -64,10 +60,7 @@ export function PriorityFilterChip({
   return (
     <FilterChip
       title={t('tasks.priority')}
-      options={TASK_PRIORITIES.map(value => ({
-        value,
-        label: t(`priorities.${value}`),
-      }))}
+      options={listPriorityOptions(t)}
       values={filter.priorities}
       onChange={priorities => onChange({ priorities })}
     />
@@ -99,7 +92,7 @@ export function TaskFilterChips({
       )}
       <Chip
         role="checkbox"
-        label={t('home.overdue')}
+        label={t('tasks.overdue')}
         isSelected={filter.isOverdue ?? false}
         onPress={() => onChange({ isOverdue: !filter.isOverdue })}
       />
@@ -118,7 +111,7 @@ export function TaskFilterChips({
       )}
       {!contractor && contractors.length > 0 && (
         <FilterChip
-          title={t('tasks.contractor')}
+          title={t('contractors.contractor')}
           options={contractors.map(({ id, name }) => ({
             value: id,
             label: name,
@@ -139,7 +132,7 @@ export function TaskFilterChips({
       {filter.eventId !== undefined && (
         <Chip
           role="checkbox"
-          label={t('analysis.thisEventOnly')}
+          label={t('tasks.thisEventOnly')}
           isSelected={filter.isEventRequired ?? false}
           onPress={() => onChange({ isEventRequired: !filter.isEventRequired })}
         />

@@ -1,7 +1,6 @@
 import {
   addDays,
   DEFAULT_TASK_DURATION_DAYS,
-  TASK_PRIORITIES,
   taskFieldsSchema,
   type Asset,
   type Task,
@@ -11,11 +10,12 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssetLoader } from '../../components/assets/AssetLoader';
+import { ControlledDateField } from '../../components/forms/ControlledDateField';
 import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
-import { DateField } from '../../components/forms/DateField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { RecordLoader } from '../../components/layout/RecordLoader';
+import { listPriorityOptions } from '../../components/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useValidatedForm } from '../../hooks/forms';
@@ -88,22 +88,12 @@ function TaskForm({
         control={control}
         name="priority"
         label={t('tasks.priority')}
-        options={TASK_PRIORITIES.map(value => ({
-          value,
-          label: t(`priorities.${value}`),
-        }))}
+        options={listPriorityOptions(t)}
       />
-      <Controller
+      <ControlledDateField
         control={control}
         name="dueDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label={t('tasks.dueDate')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('tasks.dueDate')}
       />
       <Controller
         control={control}

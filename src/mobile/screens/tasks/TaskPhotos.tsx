@@ -43,21 +43,25 @@ export function TaskPhotos({ task }: { task: Task }): ReactNode {
   const { data: assessments = [] } = useAssetAssessments(task.assetId);
 
   if (task.status === 'completed' || task.status === 'verified') {
-    const illustrated = assessments.filter(
+    const assessmentsWithPhotos = assessments.filter(
       assessment =>
         assessment.voidedAt === null && assessment.photos.length > 0,
     );
-    const source =
-      illustrated.find(
+    const sourceAssessment =
+      assessmentsWithPhotos.find(
         assessment => assessment.id === task.sourceAssessmentId,
       ) ??
-      illustrated.find(assessment => assessment.capturedAt <= task.createdAt);
+      assessmentsWithPhotos.find(
+        assessment => assessment.capturedAt <= task.createdAt,
+      );
     return (
       <Card style={styles.comparison}>
         <PhotoColumn
           title={t('tasks.photos.before')}
           photos={
-            attachedPhotos.length > 0 ? attachedPhotos : (source?.photos ?? [])
+            attachedPhotos.length > 0
+              ? attachedPhotos
+              : (sourceAssessment?.photos ?? [])
           }
         />
         <PhotoColumn

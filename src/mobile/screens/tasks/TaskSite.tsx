@@ -2,10 +2,8 @@ import type { Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import {
-  AssetRatingPill,
-  AssetTile,
-} from '../../components/assets/AssetRating';
+import { AssetRatingPill } from '../../components/assets/AssetRatingPill';
+import { AssetTile } from '../../components/assets/AssetTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';

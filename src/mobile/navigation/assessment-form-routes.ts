@@ -1,5 +1,5 @@
 import type { AssessmentType } from '@standfast/domain';
-import type { MainStackParams } from '../../navigation/routes';
+import type { MainStackParams } from './routes';
 
 export const ASSESSMENT_FORM_ROUTES = {
   rapid: 'RapidAssessment',

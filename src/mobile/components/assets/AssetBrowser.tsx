@@ -1,18 +1,6 @@
 import { sumRatingCounts } from '@standfast/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
-import { AssetRow } from '../../components/assets/AssetRow';
-import { Chip } from '../../components/Chip';
-import { SearchField } from '../../components/forms/SearchField';
-import { hasCriteria } from '../../components/has-criteria';
-import { IconButton } from '../../components/IconButton';
-import { FilterBar } from '../../components/layout/FilterBar';
-import { PagedList } from '../../components/layout/PagedList';
-import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { LocationNotice } from '../../components/LocationNotice';
-import { SyncNotice } from '../../components/SyncNotice';
 import { useHasPermission } from '../../hooks/account';
 import {
   useAssetPages,
@@ -22,7 +10,19 @@ import {
 import { useLocationRequest, useRecentFix } from '../../hooks/location';
 import { formatCount } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { NoAssets, NoAssetsLeft, NoMatches } from './AssetEmptyStates';
+import { Chip } from '../Chip';
+import { SearchField } from '../forms/SearchField';
+import { hasCriteria } from '../has-criteria';
+import { IconButton } from '../IconButton';
+import { FilterBar } from '../layout/FilterBar';
+import { PagedList } from '../layout/PagedList';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { LocationNotice } from '../LocationNotice';
+import { SyncNotice } from '../sync/SyncNotice';
+import { NoAssets, NoAssetsLeft, NoMatchingAssets } from './AssetEmptyStates';
+import { AssetFilterChips } from './AssetFilterChips';
+import { AssetRow } from './AssetRow';
 
 interface AssetBrowserProps {
   exit: 'back' | 'none';
@@ -68,7 +68,9 @@ export function AssetBrowser({
   function renderEmptyState(): ReactElement {
     if (hasCriteria(filters)) {
       return (
-        <NoMatches onClear={() => setCriteria({ assetIds, recoveryStage })} />
+        <NoMatchingAssets
+          onClear={() => setCriteria({ assetIds, recoveryStage })}
+        />
       );
     }
     return assetIds || recoveryStage ? <NoAssetsLeft /> : <NoAssets />;
@@ -125,8 +127,7 @@ export function AssetBrowser({
         )}
       </FilterBar>
       <PagedList
-        // Remounting scrolls back to the top.
-        key={JSON.stringify([criteria, isNearestFirst])}
+        filter={{ criteria, isNearestFirst }}
         query={assetsQuery}
         renderRow={asset => (
           <AssetRow

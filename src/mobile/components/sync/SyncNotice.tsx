@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTerritoryCalendar } from '../hooks/account';
-import { useSyncProblem, useSyncState } from '../hooks/sync';
-import { formatTimestamp } from '../locales/formatters';
-import { Notice } from './Notice';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { useSyncProblem, useSyncState } from '../../hooks/sync';
+import { formatTimestamp } from '../../locales/formatters';
+import { Notice } from '../Notice';
 
 interface SyncNoticeProps {
   /** Which consequence of being out of sync matters on this screen. */

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTerritoryCalendar } from '../hooks/account';
-import { useDrafts } from '../hooks/assessments';
-import { useTaskDrafts } from '../hooks/tasks';
-import { formatTimestamp, joinDetails } from '../locales/formatters';
-import { useAppNavigation } from '../navigation/routes';
-import { ASSESSMENT_FORM_ROUTES } from './assessments/form-routes';
-import { IconTile } from './IconTile';
-import { ListCard } from './layout/ListCard';
-import { Section } from './layout/Section';
-import { ListRow } from './ListRow';
+import { useTerritoryCalendar } from '../../hooks/account';
+import { useDrafts } from '../../hooks/assessments';
+import { useTaskDrafts } from '../../hooks/tasks';
+import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import { ASSESSMENT_FORM_ROUTES } from '../../navigation/assessment-form-routes';
+import { useAppNavigation } from '../../navigation/routes';
+import { IconTile } from '../IconTile';
+import { ListCard } from '../layout/ListCard';
+import { Section } from '../layout/Section';
+import { ListRow } from '../ListRow';
 
 export function DraftsSection(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSyncProblem } from '../hooks/sync';
-import { Notice } from './Notice';
+import { useSyncProblem } from '../../hooks/sync';
+import { Notice } from '../Notice';
 
 /** For a file transfer, which cannot be queued. Renders nothing while the server is reachable. */
 export function ConnectionNotice({ message }: { message: string }): ReactNode {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { QueueItemStatus } from '../database/queue-item';
-import type { PillProps } from './Pill';
+import type { QueueItemStatus } from '../../database/queue-item';
+import type { PillProps } from '../Pill';
 
 interface SyncFlag extends Required<PillProps> {
   explanation: string;

@@ -4,13 +4,17 @@ import { EmptyState } from '../../components/EmptyState';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
 
-export function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
+export function NoMatchingAssets({
+  onClear,
+}: {
+  onClear: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="magnify"
-      title={t('assets.noMatches.title')}
-      message={t('assets.noMatches.message')}
+      title={t('assets.noMatches')}
+      message={t('common.noMatchesHint')}
       action={{ label: t('common.clearFilters'), onPress: onClear }}
     />
   );
