@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './tests/support/browser/chromium';
+import { WORKER_COUNT } from './tests/support/worker-count';
 
 export default defineConfig({
   globalSetup: './tests/support/browser/global-setup.ts',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: WORKER_COUNT,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { WORKER_COUNT } from './tests/support/worker-count.ts';
 
 export default defineConfig({
   test: {
@@ -10,6 +11,11 @@ export default defineConfig({
       'dev/**/*.test.ts',
     ],
     globalSetup: 'tests/support/vitest-global-setup.ts',
+    maxWorkers: WORKER_COUNT,
+    // Isolation would import the backend again for each file. No module has mutable state.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     expect: { poll: { timeout: 8000 } },
     testTimeout: 30_000,
     hookTimeout: 60_000,

@@ -36,7 +36,7 @@ export async function seedAssignments(
     ),
   ];
 
-  async function assignAt(
+  async function assignAssetsAt(
     time: Timestamp,
     assessor: User,
     assetIds: string[],
@@ -53,7 +53,7 @@ export async function seedAssignments(
     const assessedIds = assessments
       .filter(({ assessorId }) => assessorId === assessor.id)
       .map(({ assetId }) => assetId);
-    await assignAt(
+    await assignAssetsAt(
       getTimestamp(context, event.startDate, 6.5),
       assessor,
       random.helpers.arrayElements(assessedIds, DONE_COUNT_RANGE),
@@ -62,7 +62,7 @@ export async function seedAssignments(
       0,
       random.number.int(REMAINING_COUNT_RANGE),
     );
-    await assignAt(
+    await assignAssetsAt(
       context.now,
       assessor,
       remainingAssets.map(({ id }) => id),

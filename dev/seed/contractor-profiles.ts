@@ -1,16 +1,16 @@
 import type { ContractorFields, ProfileFields } from '@standfast/domain';
 
-export interface Person extends ProfileFields {
+export interface UserProfile extends ProfileFields {
   /** Omitted for a user who has joined and is active. */
   state?: 'invited' | 'disabled';
 }
 
 export interface ContractorProfile extends ContractorFields {
-  lead: Person;
-  staff: Person[];
+  lead: UserProfile;
+  staff: UserProfile[];
 }
 
-export const OTHER_ROOFERS: Person[] = [
+export const OTHER_ROOFERS: UserProfile[] = [
   { displayName: 'Jess Kelly', phone: '0491 571 491' },
   { displayName: 'Ben Castillo', phone: '0491 571 804', state: 'invited' },
 ];

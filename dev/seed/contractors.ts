@@ -9,7 +9,7 @@ import {
   CONTRACTOR_PROFILES,
   OTHER_ROOFERS,
   type ContractorProfile,
-  type Person,
+  type UserProfile,
 } from './contractor-profiles';
 import type { SeedContext } from './seed-context';
 
@@ -22,11 +22,11 @@ export interface Crew {
   staff: User[];
 }
 
-async function addPerson(
+async function addUser(
   { dependencies, admin, random }: SeedContext,
   contractorId: string | null,
   role: Role,
-  { state, ...profile }: Person,
+  { state, ...profile }: UserProfile,
 ): Promise<User> {
   const { record } = await createUser(dependencies, admin, {
     ...profile,
@@ -50,11 +50,11 @@ async function addPerson(
 async function addStaff(
   context: SeedContext,
   { contractorId }: User,
-  people: Person[],
+  profiles: UserProfile[],
 ): Promise<User[]> {
   const users = await Promise.all(
-    people.map(person =>
-      addPerson(context, contractorId, 'tradeStaff', person),
+    profiles.map(profile =>
+      addUser(context, contractorId, 'tradeStaff', profile),
     ),
   );
   return users.filter(user => user.active && user.hasJoined);
@@ -69,7 +69,7 @@ async function addContractor(
     ...fields,
     id: random.string.uuid(),
   });
-  const leadUser = await addPerson(context, record.id, 'contractorLead', lead);
+  const leadUser = await addUser(context, record.id, 'contractorLead', lead);
   return { lead: leadUser, staff: await addStaff(context, leadUser, staff) };
 }
 

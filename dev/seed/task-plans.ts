@@ -10,7 +10,7 @@ import type { Crew, Trade } from './contractors';
 import { REPAIRS, type Repair } from './repairs';
 import { getTimestamp, type SeedContext } from './seed-context';
 import { getScenario, VERIFIED, type Scenario } from './task-scenarios';
-import type { Job } from './task-steps';
+import type { TaskDetails } from './task-steps';
 
 const MAX_TASKS_PER_EVENT = 70;
 const MAX_REPAIR_DAYS = 12;
@@ -24,7 +24,7 @@ export interface AssessedEvent {
   assessments: SubmittedAssessment[];
 }
 
-export interface TaskPlan extends Job {
+export interface TaskPlan extends TaskDetails {
   assessment: Assessment;
   scenario: Scenario;
   /** The time of creation, then of each step. A recent assessment leaves too few for every step. */

@@ -18,7 +18,7 @@ import { getDependenciesAt, type SeedContext } from './seed-context';
 
 export type StepName = TaskAction | TaskUpdateInput['kind'] | 'assign';
 
-export interface Job {
+export interface TaskDetails {
   repair: Repair;
   position: Position;
   lead: User;
@@ -37,7 +37,7 @@ const STEP_TEXTS: Partial<Record<StepName, string>> = {
 
 function getStepActor(
   { coordinator }: SeedContext,
-  { lead, worker }: Job,
+  { lead, worker }: TaskDetails,
   stepName: StepName,
 ): User {
   const contractorActors: Partial<Record<StepName, User>> = {
@@ -54,22 +54,22 @@ function getStepActor(
 /** `task` is the current version. */
 export async function performStep(
   context: SeedContext,
-  job: Job,
+  details: TaskDetails,
   { id: taskId, status, revision }: Task,
   stepName: StepName,
   time: Timestamp,
 ): Promise<unknown> {
   const dependencies = getDependenciesAt(context, time);
-  const actor = getStepActor(context, job, stepName);
+  const actor = getStepActor(context, details, stepName);
   const times: RequestTimes = { sentAt: null, receivedAt: time };
   const write = { id: randomUUID(), createdAt: time, revision };
   const text =
     stepName === 'progress'
-      ? job.repair.progressNote
+      ? details.repair.progressNote
       : (STEP_TEXTS[stepName] ?? '');
 
   if (stepName === 'assign') {
-    const input = { ...write, assigneeId: job.worker.id };
+    const input = { ...write, assigneeId: details.worker.id };
     return assignTask(dependencies, actor, taskId, input, times);
   }
   if (stepName === 'comment' || stepName === 'progress') {
@@ -86,9 +86,9 @@ export async function performStep(
 
   if (stepName === 'complete') {
     await uploadIllustration(context, actor, time, {
-      ...job.position,
+      ...details.position,
       id: randomUUID(),
-      sceneName: job.repair.completedSceneName,
+      sceneName: details.repair.completedSceneName,
       framing: 'wide',
       ownerType: 'task',
       ownerId: taskId,
@@ -102,7 +102,7 @@ export async function performStep(
     text,
     fromStatus: status,
     toStatus: TASK_TRANSITIONS[stepName].toStatus,
-    contractorId: job.lead.contractorId,
+    contractorId: details.lead.contractorId,
   };
   return transitionTask(dependencies, actor, taskId, input, times);
 }

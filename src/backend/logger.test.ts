@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
-import { it } from '../../tests/support/api-fixtures';
+import { it } from '../../tests/support/fixtures/api-fixtures';
 import { TEST_PASSWORD } from '../../tests/support/records';
 import { createLogger } from './logger';
 import { computeDigest } from './security/digest';

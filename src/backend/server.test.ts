@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { request as requestHttp } from 'node:http';
 import supertest from 'supertest';
 import { describe, expect } from 'vitest';
-import { it, listPhotoFiles } from '../../tests/support/api-fixtures';
 import {
   spawnBackendProcess,
   waitForServerUrl,
@@ -12,7 +11,9 @@ import {
   openTransaction,
   runUntilBlocked,
 } from '../../tests/support/database-locks';
+import { it } from '../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../tests/support/images';
+import { listPhotoFiles } from '../../tests/support/server-data';
 import { lockEventForUpdate } from './models/event.model';
 
 describe('the server process', () => {
@@ -25,8 +26,8 @@ describe('the server process', () => {
     const backendProcess = spawnBackendProcess('server.ts', server.environment);
     const { child, output, result } = backendProcess;
     const url = await waitForServerUrl(backendProcess);
-    const blocker = await openTransaction(database);
-    await lockEventForUpdate(blocker, event.id);
+    const blockingTransaction = await openTransaction(database);
+    await lockEventForUpdate(blockingTransaction, event.id);
     const request = await runUntilBlocked(
       database,
       supertest(url)
@@ -36,7 +37,7 @@ describe('the server process', () => {
 
     child.kill('SIGTERM');
     await expect.poll(() => output.stdout).toContain('server stopping');
-    await blocker.commit().execute();
+    await blockingTransaction.commit().execute();
 
     expect((await request.result).status).toBe(200);
     expect((await result).exitCode).toBe(0);

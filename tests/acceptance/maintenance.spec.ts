@@ -10,8 +10,9 @@ import {
   pressButton,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
-import { getDarwinTime, insertSchedule } from '../support/maintenance-records';
+import { insertSchedule } from '../support/maintenance-records';
 import { insertAsset, insertTask } from '../support/records';
+import { getDarwinTime } from '../support/time';
 
 const NOW = getDarwinTime('2025-08-20', '09:00');
 

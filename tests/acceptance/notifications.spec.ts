@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
-import { expect, test, type PreviewServer } from '../support/browser/fixtures';
+import { expect, test } from '../support/browser/fixtures';
+import type { PreviewServer } from '../support/browser/preview-server';
 import {
   fillRapidAssessment,
   getButton,

@@ -9,8 +9,7 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../src/backend/database/database';
 import type { Tables } from '../../src/backend/database/tables';
 import { insertTask } from './records';
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './time';
 
 type AssessmentRow = Insertable<Tables['assessments']>;
 export type AssessmentFields = Pick<AssessmentRow, 'assetId'> &
@@ -22,7 +21,7 @@ export function getEventTime(
   dayOffset: number,
 ): Timestamp {
   return new Date(
-    Date.parse(event.startDate) + dayOffset * MS_PER_DAY,
+    Date.parse(event.startDate) + dayOffset * DAY_MS,
   ).toISOString();
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../src/backend/database/database';
 import { updateGeneration } from '../../src/backend/models/generation.model';
+import { deleteTableRows } from './server-data';
 
 interface TableBackup {
   tableName: string;
@@ -35,10 +36,6 @@ export async function backUpDatabase(
   database: Database,
 ): Promise<() => Promise<void>> {
   const tables = await readTables(database);
-  const deletions = tables.map(
-    ({ tableName }) =>
-      sql`${sql.id(`deleted_${tableName}`)} as (delete from ${sql.id(tableName)})`,
-  );
   const insertions = tables.map(
     ({
       tableName,
@@ -51,9 +48,12 @@ export async function backUpDatabase(
     )`,
   );
 
-  // One statement checks foreign keys only at its end.
   return async () => {
-    await sql`with ${sql.join(deletions)} select`.execute(database);
+    await deleteTableRows(
+      database,
+      tables.map(table => table.tableName),
+    );
+    // One statement checks foreign keys only at its end.
     await sql`with ${sql.join(insertions)} select`.execute(database);
     await updateGeneration(database, randomUUID());
   };

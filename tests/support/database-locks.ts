@@ -27,6 +27,15 @@ export async function listBlockedConnections(
   return rows.map(row => row.pid);
 }
 
+export async function waitForBlockedConnections(
+  database: Database,
+  expectedCount: number,
+): Promise<void> {
+  await expect
+    .poll(() => listBlockedConnections(database))
+    .toHaveLength(expectedCount);
+}
+
 /** Starts `request` and waits until it has finished, or `blockedCount` connections wait for a lock. */
 export async function runUntilBlocked<Result>(
   database: Database,

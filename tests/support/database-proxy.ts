@@ -32,14 +32,14 @@ export async function createDatabaseProxy(): Promise<DatabaseProxy> {
       port: Number(port) || DEFAULT_POSTGRESQL_PORT,
       noDelay: true,
     });
-    function closeBoth(): void {
+    function closeSockets(): void {
       clients.delete(client);
       client.destroy();
       upstream.destroy();
     }
     clients.add(client);
-    client.on('close', closeBoth).on('error', closeBoth).pipe(upstream);
-    upstream.on('close', closeBoth).on('error', closeBoth);
+    client.on('close', closeSockets).on('error', closeSockets).pipe(upstream);
+    upstream.on('close', closeSockets).on('error', closeSockets);
     upstream.on('data', chunk => {
       if (mode === 'awaitingCommit' && chunk.includes('COMMIT\0')) {
         interrupt();

@@ -1,20 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getDayOfMonth,
-  type CalendarDate,
-  type MaintenanceSchedule,
-} from '@standfast/domain';
+import { getDayOfMonth, type MaintenanceSchedule } from '@standfast/domain';
 import type { Database } from '../../src/backend/database/database';
 import {
   SCHEDULE_COLUMNS,
   type NewSchedule,
 } from '../../src/backend/models/maintenance-schedule.model';
 import { insertAsset, insertUser } from './records';
-
-/** `time` is HH:mm in the test server's territory. */
-export function getDarwinTime(date: CalendarDate, time: string): Date {
-  return new Date(`${date}T${time}:00+09:30`);
-}
 
 /** Defaults to every 6 months from 2025-08-31, with no firm. Inserts an asset unless given one. */
 export async function insertSchedule(

@@ -32,6 +32,8 @@ async function dropDatabase(name: string): Promise<void> {
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `standfast_test_${randomBytes(8).toString('hex')}`;
   await executeOnServer(`create database ${name}`);
+  // The data is disposable, so a commit need not wait for fsync.
+  await executeOnServer(`alter database ${name} set synchronous_commit = off`);
   return {
     url: replaceDatabaseName(getDatabaseUrl(), name),
     drop: () => dropDatabase(name),

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Clock, Timestamp } from '@standfast/domain';
 import { pino, type Logger } from 'pino';
 import {
   createRecordingPushGateway,
@@ -12,29 +11,11 @@ import {
   startServer,
   type RunningServer,
 } from '../../src/backend/start-server';
+import { FakeServerClock } from './fake-server-clock';
 import { createTestDatabase } from './test-database';
 
-/** Follows real time until it is set or advanced, and then stands still. */
-export class FakeClock implements Clock {
-  private fixedTimeMs: number | null = null;
-
-  now = (): Date => new Date(this.fixedTimeMs ?? Date.now());
-
-  setTime(time: Date | Timestamp): void {
-    this.fixedTimeMs = new Date(time).getTime();
-  }
-
-  advanceTime(durationMs: number): void {
-    this.fixedTimeMs = this.now().getTime() + durationMs;
-  }
-
-  resumeRealTime(): void {
-    this.fixedTimeMs = null;
-  }
-}
-
 export interface TestServer extends RunningServer {
-  clock: FakeClock;
+  clock: FakeServerClock;
   pushGateway: RecordingPushGateway;
   /** The server's settings, for running a command against the same database. */
   environment: Environment;
@@ -65,7 +46,7 @@ export async function createTestServer(
     PORT: '0',
     ...options.environment,
   };
-  const clock = new FakeClock();
+  const clock = new FakeServerClock();
   const logger = options.logger ?? pino({ level: 'error' });
   const pushGateway = createRecordingPushGateway(logger);
 

@@ -21,9 +21,9 @@ import {
   getEventTime,
   insertEventAssessments,
 } from '../support/analysis-records';
-import { respondAsCaptivePortal } from '../support/phone/network-faults';
+import { respondAsCaptivePortal } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { TEST_TERRITORY } from '../support/phone/replica-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
 import {
   insertAsset,
   insertAssets,
@@ -67,9 +67,7 @@ async function insertMixedEvent(database: Database): Promise<DisasterEvent> {
 }
 
 const it = syncIt
-  .extend('coordinatorPhone', ({ openPhone, coordinator }) =>
-    openPhone(coordinator.user),
-  )
+
   .extend('mixedEvent', ({ database }) => insertMixedEvent(database))
   .extend('analysis', async ({ coordinatorPhone, mixedEvent }) => {
     await coordinatorPhone.syncFully();

@@ -3,8 +3,8 @@ import { describe, expect } from 'vitest';
 import { listAssessorProgress } from '../../src/mobile/database/assessment-assignments';
 import type { AssetFilter } from '../../src/mobile/database/asset-filter';
 import { listAssets } from '../../src/mobile/database/assets';
-import { TEST_GPS_FIX } from '../support/phone/fake-geolocation';
-import { it as syncIt } from '../support/phone/sync-fixtures';
+import { TEST_GPS_FIX } from '../support/device/fake-geolocation';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   insertAsset,
   insertEvent,
@@ -154,15 +154,12 @@ describe('an assigned asset', () => {
     listNames,
     saveAssessment,
     asset,
-    coordinator,
+    postVoid,
     phone,
   }) => {
     const { id } = await saveAssessment();
 
-    await coordinator
-      .post(`/assessments/${id}/void`)
-      .send({ reason: 'Wrong building' })
-      .expect(200);
+    await postVoid(id).expect(200);
     await phone.syncFully();
 
     expect(await listNames()).toEqual([asset.name]);

@@ -3,13 +3,13 @@ import {
   runBackgroundSync,
   runHeadlessSync,
 } from '../../src/mobile/services/sync/background-sync';
+import { dropRequest } from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import { insertNotification } from '../support/notification-records';
-import { dropRequest } from '../support/phone/network-faults';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 
 const UPLOAD_ROUTE = 'POST /photos';
 

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listRecords } from '../../src/mobile/database/replica';
-import { it } from '../support/database-proxy-fixtures';
+import { it } from '../support/fixtures/database-proxy-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
@@ -31,7 +31,7 @@ describe('when PostgreSQL restarts', () => {
       );
       phones.push(phone);
       phone.disconnect();
-      for (let count = 0; count < ASSESSMENTS_PER_PHONE; count++) {
+      for (let iteration = 0; iteration < ASSESSMENTS_PER_PHONE; iteration++) {
         const { id } = await phone.saveAssessment({ ...target, photoCount: 1 });
         assessmentIds.push(id);
       }

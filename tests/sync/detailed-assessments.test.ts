@@ -10,11 +10,11 @@ import {
   markAssessmentReviewed,
 } from '../../src/mobile/services/assessments/recommendations';
 import { voidAssessment } from '../../src/mobile/services/assessments/void-assessment';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
 import { insertAsset } from '../support/records';
 
 const FIRST_PAGE = { offset: 0, limit: 10 };
@@ -42,9 +42,7 @@ const it = syncIt
     await editor.addPhoto({ ...(await phone.takePhoto()), element: 'roof' });
     return editor;
   })
-  .extend('coordinatorPhone', ({ openPhone, coordinator }) =>
-    openPhone(coordinator.user),
-  )
+
   .extend('session', ({ coordinatorPhone }) => coordinatorPhone.session)
   /** Posts an assessment with two actions, and downloads it to `coordinatorPhone`. */
   .extend('receiveAssessment', ({ postAssessment, coordinatorPhone }) => {

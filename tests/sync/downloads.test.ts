@@ -6,8 +6,8 @@ import { listAssetPins } from '../../src/mobile/database/assets';
 import {
   dropRequest,
   respondAsCaptivePortal,
-} from '../support/phone/network-faults';
-import { it } from '../support/phone/sync-fixtures';
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import {
   insertAsset,

@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
+import { it } from '../support/fixtures/sync-fixtures';
 import { listServerAssessments } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 
 const FAULT = new Error('injected fault');
 

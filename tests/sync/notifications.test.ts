@@ -7,12 +7,12 @@ import {
 } from '../../src/mobile/database/notifications';
 import { countUnsentWork } from '../../src/mobile/services/auth/local-data';
 import { markNotificationsRead } from '../../src/mobile/services/notifications/read-marks';
+import { respondWithError } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { insertNotification } from '../support/notification-records';
-import { DAY_MS } from '../support/phone/durations';
-import { respondWithError } from '../support/phone/network-faults';
-import { it as syncIt } from '../support/phone/sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { updateUser } from '../support/records';
+import { DAY_MS } from '../support/time';
 
 const READ_ROUTE = 'POST /notifications/read';
 

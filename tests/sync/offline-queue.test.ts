@@ -1,14 +1,14 @@
 import { describe, expect } from 'vitest';
 import { listDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listAssetAssessments } from '../../src/mobile/database/assessments';
-import { listPhotoFiles } from '../support/api-fixtures';
-import { TEST_GPS_FIX } from '../support/phone/fake-geolocation';
-import { loseResponse } from '../support/phone/network-faults';
+import { TEST_GPS_FIX } from '../support/device/fake-geolocation';
+import { loseResponse } from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
+import { listPhotoFiles } from '../support/server-data';
 
 describe('an assessment saved offline', () => {
   it('is 3 queue items when it has 2 photos', async ({

@@ -3,22 +3,18 @@ import { assetFieldsSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { saveRecord } from '../../src/mobile/services/api/online-writes';
 import { NetworkError } from '../../src/mobile/services/api/request-errors';
-import { dropRequest, loseResponse } from '../support/phone/network-faults';
-import { it as syncIt } from '../support/phone/sync-fixtures';
+import { dropRequest, loseResponse } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 
-const it = syncIt
-  .extend('coordinatorPhone', ({ openPhone, coordinator }) =>
-    openPhone(coordinator.user),
-  )
-  .extend('renameAsset', async ({ coordinatorPhone, asset }) => {
-    await coordinatorPhone.syncFully();
-    return (name: string) =>
-      saveRecord(coordinatorPhone.session, 'assets', {
-        id: asset.id,
-        original: asset,
-        fields: { name },
-      });
-  });
+const it = syncIt.extend('renameAsset', async ({ coordinatorPhone, asset }) => {
+  await coordinatorPhone.syncFully();
+  return (name: string) =>
+    saveRecord(coordinatorPhone.session, 'assets', {
+      id: asset.id,
+      original: asset,
+      fields: { name },
+    });
+});
 
 describe('an edit', () => {
   it('shows before the next pull', async ({

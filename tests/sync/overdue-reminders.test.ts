@@ -4,12 +4,12 @@ import { describe, expect, vi } from 'vitest';
 import { processDailyJobs } from '../../src/backend/jobs/daily-jobs';
 import { listUnreadIds } from '../../src/mobile/database/notifications';
 import { updateOverdueReminders } from '../../src/mobile/services/notifications/overdue-reminders';
-import { getDarwinTime } from '../support/maintenance-records';
+import { it as taskIt } from '../support/fixtures/task-sync-fixtures';
 import { TEST_TERRITORY } from '../support/phone/replica-records';
 import { fillTaskNote, saveTaskNote } from '../support/phone/task-steps';
-import { it as taskIt } from '../support/phone/task-sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertTask, insertUser } from '../support/records';
+import { getDarwinTime } from '../support/time';
 
 const TASK_ID = randomUUID();
 const REMINDER_BODY = 'T-0001 “Replace roof sheets” was due on 22 Aug 2025.';

@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/phone/durations';
-import { dropRequest } from '../support/phone/network-faults';
+import { dropRequest } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   getServerRating,
   listServerAssessments,
 } from '../support/phone/server-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 const it = syncIt.extend('getRatings', ({ phone, asset, database }) => {
   return async () => ({

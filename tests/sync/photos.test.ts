@@ -2,18 +2,18 @@ import { MAX_PHOTO_BYTES } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { NetworkError } from '../../src/mobile/services/api/request-errors';
 import { getPhotoUri } from '../../src/mobile/services/photos/photo-files';
-import { createJpeg } from '../support/images';
-import { DAY_MS, HOUR_MS } from '../support/phone/durations';
 import {
   dropRequest,
   respondAsCaptivePortal,
-} from '../support/phone/network-faults';
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
+import { createJpeg } from '../support/images';
 import {
   getServerRating,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 import { insertAsset } from '../support/records';
+import { DAY_MS, HOUR_MS } from '../support/time';
 
 describe('a queued photo', () => {
   it('is rejected over 15 MB, and keeps its file', async ({

@@ -1,8 +1,8 @@
 import type { PushMessage } from '@standfast/domain';
 import { expect, vi } from 'vitest';
+import { FakeWebSocket } from '../support/device/fake-web-socket';
+import { it } from '../support/fixtures/sync-fixtures';
 import { insertNotification } from '../support/notification-records';
-import { FakeWebSocket } from '../support/phone/fake-web-socket';
-import { it } from '../support/phone/sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 
 async function openSocket(phone: TestPhone): Promise<FakeWebSocket> {

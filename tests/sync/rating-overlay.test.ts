@@ -3,9 +3,12 @@ import { listAssetAssessments } from '../../src/mobile/database/assessments';
 import { listAssetPins } from '../../src/mobile/database/assets';
 import { listPhotos } from '../../src/mobile/database/photos';
 import { discardFailedItem } from '../../src/mobile/services/sync/queue-actions';
-import { MINUTE_MS } from '../support/phone/durations';
-import { dropRequest, respondWithError } from '../support/phone/network-faults';
-import { it } from '../support/phone/sync-fixtures';
+import {
+  dropRequest,
+  respondWithError,
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
+import { MINUTE_MS } from '../support/time';
 
 const FEED_ROUTE = 'GET /sync/changes';
 

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listAssetPins } from '../../src/mobile/database/assets';
-import { it as syncIt } from '../support/phone/sync-fixtures';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { insertTask } from '../support/records';
 
 const BEFORE_THE_RATING = '2025-03-01T00:00:00.000Z';

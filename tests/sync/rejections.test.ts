@@ -3,14 +3,14 @@ import {
   discardFailedItem,
   retryFailedItem,
 } from '../../src/mobile/services/sync/queue-actions';
-import { HOUR_MS, MINUTE_MS } from '../support/phone/durations';
-import { respondWithError } from '../support/phone/network-faults';
+import { respondWithError } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
 import { insertEvent } from '../support/records';
+import { HOUR_MS, MINUTE_MS } from '../support/time';
 
 const it = syncIt
   /** The queue entry of an assessment, with 1 photo, that was captured after `event` closed. */

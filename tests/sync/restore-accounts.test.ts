@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { backUpDatabase } from '../support/database-backup';
+import { it } from '../support/fixtures/sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 import { insertUser, TEST_PASSWORD } from '../support/records';
 
 describe('work that a restore lost is sent at the next sign-in', () => {

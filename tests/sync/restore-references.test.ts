@@ -1,14 +1,14 @@
 import { assert, describe, expect } from 'vitest';
 import { retryFailedItem } from '../../src/mobile/services/sync/queue-actions';
 import { backUpDatabase } from '../support/database-backup';
-import { DAY_MS } from '../support/phone/durations';
+import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 import { saveTaskNote } from '../support/phone/task-steps';
 import { insertAsset, insertEvent, insertTask } from '../support/records';
+import { DAY_MS } from '../support/time';
 
 describe.for([
   ['assetId', insertAsset],

@@ -1,15 +1,15 @@
 import { describe, expect } from 'vitest';
 import { backUpDatabase } from '../support/database-backup';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/phone/durations';
-import { dropRequest } from '../support/phone/network-faults';
+import { dropRequest } from '../support/device/network-faults';
+import { it } from '../support/fixtures/task-sync-fixtures';
 import {
   getServerRating,
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
 import { performTaskAction } from '../support/phone/task-steps';
-import { it } from '../support/phone/task-sync-fixtures';
 import { updateUser } from '../support/records';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 describe('after a restore from a backup, a phone', () => {
   it('sends again only the work that the backup lacks', async ({

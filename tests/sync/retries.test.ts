@@ -3,9 +3,9 @@ import {
   dropRequest,
   respondAsCaptivePortal,
   respondWithError,
-} from '../support/phone/network-faults';
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import { listServerAssessments } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 import { insertAsset } from '../support/records';
 
 const ASSESSMENT_ROUTE = 'POST /assessments';

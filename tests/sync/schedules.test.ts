@@ -5,8 +5,8 @@ import {
   type ScheduleFilter,
 } from '../../src/mobile/database/schedules';
 import { listTasks } from '../../src/mobile/database/tasks';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { insertSchedule } from '../support/maintenance-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
 import { performTaskAction } from '../support/phone/task-steps';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertAsset, insertTask } from '../support/records';

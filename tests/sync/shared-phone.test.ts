@@ -5,13 +5,16 @@ import { openUserDatabase } from '../../src/mobile/database/open-database';
 import { listQueueItems } from '../../src/mobile/database/queue';
 import { listRecords } from '../../src/mobile/database/replica';
 import { findStoredSignIn } from '../../src/mobile/services/auth/stored-sign-in';
-import { expectError } from '../support/api-fixtures';
-import { dropRequest, respondWithError } from '../support/phone/network-faults';
+import { expectError } from '../support/api/assertions';
+import {
+  dropRequest,
+  respondWithError,
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 
 describe('the unsent work of the previous user', () => {
   it.beforeEach(async ({ phone, saveAssessment, target, coordinator }) => {

@@ -11,21 +11,19 @@ import {
   openImportFile,
 } from '../../src/mobile/services/spreadsheets/asset-import';
 import { saveExport } from '../../src/mobile/services/spreadsheets/csv-exports';
-import { parseCsv } from '../support/api-import-fixtures';
+import { parseCsv } from '../support/csv';
 import {
   loseResponse,
   respondAsCaptivePortal,
-} from '../support/phone/network-faults';
-import { it as syncIt } from '../support/phone/sync-fixtures';
+} from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { insertAsset, insertTask } from '../support/records';
 
 const ALL_ASSETS = { kind: 'assets', filter: {} } as const;
 
-const it = syncIt
-  .extend('coordinatorPhone', ({ openPhone, coordinator }) =>
-    openPhone(coordinator.user),
-  )
-  .extend('importInput', async ({ coordinatorPhone: { device, session } }) => {
+const it = syncIt.extend(
+  'importInput',
+  async ({ coordinatorPhone: { device, session } }) => {
     device.documentPicker.setPickedFile(
       'bores.csv',
       'Name,Lat,Lng\nBore,-12.4,130.9',
@@ -37,7 +35,8 @@ const it = syncIt
       columnMapping: file.layout.columnMapping,
     });
     return { document: file.document, options };
-  });
+  },
+);
 
 describe('openImportFile', () => {
   it('returns null when the dialog is cancelled', async ({

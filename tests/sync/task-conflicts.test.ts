@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listTaskConflicts } from '../../src/mobile/database/task-conflicts';
+import { it } from '../support/fixtures/task-sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
 import {
   assignTask,
@@ -8,7 +9,6 @@ import {
   performTaskAction,
   saveTaskNote,
 } from '../support/phone/task-steps';
-import { it } from '../support/phone/task-sync-fixtures';
 
 describe('a completion queued for a task that was cancelled meanwhile', () => {
   it.beforeEach(async ({ phones: { leadPhone, coordinatorPhone, taskId } }) => {

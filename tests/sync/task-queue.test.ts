@@ -4,7 +4,12 @@ import { countUnsentWork } from '../../src/mobile/services/auth/local-data';
 import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
 import { getTaskActivity } from '../../src/mobile/services/tasks/task-activity';
 import { openTaskNoteEditor } from '../../src/mobile/services/tasks/task-notes';
-import { dropRequest, loseResponse } from '../support/phone/network-faults';
+import {
+  dropRequest,
+  loseResponse,
+  respondWithError,
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/task-sync-fixtures';
 import {
   assignTask,
   fillTaskNote,
@@ -12,11 +17,10 @@ import {
   performTaskAction,
   saveTaskNote,
 } from '../support/phone/task-steps';
-import { it } from '../support/phone/task-sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertUser } from '../support/records';
 
-async function completeOffline(phone: TestPhone, taskId: string) {
+async function completeTaskOffline(phone: TestPhone, taskId: string) {
   phone.disconnect();
   await performTaskAction(phone, taskId, 'accept');
   await performTaskAction(phone, taskId, 'start');
@@ -27,7 +31,7 @@ describe('a task accepted, started and completed offline', () => {
   it('shows as completed on the phone at once', async ({
     phones: { leadPhone, taskId },
   }) => {
-    await completeOffline(leadPhone, taskId);
+    await completeTaskOffline(leadPhone, taskId);
 
     expect((await getPhoneTask(leadPhone, taskId)).status).toBe('completed');
   });
@@ -35,7 +39,7 @@ describe('a task accepted, started and completed offline', () => {
   it('lists each step as waiting, with the photo under the completion', async ({
     phones: { leadPhone, taskId },
   }) => {
-    await completeOffline(leadPhone, taskId);
+    await completeTaskOffline(leadPhone, taskId);
 
     const { entries } = await getTaskActivity(
       leadPhone.session,
@@ -57,7 +61,7 @@ describe('a task accepted, started and completed offline', () => {
     phones: { leadPhone, taskId },
     listServerUpdates,
   }) => {
-    await completeOffline(leadPhone, taskId);
+    await completeTaskOffline(leadPhone, taskId);
 
     await leadPhone.restartApp();
     await leadPhone.reconnect();
@@ -73,7 +77,7 @@ describe('a task accepted, started and completed offline', () => {
   it('holds the completion until its photo is uploaded', async ({
     phones: { leadPhone, taskId },
   }) => {
-    await completeOffline(leadPhone, taskId);
+    await completeTaskOffline(leadPhone, taskId);
     leadPhone.network.injectFault(dropRequest, { route: 'POST /photos' });
 
     await leadPhone.reconnect();
@@ -219,4 +223,40 @@ describe('a contractor’s replica', () => {
 
     expect(await findTask(staffPhone.session.database, taskId)).toBeNull();
   });
+});
+
+it('shows an item as on hold when it waits for another that is on hold', async ({
+  phones: { leadPhone, taskId },
+}) => {
+  await performTaskAction(leadPhone, taskId, 'accept');
+  await performTaskAction(leadPhone, taskId, 'start');
+  leadPhone.network.injectFault(respondWithError(400, 'invalid_image'), {
+    route: 'POST /photos',
+  });
+
+  await saveTaskNote(leadPhone, taskId, { purpose: 'complete', photoCount: 1 });
+  await saveTaskNote(leadPhone, taskId, {
+    purpose: 'comment',
+    text: 'Keys returned',
+  });
+
+  expect(await leadPhone.listQueue()).toMatchObject([
+    { kind: 'photo', status: 'failed' },
+    { kind: 'transition', isBlocked: true },
+    { kind: 'taskUpdate', isBlocked: true },
+  ]);
+});
+
+it('sends a note without the characters that the server would reject', async ({
+  phones: { leadPhone, taskId },
+  listServerUpdates,
+}) => {
+  await saveTaskNote(leadPhone, taskId, {
+    purpose: 'comment',
+    text: 'Gate\0 locked \u{1F512}\uD83D',
+  });
+
+  expect(await listServerUpdates()).toMatchObject([
+    { text: 'Gate locked \u{1F512}' },
+  ]);
 });

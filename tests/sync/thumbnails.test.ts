@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 import { getPhotoUri } from '../../src/mobile/services/photos/photo-files';
-import { postTaskPhoto, SMALL_JPEG } from '../support/api-task-fixtures';
-import { respondWithError } from '../support/phone/network-faults';
+import { SMALL_JPEG } from '../support/api/requests';
+import { postTaskPhoto } from '../support/api/task-requests';
+import { respondWithError } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/task-sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
-import { it as syncIt } from '../support/phone/task-sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertTask } from '../support/records';
 

@@ -1,15 +1,15 @@
 import { describe, expect } from 'vitest';
-import { DAY_MS, HOUR_MS } from '../support/phone/durations';
 import {
   loseResponse,
   respondAsCaptivePortal,
-} from '../support/phone/network-faults';
+} from '../support/device/network-faults';
+import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
 import { updateUser } from '../support/records';
+import { DAY_MS, HOUR_MS } from '../support/time';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
 

@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
-import { getTerritoryDate } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { countAssessments } from '../../src/mobile/database/assessments';
 import {
   previewVoid,
   voidAssessment,
 } from '../../src/mobile/services/assessments/void-assessment';
-import { MINUTE_MS } from '../support/phone/durations';
-import { dropRequest, loseResponse } from '../support/phone/network-faults';
+import { dropRequest, loseResponse } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import { TEST_TERRITORY } from '../support/phone/replica-records';
-import { it as syncIt } from '../support/phone/sync-fixtures';
-
-const VOID_INPUT = { reason: 'Wrong building' };
+import { getDarwinTime, MINUTE_MS } from '../support/time';
 
 const it = syncIt
   /** Each call posts an assessment one minute after the last, and returns its id. */
@@ -33,10 +30,6 @@ const it = syncIt
       assert(asset, `The replica lacks asset ${target.assetId}`);
       return previewVoid(phone.session, asset, assessmentId);
     };
-  })
-  .extend('postVoid', ({ coordinator }) => {
-    return (id: string) =>
-      coordinator.post(`/assessments/${id}/void`).send(VOID_INPUT).expect(200);
   });
 
 describe('previewVoid', () => {
@@ -80,7 +73,7 @@ describe('previewVoid', () => {
     postVoid,
   }) => {
     await rateAsset('green');
-    await postVoid(await rateAsset('red'));
+    await postVoid(await rateAsset('red')).expect(200);
 
     const preview = await getPreview(await rateAsset('yellow'));
 
@@ -113,7 +106,7 @@ describe('a voided green', () => {
     const phone = await openPhone(coordinator.user);
     phone.network.injectFault(dropRequest, { route: 'GET /sync/changes' });
 
-    await voidAssessment(phone.session, greenId, VOID_INPUT);
+    await voidAssessment(phone.session, greenId, { reason: 'Wrong building' });
 
     expect(await phone.getRating(asset.id)).toBe('red');
   });
@@ -126,7 +119,7 @@ describe('a voided green', () => {
   }) => {
     phone.network.injectFault(loseResponse, { route: 'POST /assessments' });
     const { id } = await saveAssessment({ rating: 'green' });
-    await postVoid(id);
+    await postVoid(id).expect(200);
 
     await phone.syncFully();
 
@@ -141,12 +134,13 @@ it("a date's count is the same in the list and in the analysis", async ({
   phone,
   coordinator,
   event,
+  server,
 }) => {
   const { utcOffsetMinutes } = TEST_TERRITORY;
-  const capturedAt = new Date().toISOString();
-  const date = getTerritoryDate(capturedAt, utcOffsetMinutes);
-  await rateAsset('green', { capturedAt });
-  await postVoid(await rateAsset('red', { capturedAt }));
+  const date = '2025-03-02';
+  server.clock.setTime(getDarwinTime(date, '09:00'));
+  await rateAsset('green');
+  await postVoid(await rateAsset('red')).expect(200);
   await phone.syncFully();
 
   const { database, userId } = phone.session;

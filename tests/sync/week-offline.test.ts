@@ -1,11 +1,11 @@
 import { expect } from 'vitest';
-import { DAY_MS } from '../support/phone/durations';
+import { it } from '../support/fixtures/task-sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
 import { performTaskAction, saveTaskNote } from '../support/phone/task-steps';
-import { it } from '../support/phone/task-sync-fixtures';
+import { DAY_MS } from '../support/time';
 
 it('sends 7 days of assessments and photos, each with its time of capture', async ({
   phone,

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { it as baseIt } from '../../../tests/support/api-fixtures';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
+import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
 import { insertUser } from '../../../tests/support/records';
 
 const INVITE_URL_AS_LAST_LINE = /\nhttps:\/\/standfast\.test\/invite#(\S+)\n$/;

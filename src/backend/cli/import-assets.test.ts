@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect } from 'vitest';
-import { it as importIt } from '../../../tests/support/api-import-fixtures';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
+import { it as importIt } from '../../../tests/support/fixtures/import-fixtures';
 
 const REGISTER = 'ID,Name,Label,Lat,Lng\n1,Bore,B1,-12.4,130.9\n2,Tank,T1,,\n';
 

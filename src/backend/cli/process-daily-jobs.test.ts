@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
-import { fetchTasks, it } from '../../../tests/support/api-task-fixtures';
+import { fetchTasks } from '../../../tests/support/api/task-requests';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { insertSchedule } from '../../../tests/support/maintenance-records';
 
 describe('process-daily-jobs', () => {

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
-import { pullChangePage } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { pullChangePage } from '../../../tests/support/api/requests';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 describe('rotate-generation', () => {
   it('invalidates the cursors that a running server has issued', async ({

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { it } from '../../../tests/support/api-fixtures';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { runInTransaction } from './transaction';
 
 describe('the connection pool', () => {

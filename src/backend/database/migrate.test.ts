@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished } from 'vitest';
-import { it } from '../../../tests/support/api-fixtures';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../../tests/support/images';
 import { createTestDatabase } from '../../../tests/support/test-database';
 import { getGeneration } from '../models/generation.model';

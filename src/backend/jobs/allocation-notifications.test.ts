@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
+import { pullNotifications } from '../../../tests/support/api/requests';
 import {
   changeStatus,
   fetchTasks,
-  pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
-import { it } from '../../../tests/support/job-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/job-fixtures';
 import { insertSchedule } from '../../../tests/support/maintenance-records';
 import { createMaintenanceTasks } from './maintenance-tasks';
 

@@ -1,15 +1,13 @@
-import { describe, expect, onTestFinished, vi } from 'vitest';
-import {
-  fetchTasks,
-  pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
+import { describe, expect, vi } from 'vitest';
+import { pullNotifications } from '../../../tests/support/api/requests';
+import { fetchTasks } from '../../../tests/support/api/task-requests';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
 import {
   listBlockedConnections,
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
-import { it as jobIt } from '../../../tests/support/job-fixtures';
+import { it as jobIt } from '../../../tests/support/fixtures/job-fixtures';
 import { insertSchedule } from '../../../tests/support/maintenance-records';
 import { loadConfig } from '../config/config';
 import { lockAsset } from '../models/asset.model';
@@ -90,12 +88,12 @@ it('commits each task before it starts the next', async ({
 }) => {
   await insertSchedule(database, { nextDue: '2025-08-30' });
   const { assetId } = await insertSchedule(database, { nextDue: '2025-08-31' });
-  const blocker = await openTransaction(database);
-  await lockAsset(blocker, assetId);
+  const blockingTransaction = await openTransaction(database);
+  await lockAsset(blockingTransaction, assetId);
 
   const run = await runUntilBlocked(database, runJobs('2025-08-20'));
   const committedTasks = await fetchTasks(admin);
-  await blocker.commit().execute();
+  await blockingTransaction.commit().execute();
   await run.result;
 
   expect(committedTasks).toMatchObject([{ dueDate: '2025-08-30' }]);
@@ -111,7 +109,6 @@ describe.each(['UTC', 'Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
       "at %s, uses Darwin's date %s",
       async ([now, today], { server }) => {
         vi.stubEnv('TZ', timeZone);
-        onTestFinished(() => void vi.unstubAllEnvs());
         server.clock.setTime(now);
 
         expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(timeZone);
@@ -129,8 +126,8 @@ it('finishes the start-up run before the server process exits on SIGTERM', async
   admin,
 }) => {
   const { assetId } = await insertSchedule(database);
-  const blocker = await openTransaction(database);
-  await lockAsset(blocker, assetId);
+  const blockingTransaction = await openTransaction(database);
+  await lockAsset(blockingTransaction, assetId);
   const { child, output, result } = spawnBackendProcess(
     'server.ts',
     server.environment,
@@ -143,7 +140,7 @@ it('finishes the start-up run before the server process exits on SIGTERM', async
 
   child.kill('SIGTERM');
   await expect.poll(() => output.stdout).toContain('server stopping');
-  await blocker.commit().execute();
+  await blockingTransaction.commit().execute();
 
   expect(await result).toMatchObject({
     exitCode: 0,

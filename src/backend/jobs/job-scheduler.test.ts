@@ -1,6 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { getDarwinTime } from '../../../tests/support/maintenance-records';
-import { DAY_MS, MINUTE_MS } from '../../../tests/support/phone/durations';
+import { DAY_MS, getDarwinTime, MINUTE_MS } from '../../../tests/support/time';
 import { createLogger } from '../logger';
 import { scheduleDailyJobs, type JobScheduler } from './job-scheduler';
 

@@ -4,12 +4,12 @@ import {
   changeStatus,
   fetchHistory,
   fetchTasks,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
-import { it } from '../../../tests/support/job-fixtures';
+import { it } from '../../../tests/support/fixtures/job-fixtures';
 import { insertSchedule } from '../../../tests/support/maintenance-records';
 import {
   insertAsset,

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { pullNotifications } from '../../../tests/support/api-task-fixtures';
-import { it } from '../../../tests/support/job-fixtures';
+import { pullNotifications } from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/job-fixtures';
 import { insertUser, updateUser } from '../../../tests/support/records';
 
 const DUE_DATE = { dueDate: '2025-08-19' };

@@ -1,11 +1,13 @@
 import { decodeJwt, SignJWT } from 'jose';
 import { describe } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { updateUser } from '../../../tests/support/records';
+import { MINUTE_MS } from '../../../tests/support/time';
 
 describe('an access token', () => {
   it('expires after 15 minutes', async ({ server, admin }) => {
-    server.clock.advanceTime(15 * 60 * 1000);
+    server.clock.advanceTime(15 * MINUTE_MS);
 
     expectError(await admin.get('/events'), 401, 'invalid_token');
   });

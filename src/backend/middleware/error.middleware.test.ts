@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 describe('error responses', () => {
   it.for(['{"email":', '[]', 'null'])(

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, vi } from 'vitest';
-import { it } from '../../../tests/support/database-proxy-fixtures';
+import { it } from '../../../tests/support/fixtures/database-proxy-fixtures';
 import { createLogger } from '../logger';
 import { publishRecipients, subscribeToRecipients } from './push-channel';
 

@@ -3,25 +3,23 @@ import { once } from 'node:events';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
 import { WebSocket, type ClientOptions } from 'ws';
-import type { SignedInClient } from '../../../tests/support/api-requests';
-import {
-  changeStatus,
-  it as baseIt,
-} from '../../../tests/support/api-task-fixtures';
+import type { SignedInClient } from '../../../tests/support/api/requests';
+import { changeStatus } from '../../../tests/support/api/task-requests';
 import {
   spawnBackendProcess,
   waitForServerUrl,
 } from '../../../tests/support/backend-process';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { updateUser } from '../../../tests/support/records';
+import type { TestServer } from '../../../tests/support/test-server';
+import { HOUR_MS } from '../../../tests/support/time';
 import { createApp } from '../app';
 import { startHttpServer } from '../http-server';
 import { publishRecipients, PUSH_APPLICATION_NAME } from './push-channel';
+import type { PushTimings } from './push-connection';
 import { startPushServer } from './push-server';
 
-const SHORT_TIMINGS = {
-  authenticationTimeoutMs: 500,
-  heartbeatIntervalMs: 500,
-};
+const SHORT_DELAY_MS = 500;
 
 async function openSocket(serverUrl: string, options?: ClientOptions) {
   const socket = new WebSocket(`${serverUrl}/push`, options);
@@ -46,22 +44,29 @@ async function openAuthenticatedSocket(
   return connection;
 }
 
-const it = baseIt
-  .extend('shortTimingUrl', async ({ server }, { onCleanup }) => {
-    const { dependencies } = server;
-    const pushServer = await startPushServer(dependencies, SHORT_TIMINGS);
-    const httpServer = await startHttpServer(
-      createApp(dependencies),
-      dependencies.config,
-      { path: '/push', listener: pushServer.handleUpgrade },
-    );
-    onCleanup(() => pushServer.close().then(httpServer.close));
-    return httpServer.url;
-  })
-  .extend('secondProcess', async ({ server }) => {
-    const backendProcess = spawnBackendProcess('server.ts', server.environment);
-    return { ...backendProcess, url: await waitForServerUrl(backendProcess) };
+/** Returns the URL of another push server, on which only the timers in `timings` fire during a test. */
+async function startTimedServer(
+  { dependencies }: TestServer,
+  timings: Partial<PushTimings>,
+): Promise<string> {
+  const pushServer = await startPushServer(dependencies, {
+    authenticationTimeoutMs: HOUR_MS,
+    heartbeatIntervalMs: HOUR_MS,
+    ...timings,
   });
+  const httpServer = await startHttpServer(
+    createApp(dependencies),
+    dependencies.config,
+    { path: '/push', listener: pushServer.handleUpgrade },
+  );
+  onTestFinished(() => pushServer.close().then(httpServer.close));
+  return httpServer.url;
+}
+
+const it = baseIt.extend('secondProcess', async ({ server }) => {
+  const backendProcess = spawnBackendProcess('server.ts', server.environment);
+  return { ...backendProcess, url: await waitForServerUrl(backendProcess) };
+});
 
 describe('push delivery', () => {
   it('reaches a socket on another server process', async ({
@@ -148,22 +153,26 @@ describe('a push socket', () => {
   );
 
   it('closes with 4401 after the authentication timeout', async ({
-    shortTimingUrl,
+    server,
   }) => {
-    const { closeCode } = await openSocket(shortTimingUrl);
+    const url = await startTimedServer(server, {
+      authenticationTimeoutMs: SHORT_DELAY_MS,
+    });
+
+    const { closeCode } = await openSocket(url);
 
     expect(await closeCode).toBe(4401);
   });
 
   it('closes with 4401 after its user is disabled', async ({
-    shortTimingUrl,
+    server,
     database,
     assessor,
   }) => {
-    const { closeCode } = await openAuthenticatedSocket(
-      shortTimingUrl,
-      assessor,
-    );
+    const url = await startTimedServer(server, {
+      heartbeatIntervalMs: SHORT_DELAY_MS,
+    });
+    const { closeCode } = await openAuthenticatedSocket(url, assessor);
 
     await updateUser(database, assessor.user.id, { active: false });
 
@@ -171,14 +180,15 @@ describe('a push socket', () => {
   });
 
   it('is terminated when it does not answer a ping', async ({
-    shortTimingUrl,
+    server,
     assessor,
   }) => {
-    const { closeCode } = await openAuthenticatedSocket(
-      shortTimingUrl,
-      assessor,
-      { autoPong: false },
-    );
+    const url = await startTimedServer(server, {
+      heartbeatIntervalMs: SHORT_DELAY_MS,
+    });
+    const { closeCode } = await openAuthenticatedSocket(url, assessor, {
+      autoPong: false,
+    });
 
     expect(await closeCode).toBe(1006);
   });

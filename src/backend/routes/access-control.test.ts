@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ROLES, type Role } from '@standfast/domain';
-import express from 'express';
-import { describe, expect, vi } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
-import { createSignedInClient } from '../../../tests/support/api-requests';
+import { describe, expect } from 'vitest';
+import { listAppRoutes } from '../../../tests/support/api/app-routes';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createSignedInClient } from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../../tests/support/images';
-import { createApp } from '../app';
-import type { Dependencies } from '../dependencies';
 
 type Route = [
   method: 'get' | 'post' | 'patch',
@@ -94,33 +93,10 @@ const VALID_BODY = {
   reason: 'Wrong building',
 };
 
-function listRouterRoutes(mountPath: string, router: express.Router): string[] {
-  return router.stack.flatMap(({ route }) =>
-    route
-      ? route.stack.map(({ method }) =>
-          `${method} ${mountPath}${route.path}`.replace(/\/$/, ''),
-        )
-      : [],
-  );
-}
-
-/** Express does not keep the mount path of a router, so the calls of `app.use` are observed. */
-function listAppRoutes(dependencies: Dependencies): string[] {
-  const useSpy = vi.spyOn(express.application, 'use');
-  const app = createApp(dependencies);
-  const mountedRoutes = useSpy.mock.calls.flatMap(parameters =>
-    parameters
-      .filter(parameter => parameter instanceof express.Router)
-      .flatMap(router => listRouterRoutes(String(parameters[0]), router)),
-  );
-  useSpy.mockRestore();
-  return [...listRouterRoutes('', app.router), ...mountedRoutes];
-}
-
 describe('the permission table', () => {
   it('has an entry for every route of the app', ({ server }) => {
     const entries = [...PUBLIC_ROUTES, ...AUTHENTICATED_ROUTES].map(
-      ([method, path]) => `${method} ${path}`,
+      ([method, path]) => `${method.toUpperCase()} ${path}`,
     );
 
     expect(new Set(listAppRoutes(server.dependencies))).toEqual(
@@ -146,7 +122,11 @@ describe.for(AUTHENTICATED_ROUTES)(
 
         const response = await client[method](url).send({});
 
-        expect(response.forbidden, role).toBe(!permittedRoles.includes(role));
+        if (permittedRoles.includes(role)) {
+          expect(response.status, role).not.toBe(403);
+        } else {
+          expectError(response, 403, 'forbidden');
+        }
       }
     });
   },

@@ -1,7 +1,7 @@
 import { createRatingCounts } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { getEventTime } from '../../../tests/support/analysis-records';
-import { it as analysisIt } from '../../../tests/support/api-analysis-fixtures';
+import { it as analysisIt } from '../../../tests/support/fixtures/analysis-fixtures';
 import {
   insertAsset,
   insertAssets,

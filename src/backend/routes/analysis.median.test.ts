@@ -5,12 +5,12 @@ import {
   getEventTime,
   REOPENED_STEPS,
 } from '../../../tests/support/analysis-records';
-import { it } from '../../../tests/support/api-analysis-fixtures';
-import { createSignedInClient } from '../../../tests/support/api-requests';
+import { createSignedInClient } from '../../../tests/support/api/requests';
 import {
   changeStatus,
   postTaskPhoto,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/analysis-fixtures';
 import { insertTaskUpdate } from '../models/task-update.model';
 
 describe('medianCompletionDays', () => {

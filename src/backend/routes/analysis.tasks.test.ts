@@ -4,7 +4,7 @@ import {
   insertTaskWithHistory,
   REOPENED_STEPS,
 } from '../../../tests/support/analysis-records';
-import { it } from '../../../tests/support/api-analysis-fixtures';
+import { it } from '../../../tests/support/fixtures/analysis-fixtures';
 import { insertEvent, insertTask } from '../../../tests/support/records';
 
 describe('task counts', () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ASSIGNED_ASSET_COUNT } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError, it as apiIt } from '../../../tests/support/api-fixtures';
-import { pullChangePage } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { pullChangePage } from '../../../tests/support/api/requests';
+import { it as apiIt } from '../../../tests/support/fixtures/api-fixtures';
 import {
   insertAsset,
   insertAssets,

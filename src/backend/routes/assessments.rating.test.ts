@@ -2,97 +2,79 @@ import { request as requestHttp } from 'node:http';
 import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import { describe, expect } from 'vitest';
-import { expectError, it as baseIt } from '../../../tests/support/api-fixtures';
-import { createAssessmentBody } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createAssessmentBody } from '../../../tests/support/api/requests';
 import {
-  listBlockedConnections,
   openTransaction,
+  waitForBlockedConnections,
 } from '../../../tests/support/database-locks';
+import {
+  createTimestamp,
+  it,
+} from '../../../tests/support/fixtures/rating-fixtures';
 import { getAsset } from '../../../tests/support/records';
 import { lockAsset } from '../models/asset.model';
 
-/** Returns the instant at `time` (HH:MM, UTC) on the day of these tests. */
-function createTimestamp(time: string): string {
-  return `2025-03-10T${time}:00.000Z`;
-}
-
 const NOW = createTimestamp('12:00');
-
-const it = baseIt
-  .extend(
-    'getAsset',
-    ({ database, asset }) =>
-      () =>
-        getAsset(database, asset.id),
-  )
-  .extend(
-    'postRating',
-    ({ postAssessment }) =>
-      (rating: string, time: string) =>
-        postAssessment({ rating, capturedAt: createTimestamp(time) }).expect(
-          201,
-        ),
-  );
 
 it.beforeEach(({ server }) => server.clock.setTime(NOW));
 
 describe("an asset's safety status", () => {
   it('takes the rating, hazards and restrictions of an assessment', async ({
     postAssessment,
-    getAsset,
+    database,
+    asset,
   }) => {
     const findings = { hazards: ['liveWires'], restrictions: 'No entry' };
 
     await postAssessment({ ...findings, rating: 'red', capturedAt: NOW });
 
-    expect(await getAsset()).toMatchObject({
+    expect(await getAsset(database, asset.id)).toMatchObject({
       ...findings,
       latestRating: 'red',
       ratedAt: NOW,
     });
   });
 
-  it('becomes green after a later green', async ({ postRating, getAsset }) => {
+  it('becomes green after a later green', async ({ postRating, getRating }) => {
     await postRating('red', '09:00');
     await postRating('green', '10:00');
 
-    expect((await getAsset())?.latestRating).toBe('green');
+    expect(await getRating()).toBe('green');
   });
 
   it('stays red when an earlier green arrives late', async ({
     postRating,
-    getAsset,
+    getRating,
   }) => {
     await postRating('red', '10:00');
     await postRating('green', '09:00');
 
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 
   it('stays red when an earlier green is written in parallel', async ({
     postRating,
-    getAsset,
+    getRating,
     database,
     asset,
   }) => {
-    const blocker = await openTransaction(database);
-    await lockAsset(blocker, asset.id);
-    const waitForBlockedCount = (count: number) =>
-      expect.poll(() => listBlockedConnections(database)).toHaveLength(count);
+    const blockingTransaction = await openTransaction(database);
+    await lockAsset(blockingTransaction, asset.id);
 
     const redResponse = Promise.resolve(postRating('red', '10:00'));
-    await waitForBlockedCount(1);
+    await waitForBlockedConnections(database, 1);
     const greenResponse = Promise.resolve(postRating('green', '09:00'));
-    await waitForBlockedCount(2);
-    await blocker.commit().execute();
+    await waitForBlockedConnections(database, 2);
+    await blockingTransaction.commit().execute();
     await Promise.all([redResponse, greenResponse]);
 
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 
   it('takes the latest of 21 parallel assessments', async ({
     postRating,
-    getAsset,
+    getRating,
   }) => {
     const requests = Array.from({ length: 21 }, (_, index) =>
       index === 18
@@ -102,7 +84,7 @@ describe("an asset's safety status", () => {
 
     await Promise.all(requests);
 
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 });
 
@@ -124,7 +106,7 @@ describe("a phone's wrong clock", () => {
 
   it('does not let an earlier green from a fast clock replace a red', async ({
     postRating,
-    getAsset,
+    getRating,
   }) => {
     await postRating('red', '10:00');
     await postRating('green', '11:00').set(
@@ -132,12 +114,12 @@ describe("a phone's wrong clock", () => {
       createTimestamp('14:00'),
     );
 
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 
   it('does not let a green dated in the future replace a red', async ({
     postRating,
-    getAsset,
+    getRating,
   }) => {
     await postRating('red', '10:00');
 
@@ -147,13 +129,13 @@ describe("a phone's wrong clock", () => {
       capturedAt: NOW,
       isTimeUncertain: true,
     });
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 
   it('applies a red that is dated before the green which the phone had seen', async ({
     postRating,
     postAssessment,
-    getAsset,
+    getRating,
   }) => {
     await postRating('green', '10:00');
 
@@ -163,7 +145,7 @@ describe("a phone's wrong clock", () => {
       previousRatedAt: createTimestamp('10:00'),
     });
 
-    expect((await getAsset())?.latestRating).toBe('red');
+    expect(await getRating()).toBe('red');
   });
 
   it('is not inferred from a body that takes ten minutes to arrive', async ({

@@ -1,35 +1,38 @@
 import { describe, expect } from 'vitest';
 import {
   pullChangePage,
+  pullNotifications,
   type SignedInClient,
-} from '../../../tests/support/api-requests';
+} from '../../../tests/support/api/requests';
 import {
   changeStatus,
   fetchTasks,
-  it as baseIt,
-  pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { insertAsset, insertEvent } from '../../../tests/support/records';
 
-const it = baseIt.extend('postRed', async ({ database, postAssessment }) => {
-  const { id: assetId } = await insertAsset(database, {
-    name: 'Bagot Clinic',
-    criticality: 'critical',
-  });
-  return (fields = {}, client?: SignedInClient) =>
-    postAssessment({ assetId, rating: 'red', ...fields }, client);
-});
+const it = baseIt.extend(
+  'postRedRating',
+  async ({ database, postAssessment }) => {
+    const { id: assetId } = await insertAsset(database, {
+      name: 'Bagot Clinic',
+      criticality: 'critical',
+    });
+    return (fields = {}, client?: SignedInClient) =>
+      postAssessment({ assetId, rating: 'red', ...fields }, client);
+  },
+);
 
 describe('a red rating on a critical asset', () => {
   it("creates an urgent draft due on the territory's next day", async ({
     server,
     admin,
-    postRed,
+    postRedRating,
   }) => {
     // 00:15 on 11 March in Darwin.
     server.clock.setTime('2025-03-10T14:45:00Z');
 
-    const { body: assessment } = await postRed();
+    const { body: assessment } = await postRedRating();
 
     expect(await fetchTasks(admin)).toMatchObject([
       {
@@ -46,9 +49,9 @@ describe('a red rating on a critical asset', () => {
 
   it('notifies the coordinator who made it', async ({
     coordinator,
-    postRed,
+    postRedRating,
   }) => {
-    await postRed({}, coordinator);
+    await postRedRating({}, coordinator);
 
     expect(await pullNotifications(coordinator)).toMatchObject([
       {
@@ -61,9 +64,9 @@ describe('a red rating on a critical asset', () => {
 
   it('creates one task and two comments for three parallel ratings', async ({
     admin,
-    postRed,
+    postRedRating,
   }) => {
-    await Promise.all([postRed(), postRed(), postRed()]);
+    await Promise.all([postRedRating(), postRedRating(), postRedRating()]);
 
     const { changes } = await pullChangePage(admin);
 
@@ -74,11 +77,11 @@ describe('a red rating on a critical asset', () => {
 
   it('notifies for each rating, but not for a repeat', async ({
     coordinator,
-    postRed,
+    postRedRating,
   }) => {
-    const { body } = await postRed();
-    await postRed();
-    await postRed({ id: body.id }).expect(200);
+    const { body } = await postRedRating();
+    await postRedRating();
+    await postRedRating({ id: body.id }).expect(200);
 
     expect(await pullNotifications(coordinator)).toHaveLength(2);
   });
@@ -86,15 +89,15 @@ describe('a red rating on a critical asset', () => {
   it('creates another task once the first is allocated', async ({
     admin,
     contractorLead,
-    postRed,
+    postRedRating,
   }) => {
-    await postRed();
+    await postRedRating();
     const [task] = await fetchTasks(admin);
     await changeStatus(admin, task, 'allocated', {
       contractorId: contractorLead.user.contractorId,
     });
 
-    await postRed();
+    await postRedRating();
 
     expect(await fetchTasks(admin)).toHaveLength(2);
   });
@@ -102,12 +105,12 @@ describe('a red rating on a critical asset', () => {
   it('creates another task in another event', async ({
     database,
     admin,
-    postRed,
+    postRedRating,
   }) => {
     const { id: eventId } = await insertEvent(database);
-    await postRed();
+    await postRedRating();
 
-    await postRed({ eventId });
+    await postRedRating({ eventId });
 
     expect(await fetchTasks(admin)).toHaveLength(2);
   });
@@ -115,23 +118,26 @@ describe('a red rating on a critical asset', () => {
   it('keeps the title within 120 characters', async ({
     database,
     admin,
-    postRed,
+    postRedRating,
   }) => {
     const { id: assetId } = await insertAsset(database, {
       name: 'x'.repeat(120),
       criticality: 'critical',
     });
 
-    await postRed({ assetId });
+    await postRedRating({ assetId });
 
     expect(await fetchTasks(admin)).toMatchObject([
       { title: `Make safe: ${'x'.repeat(108)}…` },
     ]);
   });
 
-  it("copies nothing from the assessor's note", async ({ admin, postRed }) => {
-    await postRed({ note: 'Suspected arson' }).expect(201);
-    await postRed({ note: 'Suspected arson' }).expect(201);
+  it("copies nothing from the assessor's note", async ({
+    admin,
+    postRedRating,
+  }) => {
+    await postRedRating({ note: 'Suspected arson' }).expect(201);
+    await postRedRating({ note: 'Suspected arson' }).expect(201);
 
     const { changes } = await pullChangePage(admin);
 
@@ -143,10 +149,10 @@ describe('a red rating on a critical asset', () => {
   it('is the only rating that creates a task', async ({
     admin,
     asset,
-    postRed,
+    postRedRating,
   }) => {
-    await postRed({ rating: 'yellow' }).expect(201);
-    await postRed({ assetId: asset.id }).expect(201);
+    await postRedRating({ rating: 'yellow' }).expect(201);
+    await postRedRating({ assetId: asset.id }).expect(201);
 
     expect(await fetchTasks(admin)).toEqual([]);
   });

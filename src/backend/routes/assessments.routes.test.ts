@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { assessmentSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
-import { insertAsset, getAsset } from '../../../tests/support/records';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
+import { getAsset, insertAsset } from '../../../tests/support/records';
 import { listRatingEvidence } from '../models/assessment.model';
 import { updateEvent } from '../models/event.model';
 

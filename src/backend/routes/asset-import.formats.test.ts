@@ -1,9 +1,7 @@
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import {
-  createRegisterLines,
-  it,
-} from '../../../tests/support/api-import-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createRegisterLines } from '../../../tests/support/csv';
+import { it } from '../../../tests/support/fixtures/import-fixtures';
 import { createWorkbook } from '../../../tests/support/workbooks';
 import { MAX_UNPACKED_BYTES } from '../import/read-xlsx';
 

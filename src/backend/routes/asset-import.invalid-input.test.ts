@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
-import { SMALL_JPEG } from '../../../tests/support/api-task-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { SMALL_JPEG } from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 const HEADER = 'Name,Latitude,Longitude,Address';
 const CSV_FILE = Buffer.from(

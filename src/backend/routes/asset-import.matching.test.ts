@@ -1,12 +1,10 @@
 import { describe, expect } from 'vitest';
-import {
-  createRegisterLines,
-  it,
-} from '../../../tests/support/api-import-fixtures';
+import { createRegisterLines } from '../../../tests/support/csv';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
+import { it } from '../../../tests/support/fixtures/import-fixtures';
 import { getAsset, insertAsset } from '../../../tests/support/records';
 import { updateAsset } from '../models/asset.model';
 

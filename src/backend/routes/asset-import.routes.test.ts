@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import {
-  createRegisterLines,
-  it,
-} from '../../../tests/support/api-import-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createRegisterLines } from '../../../tests/support/csv';
+import { it } from '../../../tests/support/fixtures/import-fixtures';
 
 const HEADER = 'ID,Name,Latitude,Longitude,Category,Criticality,Address';
 const VALID_ROW = '1,Parap Clinic,-12.43,130.84,Hospital,HIGH,1 Ross Smith Ave';

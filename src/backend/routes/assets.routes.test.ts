@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { assetSchema } from '@standfast/domain';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { insertAsset, insertAssets } from '../../../tests/support/records';
 
 const ASSET_BODY = {

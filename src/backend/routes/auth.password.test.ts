@@ -1,10 +1,10 @@
 import { describe } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   postLogin,
   type SignedInClient,
-} from '../../../tests/support/api-requests';
-import { it } from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { TEST_PASSWORD } from '../../../tests/support/records';
 
 const NEW_PASSWORD = 'new-test-password';

@@ -1,13 +1,13 @@
 import { describe, expect } from 'vitest';
-import { expectError, it as baseIt } from '../../../tests/support/api-fixtures';
-import { postLogin } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { postLogin } from '../../../tests/support/api/requests';
+import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
 import {
   insertContractor,
   insertUser,
   updateUser,
 } from '../../../tests/support/records';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../../tests/support/time';
 
 const it = baseIt.extend(
   'postRefresh',

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import type { SignedInClient } from '../../../tests/support/api-requests';
-import { it, postTransition } from '../../../tests/support/api-task-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import type { SignedInClient } from '../../../tests/support/api/requests';
+import { postTransition } from '../../../tests/support/api/task-requests';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { insertContractor, insertTask } from '../../../tests/support/records';
 import { updateContractor } from '../models/contractor.model';
 import { lockActiveContractor } from '../services/contractor.service';

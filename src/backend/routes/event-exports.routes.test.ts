@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { TaskStatus } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { it as apiIt, expectError } from '../../../tests/support/api-fixtures';
-import { parseCsv } from '../../../tests/support/api-import-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { parseCsv } from '../../../tests/support/csv';
+import { it as apiIt } from '../../../tests/support/fixtures/api-fixtures';
 import { insertEvent, insertTask } from '../../../tests/support/records';
 import { insertTaskUpdate } from '../models/task-update.model';
 
@@ -76,13 +77,10 @@ describe('assessments.csv', () => {
 
   it('marks a voided assessment', async ({
     exportRows,
-    coordinator,
+    postVoid,
     assessment,
   }) => {
-    await coordinator
-      .post(`/assessments/${assessment.id}/void`)
-      .send({ reason: 'Wrong building' })
-      .expect(200);
+    await postVoid(assessment.id).expect(200);
 
     expect(await exportRows('assessments.csv')).toMatchObject([
       { Voided: 'Yes', 'Void reason': 'Wrong building' },

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eventSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { insertEvent } from '../../../tests/support/records';
 
 const EVENT_BODY = {

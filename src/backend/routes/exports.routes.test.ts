@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import { it, parseCsv } from '../../../tests/support/api-import-fixtures';
-import { createSignedInClient } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createSignedInClient } from '../../../tests/support/api/requests';
+import { parseCsv } from '../../../tests/support/csv';
+import { it } from '../../../tests/support/fixtures/import-fixtures';
 import { insertAsset } from '../../../tests/support/records';
 import type { NewAsset } from '../models/asset.model';
 

@@ -1,7 +1,8 @@
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { describe, onTestFinished } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createTestDatabase } from '../../../tests/support/test-database';
 import { createTestServer } from '../../../tests/support/test-server';
 

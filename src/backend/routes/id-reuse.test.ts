@@ -1,11 +1,11 @@
 import { expect } from 'vitest';
-import { it } from '../../../tests/support/api-fixtures';
 import {
   createSignedInClient,
   pullChangePage,
-} from '../../../tests/support/api-requests';
-import { sendWriteRequest } from '../../../tests/support/write-requests';
-import { WRITE_ROUTES } from '../../../tests/support/write-routes';
+} from '../../../tests/support/api/requests';
+import { sendWriteRequest } from '../../../tests/support/api/write-requests';
+import { WRITE_ROUTES } from '../../../tests/support/api/write-routes';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 const ROUTES_WITHOUT_ID = /^PATCH|auth|device-tokens|notifications|void/;
 const ID_PATTERN = /"id":"[^"]+"/;

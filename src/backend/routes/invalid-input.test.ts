@@ -1,17 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema, MAX_NOTE_LENGTH } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
-import { createSignedInClient } from '../../../tests/support/api-requests';
+import { listAppRoutes } from '../../../tests/support/api/app-routes';
+import { expectError } from '../../../tests/support/api/assertions';
+import { createSignedInClient } from '../../../tests/support/api/requests';
 import {
   sendWriteRequest,
   type JsonBody,
-} from '../../../tests/support/write-requests';
-import { WRITE_ROUTES } from '../../../tests/support/write-routes';
+} from '../../../tests/support/api/write-requests';
+import { WRITE_ROUTES } from '../../../tests/support/api/write-routes';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 /** Longer than the limit of any list. */
 const LONG_LIST_LENGTH = 2001;
 const MAX_BODY_BYTES = 100 * 1024;
+
+const ROUTES_WITHOUT_JSON_BODY = [
+  'POST /assessments/:id/review',
+  'POST /assets/import',
+  'POST /assets/import/layout',
+  'POST /events/:id/close',
+  'POST /events/:id/reopen',
+  'POST /photos',
+  'POST /users/:id/invite',
+];
 
 function isUuid(value: unknown): boolean {
   return idSchema.safeParse(value).success;
@@ -80,6 +92,19 @@ function replaceField(body: JsonBody, path: string, value: unknown): JsonBody {
   return copy;
 }
 
+it('has an entry in WRITE_ROUTES for every route with a JSON body', ({
+  server,
+}) => {
+  const expectedRoutes = listAppRoutes(server.dependencies).filter(
+    route =>
+      !route.startsWith('GET ') && !ROUTES_WITHOUT_JSON_BODY.includes(route),
+  );
+
+  expect(new Set(WRITE_ROUTES.map(([route]) => route))).toEqual(
+    new Set(expectedRoutes),
+  );
+});
+
 describe.for(WRITE_ROUTES)('%s', ([route, role, createRequest]) => {
   it('returns 400 naming the field for each invalid value', async ({
     server,
@@ -113,17 +138,22 @@ describe.for(WRITE_ROUTES)('%s', ([route, role, createRequest]) => {
     expect(response.ok, `the valid request: ${response.text}`).toBe(true);
   });
 
-  it('returns 4xx for a malformed or oversized body', async ({ anonymous }) => {
-    const sendBody = (body: string) =>
-      sendWriteRequest(anonymous, route, { recordId: randomUUID(), body });
+  it('returns 400 for malformed JSON', async ({ anonymous }) => {
+    const response = await sendWriteRequest(anonymous, route, {
+      recordId: randomUUID(),
+      body: '{"id":',
+    });
 
-    expectError(await sendBody('{"id":'), 400, 'invalid_input', ['body']);
-    expectError(
-      await sendBody(' '.repeat(MAX_BODY_BYTES + 1)),
-      413,
-      'body_too_large',
-      ['body'],
-    );
+    expectError(response, 400, 'invalid_input', ['body']);
+  });
+
+  it('returns 413 for an oversized body', async ({ anonymous }) => {
+    const response = await sendWriteRequest(anonymous, route, {
+      recordId: randomUUID(),
+      body: ' '.repeat(MAX_BODY_BYTES + 1),
+    });
+
+    expectError(response, 413, 'body_too_large', ['body']);
   });
 });
 

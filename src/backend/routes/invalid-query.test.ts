@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { it } from '../../../tests/support/api-fixtures';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 
 it.for([
   '/users?cursor',

@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
-import { expectError, it as baseIt } from '../../../tests/support/api-fixtures';
-import { postLogin } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { postLogin } from '../../../tests/support/api/requests';
+import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
 import { TEST_PASSWORD, updateUser } from '../../../tests/support/records';
+import { DAY_MS } from '../../../tests/support/time';
 import { createInvite } from '../services/invite.service';
 
 const NEW_PASSWORD = 'new-test-password';
@@ -76,7 +78,7 @@ describe('POST /auth/invite/accept', () => {
   });
 
   it('returns 401 after 7 days', async ({ postAcceptance, invite, server }) => {
-    server.clock.advanceTime(7 * 24 * 60 * 60 * 1000);
+    server.clock.advanceTime(7 * DAY_MS);
 
     expectError(await postAcceptance(invite.code), 401, 'invalid_invite', [
       'token',

@@ -1,12 +1,14 @@
 import { describe, expect } from 'vitest';
-import { createSignedInClient } from '../../../tests/support/api-requests';
+import {
+  createSignedInClient,
+  pullNotifications,
+} from '../../../tests/support/api/requests';
 import {
   changeStatus,
-  it as baseIt,
   postAssignee,
   postTaskPhoto,
-  pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { insertAsset, updateUser } from '../../../tests/support/records';
 
 /** Two coordinators and leads, so that one can act and the other be notified. */

@@ -1,10 +1,10 @@
 import { describe, expect, vi } from 'vitest';
-import type { SignedInClient } from '../../../tests/support/api-requests';
 import {
-  changeStatus,
-  it as baseIt,
   pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
+  type SignedInClient,
+} from '../../../tests/support/api/requests';
+import { changeStatus } from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { updateUser } from '../../../tests/support/records';
 
 const it = baseIt

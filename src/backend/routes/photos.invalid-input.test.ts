@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { describe, expect, vi } from 'vitest';
-import {
-  expectError,
-  it,
-  listPhotoFiles,
-} from '../../../tests/support/api-fixtures';
-import { SMALL_JPEG } from '../../../tests/support/api-task-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { SMALL_JPEG } from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
+import { listPhotoFiles } from '../../../tests/support/server-data';
 
 /** Rewrites the dimensions in the frame header, as a decompression bomb does. */
 function setJpegSize(jpeg: Buffer, edgePixels: number): Buffer {

@@ -4,12 +4,10 @@ import { mkdir, rmdir, utimes, writeFile } from 'node:fs/promises';
 import { request as requestHttp } from 'node:http';
 import path from 'node:path';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import {
-  expectError,
-  it,
-  listPhotoFiles,
-} from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../../tests/support/images';
+import { listPhotoFiles } from '../../../tests/support/server-data';
 import { findPhoto } from '../models/photo.model';
 import { createDiskPhotoStore } from '../storage/disk-photo-store';
 

@@ -1,11 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 import { describe, expect, vi } from 'vitest';
-import { it } from '../../../tests/support/api-fixtures';
-import { pullChangePage } from '../../../tests/support/api-requests';
+import { pullChangePage } from '../../../tests/support/api/requests';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { insertAsset } from '../../../tests/support/records';
 import * as changeFeedModel from '../models/change-feed.model';
 
@@ -42,7 +42,7 @@ describe('the change feed with concurrent writers', () => {
     const receivedIds = new Set<string>();
 
     async function writeAssets(commitDelayMs: number) {
-      for (let count = 0; count < WRITES_PER_WRITER; count += 1) {
+      for (let iteration = 0; iteration < WRITES_PER_WRITER; iteration++) {
         const transaction = await database.startTransaction().execute();
         const asset = await insertAsset(transaction, {
           createdBy: assessor.user.id,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { expectError, it } from '../../../tests/support/api-fixtures';
-import { pullChangePage } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { pullChangePage } from '../../../tests/support/api/requests';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../../tests/support/images';
 import {
   insertAssets,

@@ -1,14 +1,14 @@
 import { taskUpdateSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   fetchHistory,
   fetchTask,
-  it,
   postAssignee,
   postTaskPhoto,
   postTaskUpdate,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 
 describe('POST /task-updates', () => {
   it.for(['inProgress', 'verified', 'cancelled'] as const)(

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Task } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import type { SignedInClient } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import {
+  pullNotifications,
+  type SignedInClient,
+} from '../../../tests/support/api/requests';
 import {
   changeStatus,
   fetchTasks,
-  it as baseIt,
-  pullNotifications,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { insertTask } from '../../../tests/support/records';
 
 function createAllocationBody({ user }: SignedInClient, tasks: Task[]) {

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   fetchHistory,
-  it,
   postAssignee,
   postTransition,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { updateUser } from '../../../tests/support/records';
 
 describe('POST /tasks/:id/assignee', () => {

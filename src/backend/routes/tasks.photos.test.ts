@@ -1,21 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { photoSchema, type Task } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import {
-  expectError,
-  listPhotoFiles,
-} from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   postPhoto,
+  SMALL_JPEG,
   type SignedInClient,
-} from '../../../tests/support/api-requests';
+} from '../../../tests/support/api/requests';
 import {
   changeStatus,
-  it as baseIt,
   postTaskPhoto,
   postTransition,
-  SMALL_JPEG,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
+import { listPhotoFiles } from '../../../tests/support/server-data';
 
 const it = baseIt.extend('startedTask', ({ insertFirmTask }) =>
   insertFirmTask('inProgress'),

@@ -1,14 +1,14 @@
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   changeStatus,
   fetchHistory,
-  it as baseIt,
   postAssignee,
   postTaskPhoto,
   postTaskUpdate,
   postTransition,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 
 const PRIVATE_TEXT = 'Only for firm A and government staff';
 

@@ -1,26 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { taskSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import {
-  it as baseIt,
-  postTaskPhoto,
-  SMALL_JPEG,
-} from '../../../tests/support/api-task-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { SMALL_JPEG } from '../../../tests/support/api/requests';
+import { postTaskPhoto } from '../../../tests/support/api/task-requests';
+import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
 import { insertAsset } from '../../../tests/support/records';
 
 const it = baseIt.extend('postTask', ({ coordinator, asset }) => {
   return (fields = {}, client = coordinator) =>
-    client
-      .post('/tasks')
-      .send({
-        id: randomUUID(),
-        assetId: asset.id,
-        title: 'Replace roof sheets',
-        priority: 'high',
-        dueDate: '2025-03-14',
-        ...fields,
-      });
+    client.post('/tasks').send({
+      id: randomUUID(),
+      assetId: asset.id,
+      title: 'Replace roof sheets',
+      priority: 'high',
+      dueDate: '2025-03-14',
+      ...fields,
+    });
 });
 
 describe('POST /tasks', () => {

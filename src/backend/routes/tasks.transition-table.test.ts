@@ -8,10 +8,10 @@ import { describe, expect } from 'vitest';
 import {
   fetchHistory,
   fetchTask,
-  it,
   postTaskPhoto,
   postTransition,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 
 const MANAGERS: Role[] = ['admin', 'coordinator'];
 const LEAD: Role[] = ['contractorLead'];

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
 import {
   changeStatus,
   fetchHistory,
   fetchTask,
-  it,
   postTaskUpdate,
   postTransition,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 
 const REASON = { text: 'No crew available' };
 

@@ -1,19 +1,20 @@
 import { canReadTask } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import { pullChangePage } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import {
+  pullChangePage,
+  SMALL_JPEG,
+} from '../../../tests/support/api/requests';
 import {
   changeStatus,
   fetchHistory,
   fetchTasks,
-  it,
   postTaskPhoto,
   postTaskUpdate,
-  SMALL_JPEG,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { insertAsset, insertTask } from '../../../tests/support/records';
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../../tests/support/time';
 
 describe('task visibility', () => {
   it('agrees with canReadTask in the list and in the feed', async ({
@@ -148,7 +149,7 @@ describe("a contractor user's snapshot", () => {
       { tradeStaff, insertFirmTask },
     ) => {
       const statusChangedAt = new Date(
-        Date.now() - dayCount * MS_PER_DAY,
+        Date.now() - dayCount * DAY_MS,
       ).toISOString();
       const task = await insertFirmTask(status, { statusChangedAt });
       await postTaskUpdate(tradeStaff, task);

@@ -1,15 +1,15 @@
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import type { SignedInClient } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import type { SignedInClient } from '../../../tests/support/api/requests';
 import {
   fetchHistory,
   fetchTask,
-  it,
-} from '../../../tests/support/api-task-fixtures';
+} from '../../../tests/support/api/task-requests';
 import {
   openTransaction,
   runUntilBlocked,
 } from '../../../tests/support/database-locks';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import { insertUser, updateUser } from '../../../tests/support/records';
 
 function patchUser(

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type supertest from 'supertest';
 import { describe, expect } from 'vitest';
-import { expectError } from '../../../tests/support/api-fixtures';
-import { it } from '../../../tests/support/api-task-fixtures';
+import { expectError } from '../../../tests/support/api/assertions';
+import { it } from '../../../tests/support/fixtures/task-fixtures';
 import {
   insertContractor,
   insertUser,

@@ -1,8 +1,10 @@
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { expectError, it as baseIt } from '../../../tests/support/api-fixtures';
-import { postLogin } from '../../../tests/support/api-requests';
+import { expectError } from '../../../tests/support/api/assertions';
+import { postLogin } from '../../../tests/support/api/requests';
+import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
 import { insertUser } from '../../../tests/support/records';
 import { createTestServer } from '../../../tests/support/test-server';
+import { MINUTE_MS } from '../../../tests/support/time';
 import {
   MAX_FAILURES_PER_ACCOUNT,
   MAX_FAILURES_PER_ADDRESS,
@@ -13,7 +15,7 @@ const LOOPBACK_KEY = computeDigest('127.0.0.1');
 
 const it = baseIt.extend('lockedEmail', async ({ server, database }) => {
   const { email } = await insertUser(database);
-  for (let count = 0; count < MAX_FAILURES_PER_ACCOUNT; count += 1) {
+  for (let iteration = 0; iteration < MAX_FAILURES_PER_ACCOUNT; iteration++) {
     await postLogin(server, email, 'wrong').expect(401);
   }
   return email;
@@ -49,7 +51,7 @@ describe('the limit per account and address', () => {
   });
 
   it('ends after 15 minutes', async ({ server, lockedEmail }) => {
-    vi.setSystemTime(Date.now() + 15 * 60 * 1000);
+    vi.setSystemTime(Date.now() + 15 * MINUTE_MS);
     onTestFinished(() => {
       vi.useRealTimers();
     });
@@ -58,7 +60,11 @@ describe('the limit per account and address', () => {
   });
 
   it('does not count successful logins', async ({ server, admin }) => {
-    for (let count = 0; count <= MAX_FAILURES_PER_ACCOUNT; count += 1) {
+    for (
+      let iteration = 0;
+      iteration <= MAX_FAILURES_PER_ACCOUNT;
+      iteration++
+    ) {
       await postLogin(server, admin.user.email).expect(200);
     }
   });

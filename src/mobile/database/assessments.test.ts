@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTerritoryDate, type Assessment } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { it as offlineIt } from '../../../tests/support/phone/offline-fixtures';
+import { it as offlineIt } from '../../../tests/support/fixtures/offline-fixtures';
 import {
   createAssessmentRecord,
   TEST_TERRITORY,

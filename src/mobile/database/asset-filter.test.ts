@@ -5,7 +5,7 @@ import {
 } from '@standfast/domain';
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
-import { it as offlineIt } from '../../../tests/support/phone/offline-fixtures';
+import { it as offlineIt } from '../../../tests/support/fixtures/offline-fixtures';
 import {
   createAssessmentRecord,
   createEventRecord,

@@ -1,6 +1,6 @@
 import { getDistanceMetres } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { it } from '../../../tests/support/phone/offline-fixtures';
+import { it } from '../../../tests/support/fixtures/offline-fixtures';
 import { countAssetsByRating, listAssets } from './assets';
 
 const FIRST_PAGE = { origin: null, offset: 0, limit: 40 };

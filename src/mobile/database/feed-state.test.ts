@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { it } from '../../../tests/support/phone/offline-fixtures';
+import { it } from '../../../tests/support/fixtures/offline-fixtures';
 import {
   createAssetRecord,
   createChangePage,

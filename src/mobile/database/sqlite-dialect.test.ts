@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect } from 'vitest';
-import { it } from '../../../tests/support/phone/offline-fixtures';
+import { it } from '../../../tests/support/fixtures/offline-fixtures';
 import { createAssetRecord } from '../../../tests/support/phone/replica-records';
 import { listAssetPins } from './assets';
 import { upsertRecords } from './replica';

@@ -1,6 +1,6 @@
 import { isTaskOverdue, TASK_STATUSES } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { it as syncIt } from '../../../tests/support/phone/sync-fixtures';
+import { it as syncIt } from '../../../tests/support/fixtures/sync-fixtures';
 import { performTaskAction } from '../../../tests/support/phone/task-steps';
 import {
   insertAsset,
@@ -12,18 +12,18 @@ import { getWorkloads, listTasks } from './tasks';
 
 const TODAY = '2027-03-10';
 
-const it = syncIt
-  .extend('coordinatorPhone', ({ openPhone, coordinator }) =>
-    openPhone(coordinator.user),
-  )
-  .extend('listPhoneTasks', ({ coordinatorPhone }) => async (filter = {}) => {
-    await coordinatorPhone.syncFully();
-    return listTasks(
-      coordinatorPhone.session.database,
-      { filter, today: TODAY },
-      { offset: 0, limit: 50 },
-    );
-  });
+const it = syncIt.extend(
+  'listPhoneTasks',
+  ({ coordinatorPhone }) =>
+    async (filter = {}) => {
+      await coordinatorPhone.syncFully();
+      return listTasks(
+        coordinatorPhone.session.database,
+        { filter, today: TODAY },
+        { offset: 0, limit: 50 },
+      );
+    },
+);
 
 describe('listTasks', () => {
   it('sorts by group, due date and priority', async ({

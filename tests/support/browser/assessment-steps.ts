@@ -5,7 +5,7 @@ import {
   type User,
 } from '@standfast/domain';
 import { createAssessment } from '../../../src/backend/services/assessment.service';
-import { createAssessmentBody } from '../api-requests';
+import { createAssessmentBody } from '../api/requests';
 import type { PreviewServer } from './preview-server';
 import { addPhoto, getButton, pressButton } from './steps';
 

@@ -7,8 +7,8 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { App } from '../../../src/mobile/App';
-import { createFakeDevice, type FakeDevice } from './fake-device';
-import { FakeMapView } from './FakeMapView';
+import { createFakeDevice, type FakeDevice } from '../device/fake-device';
+import { FakeMapView } from '../device/FakeMapView';
 import { createUserRecord } from './replica-records';
 import { prepareSignedInDevice } from './signed-in-device';
 

@@ -10,7 +10,7 @@ import {
   type Territory,
   type User,
 } from '@standfast/domain';
-import { TEST_GPS_FIX } from './fake-geolocation';
+import { TEST_GPS_FIX } from '../device/fake-geolocation';
 
 const TIMESTAMP = '2025-03-02T00:00:00.000Z';
 

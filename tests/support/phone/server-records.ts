@@ -1,5 +1,6 @@
 import type { Rating } from '@standfast/domain';
 import type { Database } from '../../../src/backend/database/database';
+import { getAsset } from '../records';
 
 export function listServerAssessments(database: Database) {
   return database
@@ -21,10 +22,6 @@ export async function getServerRating(
   database: Database,
   assetId: string,
 ): Promise<Rating | null> {
-  const { latestRating } = await database
-    .selectFrom('assets')
-    .select('latestRating')
-    .where('id', '=', assetId)
-    .executeTakeFirstOrThrow();
+  const { latestRating } = await getAsset(database, assetId);
   return latestRating;
 }

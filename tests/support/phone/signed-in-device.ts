@@ -2,7 +2,7 @@ import type { Changes, User } from '@standfast/domain';
 import { storeChangePage } from '../../../src/mobile/database/feed-state';
 import { openUserDatabase } from '../../../src/mobile/database/open-database';
 import { storeSignIn } from '../../../src/mobile/services/auth/stored-sign-in';
-import type { FakeDevice } from './fake-device';
+import type { FakeDevice } from '../device/fake-device';
 import { createChangePage } from './replica-records';
 
 /** Leaves `device` as it is after `user` has signed in and downloaded `changes`. */

@@ -25,10 +25,10 @@ import {
   listQueueEntries,
   type QueueEntry,
 } from '../../../src/mobile/services/sync/queue-entries';
+import { createFakeDevice, type FakeDevice } from '../device/fake-device';
+import { TEST_GPS_FIX } from '../device/fake-geolocation';
 import { TEST_PASSWORD } from '../records';
 import type { TestServer } from '../test-server';
-import { createFakeDevice, type FakeDevice } from './fake-device';
-import { TEST_GPS_FIX } from './fake-geolocation';
 
 type DraftTarget = Pick<AssessmentDraft, 'assetId' | 'eventId'>;
 

@@ -11,8 +11,8 @@ import {
   listBlockedConnections,
   runUntilBlocked,
 } from '../../support/database-locks';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/phone/durations';
 import type { TestPhone } from '../../support/phone/test-phone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/time';
 import {
   getUser,
   hasReplica,
@@ -39,11 +39,11 @@ export function toggleConnection(
   device.connectivity.setConnected(!device.connectivity.isConnected);
 }
 
-export function disconnectAll({ phones }: Simulation): void {
+export function disconnectPhones({ phones }: Simulation): void {
   phones.forEach(phone => phone.disconnect());
 }
 
-export async function reconnectAll({ phones }: Simulation): Promise<void> {
+export async function reconnectPhones({ phones }: Simulation): Promise<void> {
   await Promise.all(phones.map(phone => phone.reconnect()));
 }
 

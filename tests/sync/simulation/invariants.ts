@@ -11,8 +11,8 @@ import { getChangePage } from '../../../src/backend/services/change-feed.service
 import { listQueueItems } from '../../../src/mobile/database/queue';
 import { listRecords } from '../../../src/mobile/database/replica';
 import type { QueueEntry } from '../../../src/mobile/services/sync/queue-entries';
-import { listPhotoFiles } from '../../support/api-fixtures';
 import type { TestPhone } from '../../support/phone/test-phone';
+import { listPhotoFiles } from '../../support/server-data';
 import { getUser, type SavedWrite, type Simulation } from './simulation';
 import { getPhotoContent } from './work-steps';
 

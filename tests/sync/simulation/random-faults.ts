@@ -8,7 +8,7 @@ import {
   respondWithError,
   truncateRequest,
   type NetworkFault,
-} from '../../support/phone/network-faults';
+} from '../../support/device/network-faults';
 import type { Simulation } from './simulation';
 
 const forwardUnchanged: NetworkFault = (_config, forwardRequest) =>

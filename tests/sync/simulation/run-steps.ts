@@ -1,8 +1,8 @@
 import type { TestPhone } from '../../support/phone/test-phone';
 import {
   advanceTime,
-  disconnectAll,
-  reconnectAll,
+  disconnectPhones,
+  reconnectPhones,
   reorderCommits,
   requestSync,
   restartApp,
@@ -31,8 +31,8 @@ const STEP_DURATION_MS = 2000;
 const WEIGHTED_STEPS: { weight: number; value: Step }[] = [
   { weight: 42, value: saveWork },
   { weight: 8, value: toggleConnection },
-  { weight: 8, value: disconnectAll },
-  { weight: 3, value: reconnectAll },
+  { weight: 8, value: disconnectPhones },
+  { weight: 3, value: reconnectPhones },
   { weight: 5, value: requestSync },
   { weight: 6, value: restartApp },
   { weight: 6, value: setPhoneClock },
@@ -71,6 +71,6 @@ export async function runSteps(
   await Promise.all([
     releaseHolds(simulation),
     sendLateDuplicates(simulation),
-    reconnectAll(simulation),
+    reconnectPhones(simulation),
   ]);
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { SimpleFaker } from '@faker-js/faker';
 import type { Role, TaskStatus, User } from '@standfast/domain';
 import type { Database } from '../../../src/backend/database/database';
-import type { Hold } from '../../support/phone/network-faults';
+import type { Hold } from '../../support/device/network-faults';
 import type { TestPhone } from '../../support/phone/test-phone';
 import {
   insertAsset,

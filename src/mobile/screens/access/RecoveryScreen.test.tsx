@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import type { FakeDevice } from '../../../../tests/support/device/fake-device';
 import {
   openAsset,
   pressElement,
   renderApp,
 } from '../../../../tests/support/phone/app-steps';
-import type { FakeDevice } from '../../../../tests/support/phone/fake-device';
 import {
   createAssetRecord,
   createEventRecord,

@@ -1,13 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import {
-  pressElement,
-  renderApp,
-} from '../../../../tests/support/phone/app-steps';
-import {
   dropRequest,
   respondAsCaptivePortal,
   respondWithError,
-} from '../../../../tests/support/phone/network-faults';
+} from '../../../../tests/support/device/network-faults';
+import {
+  pressElement,
+  renderApp,
+} from '../../../../tests/support/phone/app-steps';
 
 const EMAIL = 'priya.nair@standfast.test';
 

@@ -1,12 +1,12 @@
 import type { Asset } from '@standfast/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { FakeDevice } from '../../../../tests/support/device/fake-device';
+import { TEST_GPS_FIX } from '../../../../tests/support/device/fake-geolocation';
 import {
   openAsset,
   pressElement,
   renderApp,
 } from '../../../../tests/support/phone/app-steps';
-import type { FakeDevice } from '../../../../tests/support/phone/fake-device';
-import { TEST_GPS_FIX } from '../../../../tests/support/phone/fake-geolocation';
 import {
   createAssetRecord,
   createEventRecord,

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { TEST_GPS_FIX } from '../../../../tests/support/phone/fake-geolocation';
-import { it } from '../../../../tests/support/phone/offline-fixtures';
+import { TEST_GPS_FIX } from '../../../../tests/support/device/fake-geolocation';
+import { it } from '../../../../tests/support/fixtures/offline-fixtures';
 import {
   injectSqlFault,
   SQL_FAULT_MESSAGE,

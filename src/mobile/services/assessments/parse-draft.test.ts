@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { TEST_GPS_FIX } from '../../../../tests/support/phone/fake-geolocation';
+import { TEST_GPS_FIX } from '../../../../tests/support/device/fake-geolocation';
 import {
   createAssetRecord,
   createEventRecord,

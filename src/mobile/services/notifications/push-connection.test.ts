@@ -1,7 +1,7 @@
 import { PUSH_UNAUTHENTICATED_CLOSE_CODE } from '@standfast/domain';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { FakeConnectivity } from '../../../../tests/support/phone/fake-connectivity';
-import { FakeWebSocket } from '../../../../tests/support/phone/fake-web-socket';
+import { FakeConnectivity } from '../../../../tests/support/device/fake-connectivity';
+import { FakeWebSocket } from '../../../../tests/support/device/fake-web-socket';
 import { createPushConnection } from './push-connection';
 
 const ABNORMAL_CLOSE_CODE = 1006;
@@ -49,7 +49,6 @@ beforeEach(() => {
 
 afterEach(() => {
   vi.useRealTimers();
-  vi.restoreAllMocks();
 });
 
 it('sends the access token when the socket opens', async () => {

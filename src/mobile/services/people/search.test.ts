@@ -1,9 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Contractor, User } from '@standfast/domain';
+import type { Contractor } from '@standfast/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createFakeSqlDriver } from '../../../../tests/support/phone/fake-sql-driver';
+import { createFakeSqlDriver } from '../../../../tests/support/device/fake-sql-driver';
+import { createUserRecord } from '../../../../tests/support/phone/replica-records';
 import { openUserDatabase } from '../../database/open-database';
 import { upsertRecords } from '../../database/replica';
 import type { LocalDatabase } from '../../database/tables';
@@ -26,32 +27,26 @@ const GLAZIER: Contractor = {
   active: false,
 };
 
-function createUser(id: string, overrides: Partial<User>): User {
-  return {
-    id,
-    changeSequence: 1,
-    displayName: 'Alex Nguyen',
-    email: null,
-    phone: '',
-    role: 'assessor',
-    contractorId: null,
-    active: true,
-    hasJoined: true,
-    createdAt: '2025-03-01T00:00:00.000Z',
-    ...overrides,
-  };
-}
-
 const USERS = [
-  createUser('lead', {
+  createUserRecord({
+    id: 'lead',
     displayName: 'Kim O’Brien',
     email: 'kob@example.org',
     phone: '0491 570 006',
     role: 'contractorLead',
     contractorId: ROOFER.id,
   }),
-  createUser('invited', { displayName: 'ada Wong', hasJoined: false }),
-  createUser('disabled', { hasJoined: false, active: false }),
+  createUserRecord({
+    id: 'invited',
+    displayName: 'ada Wong',
+    hasJoined: false,
+  }),
+  createUserRecord({
+    id: 'disabled',
+    displayName: 'Alex Nguyen',
+    hasJoined: false,
+    active: false,
+  }),
 ];
 
 const PAGE_RANGE = { offset: 0, limit: 10 };

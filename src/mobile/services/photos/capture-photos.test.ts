@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@standfast/domain';
 import { describe, expect, vi } from 'vitest';
-import { it } from '../../../../tests/support/phone/offline-fixtures';
+import { it } from '../../../../tests/support/fixtures/offline-fixtures';
 
 describe('capturePhotos', () => {
   it('compresses to a long edge of 1600 px at 80% quality', async ({

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, vi } from 'vitest';
-import { it } from '../../../../tests/support/phone/offline-fixtures';
+import { it } from '../../../../tests/support/fixtures/offline-fixtures';
 
 beforeEach(() => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });

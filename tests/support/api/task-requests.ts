@@ -1,52 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  Task,
-  TaskHistory,
-  TaskStatus,
-  UserNotification,
-} from '@standfast/domain';
+import type { Task, TaskHistory, TaskStatus } from '@standfast/domain';
 import type supertest from 'supertest';
-import type { NewTask } from '../../src/backend/models/task.model';
-import { it as baseIt } from './api-fixtures';
-import {
-  createSignedInClient,
-  postPhoto,
-  pullChangePage,
-  type SignedInClient,
-} from './api-requests';
-import { createJpeg } from './images';
-import { insertTask } from './records';
+import { postPhoto, SMALL_JPEG, type SignedInClient } from './requests';
 
 type Fields = Record<string, unknown>;
-
-export const SMALL_JPEG = await createJpeg({ width: 16, height: 12 });
-
-/** Adds the staff and tasks of `contractorLead`'s firm, and the lead of another firm. */
-export const it = baseIt
-  .extend('tradeStaff', ({ server, contractorLead }) =>
-    createSignedInClient(server, {
-      role: 'tradeStaff',
-      contractorId: contractorLead.user.contractorId,
-    }),
-  )
-  .extend('otherLead', ({ server }) =>
-    createSignedInClient(server, { role: 'contractorLead' }),
-  )
-  .extend('draft', ({ database, asset }): Promise<Task> =>
-    insertTask(database, { assetId: asset.id }),
-  )
-  /** Inserts a task on `asset`. Where the status allows a firm, `tradeStaff` is its assignee. */
-  .extend('insertFirmTask', ({ database, asset, tradeStaff }) => {
-    const { id: assigneeId, contractorId } = tradeStaff.user;
-    return (status: TaskStatus, overrides: Partial<NewTask> = {}) =>
-      insertTask(database, {
-        assetId: asset.id,
-        status,
-        ...(status !== 'draft' &&
-          status !== 'declined' && { contractorId, assigneeId }),
-        ...overrides,
-      });
-  });
 
 function createWriteBody(fields: Fields): Fields {
   return { id: randomUUID(), createdAt: new Date().toISOString(), ...fields };
@@ -128,11 +85,4 @@ export async function fetchHistory(
 ): Promise<TaskHistory> {
   const response = await client.get(`/tasks/${id}/history`).expect(200);
   return response.body;
-}
-
-export async function pullNotifications(
-  client: SignedInClient,
-): Promise<UserNotification[]> {
-  const { changes } = await pullChangePage(client);
-  return changes.notifications;
 }

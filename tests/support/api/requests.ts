@@ -4,11 +4,15 @@ import {
   credentialsSchema,
   type ChangePage,
   type Credentials,
+  type UserNotification,
 } from '@standfast/domain';
 import supertest from 'supertest';
-import type { NewUser } from '../../src/backend/models/user.model';
-import { insertUser, TEST_PASSWORD } from './records';
-import type { TestServer } from './test-server';
+import type { NewUser } from '../../../src/backend/models/user.model';
+import { createJpeg } from '../images';
+import { insertUser, TEST_PASSWORD } from '../records';
+import type { TestServer } from '../test-server';
+
+export const SMALL_JPEG = await createJpeg({ width: 16, height: 12 });
 
 /** A supertest agent that sends the access token of `user`. */
 export type SignedInClient = supertest.Agent & Credentials;
@@ -75,4 +79,11 @@ export async function pullChangePage(
     .query({ since })
     .expect(200);
   return changePageSchema.parse(response.body);
+}
+
+export async function pullNotifications(
+  client: SignedInClient,
+): Promise<UserNotification[]> {
+  const { changes } = await pullChangePage(client);
+  return changes.notifications;
 }

@@ -71,7 +71,7 @@ export const truncateRequest: NetworkFault = (config, forwardRequest) =>
     ? dropRequest(config)
     : forwardRequest({ adapter: sendTruncatedRequest });
 
-function respondWith(
+function createResponseFault(
   status: number,
   contentType: string,
   data: unknown,
@@ -81,13 +81,17 @@ function respondWith(
 }
 
 export function respondAsCaptivePortal(status: number): NetworkFault {
-  return respondWith(status, 'text/html', '<h1>Sign in to use this Wi-Fi</h1>');
+  return createResponseFault(
+    status,
+    'text/html',
+    '<h1>Sign in to use this Wi-Fi</h1>',
+  );
 }
 
 /** Responds in the API's error format, without reaching the server. */
 export function respondWithError(status: number, code: string): NetworkFault {
   const body: ErrorResponse = { error: { code, message: 'injected fault' } };
-  return respondWith(status, 'application/json', body);
+  return createResponseFault(status, 'application/json', body);
 }
 
 export interface Hold {

@@ -17,7 +17,7 @@ export function createFakeSqlDriver(directory: string): FakeSqlDriver {
   return {
     async openDatabase(fileName) {
       const database = new SqliteDatabase(join(directory, fileName));
-      // No test cuts the power, so fsync and a journal file would only cost time.
+      // No test simulates a power failure, so fsync and a journal file would only cost time.
       database.pragma('synchronous = off');
       database.pragma('journal_mode = memory');
       databases.push(database);

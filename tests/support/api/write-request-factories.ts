@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createInvite } from '../../src/backend/services/invite.service';
-import { createAssessmentBody, postPhoto } from './api-requests';
-import { SMALL_JPEG } from './api-task-fixtures';
+import { createInvite } from '../../../src/backend/services/invite.service';
 import {
   insertAsset,
   insertContractor,
@@ -9,7 +7,8 @@ import {
   insertTask,
   insertUser,
   TEST_PASSWORD,
-} from './records';
+} from '../records';
+import { createAssessmentBody, postPhoto, SMALL_JPEG } from './requests';
 import type { RequestFactory } from './write-requests';
 
 const POSITION = { lat: -12.383, lng: 130.852 };

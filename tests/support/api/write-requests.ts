@@ -1,7 +1,7 @@
 import type { Role } from '@standfast/domain';
 import type supertest from 'supertest';
-import type { Database } from '../../src/backend/database/database';
-import type { SignedInClient } from './api-requests';
+import type { Database } from '../../../src/backend/database/database';
+import type { SignedInClient } from './requests';
 
 export type JsonBody = Record<string, unknown>;
 

@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 import { sql } from 'kysely';
-import { afterEach, describe, expect, vi } from 'vitest';
-import { listPhotoFiles } from '../support/api-fixtures';
+import { describe, expect, vi } from 'vitest';
+import { it } from '../support/fixtures/sync-fixtures';
 import { createJpeg } from '../support/images';
 import {
   listServerAssessments,
   listServerPhotos,
 } from '../support/phone/server-records';
-import { it } from '../support/phone/sync-fixtures';
+import { listPhotoFiles } from '../support/server-data';
 
 const DISK_FULL_ERROR = Object.assign(new Error('no space left on device'), {
   code: 'ENOSPC',
@@ -24,10 +24,6 @@ function failFileWrites(): void {
   vi.spyOn(fs, 'writev').mockImplementation(failWrite);
   vi.spyOn(fs.promises, 'writeFile').mockRejectedValue(DISK_FULL_ERROR);
 }
-
-afterEach(() => {
-  vi.restoreAllMocks();
-});
 
 describe('when the photo volume is full', () => {
   it('an assessment is stored, and its photo follows once there is space', async ({
