@@ -82,8 +82,8 @@ export async function listAssessorProgress(
 ): Promise<AssessorProgress[]> {
   const { rows } = await sql<AssessorProgress>`
     select assessor_id as assessorId, count(*) as assignedCount, sum(not is_done) as remainingCount
-    from (${buildAssignmentSelect(eventId)}) join assets on assets.id = asset_id
-    where not assets.archived
+    from (${buildAssignmentSelect(eventId)})
+    where asset_id not in (select id from assets where archived = 1)
     group by assessor_id
     order by remainingCount desc, assessor_id
   `.execute(database);

@@ -45,27 +45,45 @@ export interface AssessmentQuery {
   utcOffsetMinutes?: number;
 }
 
-/** Selects `columns` from the matching assessments of the replica and the queue. */
-function buildAssessmentSelect(
+/** Selects `columns` from the replica's matching assessments. */
+function buildReplicaSelect(
+  { filter, utcOffsetMinutes = 0 }: AssessmentQuery,
+  columns: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  // SQLite's planner never counts an index of generated columns as covering.
+  const indexName = filter.assetId ? 'assessments_asset' : 'assessments_list';
+  return sql`
+    select ${columns} from (
+      select *, 'replicated' as sync_status, null as queue_sequence
+      from assessments indexed by ${sql.id(indexName)}
+    ) as assessment
+    where ${buildAssessmentCondition(filter, utcOffsetMinutes)}`;
+}
+
+/** Selects `columns` from the matching assessments that are only in the queue. */
+function buildQueueSelect(
   { filter, userId, utcOffsetMinutes = 0 }: AssessmentQuery,
   columns: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
   return sql`
-    with assessment as (
+    select ${columns} from (
       select
-        id, asset_id, event_id, type, assessor_id, rating, captured_at, voided_at, record,
-        'replicated' as sync_status, null as queue_sequence
-      from assessments
-      union all
-      select
-        id, asset_id, payload ->> '$.eventId', payload ->> '$.type', ${userId},
-        payload ->> '$.rating', payload ->> '$.capturedAt', null, payload, status, sequence
+        id, asset_id, ${userId} as assessor_id, null as voided_at,
+        payload ->> '$.eventId' as event_id, payload ->> '$.type' as type,
+        payload ->> '$.rating' as rating, payload ->> '$.capturedAt' as captured_at,
+        payload as record, status as sync_status, sequence as queue_sequence
       from queue_items
       where kind = 'assessment' and status in (${sql.join(OVERLAID_STATUSES)})
         and not exists (select 1 from assessments where assessments.id = queue_items.id)
-    )
-    select ${columns} from assessment
+    ) as assessment
     where ${buildAssessmentCondition(filter, utcOffsetMinutes)}`;
+}
+
+function buildAssessmentSelect(
+  query: AssessmentQuery,
+  columns: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`${buildReplicaSelect(query, columns)} union all ${buildQueueSelect(query, columns)}`;
 }
 
 /** Newest first, with those still in the queue before the rest. */
@@ -74,15 +92,20 @@ export async function listAssessments(
   query: AssessmentQuery,
   { offset, limit }: PageRange,
 ): Promise<ListedAssessment[]> {
-  const columns = sql`
-    id, record, assessor_id as assessorId, sync_status as syncStatus,
-    coalesce((select name from assets where assets.id = asset_id), '') as assetName`;
+  const columns = sql`id, asset_id, assessor_id, captured_at, record, sync_status, queue_sequence`;
   const { rows } = await sql<
     Pick<ListedAssessment, 'id' | 'assessorId' | 'syncStatus' | 'assetName'> & {
       record: string;
     }
   >`
-    ${buildAssessmentSelect(query, columns)}
+    with newest as (
+      ${buildReplicaSelect(query, columns)}
+      order by captured_at desc, id limit ${offset + limit}
+    )
+    select
+      id, record, assessor_id as assessorId, sync_status as syncStatus,
+      coalesce((select name from assets where assets.id = asset_id), '') as assetName
+    from (select * from newest union all ${buildQueueSelect(query, columns)})
     order by queue_sequence desc, captured_at desc, id
     limit ${limit} offset ${offset}
   `.execute(database);
@@ -118,11 +141,10 @@ export async function countAssessments(
   database: LocalDatabase,
   query: AssessmentQuery,
 ): Promise<AssessmentCounts> {
-  const columns = sql`count(*) - count(voided_at) as assessmentCount, count(voided_at) as voidedCount`;
-  const { rows } =
-    await sql<AssessmentCounts>`${buildAssessmentSelect(query, columns)}`.execute(
-      database,
-    );
+  const { rows } = await sql<AssessmentCounts>`
+    select count(*) - count(voided_at) as assessmentCount, count(voided_at) as voidedCount
+    from (${buildAssessmentSelect(query, sql`voided_at`)})
+  `.execute(database);
   return rows[0] ?? { assessmentCount: 0, voidedCount: 0 };
 }
 
@@ -131,7 +153,7 @@ export async function listAssessorIds(
   query: AssessmentQuery,
 ): Promise<string[]> {
   const { rows } = await sql<{ assessor_id: string }>`
-    ${buildAssessmentSelect(query, sql`distinct assessor_id`)}
+    select distinct assessor_id from (${buildAssessmentSelect(query, sql`assessor_id`)})
   `.execute(database);
   return rows.map(row => row.assessor_id);
 }

@@ -104,7 +104,7 @@ export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
   }
   if (filter.isUnassigned) {
     conditions.push(
-      sql`assets.id not in (${buildOpenAssignmentSelect(event?.id)})`,
+      sql`not exists (select 1 from (${buildOpenAssignmentSelect(event?.id)}) where asset_id = assets.id)`,
     );
   }
   if (filter.recoveryStage) {

@@ -15,6 +15,7 @@ import {
 import { findRecord } from './replica';
 import { getSafetyOverlay, type SafetyOverlay } from './safety-overlay';
 import type { LocalDatabase, PageRange } from './tables';
+import { countOpenTasksByAsset } from './tasks';
 
 /** Selects `columns` and `rating` from the matching assets, with the queue overlaid. */
 function buildAssetSelect(
@@ -47,6 +48,7 @@ export async function findAsset(
 export interface RatedAsset extends Asset {
   /** `latestRating` as it shows under the filter's event. */
   rating: DisplayRating;
+  openTaskCount: number;
 }
 
 export interface AssetPageOptions extends PageRange {
@@ -77,10 +79,15 @@ export async function listAssets(
     order by ${sql.join(sortKeys)}
     limit ${limit} offset ${offset}
   `.execute(database);
+  const taskCounts = await countOpenTasksByAsset(
+    database,
+    rows.map(row => row.id),
+  );
   return rows.map(({ id, record, rating }) => ({
     ...(JSON.parse(record) as Asset),
     ...overlay[id],
     rating,
+    openTaskCount: taskCounts.get(id) ?? 0,
   }));
 }
 

@@ -9,6 +9,9 @@ import { ANALYSIS_STATEMENTS } from './migrations/006-analysis';
 import { createSqliteDialect } from './sqlite-dialect';
 import type { LocalDatabase, Tables } from './tables';
 
+/** An upper limit. It holds the list indexes of 20,000 assets; SQLite's default is 2 MB. */
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+
 /** Append only. SQLite's `user_version` is the number of migrations applied. */
 const MIGRATIONS = [
   REPLICA_AND_QUEUE_STATEMENTS,
@@ -52,6 +55,9 @@ export async function openUserDatabase(
     dialect: createSqliteDialect(connection),
   });
   try {
+    await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIBIBYTES)}`.execute(
+      database,
+    );
     await migrateDatabase(database);
   } catch (error) {
     await database.destroy();

@@ -8,12 +8,12 @@ import { buildValueIndex } from './tasks';
 const PENDING_REVIEWS = sql`
   select * from (
     select id, asset_id, rating, captured_at, record,
-      json_array_length(record, '$.recommendedActions') - (
+      recommendation_count - (
         select count(source_action_index) from tasks
-        where tasks.asset_id = assessments.asset_id and source_assessment_id = assessments.id
+        where source_assessment_id = assessments.id
       ) as action_count
     from assessments
-    where type = 'detailed' and voided_at is null and record ->> '$.reviewedAt' is null
+    where type = 'detailed' and voided_at is null and reviewed_at is null and recommendation_count > 0
   )
   where action_count > 0`;
 
@@ -51,8 +51,9 @@ export async function listPendingReviews(
     action_count: number;
     name: string | null;
   }>`
-    select review.id, review.record, action_count, assets.name
-    from (${PENDING_REVIEWS}) as review left join assets on assets.id = asset_id
+    select review.id, review.record, action_count,
+      (select name from assets where assets.id = asset_id) as name
+    from (${PENDING_REVIEWS}) as review
     order by ${buildValueIndex(sql`rating`, RATINGS)} desc, captured_at, review.id
     limit ${limit} offset ${offset}
   `.execute(database);

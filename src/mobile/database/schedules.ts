@@ -79,15 +79,15 @@ export async function listSchedules(
     schedule_group: ScheduleGroup;
   }>`
     with listed as materialized (
-      select schedule.*, assets.archived, assets.record as asset, (
+      select schedule.*, assets.archived, (
         select tasks.record from tasks
         where tasks.asset_id = schedule.asset_id
           and tasks.status in (${sql.join(OPEN_TASK_STATUSES)})
-          and tasks.record ->> '$.scheduleId' = schedule.id
+          and tasks.schedule_id = schedule.id
       ) as task
       ${buildFromClause(filter)}
     )
-    select record, asset, task, case
+    select record, task, (select record from assets where id = listed.asset_id) as asset, case
       when archived then 'archived'
       when not active then 'paused'
       when task is not null then 'hasOpenTask'

@@ -1,16 +1,29 @@
 import { sql, type RawBuilder } from 'kysely';
 
 /**
- * One condition for each word of `searchText`. The `search_text` columns omit the
- * same punctuation, so "a0142" finds A-0142 and "marys" finds Mary’s.
+ * The `search_text` columns omit the same punctuation, so "a0142" finds A-0142
+ * and "marys" finds Mary’s.
  */
-export function buildSearchConditions(
-  column: RawBuilder<unknown>,
-  searchText = '',
-): RawBuilder<unknown>[] {
+export function splitSearchTerms(searchText = ''): string[] {
   return searchText
     .replace(/[-'’]/g, '')
     .split(/\s+/)
-    .filter(term => term !== '')
-    .map(term => sql`instr(${column}, lower(${term})) > 0`);
+    .filter(term => term !== '');
+}
+
+export function buildTermCondition(
+  column: RawBuilder<unknown>,
+  term: string,
+): RawBuilder<unknown> {
+  return sql`instr(${column}, lower(${term})) > 0`;
+}
+
+/** One condition for each word of `searchText`. */
+export function buildSearchConditions(
+  column: RawBuilder<unknown>,
+  searchText?: string,
+): RawBuilder<unknown>[] {
+  return splitSearchTerms(searchText).map(term =>
+    buildTermCondition(column, term),
+  );
 }

@@ -1,12 +1,13 @@
 import {
   addDays,
+  TASK_STATUSES,
   UNFINISHED_TASK_STATUSES,
   type CalendarDate,
   type TaskPriority,
   type TaskStatus,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { buildSearchConditions } from './search-terms';
+import { buildTermCondition, splitSearchTerms } from './search-terms';
 
 const DUE_SOON_DAY_COUNT = 7;
 
@@ -35,17 +36,24 @@ export const TASK_GROUPS = [
 ] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];
 
-// These expressions refer to `task`, joined to `assets`.
+// These expressions refer to `task`.
 
 /** The first case is the SQL form of `isTaskOverdue`. */
 export function buildTaskGroup(today: CalendarDate): RawBuilder<TaskGroup> {
-  const isUnfinished = sql`task.status in (${sql.join(UNFINISHED_TASK_STATUSES)})`;
   return sql`case
-    when ${isUnfinished} and task.due_date < ${today} then 'overdue'
-    when ${isUnfinished} and task.due_date <= ${addDays(today, DUE_SOON_DAY_COUNT)} then 'dueSoon'
-    when ${isUnfinished} then 'later'
+    when task.status in (${sql.join(UNFINISHED_TASK_STATUSES)}) then case
+      when task.due_date < ${today} then 'overdue'
+      when task.due_date <= ${addDays(today, DUE_SOON_DAY_COUNT)} then 'dueSoon'
+      else 'later' end
     when task.status = 'completed' then 'completed'
     else 'closed' end`;
+}
+
+function buildTaskTermCondition(term: string): RawBuilder<boolean> {
+  return sql`(${buildTermCondition(sql`task.search_text`, term)} or task.asset_id in (
+    select id from assets indexed by assets_list
+    where ${buildTermCondition(sql`assets.search_text`, term)}
+  ))`;
 }
 
 export function buildTaskCondition(
@@ -55,12 +63,8 @@ export function buildTaskCondition(
   const { statuses, priorities, eventId, assetId, contractorIds, assigneeId } =
     filter;
   const conditions = [
-    sql`true`,
-    ...buildSearchConditions(
-      sql`task.search_text || ' ' || assets.search_text`,
-      filter.searchText,
-    ),
-    statuses?.length && sql`task.status in (${sql.join(statuses)})`,
+    // Always present, so that SQLite scans `tasks_list` instead of the table.
+    sql`task.status in (${sql.join(statuses?.length ? statuses : TASK_STATUSES)})`,
     priorities?.length && sql`task.priority in (${sql.join(priorities)})`,
     eventId && sql`coalesce(task.event_id = ${eventId}, true)`,
     filter.isEventRequired && sql`task.event_id is not null`,
@@ -70,6 +74,7 @@ export function buildTaskCondition(
     assigneeId && sql`task.assignee_id = ${assigneeId}`,
     filter.isUnassigned && sql`task.assignee_id is null`,
     filter.isOverdue && sql`${buildTaskGroup(today)} = 'overdue'`,
+    ...splitSearchTerms(filter.searchText).map(buildTaskTermCondition),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }

@@ -8,7 +8,12 @@ import {
   insertEvent,
   insertTask,
 } from '../../../tests/support/records';
-import { getWorkloads, listTasks } from './tasks';
+import {
+  countOpenTasksByAsset,
+  countTasks,
+  getWorkloads,
+  listTasks,
+} from './tasks';
 
 const TODAY = '2027-03-10';
 
@@ -127,6 +132,51 @@ describe('listTasks', () => {
     expect(
       await listPhoneTasks({ contractorIds: [contractor.id] }),
     ).toMatchObject([{ status: 'allocated' }]);
+  });
+});
+
+describe('countTasks', () => {
+  it('counts once a task that has a queued change', async ({
+    database,
+    coordinatorPhone,
+  }) => {
+    const task = await insertTask(database);
+    const contractor = await insertContractor(database);
+    await coordinatorPhone.syncFully();
+    coordinatorPhone.disconnect();
+
+    await performTaskAction(
+      coordinatorPhone,
+      task.id,
+      'allocate',
+      contractor.id,
+    );
+
+    expect(
+      await countTasks(coordinatorPhone.session.database, {
+        filter: {},
+        today: TODAY,
+      }),
+    ).toBe(1);
+  });
+});
+
+describe('countOpenTasksByAsset', () => {
+  it('omits a task whose verification is queued', async ({
+    database,
+    coordinatorPhone,
+  }) => {
+    const { id, assetId } = await insertTask(database, { status: 'completed' });
+    await insertTask(database, { assetId, status: 'accepted' });
+    await insertTask(database, { assetId, status: 'completed' });
+    await coordinatorPhone.syncFully();
+    coordinatorPhone.disconnect();
+
+    await performTaskAction(coordinatorPhone, id, 'verify');
+
+    expect(
+      await countOpenTasksByAsset(coordinatorPhone.session.database, [assetId]),
+    ).toEqual(new Map([[assetId, 2]]));
   });
 });
 

@@ -3,7 +3,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RatedAsset } from '../../database/assets';
 import { useHasDraft } from '../../hooks/assessments';
-import { useWorkloads } from '../../hooks/tasks';
 import { formatOffset, joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from '../AppText';
@@ -38,7 +37,6 @@ export function AssetRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasDraft = useHasDraft(asset.id);
-  const workload = useWorkloads('asset_id').data?.[asset.id];
   return (
     <ListRow
       title={asset.name}
@@ -64,9 +62,9 @@ export function AssetRow({
         <Pill tone="violet" icon="pencil" label={t('drafts.saved')} />
       )}
       {children}
-      {workload && (
+      {asset.openTaskCount > 0 && (
         <AppText variant="caption">
-          {t('tasks.openTaskCount', { count: workload.openCount })}
+          {t('tasks.openTaskCount', { count: asset.openTaskCount })}
         </AppText>
       )}
     </ListRow>

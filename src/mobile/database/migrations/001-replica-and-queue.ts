@@ -36,7 +36,11 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
       '-', ''), '''', ''), '’', ''))) stored,
     record text not null
   )`,
-  'create index assets_name on assets (name, id)',
+  // The wide indexes hold every column that a list filters or sorts by, so that
+  // scanning one does not read the JSON records.
+  `create index assets_list on assets (
+    archived, name, id, latest_rating, rated_at, lat, lng, criticality, category, search_text
+  )`,
 
   `create table assessments (
     id text primary key,
@@ -48,10 +52,16 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
     rating text as (record ->> '$.rating') stored,
     captured_at text as (record ->> '$.capturedAt') stored,
     voided_at text as (record ->> '$.voidedAt') stored,
+    reviewed_at text as (record ->> '$.reviewedAt') stored,
+    recommendation_count integer as (json_array_length(record, '$.recommendedActions')) stored,
     record text not null
   )`,
-  'create index assessments_asset on assessments (asset_id)',
-  'create index assessments_event on assessments (event_id, asset_id)',
+  'create index assessments_asset on assessments (asset_id, event_id, voided_at, captured_at)',
+  `create index assessments_list on assessments (
+    captured_at desc, id, event_id, voided_at, rating, type, assessor_id
+  )`,
+  `create index assessments_unreviewed on assessments (recommendation_count, id, rating, captured_at)
+    where type = 'detailed' and voided_at is null and reviewed_at is null`,
 
   `create table photos (
     id text primary key,

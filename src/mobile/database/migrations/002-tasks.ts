@@ -19,7 +19,12 @@ export const TASK_STATEMENTS = [
       '-', ''), '''', ''), '’', ''))) stored,
     record text not null
   )`,
-  'create index tasks_asset on tasks (asset_id)',
+  'create index tasks_asset on tasks (asset_id, status_changed_at, status, event_id, schedule_id)',
+  'create index tasks_source on tasks (source_assessment_id, source_action_index)',
+  `create index tasks_list on tasks (
+    status, due_date, id, event_id, priority, code, status_changed_at,
+    asset_id, contractor_id, assignee_id, search_text
+  )`,
 
   `create table task_updates (
     id text primary key,
