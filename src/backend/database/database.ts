@@ -1,7 +1,8 @@
 import type { Timestamp } from '@standfast/domain';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { ColumnNamePlugin } from './column-name-plugin';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
@@ -61,6 +62,6 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ColumnNamePlugin()],
   });
 }

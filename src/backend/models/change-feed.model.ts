@@ -77,6 +77,23 @@ export async function countChanges(
   return changeCount;
 }
 
+async function listChangedCollections(
+  snapshot: Transaction,
+  afterSequence: number,
+  endSequence: number,
+): Promise<CollectionName[]> {
+  const selects = COLLECTION_NAMES.map(
+    name => sql`
+      select ${sql.lit(name)} as name from ${sql.table(name)}
+      where change_sequence > ${afterSequence} having min(change_sequence) <= ${endSequence}`,
+  );
+  const union = sql.join(selects, sql` union all `);
+  const { rows } = await sql<{ name: CollectionName }>`${union}`.execute(
+    snapshot,
+  );
+  return rows.map(row => row.name);
+}
+
 /** Lists a government user's rows with `afterSequence < changeSequence <= endSequence`. */
 export async function listChanges(
   snapshot: Transaction,
@@ -85,10 +102,20 @@ export async function listChanges(
   endSequence = Number.MAX_SAFE_INTEGER,
 ): Promise<Changes> {
   const sequence = sql.ref<number>('changeSequence');
+  // Most pages concern a few tables, and skipping the others saves a round trip each.
+  const changedNames = await listChangedCollections(
+    snapshot,
+    afterSequence,
+    endSequence,
+  );
 
-  function listRows<Name extends CollectionName, Row>(
+  async function listRows<Name extends CollectionName, Row>(
+    name: Name,
     query: SelectQueryBuilder<Tables, Name, Row>,
   ): Promise<Row[]> {
+    if (!changedNames.includes(name)) {
+      return [];
+    }
     return query
       .where(sequence, '>', afterSequence)
       .where(sequence, '<=', endSequence)
@@ -97,29 +124,53 @@ export async function listChanges(
   }
 
   return {
-    users: await listRows(snapshot.selectFrom('users').select(USER_COLUMNS)),
+    users: await listRows(
+      'users',
+      snapshot.selectFrom('users').select(USER_COLUMNS),
+    ),
     contractors: await listRows(
+      'contractors',
       snapshot.selectFrom('contractors').select(CONTRACTOR_COLUMNS),
     ),
-    events: await listRows(snapshot.selectFrom('events').select(EVENT_COLUMNS)),
-    assets: await listRows(snapshot.selectFrom('assets').select(ASSET_COLUMNS)),
+    events: await listRows(
+      'events',
+      snapshot.selectFrom('events').select(EVENT_COLUMNS),
+    ),
+    assets: await listRows(
+      'assets',
+      snapshot.selectFrom('assets').select(ASSET_COLUMNS),
+    ),
     assessmentAssignments: await listRows(
+      'assessmentAssignments',
       snapshot.selectFrom('assessmentAssignments').select(ASSIGNMENT_COLUMNS),
     ),
     assessments: await listRows(
+      'assessments',
       snapshot.selectFrom('assessments').select(ASSESSMENT_COLUMNS),
     ),
-    tasks: await listRows(snapshot.selectFrom('tasks').select(TASK_COLUMNS)),
+    tasks: await listRows(
+      'tasks',
+      snapshot.selectFrom('tasks').select(TASK_COLUMNS),
+    ),
     taskUpdates: await listRows(
+      'taskUpdates',
       snapshot.selectFrom('taskUpdates').select(TASK_UPDATE_COLUMNS),
     ),
-    photos: await listRows(snapshot.selectFrom('photos').select(PHOTO_COLUMNS)),
+    photos: await listRows(
+      'photos',
+      snapshot.selectFrom('photos').select(PHOTO_COLUMNS),
+    ),
     maintenanceSchedules: await listRows(
+      'maintenanceSchedules',
       snapshot.selectFrom('maintenanceSchedules').select(SCHEDULE_COLUMNS),
     ),
     lessons: await listRows(
+      'lessons',
       snapshot.selectFrom('lessons').select(LESSON_COLUMNS),
     ),
-    notifications: await listRows(selectVisibleNotifications(snapshot, reader)),
+    notifications: await listRows(
+      'notifications',
+      selectVisibleNotifications(snapshot, reader),
+    ),
   };
 }

@@ -7,6 +7,9 @@ const MAX_PIXEL_COUNT = 50_000_000;
 const THUMBNAIL_EDGE_PIXELS = 400;
 const VALIDATION_EDGE_PIXELS = 32;
 
+// Each image is decoded once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 function openImage(input: string | Buffer): Sharp {
   // The default, 'warning', rejects usable JPEG files from some phone cameras.
   return sharp(input, {
