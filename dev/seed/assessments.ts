@@ -80,6 +80,7 @@ export async function submitAssessment(
       accuracyMetres: random.number.int({ min: 4, max: 18 }),
       capturedAt,
       previousRatedAt: null,
+      knownWarnings: null,
     },
     { sentAt: null, receivedAt },
   );

@@ -35,3 +35,4 @@ export * from './rules/safety-status';
 export * from './rules/service-history';
 export * from './rules/task-status';
 export * from './rules/task-transitions';
+export * from './rules/warnings';

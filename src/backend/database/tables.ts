@@ -63,7 +63,7 @@ interface ScheduleRow extends MaintenanceSchedule {
 export interface HistoryScope {
   /** The firm that the record concerns. Null means that any firm can read it. */
   contractorId: string | null;
-  /** True when the author no longer held the task on arrival. No firm can read it. */
+  /** True when the author's firm no longer held the task on arrival. No firm can read it. */
   isGovernmentOnly: boolean;
 }
 
@@ -105,8 +105,8 @@ export interface Tables {
     taskId: string;
     revision: number;
     contractorId: string;
-    /** Everyone who was the assignee during the revision. */
-    assigneeIds: string[];
+    /** Everyone who was the assignee during the revision, and the firm's former leads. */
+    holderIds: string[];
   };
   /** The assignment requests that have been applied. */
   assignmentRequests: { id: string; createdBy: string };

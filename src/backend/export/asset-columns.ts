@@ -1,3 +1,4 @@
+import type { DisasterEvent } from '@standfast/domain';
 import type { ExportedAsset } from '../models/export.model';
 import type { CsvColumn } from './csv';
 import {
@@ -7,8 +8,20 @@ import {
   RATING_LABELS,
 } from './labels';
 
+interface AssetCsvRow extends ExportedAsset {
+  /** The result of `findEventSinceGreen`. */
+  newerEvent: DisasterEvent | undefined;
+}
+
+function formatRating({ latestRating, newerEvent }: AssetCsvRow): string {
+  if (newerEvent) {
+    return `Not checked since ${newerEvent.name}`;
+  }
+  return latestRating ? RATING_LABELS[latestRating] : 'Not assessed';
+}
+
 /** The import recognises the columns before "Rating", and ignores the others. */
-export const ASSET_CSV_COLUMNS: CsvColumn<ExportedAsset>[] = [
+export const ASSET_CSV_COLUMNS: CsvColumn<AssetCsvRow>[] = [
   { header: 'Standfast code', getValue: row => row.code },
   { header: 'Name', getValue: row => row.name },
   { header: 'Category', getValue: row => formatEnumValue(row.category) },
@@ -18,11 +31,7 @@ export const ASSET_CSV_COLUMNS: CsvColumn<ExportedAsset>[] = [
   { header: 'Longitude', getValue: row => row.lng },
   { header: 'Standfast register', getValue: row => row.registerName },
   { header: 'Register ID', getValue: row => row.externalId },
-  {
-    header: 'Rating',
-    getValue: row =>
-      row.latestRating ? RATING_LABELS[row.latestRating] : 'Not assessed',
-  },
+  { header: 'Rating', getValue: formatRating },
   { header: 'Rated at', getTime: row => row.ratedAt },
   { header: 'Hazards', getValue: row => formatHazards(row.hazards) },
   { header: 'Restrictions', getValue: row => row.restrictions },

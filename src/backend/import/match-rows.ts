@@ -1,4 +1,8 @@
-import { getDistanceMetres, type SkippedRow } from '@standfast/domain';
+import {
+  getDistanceMetres,
+  isFarFromAsset,
+  type SkippedRow,
+} from '@standfast/domain';
 import type { StoredAsset } from '../models/asset-import.model';
 import { foldText, normaliseText } from './cell-text';
 import type { AssetRow } from './parse-rows';
@@ -43,28 +47,33 @@ function matchByIdentifier(
 }
 
 /**
- * Detects an ID that matches an asset of another name at another site, as when two
- * registers share a file name. Updating it would give its rating to a different building.
+ * Detects a row that describes a different building from the asset that it matches, as when
+ * two registers share a file name. The update would give that building the asset's rating.
  */
-function findIdConflict({ row, asset }: RowMatch): SkippedRow | undefined {
-  if (
-    !asset ||
-    row.code === asset.code ||
-    getDistanceMetres(asset, row) <= SAME_SITE_METRES ||
-    foldText(row.name) === foldText(asset.name)
-  ) {
+function findConflict({ row, asset }: RowMatch): SkippedRow | undefined {
+  if (!asset || getDistanceMetres(asset, row) <= SAME_SITE_METRES) {
     return undefined;
   }
-  return {
-    rowNumber: row.rowNumber,
-    name: row.name,
-    code: 'conflicting_id',
-    value: `${asset.code} ${asset.name}`,
-    message: `has the ID of ${asset.code}, which has another name and position; a different register needs its own registerName`,
-  };
+  const { rowNumber, name } = row;
+  const skippedRow = { rowNumber, name, value: `${asset.code} ${asset.name}` };
+  if (row.code !== asset.code && foldText(name) !== foldText(asset.name)) {
+    return {
+      ...skippedRow,
+      code: 'conflicting_id',
+      message: `has the ID of ${asset.code}, which has another name and position; a different register needs its own registerName`,
+    };
+  }
+  if (asset.latestRating !== null && isFarFromAsset(row, asset)) {
+    return {
+      ...skippedRow,
+      code: 'rated_asset_moved',
+      message: `would move ${asset.code}, which has a rating, by ${Math.round(getDistanceMetres(asset, row))} m`,
+    };
+  }
+  return undefined;
 }
 
-function describeRepeat(
+function describeDuplicateRow(
   { rowNumber, name }: AssetRow,
   originalRowNumber: number,
   code: 'repeated_id' | 'repeated_asset',
@@ -77,7 +86,7 @@ function describeRepeat(
 }
 
 /** Keeps the first of the rows that share an identifier. A row without one is compared by name and position. */
-function removeRepeats(candidates: RowMatch[]): MatchedRows {
+function removeDuplicateRows(candidates: RowMatch[]): MatchedRows {
   const rowsByIdentifier = new Map<string, AssetRow>();
   const rowsBySite = new SiteIndex<AssetRow>();
   const matches: RowMatch[] = [];
@@ -90,7 +99,7 @@ function removeRepeats(candidates: RowMatch[]): MatchedRows {
       : rowsBySite.findEntries(row)[0];
     if (original) {
       const code = identifier ? 'repeated_id' : 'repeated_asset';
-      skippedRows.push(describeRepeat(row, original.rowNumber, code));
+      skippedRows.push(describeDuplicateRow(row, original.rowNumber, code));
       continue;
     }
     if (identifier) {
@@ -141,11 +150,11 @@ export function matchRows(
   const rankedRows = rows.toSorted(
     (first, second) => getPrecedence(first) - getPrecedence(second),
   );
-  const { matches, skippedRows } = removeRepeats(
+  const { matches, skippedRows } = removeDuplicateRows(
     matchByIdentifier(rankedRows, assets),
   );
-  const conflictingRows = matches.flatMap(match => findIdConflict(match) ?? []);
-  const validMatches = matches.filter(match => !findIdConflict(match));
+  const conflictingRows = matches.flatMap(match => findConflict(match) ?? []);
+  const validMatches = matches.filter(match => !findConflict(match));
   return {
     matches: matchBySite(validMatches, assets).sort(
       (first, second) => first.row.rowNumber - second.row.rowNumber,

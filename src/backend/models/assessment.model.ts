@@ -15,6 +15,7 @@ export const ASSESSMENT_COLUMNS = [
   'damageLevel',
   'hazards',
   'restrictions',
+  'knownWarnings',
   'note',
   'elements',
   'estCost',
@@ -55,6 +56,7 @@ export function listRatingEvidence(
       'rating',
       'hazards',
       'restrictions',
+      'knownWarnings',
       'capturedAt',
       'isTimeUncertain',
     ])

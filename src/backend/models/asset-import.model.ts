@@ -1,4 +1,4 @@
-import type { AssetFields, Timestamp } from '@standfast/domain';
+import type { AssetFields, Rating, Timestamp } from '@standfast/domain';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
@@ -15,6 +15,7 @@ export interface ImportedAsset extends AssetFields {
 
 export interface StoredAsset extends ImportedAsset {
   code: string;
+  latestRating: Rating | null;
   archived: boolean;
 }
 
@@ -68,6 +69,7 @@ export function listStoredAssets(database: Database): Promise<StoredAsset[]> {
       'lng',
       'externalId',
       'registerName',
+      'latestRating',
       'archived',
     ])
     .orderBy('code')
@@ -110,12 +112,13 @@ export async function updateImportedAssets(
 ): Promise<void> {
   const ids = updates.map(update => update.id);
   // Every writer locks assets in id order; UPDATE alone would lock in any order.
+  // It needs this strength of lock because it changes the unique `change_sequence`.
   await transaction
     .selectFrom('assets')
     .select('id')
     .where('id', 'in', ids)
     .orderBy('id')
-    .forNoKeyUpdate()
+    .forUpdate()
     .execute();
   await sql`
     update assets set

@@ -13,6 +13,8 @@ import type { Database } from '../database/database';
 
 export interface ExportedAsset extends Asset {
   registerName: string | null;
+  /** The events under which it has been assigned, assessed or given a task. */
+  workEventIds: string[];
 }
 
 export interface AssetReference extends Pick<
@@ -54,6 +56,16 @@ export function listExportedAssets(
   return database
     .selectFrom('assets')
     .selectAll()
+    .select(
+      sql<string[]>`array(
+        select event_id from tasks where asset_id = assets.id and event_id is not null
+        union all
+        select event_id from assessments where asset_id = assets.id and voided_at is null
+        union all
+        select event_id from assessment_assignments
+        where asset_id = assets.id and assessor_id is not null
+      )`.as('workEventIds'),
+    )
     .where('category', 'in', filter.category)
     .where('criticality', 'in', filter.criticality)
     .where(

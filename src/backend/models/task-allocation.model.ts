@@ -13,15 +13,27 @@ export async function recordAllocation(
   if (contractorId === null) {
     return;
   }
-  const assigneeIds = assigneeId === null ? [] : [assigneeId];
+  const holderIds = assigneeId === null ? [] : [assigneeId];
   await database
     .insertInto('taskAllocations')
-    .values({ taskId, revision, contractorId, assigneeIds })
+    .values({ taskId, revision, contractorId, holderIds })
     .onConflict(conflict =>
       conflict.columns(['taskId', 'revision']).doUpdateSet({
-        assigneeIds: sql`task_allocations.assignee_ids || excluded.assignee_ids`,
+        holderIds: sql`task_allocations.holder_ids || excluded.holder_ids`,
       }),
     )
+    .execute();
+}
+
+/** Lets a user who is no longer the firm's lead still send the work that they queued as one. */
+export async function recordFormerLead(
+  database: Database,
+  { id, contractorId }: TaskActor,
+): Promise<void> {
+  await database
+    .updateTable('taskAllocations')
+    .set({ holderIds: sql`array_append(holder_ids, ${id})` })
+    .where('contractorId', '=', contractorId)
     .execute();
 }
 
@@ -50,8 +62,8 @@ export async function findHeldAllocation(
     .orderBy('revision', 'desc')
     .execute();
   return allocations.find(
-    ({ contractorId, assigneeIds }) =>
-      assigneeIds.includes(user.id) ||
+    ({ contractorId, holderIds }) =>
+      holderIds.includes(user.id) ||
       canReadTask(user, { contractorId, assigneeId: null }),
   );
 }

@@ -13,6 +13,21 @@ const CODE_HEADER = 'Standfast code,Name,Latitude,Longitude';
 const HALL = { name: 'Town Hall', lat: -12.4, lng: 130.9 };
 
 describe('matching', () => {
+  it('skips a row that would move a rated asset over 500 m', async ({
+    importFile,
+    postAssessment,
+    asset,
+  }) => {
+    await postAssessment({ rating: 'green' });
+
+    const result = await importFile([
+      CODE_HEADER,
+      `${asset.code},${asset.name},-13,131`,
+    ]);
+
+    expect(result.skippedRows).toMatchObject([{ code: 'rated_asset_moved' }]);
+  });
+
   it('updates the asset with the same code', async ({
     importFile,
     listAssets,

@@ -3,7 +3,7 @@ import { expectError } from '../../../tests/support/api/assertions';
 import { createSignedInClient } from '../../../tests/support/api/requests';
 import { parseCsv } from '../../../tests/support/csv';
 import { it } from '../../../tests/support/fixtures/import-fixtures';
-import { insertAsset } from '../../../tests/support/records';
+import { insertAsset, insertEvent } from '../../../tests/support/records';
 import type { NewAsset } from '../models/asset.model';
 
 const PATH = '/exports/assets.csv';
@@ -39,6 +39,26 @@ describe('GET /exports/assets.csv', () => {
 
     expect(parseCsv(text)).toMatchObject([
       { 'Rated at (Australia/Darwin)': '2025-03-11 00:05' },
+    ]);
+  });
+
+  it('does not call a green from before an active event safe', async ({
+    coordinator,
+    database,
+  }) => {
+    await insertAsset(database, {
+      latestRating: 'green',
+      ratedAt: '2025-01-01T00:00:00.000Z',
+    });
+    await insertEvent(database, {
+      name: 'Cyclone Marcus',
+      startDate: '2025-03-01',
+    });
+
+    const { text } = await coordinator.get(PATH);
+
+    expect(parseCsv(text)).toMatchObject([
+      { Rating: 'Not checked since Cyclone Marcus' },
     ]);
   });
 

@@ -12,8 +12,6 @@ import { getRequestTimes } from '../middleware/request-times.middleware';
 import { createPhoto, getPhotoFile } from '../services/photo.service';
 import { sendCreateResult } from './send-create-result';
 
-const PHOTO_CACHE_CONTROL = 'private, max-age=86400, immutable';
-
 export function createPhotosRouter(dependencies: Dependencies): Router {
   const router = Router();
   const { photoStore } = dependencies;
@@ -22,10 +20,7 @@ export function createPhotosRouter(dependencies: Dependencies): Router {
     const { id } = idParamsSchema.parse(request.params);
     const { size } = photoQuerySchema.parse(request.query);
     const file = await getPhotoFile(dependencies, getActor(response), id, size);
-    response
-      .set('Cache-Control', PHOTO_CACHE_CONTROL)
-      .type(file.contentType)
-      .send(file.content);
+    response.type(file.contentType).send(file.content);
   });
 
   router.post(

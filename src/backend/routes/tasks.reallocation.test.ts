@@ -152,3 +152,27 @@ describe.for(['declined', 'draft'] as const)(
     });
   },
 );
+
+baseIt(
+  'shows the next firm a government comment written after a decline',
+  async ({ coordinator, contractorLead, otherLead, insertFirmTask }) => {
+    const declinedTask = await changeStatus(
+      contractorLead,
+      await insertFirmTask('allocated'),
+      'declined',
+      { text: PRIVATE_TEXT },
+    );
+    await postTaskUpdate(coordinator, declinedTask, {
+      text: 'Asbestos in the roof',
+    });
+
+    const task = await changeStatus(coordinator, declinedTask, 'allocated', {
+      contractorId: otherLead.user.contractorId,
+    });
+
+    const { taskUpdates } = await fetchHistory(otherLead, task);
+    expect(taskUpdates.map(({ text }) => text)).toContain(
+      'Asbestos in the roof',
+    );
+  },
+);

@@ -4,8 +4,8 @@ import {
   isCapturedAfterClosing,
   type Assessment,
   type AssessmentInput,
-  type ElementFinding,
   type RequestTimes,
+  type SafetyStatus,
   type Timestamp,
   type User,
   type VoidInput,
@@ -40,29 +40,17 @@ export async function getAssessment(
   return requireVisibleAssessment(actor, await findAssessment(database, id));
 }
 
-/** jsonb rejects an unpaired surrogate. Encoding as UTF-8 replaces it, as happens in a text column. */
-function serialiseElements(elements: ElementFinding[]): string {
-  return JSON.stringify(
-    elements.map(finding => ({
-      ...finding,
-      note: Buffer.from(finding.note).toString(),
-    })),
-  );
-}
-
 /** The caller holds the asset's lock. */
 async function recomputeSafetyStatus(
   transaction: Transaction,
   assetId: string,
   now: Timestamp,
-): Promise<void> {
-  const evidence = await listRatingEvidence(transaction, assetId);
-  await updateSafetyStatus(
-    transaction,
-    assetId,
-    computeSafetyStatus(evidence),
-    now,
+): Promise<SafetyStatus> {
+  const status = computeSafetyStatus(
+    await listRatingEvidence(transaction, assetId),
   );
+  await updateSafetyStatus(transaction, assetId, status, now);
+  return status;
 }
 
 /**
@@ -97,7 +85,7 @@ export function createAssessment(
       const record = await insertAssessment(transaction, {
         ...input,
         hazards: [...new Set(input.hazards)],
-        elements: serialiseElements(input.elements),
+        elements: JSON.stringify(input.elements),
         assessorId: actor.id,
         capturedAt,
         deviceCapturedAt: input.capturedAt,
@@ -118,7 +106,7 @@ export function createAssessment(
         });
       }
 
-      await recomputeSafetyStatus(
+      const { latestRating } = await recomputeSafetyStatus(
         transaction,
         input.assetId,
         dependencies.clock.now().toISOString(),
@@ -134,6 +122,10 @@ export function createAssessment(
           await composeTaskNotification(transaction, {
             kind: 'redRating',
             task,
+            comment:
+              latestRating === 'red'
+                ? ''
+                : `A later assessment has since rated it ${latestRating}.`,
           }),
         );
       }

@@ -1,4 +1,5 @@
 import {
+  findEventSinceGreen,
   getTerritoryDate,
   type AssessmentExportFilter,
   type AssetExportFilter,
@@ -14,6 +15,7 @@ import {
   LESSON_CSV_COLUMNS,
   listTaskCsvColumns,
 } from '../export/event-columns';
+import { selectEvents } from '../models/event.model';
 import {
   listExportedAssessments,
   listExportedAssets,
@@ -49,7 +51,13 @@ export async function exportAssets(
   filter: AssetExportFilter,
 ): Promise<CsvFile> {
   const { today, timeZone } = getCalendar(dependencies);
-  const rows = await listExportedAssets(dependencies.database, filter);
+  const { utcOffsetMinutes } = getTerritory(dependencies);
+  const events = await selectEvents(dependencies.database).execute();
+  const assets = await listExportedAssets(dependencies.database, filter);
+  const rows = assets.map(asset => ({
+    ...asset,
+    newerEvent: findEventSinceGreen(asset, events, utcOffsetMinutes),
+  }));
   return {
     name: formatFileName('assets', today),
     text: formatCsv(ASSET_CSV_COLUMNS, rows, timeZone),

@@ -25,6 +25,19 @@ export async function assertTaskVisible(
   }
 }
 
+/** The firm that held the task at `revision`; null when a government user saw it without one. */
+async function findSeenContractorId(
+  transaction: Transaction,
+  task: Task,
+  revision: number,
+): Promise<string | null> {
+  if (revision === task.revision) {
+    return task.contractorId;
+  }
+  const allocation = await findAllocation(transaction, task.id, revision);
+  return allocation?.contractorId ?? null;
+}
+
 /**
  * Determines the firm that an update or photo by `actor` concerns. Returns undefined
  * when `actor` cannot read the task and never held it.
@@ -39,14 +52,12 @@ export async function findAttribution(
   const revision = Math.min(seenRevision ?? task.revision, task.revision);
 
   if (canReadTask(actor, task)) {
-    const holder =
-      actor.contractorId === null
-        ? await findAllocation(transaction, task.id, revision)
-        : actor;
     return {
       revision,
       authorContractorId: actor.contractorId,
-      contractorId: holder?.contractorId ?? null,
+      contractorId:
+        actor.contractorId ??
+        (await findSeenContractorId(transaction, task, revision)),
       isGovernmentOnly: false,
     };
   }
@@ -58,7 +69,7 @@ export async function findAttribution(
       revision,
       authorContractorId: allocation.contractorId,
       contractorId: allocation.contractorId,
-      isGovernmentOnly: true,
+      isGovernmentOnly: allocation.contractorId !== task.contractorId,
     }
   );
 }

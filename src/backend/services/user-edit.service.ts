@@ -6,6 +6,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { recordFormerLead } from '../models/task-allocation.model';
 import {
   isDuplicateEmailError,
   lockUserAndActiveAdmins,
@@ -73,6 +74,12 @@ export async function editUser(
         id,
         clock.now().toISOString(),
       );
+    }
+    if (
+      user.role === 'contractorLead' &&
+      (isChangingFirm || editedUser.role !== user.role)
+    ) {
+      await recordFormerLead(transaction, user);
     }
     return updateUser(transaction, id, patch).catch((error: unknown) => {
       throw isDuplicateEmailError(error) ? createEmailInUseError() : error;

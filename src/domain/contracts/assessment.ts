@@ -3,14 +3,16 @@ import { assetSchema } from './asset';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
+  createTextSchema,
   idSchema,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   syncedRecordSchema,
   timestampSchema,
+  withNullishDefault,
 } from './fields';
 import { positionSchema } from './geography';
-import { HAZARDS, RATINGS } from './safety';
+import { HAZARDS, RATINGS, warningsSchema } from './safety';
 
 export const DAMAGE_LEVELS = [0, 1, 2, 3, 4] as const;
 export type DamageLevel = (typeof DAMAGE_LEVELS)[number];
@@ -40,11 +42,14 @@ const MAX_ESTIMATED_COST = 10_000_000_000;
 export const MAX_RECOMMENDED_ACTION_COUNT = 20;
 const MAX_ELEMENT_NOTE_LENGTH = 2000;
 
+/** An asset can hold the restrictions of several assessments. */
+const MAX_COMBINED_RESTRICTIONS_LENGTH = 10 * MAX_NOTE_LENGTH;
+
 /** What the assessor observed on site. */
 export const findingsSchema = z.object({
   rating: z.enum(RATINGS),
   damageLevel: z.literal(DAMAGE_LEVELS),
-  hazards: z.array(z.enum(HAZARDS)).max(HAZARDS.length).default([]),
+  hazards: withNullishDefault(z.array(z.enum(HAZARDS)).max(HAZARDS.length), []),
   restrictions: createOptionalTextSchema(MAX_NOTE_LENGTH),
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
@@ -64,16 +69,18 @@ export const recommendedActionSchema =
 /** What a detailed assessment adds to `findingsSchema`. */
 export const detailedFindingsSchema = z.object({
   /** An element that was not inspected has no entry. */
-  elements: z
-    .array(elementFindingSchema)
-    .max(BUILDING_ELEMENTS.length)
-    .refine(
-      findings =>
-        new Set(findings.map(({ element }) => element)).size ===
-        findings.length,
-      'must not repeat an element',
-    )
-    .default([]),
+  elements: withNullishDefault(
+    z
+      .array(elementFindingSchema)
+      .max(BUILDING_ELEMENTS.length)
+      .refine(
+        findings =>
+          new Set(findings.map(({ element }) => element)).size ===
+          findings.length,
+        'must not repeat an element',
+      ),
+    [],
+  ),
   /** In Australian dollars. */
   estCost: z
     .number()
@@ -81,10 +88,10 @@ export const detailedFindingsSchema = z.object({
     .max(MAX_ESTIMATED_COST)
     .nullable()
     .default(null),
-  recommendedActions: z
-    .array(recommendedActionSchema)
-    .max(MAX_RECOMMENDED_ACTION_COUNT)
-    .default([]),
+  recommendedActions: withNullishDefault(
+    z.array(recommendedActionSchema).max(MAX_RECOMMENDED_ACTION_COUNT),
+    [],
+  ),
 });
 export type DetailedFindings = z.infer<typeof detailedFindingsSchema>;
 
@@ -103,6 +110,14 @@ export const assessmentInputSchema = findingsSchema.extend({
    * orders this assessment after that rating without reliance on any clock.
    */
   previousRatedAt: timestampSchema.nullable().default(null),
+  /** The asset's warnings that the form showed; it can remove only these. Null means all. */
+  knownWarnings: z
+    .object({
+      hazards: findingsSchema.shape.hazards,
+      restrictions: createTextSchema(MAX_COMBINED_RESTRICTIONS_LENGTH),
+    })
+    .nullable()
+    .default(null),
 });
 export type AssessmentInput = z.infer<typeof assessmentInputSchema>;
 
@@ -120,6 +135,7 @@ export const assessmentSchema = syncedRecordSchema.extend({
   damageLevel: z.literal(DAMAGE_LEVELS),
   hazards: z.array(z.enum(HAZARDS)),
   restrictions: z.string(),
+  knownWarnings: warningsSchema.nullable(),
   note: z.string(),
   elements: z.array(elementFindingSchema.extend({ note: z.string() })),
   estCost: z.number().nullable(),

@@ -87,6 +87,7 @@ export const SKIP_CODES = [
   'repeated_id',
   'repeated_asset',
   'conflicting_id',
+  'rated_asset_moved',
   'outside_territory',
 ] as const;
 

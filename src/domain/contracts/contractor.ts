@@ -5,6 +5,7 @@ import {
   MAX_NAME_LENGTH,
   phoneSchema,
   syncedRecordSchema,
+  withNullishDefault,
 } from './fields';
 
 const MAX_TRADE_COUNT = 20;
@@ -21,8 +22,8 @@ export type ContractorFields = z.infer<typeof contractorFieldsSchema>;
 
 export const contractorInputSchema = contractorFieldsSchema.extend({
   id: idSchema,
-  trades: contractorFieldsSchema.shape.trades.default([]),
-  contactPhone: phoneSchema.default(''),
+  trades: withNullishDefault(contractorFieldsSchema.shape.trades, []),
+  contactPhone: withNullishDefault(phoneSchema, ''),
 });
 export type ContractorInput = z.infer<typeof contractorInputSchema>;
 

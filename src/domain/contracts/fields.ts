@@ -42,13 +42,23 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1);
 }
 
-/** Null and an omitted value both parse to the empty string. */
+/** Null and an omitted value both parse to `defaultValue`. */
+export function withNullishDefault<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+  defaultValue: NoInfer<Output>,
+): z.ZodType<Output, Input | null | undefined> {
+  return schema.nullish().transform(value => value ?? defaultValue);
+}
+
+/** For a query or multipart value, where the empty string means omitted. */
+export function omitEmptyString(value: unknown): unknown {
+  return value === '' ? undefined : value;
+}
+
 export function createOptionalTextSchema(
   maxLength: number,
 ): z.ZodType<string, string | null | undefined> {
-  return createTextSchema(maxLength)
-    .nullish()
-    .transform(text => text ?? '');
+  return withNullishDefault(createTextSchema(maxLength), '');
 }
 
 /** Empty, or digits with the punctuation that people write in a phone number. */

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { idSchema, omitEmptyString } from './fields';
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const listQuerySchema = z.object({ cursor: idSchema.optional() });
+export const listQuerySchema = z.object({
+  cursor: z.preprocess(omitEmptyString, idSchema.optional()).optional(),
+});
 
 export interface ListPage<Item> {
   items: Item[];

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { BUILDING_ELEMENTS } from './assessment';
-import { idSchema, syncedRecordSchema, timestampSchema } from './fields';
+import {
+  idSchema,
+  omitEmptyString,
+  syncedRecordSchema,
+  timestampSchema,
+} from './fields';
 import { positionSchema } from './geography';
 
 export const PHOTO_LONG_EDGE_PIXELS = 1600;
@@ -13,28 +18,27 @@ const PHOTO_OWNER_TYPES = ['assessment', 'task'] as const;
 const multipartNumberSchema = z.string().trim().min(1).transform(Number);
 const dimensionSchema = multipartNumberSchema.pipe(z.int32().positive());
 
+function createOptionalNumberSchema(
+  schema: z.ZodType<number, number>,
+): z.ZodType<number | null> {
+  return z
+    .preprocess(omitEmptyString, multipartNumberSchema.pipe(schema).nullish())
+    .default(null);
+}
+
 export const photoInputSchema = z.object({
   id: idSchema,
   ownerType: z.enum(PHOTO_OWNER_TYPES),
   ownerId: idSchema,
   width: dimensionSchema,
   height: dimensionSchema,
-  lat: multipartNumberSchema
-    .pipe(positionSchema.shape.lat)
-    .nullable()
-    .default(null),
-  lng: multipartNumberSchema
-    .pipe(positionSchema.shape.lng)
-    .nullable()
-    .default(null),
+  lat: createOptionalNumberSchema(positionSchema.shape.lat),
+  lng: createOptionalNumberSchema(positionSchema.shape.lng),
   takenAt: timestampSchema,
   /** For a detailed assessment's photo: the element that it shows. */
   element: z.enum(BUILDING_ELEMENTS).nullable().default(null),
   /** For a task's photo: the revision that the phone saw. Null means the current one. */
-  revision: multipartNumberSchema
-    .pipe(z.int32().nonnegative())
-    .nullable()
-    .default(null),
+  revision: createOptionalNumberSchema(z.int32().nonnegative()),
   /** For a task's photo: the update that it is shown with, which may arrive after it. */
   taskUpdateId: idSchema.nullable().default(null),
 });

@@ -30,3 +30,9 @@ export const safetyStatusSchema = z.object({
   restrictions: z.string(),
 });
 export type SafetyStatus = z.infer<typeof safetyStatusSchema>;
+
+export const warningsSchema = safetyStatusSchema.pick({
+  hazards: true,
+  restrictions: true,
+});
+export type Warnings = z.infer<typeof warningsSchema>;

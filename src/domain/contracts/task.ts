@@ -8,6 +8,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   syncedRecordSchema,
+  withNullishDefault,
 } from './fields';
 
 const MAX_ATTACHED_PHOTO_COUNT = 30;
@@ -49,7 +50,10 @@ export const taskInputSchema = taskFieldsSchema.extend({
   /** An index into the source assessment's `recommendedActions`. */
   sourceActionIndex: z.int32().nonnegative().nullable().default(null),
   description: createOptionalTextSchema(MAX_NOTE_LENGTH),
-  attachedPhotoIds: taskFieldsSchema.shape.attachedPhotoIds.default([]),
+  attachedPhotoIds: withNullishDefault(
+    taskFieldsSchema.shape.attachedPhotoIds,
+    [],
+  ),
 });
 export type TaskInput = z.infer<typeof taskInputSchema>;
 

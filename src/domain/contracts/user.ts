@@ -5,6 +5,7 @@ import {
   MAX_NAME_LENGTH,
   phoneSchema,
   syncedRecordSchema,
+  withNullishDefault,
 } from './fields';
 
 export const ROLES = [
@@ -41,7 +42,7 @@ export type UserFields = z.infer<typeof userFieldsSchema>;
 
 export const userInputSchema = userFieldsSchema.extend({
   id: idSchema,
-  phone: phoneSchema.default(''),
+  phone: withNullishDefault(phoneSchema, ''),
   contractorId: idSchema.nullable().default(null),
 });
 export type UserInput = z.infer<typeof userInputSchema>;

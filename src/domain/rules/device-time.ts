@@ -50,8 +50,13 @@ export function correctDeviceTimestamp(
   const earliestMs = Math.max(receivedMs - MAX_TIMESTAMP_AGE_MS, precedingMs);
 
   const isUncertain = correctedMs < earliestMs || correctedMs > latestMs;
+  // A clock that is fast within the tolerance must not date an action after its receipt.
+  const maxTrustedMs =
+    requestTimes.sentAt === null
+      ? latestMs
+      : Math.max(receivedMs, precedingMs + 1);
   const timestampMs = isUncertain
     ? Math.max(receivedMs, precedingMs)
-    : correctedMs;
+    : Math.min(correctedMs, maxTrustedMs);
   return { timestamp: new Date(timestampMs).toISOString(), isUncertain };
 }

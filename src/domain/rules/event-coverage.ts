@@ -34,3 +34,23 @@ export function isCapturedAfterClosing(
 ): boolean {
   return closedAt !== null && capturedAt > closedAt;
 }
+
+interface CoveredAsset
+  extends Position, Pick<SafetyStatus, 'latestRating' | 'ratedAt'> {
+  /** These events cover the asset wherever it is. */
+  workEventIds?: string[];
+}
+
+/** Returns an active event that covers the asset and started after its green rating. */
+export function findEventSinceGreen(
+  asset: CoveredAsset,
+  events: DisasterEvent[],
+  utcOffsetMinutes: number,
+): DisasterEvent | undefined {
+  return events.find(
+    event =>
+      event.status === 'active' &&
+      (isInEventArea(asset, event) || asset.workEventIds?.includes(event.id)) &&
+      isGreenOlderThanEvent(asset, event, utcOffsetMinutes),
+  );
+}

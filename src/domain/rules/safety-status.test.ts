@@ -123,9 +123,12 @@ describe('computeSafetyStatus', () => {
           { ...evidence, isTimeUncertain: true },
         ]);
 
-        expect(after.latestRating).toBeOneOf(
-          RATINGS.filter(rating => !isSaferRating(rating, before.latestRating)),
-        );
+        expect(after.latestRating).toBeOneOf([
+          before.latestRating,
+          ...RATINGS.filter(rating =>
+            isSaferRating(before.latestRating ?? 'green', rating),
+          ),
+        ]);
         expect(after.hazards).toEqual(expect.arrayContaining(before.hazards));
       },
     );

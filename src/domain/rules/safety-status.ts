@@ -1,5 +1,6 @@
 import type { Assessment } from '../contracts/assessment';
 import { RATINGS, type Rating, type SafetyStatus } from '../contracts/safety';
+import { combineWarnings, subtractWarnings } from './warnings';
 
 export type RatingEvidence = Pick<
   Assessment,
@@ -7,6 +8,7 @@ export type RatingEvidence = Pick<
   | 'rating'
   | 'hazards'
   | 'restrictions'
+  | 'knownWarnings'
   | 'capturedAt'
   | 'isTimeUncertain'
 >;
@@ -18,8 +20,9 @@ const UNASSESSED_STATUS: SafetyStatus = {
   restrictions: '',
 };
 
+/** No rating ranks with green, so only a trusted time can make an unassessed asset green. */
 function getSeverity(rating: Rating | null): number {
-  return rating === null ? -1 : RATINGS.indexOf(rating);
+  return RATINGS.indexOf(rating ?? 'green');
 }
 
 export function isSaferRating(
@@ -36,21 +39,18 @@ function mergeAssessment(
 ): SafetyStatus {
   const isMoreSevere =
     getSeverity(assessment.rating) > getSeverity(status.latestRating);
-  const restrictionLines = [status.restrictions, assessment.restrictions]
-    .flatMap(text => text.split('\n'))
-    .filter(line => line !== '');
   return {
     latestRating: isMoreSevere ? assessment.rating : status.latestRating,
     ratedAt: isMoreSevere ? assessment.capturedAt : status.ratedAt,
-    hazards: [...new Set([...status.hazards, ...assessment.hazards])],
-    restrictions: [...new Set(restrictionLines)].join('\n'),
+    ...combineWarnings(status, assessment),
   };
 }
 
 /**
  * Applies an assessment that sorts after those behind `status`. It replaces the
  * status only when it is certain to be the later one: with an untrusted or equal
- * `capturedAt`, it can add to the danger but not remove any.
+ * `capturedAt`, it can only raise the severity and add warnings. It never removes
+ * a warning that its author was not shown.
  */
 export function applyAssessment(
   status: SafetyStatus,
@@ -59,11 +59,17 @@ export function applyAssessment(
   if (assessment.isTimeUncertain || assessment.capturedAt === status.ratedAt) {
     return mergeAssessment(status, assessment);
   }
+  const { hazards, restrictions } = assessment.knownWarnings
+    ? combineWarnings(
+        assessment,
+        subtractWarnings(status, assessment.knownWarnings),
+      )
+    : assessment;
   return {
     latestRating: assessment.rating,
     ratedAt: assessment.capturedAt,
-    hazards: assessment.hazards,
-    restrictions: assessment.restrictions,
+    hazards,
+    restrictions,
   };
 }
 

@@ -55,7 +55,7 @@ describe('computeServiceHistories', () => {
         );
 
         expect(computeHistory(...steps).rating).toBe(
-          expectedStatus.latestRating,
+          expectedStatus.latestRating ?? 'unassessed',
         );
       },
     );

@@ -8,6 +8,7 @@ import {
   applyAssessment,
   compareAssessments,
   computeSafetyStatus,
+  isSaferRating,
   type RatingEvidence,
 } from './safety-status';
 
@@ -71,6 +72,7 @@ function completeEvidence({
     id: '',
     hazards: [],
     restrictions: '',
+    knownWarnings: null,
   };
 }
 
@@ -87,10 +89,11 @@ function computeServiceHistory(
     if (sortedAssessments[index + 1]?.capturedAt === assessment.capturedAt) {
       continue;
     }
+    const isDamaged = isSaferRating('green', status.latestRating);
     const openOutage = outages.find(outage => outage.end === null);
-    if (status.latestRating === 'green' && openOutage) {
+    if (!isDamaged && openOutage) {
       openOutage.end = assessment;
-    } else if (status.latestRating !== 'green' && !openOutage) {
+    } else if (isDamaged && !openOutage) {
       outages.push({ start: assessment, end: null });
     }
   }

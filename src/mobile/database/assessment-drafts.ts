@@ -6,9 +6,10 @@ import type {
   Hazard,
   Position,
   Rating,
-  SafetyStatus,
   Timestamp,
+  Warnings,
 } from '@standfast/domain';
+import type { AssessmentPayload } from './queue-item';
 import type { LocalDatabase } from './tables';
 
 export interface CapturedPosition extends Position {
@@ -32,6 +33,12 @@ export interface ElementDraft {
   note: string;
 }
 
+/** The phone's time, and the asset in its replica, when the assessor chose a rating. */
+export type Observation = Pick<
+  AssessmentPayload,
+  'capturedAt' | 'previousRatedAt' | 'assetSequence'
+>;
+
 export interface AssessmentDraft {
   /** Becomes the id of the assessment, so saving a draft twice queues it once. */
   id: string;
@@ -39,6 +46,8 @@ export interface AssessmentDraft {
   type: AssessmentType;
   eventId: string;
   rating: Rating | null;
+  /** Dates the assessment, so that an old draft cannot replace a rating made since. */
+  observation: Observation | null;
   damageLevel: DamageLevel | null;
   hazards: Hazard[];
   restrictions: string;
@@ -51,7 +60,7 @@ export interface AssessmentDraft {
   /** The text of each input, including the blank ones. */
   recommendedActions: string[];
   /** The asset's hazards and restrictions that the assessor has been shown. */
-  knownWarnings: Pick<SafetyStatus, 'hazards' | 'restrictions'>;
+  knownWarnings: Warnings;
 }
 
 export interface DraftTarget extends Pick<

@@ -15,7 +15,8 @@ export function buildRecoveryCondition(
   const isDamaged = sql`coalesce(overlay.latest_rating, assets.latest_rating) in ('yellow', 'red')`;
   const isOpen = sql`tasks.status in (${sql.join(OPEN_TASK_STATUSES)})`;
   const isVerifiedSinceRating = sql`(
-    tasks.status = 'verified' and tasks.status_changed_at > coalesce(overlay.rated_at, assets.rated_at)
+    tasks.status = 'verified' and tasks.schedule_id is null
+    and tasks.status_changed_at > coalesce(overlay.rated_at, assets.rated_at)
   )`;
   switch (stage) {
     case 'needsTask':

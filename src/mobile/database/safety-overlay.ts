@@ -36,7 +36,9 @@ export async function getSafetyOverlay(
     }
     // A rating that arrived after this assessment was saved may be the later one.
     // Only the server can order the two, so until it does the more severe applies.
-    const hasConcurrentRating = asset.changeSequence !== payload.assetSequence;
+    const hasConcurrentRating =
+      asset.latestRating !== null &&
+      asset.changeSequence !== payload.assetSequence;
     overlay[assetId] = applyAssessment(overlay[assetId] ?? asset, {
       ...payload,
       isTimeUncertain: isRejected || hasConcurrentRating,

@@ -1,7 +1,6 @@
 import {
+  findEventSinceGreen,
   getStartOfDate,
-  isGreenOlderThanEvent,
-  isInEventArea,
   sumRatingCounts,
   type Asset,
   type DisplayRating,
@@ -24,7 +23,8 @@ import {
   type AssetPin,
   type RatedAsset,
 } from '../database/assets';
-import { useActiveEvents, useEvent } from './account';
+import { listWorkEventIds } from '../database/event-work';
+import { useEvent } from './account';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 /** An `AssetFilter` as the user sets it, with its event by id. */
@@ -43,10 +43,18 @@ function useAssetFilter({ eventId, ...filter }: AssetCriteria): AssetFilter {
   };
 }
 
-export function useAsset(assetId: string): UseQueryResult<Asset | null> {
-  return useLocalQuery(['asset', assetId], ({ database }) =>
-    findAsset(database, assetId),
-  );
+export function useAsset(
+  assetId: string,
+): UseQueryResult<DisplayedAsset | null> {
+  return useLocalQuery(['asset', assetId], async ({ database }) => {
+    const asset = await findAsset(database, assetId);
+    return (
+      asset && {
+        ...asset,
+        workEventIds: await listWorkEventIds(database, assetId),
+      }
+    );
+  });
 }
 
 /** Sorted by distance from `origin`, or by name when it is null. */
@@ -95,8 +103,12 @@ export function useAssetCount(criteria: AssetCriteria): number {
   return counts ? sumRatingCounts(counts) : 0;
 }
 
-/** `rating` is present on an asset from a filtered list. */
-export type DisplayedAsset = Asset & { rating?: DisplayRating };
+export interface DisplayedAsset extends Asset {
+  /** Present on an asset from a filtered list. */
+  rating?: DisplayRating;
+  /** Present on an asset from `useAsset`. */
+  workEventIds?: string[];
+}
 
 export interface CurrentRating {
   rating: DisplayRating;
@@ -107,11 +119,11 @@ export interface CurrentRating {
 
 export function useCurrentRating(asset: DisplayedAsset): CurrentRating {
   const { t } = useTranslation();
-  const { utcOffsetMinutes } = useAccount().territory;
-  const newerEvent = useActiveEvents().find(
-    event =>
-      isInEventArea(asset, event) &&
-      isGreenOlderThanEvent(asset, event, utcOffsetMinutes),
+  const { events, territory } = useAccount();
+  const newerEvent = findEventSinceGreen(
+    asset,
+    events,
+    territory.utcOffsetMinutes,
   );
   if (newerEvent) {
     return {

@@ -1,4 +1,4 @@
-import type { Asset } from '@standfast/domain';
+import type { Asset, Warnings } from '@standfast/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +15,7 @@ import {
   openDraftEditor,
   type AssessmentEditor,
 } from '../services/assessments/draft-editor';
-import {
-  findNewWarnings,
-  mergeWarnings,
-  type Warnings,
-} from '../services/assessments/drafts';
+import { findNewWarnings, mergeWarnings } from '../services/assessments/drafts';
 import {
   parseDraft,
   type ParsedDraft,

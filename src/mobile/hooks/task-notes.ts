@@ -39,7 +39,7 @@ export function useTaskNoteState(
 ): TaskNoteState {
   const { t } = useTranslation();
   const { draft } = useStore(editor.store);
-  const purpose = resolveNotePurpose(draft.purpose, useAccount().user, task);
+  const purpose = resolveNotePurpose(draft, useAccount().user, task);
   const { data: activity } = useLocalQuery(
     ['taskActivity', task],
     async session => task && getTaskActivity(session, task),

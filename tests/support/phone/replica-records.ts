@@ -90,6 +90,7 @@ export function createAssessmentRecord(
     damageLevel: 2,
     hazards: [],
     restrictions: '',
+    knownWarnings: null,
     note: '',
     ...TEST_GPS_FIX,
     capturedAt: TIMESTAMP,

@@ -12,6 +12,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       damage_level smallint not null check (damage_level between 0 and 4),
       hazards hazard_list not null,
       restrictions text not null,
+      known_warnings jsonb,
       note text not null,
       lat latitude not null,
       lng longitude not null,

@@ -50,7 +50,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       task_id uuid references tasks,
       revision integer,
       contractor_id uuid not null references contractors,
-      assignee_ids uuid[] not null,
+      holder_ids uuid[] not null,
       primary key (task_id, revision)
     );
 

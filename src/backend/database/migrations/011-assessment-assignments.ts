@@ -11,6 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       assigned_at timestamptz(3) not null,
       unique (event_id, asset_id)
     );
+    create index on assessment_assignments (asset_id);
     call add_to_change_feed('assessment_assignments');
 
     create table assignment_requests (

@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { joinDetails } from '../../locales/formatters';
@@ -17,6 +22,21 @@ interface DraftFormScreenProps<Draft> {
   footer: ReactNode;
 }
 
+/** A notification can lead to a second form on the same editor. Closing that one removes this one. */
+function useRemoveCoveredForm(isClosed: boolean): void {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  useEffect(() => {
+    if (isClosed && !navigation.isFocused()) {
+      navigation.dispatch(state => ({
+        ...StackActions.pop(),
+        source: key,
+        target: state.key,
+      }));
+    }
+  }, [isClosed, navigation, key]);
+}
+
 /** A form that saves a draft as it is filled in, and so can be closed without a question. */
 export function DraftFormScreen<Draft>({
   subject,
@@ -27,6 +47,9 @@ export function DraftFormScreen<Draft>({
 }: PropsWithChildren<DraftFormScreenProps<Draft>>): ReactNode {
   const { t } = useTranslation();
   const autosaveStatus = useStore(editor.store, state => state.autosaveStatus);
+  useRemoveCoveredForm(
+    useStore(editor.store, state => state.isClosed ?? false),
+  );
   const hasFailed = autosaveStatus === 'failed';
   return (
     <FormScreen

@@ -12,6 +12,7 @@ import { FieldError } from '../../components/forms/FieldError';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import type { AssessmentDraft } from '../../database/assessment-drafts';
 import { useEvent } from '../../hooks/account';
+import { useAsset } from '../../hooks/assets';
 import { useDraftEditor, useDraftState } from '../../hooks/draft-editor';
 import { useLocationRequest } from '../../hooks/location';
 import { usePhotoCapture } from '../../hooks/photos';
@@ -19,6 +20,7 @@ import type { MainStackParams } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/draft-editor';
 import { EventField } from './EventField';
 import type { AssessmentFieldsProps } from './field-props';
+import { OrphanedDraftScreen } from './OrphanedDraftScreen';
 import { PositionField } from './PositionField';
 import { PositionStatus } from './PositionStatus';
 import { SaveAssessmentButton } from './SaveAssessmentButton';
@@ -125,6 +127,10 @@ export function AssessmentFormScreen({
 }): ReactNode {
   const { t } = useTranslation();
   const editorQuery = useDraftEditor({ assetId, eventId, type });
+  const isAssetMissing = useAsset(assetId).data === null;
+  if (editorQuery.data && isAssetMissing) {
+    return <OrphanedDraftScreen editor={editorQuery.data} />;
+  }
   return (
     <RecordLoader
       title={t(`assessment.types.${type}.label`)}

@@ -47,6 +47,12 @@ export function SaveAssessmentButton({
     navigation.popTo('AssetDetail', { assetId: asset.id });
   });
 
+  /** Confirming is a new choice of the rating, made with the current one in view. */
+  function confirmSaferRating(): void {
+    void editor.updateDraft({ observation: null });
+    submitDraft.mutate();
+  }
+
   function saveAssessment(): void {
     if (!validateForm()) {
       return;
@@ -88,7 +94,7 @@ export function SaveAssessmentButton({
             rating: t(`ratings.${draft.rating}.label`),
           })}
           cancelLabel={t('common.keepEditing')}
-          onConfirm={submitDraft.mutate}
+          onConfirm={confirmSaferRating}
         >
           <AssetStatusBanner asset={asset} />
         </ConfirmSheet>

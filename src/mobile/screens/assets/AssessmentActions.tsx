@@ -8,7 +8,9 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
+import { useEvent } from '../../hooks/account';
 import { useDraftTypes } from '../../hooks/assessments';
+import { useOpenAssignments } from '../../hooks/assignments';
 import { ASSESSMENT_FORM_ROUTES } from '../../navigation/assessment-form-routes';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -20,26 +22,34 @@ const BUTTONS = [
 export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { selectedEvent } = useAccount();
+  const { user, selectedEvent } = useAccount();
+  // Only an assessment under the assignment's event completes it.
+  const ownAssignments = useOpenAssignments(asset.id).filter(
+    ({ assessorId }) => assessorId === user.id,
+  );
+  const assignment =
+    ownAssignments.find(({ eventId }) => eventId === selectedEvent?.id) ??
+    ownAssignments[0];
+  const event = useEvent(assignment?.eventId) ?? selectedEvent;
   const draftTypes = useDraftTypes(asset.id);
 
   function getDisabledReason(): string | null {
     if (asset.archived) {
       return t('assets.cannotAssess.archived');
     }
-    if (!selectedEvent) {
+    if (!event) {
       return t('assets.cannotAssess.noEvent');
     }
-    return selectedEvent.status === 'closed'
-      ? t('assets.cannotAssess.eventClosed', { eventName: selectedEvent.name })
+    return event.status === 'closed'
+      ? t('assets.cannotAssess.eventClosed', { eventName: event.name })
       : null;
   }
 
   function openForm(type: AssessmentType): void {
-    if (selectedEvent) {
+    if (event) {
       navigation.navigate(ASSESSMENT_FORM_ROUTES[type], {
         assetId: asset.id,
-        eventId: selectedEvent.id,
+        eventId: event.id,
       });
     }
   }

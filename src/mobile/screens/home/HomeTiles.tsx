@@ -36,7 +36,8 @@ function Tile({ label, icon, onPress }: TileProps): ReactNode {
 export function HomeTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { selectedEvent } = useAccount();
+  const { events, selectedEvent } = useAccount();
+  const event = selectedEvent ?? events[0];
   const canAnalyseEvents = useHasPermission('analyseEvents');
   return (
     <View style={styles.row}>
@@ -48,13 +49,11 @@ export function HomeTiles(): ReactNode {
           onPress={() => navigation.navigate('Tabs', { screen: tabName })}
         />
       ))}
-      {canAnalyseEvents && selectedEvent && (
+      {canAnalyseEvents && event && (
         <Tile
           label={t('analysis.title')}
           icon="chart-box-outline"
-          onPress={() =>
-            navigation.navigate('Analysis', { eventId: selectedEvent.id })
-          }
+          onPress={() => navigation.navigate('Analysis', { eventId: event.id })}
         />
       )}
     </View>

@@ -6,10 +6,11 @@ import {
   type Task,
   type TaskFields,
 } from '@standfast/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssetLoader } from '../../components/assets/AssetLoader';
+import { EventSelectField } from '../../components/events/EventSelectField';
 import { ControlledDateField } from '../../components/forms/ControlledDateField';
 import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
@@ -17,7 +18,7 @@ import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { listPriorityOptions } from '../../components/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
-import { useTerritoryCalendar } from '../../hooks/account';
+import { useEvent, useTerritoryCalendar } from '../../hooks/account';
 import { useValidatedForm } from '../../hooks/forms';
 import { useSaveRecord } from '../../hooks/online-writes';
 import { useTask } from '../../hooks/tasks';
@@ -34,7 +35,9 @@ function TaskForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { selectedEvent } = useAccount();
+  const { events, selectedEvent } = useAccount();
+  const [eventId, setEventId] = useState(selectedEvent?.id);
+  const event = useEvent(eventId);
   const { today } = useTerritoryCalendar();
   const saveTask = useSaveRecord('tasks', task);
   const { control, formState, handleSubmit } = useValidatedForm(
@@ -52,14 +55,14 @@ function TaskForm({
     saveTask.mutate(
       task
         ? fields
-        : { ...fields, assetId: asset.id, eventId: selectedEvent?.id ?? null },
+        : { ...fields, assetId: asset.id, eventId: eventId ?? null },
     );
   }
 
   return (
     <OnlineFormScreen
       title={t(task ? 'taskActions.edit' : 'tasks.new')}
-      subtitle={joinDetails(asset.name, task ? task.code : selectedEvent?.name)}
+      subtitle={joinDetails(asset.name, task?.code)}
       submitLabel={t(task ? 'common.saveChanges' : 'tasks.create')}
       formState={formState}
       mutation={saveTask}
@@ -95,6 +98,13 @@ function TaskForm({
         name="dueDate"
         label={t('tasks.dueDate')}
       />
+      {!task && events.length > 0 && (
+        <EventSelectField
+          events={events}
+          selectedEvent={event}
+          onSelect={setEventId}
+        />
+      )}
       <Controller
         control={control}
         name="attachedPhotoIds"

@@ -7,6 +7,7 @@ import { AssetTile } from '../../components/assets/AssetTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useRecentFix } from '../../hooks/location';
 import { formatOffset } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -34,6 +35,7 @@ export function TaskSite({ asset }: { asset: Asset }): ReactNode {
         </ListRow>
       </ListCard>
       <SiteWarnings hazards={asset.hazards} restrictions={asset.restrictions} />
+      <SyncNotice concern="staleRatings" />
     </>
   );
 }

@@ -58,9 +58,16 @@ export function listGroupAssetIds(
 ): Promise<string[]> {
   switch (group.kind) {
     case 'rating':
-      return group.rating === 'unassessed'
-        ? listUnassessedAssetIds(scope)
-        : listAssessedAssetIds(scope, ({ rating }) => rating === group.rating);
+      // An asset whose only assessment is an untrusted green is also unassessed.
+      return [
+        ...(await listAssessedAssetIds(
+          scope,
+          ({ rating }) => rating === group.rating,
+        )),
+        ...(group.rating === 'unassessed'
+          ? await listUnassessedAssetIds(scope)
+          : []),
+      ];
     case 'outOfService':
       return listAssessedAssetIds(scope, history =>
         isOutOfServiceOn(history, group.date),

@@ -10,6 +10,7 @@ import { findAsset } from '../../database/assets';
 import type { UserSession } from '../auth/user-session';
 import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
 import { createDraft } from './drafts';
+import { createObservation } from './observation';
 import { submitAssessment } from './submit-assessment';
 
 export interface AssessmentEditor extends DraftEditor<AssessmentDraft> {
@@ -43,6 +44,17 @@ export async function openDraftEditor(
   );
   return {
     ...editor,
+    async updateDraft(changes) {
+      if (!changes.rating) {
+        return editor.updateDraft(changes);
+      }
+      // The form shows the rating at once. Until the read succeeds, a save dates it itself.
+      void editor.updateDraft({ ...changes, observation: null });
+      const observation = await createObservation(session, assetId).catch(
+        () => null,
+      );
+      return editor.updateDraft({ observation });
+    },
     async setInitialPosition(position) {
       const { draft, autosaveStatus } = editor.store.getState();
       if (draft.position !== null) {

@@ -1,11 +1,17 @@
-import type { AssessmentType, Asset, SafetyStatus } from '@standfast/domain';
+import {
+  combineWarnings,
+  hasWarnings,
+  subtractWarnings,
+  type AssessmentType,
+  type Asset,
+  type SafetyStatus,
+  type Warnings,
+} from '@standfast/domain';
 import { v4 as createUuid } from 'uuid';
 import type {
   AssessmentDraft,
   ElementDraft,
 } from '../../database/assessment-drafts';
-
-export type Warnings = AssessmentDraft['knownWarnings'];
 
 const UNINSPECTED_ELEMENT: ElementDraft = { condition: null, note: '' };
 
@@ -21,6 +27,7 @@ export function createDraft(
     type,
     eventId,
     rating: null,
+    observation: null,
     damageLevel: null,
     hazards,
     restrictions,
@@ -45,28 +52,11 @@ export function findNewWarnings(
   draft: AssessmentDraft,
   status: SafetyStatus,
 ): Warnings | null {
-  const knownHazards = [...draft.knownWarnings.hazards, ...draft.hazards];
-  const hazards = status.hazards.filter(
-    hazard => !knownHazards.includes(hazard),
+  const warnings = subtractWarnings(
+    status,
+    combineWarnings(draft.knownWarnings, draft),
   );
-  const knownLines =
-    `${draft.knownWarnings.restrictions}\n${draft.restrictions}`.split('\n');
-  const restrictions = status.restrictions
-    .split('\n')
-    .filter(line => !knownLines.includes(line))
-    .join('\n');
-  return hazards.length > 0 || restrictions !== ''
-    ? { hazards, restrictions }
-    : null;
-}
-
-function appendWarnings(first: Warnings, second: Warnings): Warnings {
-  return {
-    hazards: [...first.hazards, ...second.hazards],
-    restrictions: [first.restrictions, second.restrictions]
-      .filter(Boolean)
-      .join('\n'),
-  };
+  return hasWarnings(warnings) ? warnings : null;
 }
 
 /** The changes to `draft` that add `warnings` to its own. */
@@ -75,7 +65,7 @@ export function mergeWarnings(
   warnings: Warnings,
 ): Partial<AssessmentDraft> {
   return {
-    ...appendWarnings(draft, warnings),
-    knownWarnings: appendWarnings(draft.knownWarnings, warnings),
+    ...combineWarnings(draft, warnings),
+    knownWarnings: combineWarnings(draft.knownWarnings, warnings),
   };
 }

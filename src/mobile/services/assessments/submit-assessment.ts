@@ -5,16 +5,16 @@ import {
 } from '../../database/assessment-drafts';
 import { insertQueueItems, listQueueItems } from '../../database/queue';
 import type { NewQueueItem } from '../../database/queue-item';
-import { findRecord } from '../../database/replica';
 import type { LocalDatabase } from '../../database/tables';
 import type { UserSession } from '../auth/user-session';
+import { createObservation } from './observation';
 import { parseDraft } from './parse-draft';
 
 /** Keeps this phone's assessments of one asset in order, even if its clock was set back. */
 async function getCaptureTime(
   database: LocalDatabase,
   assetId: string,
-  now: Date,
+  observedAt: Timestamp,
 ): Promise<Timestamp> {
   const items = await listQueueItems(database, {
     kinds: ['assessment'],
@@ -24,7 +24,9 @@ async function getCaptureTime(
   const earliestTimesMs = items.map(
     item => Date.parse(item.payload.capturedAt) + 1,
   );
-  return new Date(Math.max(now.getTime(), ...earliestTimesMs)).toISOString();
+  return new Date(
+    Math.max(Date.parse(observedAt), ...earliestTimesMs),
+  ).toISOString();
 }
 
 /** Replaces the draft with queue items for the assessment and its photos, in one transaction. */
@@ -38,6 +40,8 @@ export async function submitAssessment(
     throw error;
   }
   const { position, ...findings } = data;
+  const observation =
+    draft.observation ?? (await createObservation(session, assetId));
 
   const photoItems = draft.photos.map((photo): NewQueueItem => ({
     kind: 'photo',
@@ -57,7 +61,6 @@ export async function submitAssessment(
   }));
 
   await session.database.transaction().execute(async transaction => {
-    const asset = await findRecord(transaction, 'assets', assetId);
     const payload = {
       id,
       assetId,
@@ -65,14 +68,14 @@ export async function submitAssessment(
       type,
       ...findings,
       ...position,
+      ...observation,
+      knownWarnings: draft.knownWarnings,
       restrictions: findings.rating === 'green' ? '' : findings.restrictions,
       capturedAt: await getCaptureTime(
         transaction,
         assetId,
-        session.device.clock.now(),
+        observation.capturedAt,
       ),
-      previousRatedAt: asset?.ratedAt ?? null,
-      assetSequence: asset?.changeSequence ?? null,
     };
     await insertQueueItems(transaction, [
       { kind: 'assessment', payload, assetId, dependencyIds: [] },

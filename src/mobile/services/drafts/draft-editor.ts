@@ -12,8 +12,10 @@ export interface BaseDraft {
 
 export interface DraftEditorState<Draft> {
   draft: Draft;
-  /** An `untouched` draft is not stored, so opening the form by mistake leaves nothing behind. */
+  /** An `untouched` draft is not stored. */
   autosaveStatus: 'untouched' | 'saving' | 'saved' | 'failed';
+  /** True once the draft is submitted or discarded. */
+  isClosed?: boolean;
 }
 
 /** Holds the draft of an open form and stores it on every change. Sync never modifies it. */
@@ -47,14 +49,18 @@ export function createDraftEditor<Draft extends BaseDraft>(
   const store = createStore<DraftEditorState<Draft>>(() => initialState);
   // With `isClosed`, prevents a late autosave from recreating a submitted or discarded draft.
   const mutex = new Mutex();
-  let isClosed = false;
+  let submittedDraft: Draft | null = null;
+
+  function isClosed(): boolean {
+    return store.getState().isClosed ?? false;
+  }
 
   function getDraft(): Draft {
     return store.getState().draft;
   }
 
   async function autosaveDraft(): Promise<void> {
-    if (isClosed) {
+    if (isClosed()) {
       return;
     }
     try {
@@ -87,27 +93,32 @@ export function createDraftEditor<Draft extends BaseDraft>(
         photos: getDraft().photos.filter(photo => photo.id !== photoId),
       });
       // After a failed write, the stored draft still refers to the file.
-      if (store.getState().autosaveStatus === 'saved' && !isClosed) {
+      if (store.getState().autosaveStatus === 'saved' && !isClosed()) {
         await deleteLocalPhotos(session, [photoId]);
       }
     },
 
     submitDraft: () =>
       mutex.runExclusive(async () => {
-        await operations.submitDraft(session, getDraft());
-        isClosed = true;
-        store.setState({ autosaveStatus: 'saved' });
+        const draft = getDraft();
+        // The queue ignores a repeated id, so these changes would be lost without an error.
+        if (isClosed() && draft !== submittedDraft) {
+          throw new Error(`Draft ${draft.id} changed after it was closed`);
+        }
+        await operations.submitDraft(session, draft);
+        submittedDraft = draft;
+        store.setState({ autosaveStatus: 'saved', isClosed: true });
       }),
 
     discardDraft: () =>
       mutex.runExclusive(async () => {
         // The photos of a submitted draft belong to the queue.
-        if (isClosed) {
+        if (isClosed()) {
           return;
         }
         const { id, photos } = getDraft();
         await operations.deleteDraft(database, id);
-        isClosed = true;
+        store.setState({ isClosed: true });
         await deleteLocalPhotos(
           session,
           photos.map(photo => photo.id),

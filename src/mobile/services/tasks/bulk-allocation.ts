@@ -5,12 +5,49 @@ import {
   type Task,
 } from '@standfast/domain';
 import { v5 as createNameBasedUuid } from 'uuid';
+import { insertQueueItems, recordAttempt } from '../../database/queue';
 import { upsertRecords } from '../../database/replica';
+import type { LocalDatabase } from '../../database/tables';
 import type { UserSession } from '../auth/user-session';
+import { getTaskReference } from './queue-task-writes';
 
 export interface BulkAllocationRequest {
   tasks: Task[];
   contractorId: string;
+}
+
+/** Stores each allocation as a confirmed queue item, so that it is sent again after a restore. */
+async function retainAllocations(
+  transaction: LocalDatabase,
+  { transitions, ...sharedFields }: BulkAllocationInput,
+  allocatedTasks: Task[],
+): Promise<void> {
+  for (const transition of transitions) {
+    const task = allocatedTasks.find(({ id }) => id === transition.taskId);
+    if (!task) {
+      continue;
+    }
+    await insertQueueItems(transaction, [
+      {
+        kind: 'transition',
+        payload: {
+          ...transition,
+          ...sharedFields,
+          toStatus: 'allocated',
+          text: '',
+        },
+        assetId: task.assetId,
+        task: getTaskReference(task),
+        dependencyIds: [],
+      },
+    ]);
+    await recordAttempt(
+      transaction,
+      transition.id,
+      { status: 'confirmed', errorCode: null },
+      new Date(task.updatedAt),
+    );
+  }
 }
 
 /** An online write, so that the server can send the firm one notification for all the tasks. */
@@ -36,10 +73,13 @@ export async function allocateTasks(
     { method: 'POST', url: '/tasks/allocations', data },
     bulkAllocationResultSchema,
   );
-  await upsertRecords(session.database, 'tasks', [
-    ...result.allocatedTasks,
-    ...result.conflictingTasks,
-  ]);
+  await session.database.transaction().execute(async transaction => {
+    await upsertRecords(transaction, 'tasks', [
+      ...result.allocatedTasks,
+      ...result.conflictingTasks,
+    ]);
+    await retainAllocations(transaction, data, result.allocatedTasks);
+  });
   session.notifyDataChange();
   void session.syncEngine.requestSync();
   return result;

@@ -24,10 +24,15 @@ function isCompletion(write: QueuedWrite): boolean {
   return write.kind === 'transition' && write.payload.toStatus === 'completed';
 }
 
-/**
- * Queues `writes` in one transaction, which also deletes the draft that they came from.
- * Each waits for the task's earlier records; only a completion also waits for its photos.
- */
+/** A completion waits for photos, so a photo that a rejected completion lacks must not wait for it. */
+function mustWaitFor(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
+  if (earlierWrite.kind === 'photo') {
+    return isCompletion(write);
+  }
+  return !(write.kind === 'photo' && isCompletion(earlierWrite));
+}
+
+/** Queues `writes` in one transaction, which also deletes the draft that they came from. */
 export async function queueTaskWrites(
   session: UserSession,
   task: TaskReference,
@@ -40,7 +45,7 @@ export async function queueTaskWrites(
         taskId: task.id,
       });
       const dependencyIds = earlierItems
-        .filter(item => item.kind !== 'photo' || isCompletion(write))
+        .filter(item => mustWaitFor(write, item))
         .map(item => item.id);
       await insertQueueItems(transaction, [
         {

@@ -27,11 +27,15 @@ import {
 
 /** When the task has changed or gone since the draft was started, its text and photos become a comment. */
 export function resolveNotePurpose(
-  purpose: TaskNotePurpose,
+  { purpose, task: { revision } }: TaskDraft,
   user: User,
   task: Task | null,
 ): TaskNotePurpose {
-  if (!task || !canReadTask(user, task) || purpose === 'comment') {
+  if (
+    task?.revision !== revision ||
+    !canReadTask(user, task) ||
+    purpose === 'comment'
+  ) {
     return 'comment';
   }
   const isAvailable =
@@ -47,9 +51,8 @@ async function submitTaskNote(
 ): Promise<void> {
   const { user } = await getAccount(session);
   const task = await findTask(session.database, draft.task.id);
-  const purpose = resolveNotePurpose(draft.purpose, user, task);
-  const { id: taskId, revision } =
-    task && purpose === draft.purpose ? task : draft.task;
+  const purpose = resolveNotePurpose(draft, user, task);
+  const { id: taskId, revision } = draft.task;
   const { id } = draft;
   // A rejected note would block the task's later items, and could not be edited.
   const text = removeInvalidCharacters(draft.text).trim();

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { DiscardDraftButton } from '../../components/drafts/DiscardDraftButton';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useAction } from '../../hooks/actions';
+import { useAppNavigation } from '../../navigation/routes';
+import type { AssessmentEditor } from '../../services/assessments/draft-editor';
+import { parseDraft } from '../../services/assessments/parse-draft';
+
+/** For a draft whose asset has left the replica. Once it is queued and rejected, it can be moved. */
+export function OrphanedDraftScreen({
+  editor,
+}: {
+  editor: AssessmentEditor;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { draft } = useStore(editor.store);
+  const isComplete = parseDraft(draft).success;
+  const submitDraft = useAction(async () => {
+    await editor.submitDraft();
+    navigation.popTo('Tabs', { screen: 'Profile' });
+  });
+  return (
+    <Screen>
+      <ScreenHeader
+        exit="close"
+        title={t(`assessment.types.${draft.type}.label`)}
+        trailing={<DiscardDraftButton editor={editor} />}
+      />
+      <ScrollBody>
+        <EmptyState
+          tone="yellow"
+          icon="file-question-outline"
+          title={t('assets.unknown')}
+          message={t(
+            isComplete
+              ? 'drafts.orphaned.complete'
+              : 'drafts.orphaned.incomplete',
+          )}
+          action={
+            isComplete
+              ? { label: t('assessment.save'), onPress: submitDraft.mutate }
+              : undefined
+          }
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
