@@ -9,5 +9,4 @@ export const ASSIGNMENT_STATEMENTS = [
     record text not null
   )`,
   'create index assessment_assignments_asset on assessment_assignments (asset_id, event_id, assigned_at, assessor_id)',
-  'create index assessment_assignments_assessor on assessment_assignments (event_id, assessor_id, assigned_at, asset_id)',
 ];
