@@ -52,7 +52,7 @@ async function listUnassessedAssetIds({
     .map(asset => asset.id);
 }
 
-export function listGroupAssetIds(
+export async function listGroupAssetIds(
   scope: AnalysisScope,
   group: AssetGroup,
 ): Promise<string[]> {
