@@ -1,4 +1,3 @@
-import { TEST_LOGINS } from '../../dev/test-logins';
 import { processDailyJobs } from '../../src/backend/jobs/daily-jobs';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -14,19 +13,16 @@ import { insertSchedule } from '../support/maintenance-records';
 import { insertAsset, insertTask } from '../support/records';
 import { getDarwinTime } from '../support/time';
 
-const NOW = getDarwinTime('2025-08-20', '09:00');
+test.use({ startTime: getDarwinTime('2025-08-20', '09:00') });
 
 test('on 20 August, a schedule due on 31 August gets one task and advances to 28 February', async ({
   server,
-  openPhone,
+  openPhoneAs,
 }) => {
   const { database } = server.dependencies;
-  server.clock.setTime(NOW);
   await server.insertTestLogins();
   await insertAsset(database, { name: 'Malak Primary School' });
-  const { page, signIn } = await openPhone();
-  await page.clock.setSystemTime(NOW);
-  await signIn(TEST_LOGINS.admin.email);
+  const { page } = await openPhoneAs('admin');
   await pressButton(page, /^Maintenance/);
   await pressButton(page, 'New schedule');
   await pressButton(page, /^Malak Primary School/);
@@ -39,9 +35,11 @@ test('on 20 August, a schedule due on 31 August gets one task and advances to 28
   await pressButton(page, 'Create schedule');
   await expect(getVisibleText(page, 'Next due 31 Aug 2025')).toBeVisible();
 
-  await processDailyJobs(server.dependencies);
-  await processDailyJobs(server.dependencies);
+  const firstRun = await processDailyJobs(server.dependencies);
+  const secondRun = await processDailyJobs(server.dependencies);
 
+  expect(firstRun.createdTaskCount).toBe(1);
+  expect(secondRun.createdTaskCount).toBe(0);
   expect(
     await database.selectFrom('tasks').select('dueDate').execute(),
   ).toEqual([{ dueDate: '2025-08-31' }]);
@@ -53,6 +51,27 @@ test('on 20 August, a schedule due on 31 August gets one task and advances to 28
   await expect(
     getVisibleText(page, 'Allocated automatically to Top End Roofing'),
   ).toBeVisible();
+});
+
+test.describe('before a leap year', () => {
+  test.use({ startTime: getDarwinTime('2023-08-20', '09:00') });
+
+  test('a schedule due on 31 August advances to 29 February', async ({
+    server,
+    openPhoneAs,
+  }) => {
+    await server.insertTestLogins();
+    await insertSchedule(server.dependencies.database, {
+      nextDue: '2023-08-31',
+      intervalMonths: 6,
+    });
+
+    await processDailyJobs(server.dependencies);
+
+    const { page } = await openPhoneAs('admin');
+    await pressButton(page, /^Maintenance/);
+    await expect(getVisibleText(page, 'Next due 29 Feb 2024')).toBeVisible();
+  });
 });
 
 test('a paused schedule gets no task until it is resumed', async ({
@@ -78,9 +97,8 @@ test('a paused schedule gets no task until it is resumed', async ({
 
 test('a reminder opens the task that is still overdue after a day without signal', async ({
   server,
-  openPhone,
+  openPhoneAs,
 }) => {
-  server.clock.setTime(NOW);
   const { contractorLead } = await server.insertTestLogins();
   for (const title of ['Make roof safe', 'Replace gutters']) {
     await insertTask(server.dependencies.database, {
@@ -90,9 +108,7 @@ test('a reminder opens the task that is still overdue after a day without signal
       dueDate: '2025-08-20',
     });
   }
-  const { page, signIn, setDeviceSettings } = await openPhone();
-  await page.clock.install({ time: NOW });
-  await signIn(TEST_LOGINS.contractorLead.email);
+  const { page, setDeviceSettings } = await openPhoneAs('contractorLead');
   await openTask(page, 'Make roof safe');
   await setDeviceSettings({ hasSignal: false });
   await pressButton(page, 'Decline');

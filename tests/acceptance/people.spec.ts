@@ -18,9 +18,7 @@ import {
   pressSheetButton,
 } from '../support/browser/steps';
 
-test.beforeEach(async ({ server }) => {
-  await server.insertTestLogins();
-});
+test.beforeEach(({ server }) => server.insertTestLogins());
 
 test('the invited lead of a new firm joins with the typed code', async ({
   openPhone,

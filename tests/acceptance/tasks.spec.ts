@@ -1,4 +1,6 @@
+import type { TaskStatus } from '@standfast/domain';
 import { expect, test } from '../support/browser/fixtures';
+import type { PreviewServer } from '../support/browser/preview-server';
 import {
   addPhoto,
   chooseOption,
@@ -12,6 +14,16 @@ import {
 } from '../support/browser/steps';
 import { getStatusStep, openTask } from '../support/browser/task-steps';
 import { insertAsset, insertContractor, insertTask } from '../support/records';
+
+/** For a server that has one task. */
+async function expectStoredStatus(
+  { dependencies: { database } }: PreviewServer,
+  status: TaskStatus,
+): Promise<void> {
+  await expect
+    .poll(() => database.selectFrom('tasks').select('status').execute())
+    .toEqual([{ status }]);
+}
 
 test('a lead is notified of a task that a coordinator creates and allocates', async ({
   server,
@@ -92,14 +104,13 @@ test('trade staff cannot complete a task until they add a photo', async ({
   await expect(
     getVisibleText(page, 'Add a photo of the finished work first.'),
   ).toBeVisible();
+  await expectStoredStatus(server, 'inProgress');
 
   await addPhoto(page, 'Camera');
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
   await pressButton(page, 'Mark complete');
   await expect(getStatusStep(page, 'Completed')).toBeVisible();
-  await expect
-    .poll(() => database.selectFrom('tasks').select('status').execute())
-    .toEqual([{ status: 'completed' }]);
+  await expectStoredStatus(server, 'completed');
 });
 
 test.describe('a completed task', () => {
@@ -118,17 +129,13 @@ test.describe('a completed task', () => {
     await pressButton(page, 'Verify');
 
     await expect(getStatusStep(page, 'Verified')).toBeVisible();
-    await expect
-      .poll(() =>
-        server.dependencies.database
-          .selectFrom('tasks')
-          .select('status')
-          .execute(),
-      )
-      .toEqual([{ status: 'verified' }]);
+    await expectStoredStatus(server, 'verified');
   });
 
-  test('cannot be reopened without a comment', async ({ openPhoneAs }) => {
+  test('cannot be reopened without a comment', async ({
+    server,
+    openPhoneAs,
+  }) => {
     const { page } = await openPhoneAs('coordinator');
     await openTask(page, 'T-0001');
     await pressButton(page, 'Reopen');
@@ -137,6 +144,7 @@ test.describe('a completed task', () => {
     await expect(
       getVisibleText(page, 'Say why, so the firm knows what to do.'),
     ).toBeVisible();
+    await expectStoredStatus(server, 'completed');
 
     await getTextbox(page, 'What still needs doing?').fill(
       'The flashing is loose.',

@@ -12,8 +12,8 @@ import { createPhone, type Phone } from './phone';
 import { createPreviewServer, type PreviewServer } from './preview-server';
 
 interface Fixtures {
-  /** Where global-setup.ts built the preview. */
-  buildDirectory: string | undefined;
+  /** An option: fixes the server's clock, and starts each phone's clock, at this time. */
+  startTime: Date | null;
   /** The real backend on an empty database of this test. */
   server: PreviewServer;
   /** Each call opens the app on another phone, with its own storage. */
@@ -34,20 +34,24 @@ function isUnexpectedMessage(message: ConsoleMessage): boolean {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  buildDirectory: process.env.PREVIEW_BUILD_DIRECTORY,
+  startTime: [null, { option: true }],
 
-  server: async ({ buildDirectory }, use) => {
+  server: async ({ startTime }, use) => {
+    const buildDirectory = process.env.PREVIEW_BUILD_DIRECTORY;
     if (buildDirectory === undefined) {
       throw new Error(
         'PREVIEW_BUILD_DIRECTORY is unset: global-setup.ts has not run',
       );
     }
     const server = await createPreviewServer(buildDirectory);
+    if (startTime) {
+      server.clock.setTime(startTime);
+    }
     await use(server);
     await server.close();
   },
 
-  openPhone: async ({ browser, server }, use) => {
+  openPhone: async ({ browser, server, startTime }, use) => {
     const contexts: BrowserContext[] = [];
     const browserErrors: string[] = [];
 
@@ -57,6 +61,9 @@ export const test = baseTest.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
+      if (startTime) {
+        await context.clock.install({ time: startTime });
+      }
       context.on('console', message => {
         if (isUnexpectedMessage(message)) {
           browserErrors.push(message.text());

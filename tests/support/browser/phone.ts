@@ -4,6 +4,7 @@ import {
   type DeviceSettings,
 } from '../../../dev/preview/device/device-settings';
 import { TEST_LOGIN_PASSWORD } from '../../../dev/test-logins';
+import { getTextbox, pressButton } from './steps';
 
 /** The status bar and home indicator of a 390 × 844 phone. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -30,13 +31,9 @@ export async function createPhone(
   return {
     page,
     async signIn(email, password = TEST_LOGIN_PASSWORD) {
-      await page
-        .getByRole('textbox', { name: 'Email', exact: true })
-        .fill(email);
-      await page
-        .getByRole('textbox', { name: 'Password', exact: true })
-        .fill(password);
-      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+      await getTextbox(page, 'Email').fill(email);
+      await getTextbox(page, 'Password').fill(password);
+      await pressButton(page, 'Sign in');
     },
     async setDeviceSettings(settings) {
       await page.evaluate(

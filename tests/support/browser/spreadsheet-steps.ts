@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { chooseOption, pressButton } from './steps';
+import { chooseFile, chooseOption, pressButton } from './steps';
 
 /** Starts on the first step of the import. */
 export async function chooseImportFile(
@@ -8,11 +8,7 @@ export async function chooseImportFile(
   name: string,
   content: string | Buffer,
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(page, 'Choose a file', {
     name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),

@@ -70,17 +70,25 @@ export async function openAsset(page: Page, assetName: string): Promise<void> {
   await expect(getHeading(page, assetName)).toBeVisible();
 }
 
-/** `source` is the name of the button that opens the picker. */
+/** Presses the button that opens a file dialog, and picks `file` in it. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(file);
+}
+
 export async function addPhoto(
   page: Page,
-  source: 'Camera' | 'Gallery',
+  buttonName: string,
   image?: Buffer,
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, source);
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(page, buttonName, {
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     buffer:
