@@ -8,10 +8,10 @@ export type RatingEvidence = Pick<
   | 'rating'
   | 'hazards'
   | 'restrictions'
-  | 'knownWarnings'
   | 'capturedAt'
   | 'isTimeUncertain'
->;
+> &
+  Partial<Pick<Assessment, 'knownWarnings'>>;
 
 const UNASSESSED_STATUS: SafetyStatus = {
   latestRating: null,

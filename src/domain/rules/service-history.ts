@@ -72,7 +72,6 @@ function completeEvidence({
     id: '',
     hazards: [],
     restrictions: '',
-    knownWarnings: null,
   };
 }
 
