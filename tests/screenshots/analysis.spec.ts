@@ -14,12 +14,9 @@ import {
 } from '../support/browser/steps';
 import { insertContractor, insertEvent, insertTask } from '../support/records';
 import { captureScreen, scrollToEnd } from './capture-screen';
+import { LONG_NAMES } from './long-names';
 
 const ANALYSIS_URL = '**/events/*/analysis';
-const LONG_EVENT_NAME =
-  'Victoria River, Timber Creek, Kalkarindji and Daguragu Wet Season Major Flooding';
-const LONG_FIRM_NAME =
-  'Arnhem Land and Groote Eylandt Remote Building, Plumbing and Electrical Services';
 
 async function changeEvent(page: Page, eventName: RegExp): Promise<void> {
   await pressButton(page, 'Change event');
@@ -99,10 +96,10 @@ test('analysis of 0, 1 and 120 days, and its states', async ({
         14 * dayIndex * Math.exp(-dayIndex / 8) + ((dayIndex * 3) % 7),
       ),
     ),
-    { name: LONG_EVENT_NAME },
+    { name: LONG_NAMES.event },
   );
   const { id: contractorId } = await insertContractor(database, {
-    name: LONG_FIRM_NAME,
+    name: LONG_NAMES.contractor,
   });
   await insertTaskWithHistory(
     database,

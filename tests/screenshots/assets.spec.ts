@@ -11,9 +11,7 @@ import {
   pressSheetButton,
 } from '../support/browser/steps';
 import { captureScreen, scrollToEnd } from './capture-screen';
-
-const LONG_NAME =
-  'Wurrumiyanga Community Health Centre and Renal Dialysis Unit, Northern Building B';
+import { LONG_NAMES } from './long-names';
 
 test('asset list', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -67,6 +65,26 @@ test('asset detail, assessment and photos', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'assessment-location');
 });
 
+test('photos that are not downloaded', async ({ server, openPhoneAs }) => {
+  await server.insertSeed();
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  await setDeviceSettings({ hasSignal: false });
+  await pressButton(page, /^\d+ Unsafe$/);
+  await getButton(page, /A-\d{4}/)
+    .first()
+    .click();
+  await captureScreen(page, 'asset-detail-offline');
+
+  await getButton(page, /^Rapid ·/)
+    .first()
+    .click();
+  await pressButton(page, /^Photo 1 of/);
+  await expect(
+    getVisibleText(page, /isn’t on this phone yet/).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'assessment-photo-viewer-offline');
+});
+
 test('asset form and archiving', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();
   const { page } = await openPhoneAs('coordinator', { gpsQuality: 'poor' });
@@ -77,7 +95,7 @@ test('asset form and archiving', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'Save asset');
   await captureScreen(page, 'asset-form-errors');
 
-  await getTextbox(page, 'Name').fill(LONG_NAME);
+  await getTextbox(page, 'Name').fill(LONG_NAMES.asset);
   await page.getByRole('combobox', { name: 'Category' }).selectOption('Clinic');
   await chooseOption(page, 'Critical');
   await pressButton(page, 'Use my location');
@@ -90,7 +108,7 @@ test('asset form and archiving', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'Use this location');
   await pressButton(page, 'Save asset');
   await pressButton(page, 'Back');
-  await openAsset(page, LONG_NAME);
+  await openAsset(page, LONG_NAMES.asset);
   await captureScreen(page, 'asset-detail-unassessed');
 
   await pressButton(page, 'More actions');

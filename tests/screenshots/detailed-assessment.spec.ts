@@ -21,9 +21,7 @@ import {
 } from '../support/browser/steps';
 import { insertAsset, insertEvent } from '../support/records';
 import { captureScreen, scrollToEnd } from './capture-screen';
-
-const LONG_ASSET_NAME =
-  'Wurrumiyanga Community Health Centre, Renal Dialysis Unit and Staff Accommodation';
+import { LONG_NAMES } from './long-names';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());
@@ -37,7 +35,7 @@ test('detailed form, its recommendations and its voiding', async ({
   await server.insertTestLogins();
   const event = await insertEvent(database);
   await insertAsset(database, {
-    name: LONG_ASSET_NAME,
+    name: LONG_NAMES.asset,
     ...DEFAULT_PHONE_POSITION,
   });
   const { page, setDeviceSettings } = await openPhoneAs('coordinator');
@@ -45,7 +43,7 @@ test('detailed form, its recommendations and its voiding', async ({
   await captureScreen(page, 'assessment-list-empty');
 
   await page.goto('/');
-  await openAsset(page, LONG_ASSET_NAME);
+  await openAsset(page, LONG_NAMES.asset);
   await captureScreen(page, 'asset-detail-assessment-actions');
 
   await pressButton(page, 'Detailed assessment');

@@ -12,6 +12,7 @@ import { openTask } from '../support/browser/task-steps';
 import { insertSchedule } from '../support/maintenance-records';
 import { insertAsset, insertContractor } from '../support/records';
 import { captureScreen, scrollToEnd } from './capture-screen';
+import { LONG_NAMES } from './long-names';
 
 test('schedules and their tasks', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -78,17 +79,16 @@ test('no schedules, long names and a disabled firm', async ({
   await captureScreen(page, 'maintenance-list-empty');
 
   const contractor = await insertContractor(database, {
-    name: 'Greater Darwin and Tiwi Islands Fire Protection Services',
+    name: LONG_NAMES.contractor,
     active: false,
   });
   const asset = await insertAsset(database, {
-    name: 'Wurrumiyanga Community Health, Aged Care and Renal Dialysis Centre (Eastern Wing)',
+    name: LONG_NAMES.asset,
   });
   await insertSchedule(database, {
     assetId: asset.id,
     contractorId: contractor.id,
-    title:
-      'Inspect, pressure-test and retag all fire extinguishers, hose reels and hydrants',
+    title: LONG_NAMES.task,
   });
   const archivedAsset = await insertAsset(database, { archived: true });
   await insertSchedule(database, { assetId: archivedAsset.id });

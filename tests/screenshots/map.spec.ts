@@ -32,6 +32,10 @@ test('map with location denied', async ({ server, openPhoneAs }) => {
   await openTab(page, 'Map');
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreen(page, 'map-location-denied');
+
+  await pressButton(page, 'Hide this notice');
+  await expect(getButton(page, 'Open Settings')).toBeHidden();
+  await captureScreen(page, 'map-territory');
 });
 
 test('map with no assets, then two at one position', async ({
@@ -54,6 +58,7 @@ test('map with no assets, then two at one position', async ({
   await setDeviceSettings({ isLocationGranted: false });
   await page.reload();
   await openTab(page, 'Map');
+  await pressButton(page, 'Hide this notice');
   await pressButton(page, /^2 assets/);
   await captureScreen(page, 'map-overlapping-assets');
 });

@@ -18,9 +18,7 @@ import {
 } from '../support/browser/steps';
 import { insertUser, TEST_PASSWORD } from '../support/records';
 import { captureScreen, scrollToEnd } from './capture-screen';
-
-const LONG_FIRM_NAME =
-  'Tiwi Islands and West Arnhem Community Building and Civil Maintenance Cooperative';
+import { LONG_NAMES } from './long-names';
 
 test('contractor list and detail', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -52,7 +50,7 @@ test('contractor form', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'Save firm');
   await captureScreen(page, 'contractor-form-errors');
 
-  await getTextbox(page, 'Firm name').fill(LONG_FIRM_NAME);
+  await getTextbox(page, 'Firm name').fill(LONG_NAMES.contractor);
   await getTextbox(page, 'Phone').fill('08 5550 0177');
   await chooseOption(page, 'Civil works');
   await getTextbox(page, 'Another trade').fill('Scaffolding');

@@ -14,6 +14,7 @@ import {
 import { backUpDatabase } from '../support/database-backup';
 import { getServerRating } from '../support/phone/server-records';
 import { insertAsset, insertEvent } from '../support/records';
+import { resumeApp } from './app-state';
 import { captureScreen } from './capture-screen';
 
 test('a render error', async ({ server, openPhoneAs }) => {
@@ -31,7 +32,7 @@ test('a render error', async ({ server, openPhoneAs }) => {
   await openTab(page, 'Map');
 
   await expect(getHeading(page, 'Something went wrong')).toBeVisible();
-  await captureScreen(page, 'recovery');
+  await captureScreen(page, 'render-error');
 });
 
 test('an assessment whose asset a restore removed', async ({
@@ -75,10 +76,7 @@ test('an assessment whose asset a restore removed', async ({
     lat: assetFields.lat + 0.002,
     lng: assetFields.lng,
   });
-  // Returning to the app starts a sync.
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+  await resumeApp(page);
   await chooseOption(page, /Community Hall/);
   await captureScreen(page, 'profile-missing-asset-move');
 

@@ -16,19 +16,18 @@ import {
 import { insertAsset } from '../support/records';
 import { createWorkbook } from '../support/workbooks';
 import { captureScreen, scrollToEnd } from './capture-screen';
+import { LONG_NAMES } from './long-names';
 
 const FILE_NAME = 'Top End public buildings 2025.xlsx';
-const LONG_NAME =
-  'Gunbalanya Community Cyclone Shelter and West Arnhem Regional Recreation Complex';
 const WORKBOOK = createWorkbook({
   Buildings: [
     ['Top End public buildings'],
     ['Asset no.', 'Building name', 'Lat', 'Long', 'Type', 'Criticality'],
     [1, 'Nightcliff Primary School', -12.383, 130.852, 'School', 'High'],
-    [2, LONG_NAME, -12.327, 133.056, 'Shelter', 'Critical'],
+    [2, LONG_NAMES.asset, -12.327, 133.056, 'Shelter', 'Critical'],
     [3, 'Parap Pool', -12.431, 130.843, 'Leisure', ''],
     [4, 'Milikapiti Clinic', 130.675, -11.423, 'Clinic', 'Critical'],
-    [5, LONG_NAME, -12.41, 130.88, 'Shelter', 'Medium'],
+    [5, LONG_NAMES.asset, -12.41, 130.88, 'Shelter', 'Medium'],
     [3, 'Parap Pool Kiosk', -12.432, 130.844, 'Other', ''],
     ...Array.from({ length: 1200 }, (_, index) => [
       100 + index,
@@ -73,12 +72,12 @@ test('import steps', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'import-preview-offline');
 
   await setDeviceSettings({ hasSignal: true });
-  const heldRoutes: Route[] = [];
-  await page.route(/dryRun=false/, route => heldRoutes.push(route));
+  const pendingRoutes: Route[] = [];
+  await page.route(/dryRun=false/, route => pendingRoutes.push(route));
   await pressButton(page, 'Import 1,203 assets');
   await captureScreen(page, 'import-progress');
-  await expect.poll(() => heldRoutes.length).toBe(1);
-  await heldRoutes[0].continue();
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await pendingRoutes[0].continue();
   await expect(getHeading(page, 'Import finished')).toBeVisible();
   await captureScreen(page, 'import-result');
 
@@ -137,12 +136,12 @@ test('import problems', async ({ server, openPhoneAs }) => {
   await expect(getButton(page, 'Import 1 asset')).toBeVisible();
   await captureScreen(page, 'import-problem-conflicting-id');
 
-  const heldRoutes: Route[] = [];
-  await page.route(/dryRun=false/, route => heldRoutes.push(route));
+  const pendingRoutes: Route[] = [];
+  await page.route(/dryRun=false/, route => pendingRoutes.push(route));
   await pressButton(page, 'Import 1 asset');
   await pressButton(page, 'Close');
-  await expect.poll(() => heldRoutes.length).toBe(1);
-  await heldRoutes[0].continue();
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await pendingRoutes[0].continue();
   await expect(getVisibleText(page, 'Import finished')).toBeVisible();
   await captureScreen(page, 'import-toast-after-leaving');
 });

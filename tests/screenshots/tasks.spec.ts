@@ -37,6 +37,18 @@ test('task list', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'task-list-no-matches');
 });
 
+test('no tasks', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  await openTab(page, 'Tasks');
+  await captureScreen(page, 'task-list-empty-coordinator');
+
+  await setDeviceSettings({ hasSignal: false });
+  await pressButton(page, 'Allocate tasks');
+  await expect(getVisibleText(page, 'Nothing to allocate')).toBeVisible();
+  await captureScreen(page, 'task-bulk-allocation-empty-offline');
+});
+
 test('task detail for a coordinator', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
   const { page } = await openPhoneAs('coordinator');
@@ -137,11 +149,14 @@ test('a job done offline', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'task-detail-queued');
 
   await pressButton(page, 'Back');
+  await openTab(page, 'Tasks');
+  await captureScreen(page, 'task-list-offline');
+
   await openTab(page, 'Profile');
   await captureScreen(page, 'task-queue');
 });
 
-test('a conflict, and a task that has gone', async ({
+test('a conflict, and a task that is no longer visible', async ({
   server,
   openPhoneAs,
 }) => {

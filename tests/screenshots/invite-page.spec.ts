@@ -1,0 +1,14 @@
+import { expect, test } from '../support/browser/fixtures';
+import { getHeading } from '../support/browser/steps';
+import { captureScreen } from './capture-screen';
+
+test('the page that an invite link opens', async ({ server, openPhone }) => {
+  const { page } = await openPhone();
+  await page.goto(`${server.url}/invite#ABCD-EFGH-JKMN`);
+  await expect(getHeading(page, 'You’re invited')).toBeVisible();
+  await captureScreen(page, 'invite-page');
+
+  await page.goto(`${server.url}/invite#ABCD`);
+  await expect(getHeading(page, 'This link is incomplete')).toBeVisible();
+  await captureScreen(page, 'invite-page-incomplete');
+});
