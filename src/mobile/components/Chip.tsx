@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import { Touchable } from './Touchable';
 
 const MAX_CHIP_WIDTH = 280;
@@ -23,6 +24,7 @@ export function Chip({
   isSelected,
   icon,
 }: ChipProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   const color = isSelected ? colors.textOnDark : colors.text;
   return (
     <Touchable
@@ -30,7 +32,11 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isNarrowScreen && styles.narrow,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon name={icon} color={color} size="sm" />}
       <AppText
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrow: { paddingHorizontal: spacing.sm + spacing.xxs },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
   label: { flexShrink: 1 },
 });

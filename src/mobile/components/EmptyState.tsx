@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
   },
   badge: {
     width: BADGE_SIZE,
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radii.full,
   },
-  action: { marginTop: spacing.md },
+  action: { marginTop: spacing.md, marginHorizontal: spacing.md },
 });

@@ -7,12 +7,19 @@ import { Icon } from './Icon';
 export function IconTile({
   icon,
   tone = 'grey',
+  size = sizes.iconTile,
 }: {
   icon: IconName;
   tone?: Tone;
+  size?: number;
 }): ReactNode {
   return (
-    <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: tones[tone].tint },
+      ]}
+    >
       <Icon name={icon} color={tones[tone].onTint} />
     </View>
   );
@@ -20,8 +27,6 @@ export function IconTile({
 
 const styles = StyleSheet.create({
   tile: {
-    width: sizes.iconTile,
-    height: sizes.iconTile,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,

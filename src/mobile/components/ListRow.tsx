@@ -1,8 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../config/theme';
+import { spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { WrappingRow } from './layout/WrappingRow';
 import {
   getSelectionProps,
@@ -37,17 +37,23 @@ export function ListRow({
   const indicator = selection ? (
     <SelectionIndicator role="checkbox" isSelected={selection.isSelected} />
   ) : (
-    onPress && <Icon name="chevron-right" color={colors.iconSecondary} />
+    onPress && <Chevron />
   );
+  // A row with pills has its indicator beside the title, so that the lines below get the full width.
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="row">{title}</AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="row" style={styles.text}>
+            {title}
+          </AppText>
+          {hasPills && trailing === undefined && indicator}
+        </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         {hasPills && <WrappingRow style={styles.pills}>{children}</WrappingRow>}
       </View>
-      {trailing ?? indicator}
+      {trailing ?? (!hasPills && indicator)}
     </>
   );
   const pressProps = getSelectionProps(selection) ?? (onPress && { onPress });
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
   },
   topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', gap: spacing.md },
   pills: { marginTop: spacing.xs + spacing.xxs, gap: spacing.xs + spacing.xxs },
 });

@@ -8,12 +8,13 @@ interface LocationNoticeProps {
   request: LocationRequest;
   /** What the lack of a fix means on this screen. */
   message: string;
+  onDismiss?: () => void;
 }
 
 /** Renders nothing unless `request` failed. */
 export function LocationNotice({
   request,
-  message,
+  ...noticeProps
 }: LocationNoticeProps): ReactNode {
   const { t } = useTranslation();
   const openSettingsAction = useOpenSettingsAction();
@@ -26,7 +27,7 @@ export function LocationNotice({
         tone="yellow"
         icon="map-marker-off-outline"
         title={t('position.denied')}
-        message={message}
+        {...noticeProps}
         action={openSettingsAction}
       />
     );
@@ -37,7 +38,7 @@ export function LocationNotice({
         tone="yellow"
         icon="crosshairs-question"
         title={t('position.unavailable')}
-        message={message}
+        {...noticeProps}
         action={{ label: t('common.tryAgain'), onPress: request.requestFix }}
       />
     );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../config/icons';
 import { radii, spacing, tones, type Tone } from '../config/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
 interface NoticeProps {
@@ -13,6 +15,7 @@ interface NoticeProps {
   title: string;
   message?: string;
   action?: Action;
+  onDismiss?: () => void;
 }
 
 export function Notice({
@@ -21,7 +24,9 @@ export function Notice({
   title,
   message,
   action,
+  onDismiss,
 }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
   const { tint, onTint } = tones[tone];
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: tint }]}>
@@ -41,6 +46,16 @@ export function Notice({
           </View>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.hideNotice')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   text: { flex: 1 },
+  dismiss: { alignSelf: 'flex-start', margin: -spacing.md },
   action: { alignItems: 'flex-start', marginTop: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, sizes, typography } from '../config/theme';
+import { colors, sizes, spacing, typography } from '../config/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
@@ -24,7 +24,8 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
     paddingVertical: TOUCH_PADDING,
     marginVertical: -TOUCH_PADDING,
   },

@@ -26,7 +26,7 @@ export function listRatingOptions<Value extends DisplayRating>(
 ): Option<Value>[] {
   return ratings.map(value => ({
     value,
-    label: t(`ratings.${value as DisplayRating}.label`),
+    label: t(`ratings.${value}.label`),
     icon: RATING_ICONS[value],
     tone: RATING_TONES[value],
   }));

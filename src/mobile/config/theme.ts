@@ -127,6 +127,7 @@ export const sizes = {
   touchTarget: 48,
   chip: 40,
   iconTile: 44,
+  smallIconTile: 36,
 } as const;
 
 export const iconSizes = {

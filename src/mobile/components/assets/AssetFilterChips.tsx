@@ -27,15 +27,15 @@ export function AssetFilterChips({
         eventId={criteria.eventId}
         onChange={eventId => onChange({ ...criteria, eventId })}
       />
-      <AssessorFilterChip
-        assessorId={criteria.assessorId}
-        onChange={assessorId => onChange({ ...criteria, assessorId })}
-      />
       <FilterChip
         title={t('assets.rating')}
         options={listRatingOptions(t, DISPLAY_RATINGS)}
         values={criteria.ratings}
         onChange={ratings => onChange({ ...criteria, ratings })}
+      />
+      <AssessorFilterChip
+        assessorId={criteria.assessorId}
+        onChange={assessorId => onChange({ ...criteria, assessorId })}
       />
       <FilterChip
         title={t('assets.category')}

@@ -19,6 +19,7 @@ interface OnlineFormScreenProps<Result> {
   title: string;
   subtitle?: string;
   submitLabel: string;
+  isDestructive?: boolean;
   formState: { isDirty: boolean; submitCount: number };
   mutation: Pick<UseMutationResult<Result>, 'data' | 'error' | 'isPending'>;
   onSubmit: () => Promise<void>;
@@ -34,6 +35,7 @@ export function OnlineFormScreen<Result>({
   title,
   subtitle,
   submitLabel,
+  isDestructive = false,
   formState: { isDirty, submitCount },
   mutation: { data, error, isPending },
   onSubmit,
@@ -69,6 +71,7 @@ export function OnlineFormScreen<Result>({
           )}
           <Button
             label={submitLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isPending || isSaved}
             onPress={() => void onSubmit()}
           />

@@ -4,6 +4,7 @@ import type { IconName } from '../../config/icons';
 import { colors, sizes, spacing } from '../../config/theme';
 import { AppText } from '../AppText';
 import type { Action } from '../Button';
+import { Chevron } from '../Chevron';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { inputStyles } from './input-styles';
@@ -38,7 +39,7 @@ export function SelectBox({
           <AppText variant="caption">{description}</AppText>
         )}
       </View>
-      <Icon name="chevron-right" color={colors.iconSecondary} />
+      <Chevron />
     </Touchable>
   );
 }

@@ -32,7 +32,6 @@ export function RecordLoader<Data>({
         <QueryView query={query}>
           {() => (
             <EmptyState
-              tone="grey"
               icon="file-question-outline"
               title={t('common.missing.title')}
               message={t('common.missing.message')}

@@ -14,6 +14,9 @@ import { IconButton } from '../IconButton';
 
 const EXIT_ICONS = { back: 'arrow-left', close: 'close' } as const;
 
+/** Longer text wraps to many lines between the buttons, so a title gets a smaller font and a subtitle its own row. */
+const MAX_INLINE_TEXT_LENGTH = 52;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -25,7 +28,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
-  subtitle,
+  subtitle = '',
   exit = 'back',
   trailing,
   backgroundColor = colors.primary,
@@ -34,6 +37,18 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const titleVariant =
+    title.length > MAX_INLINE_TEXT_LENGTH ? 'label' : 'section';
+  const isSubtitleInline = subtitle.length <= MAX_INLINE_TEXT_LENGTH;
+  const subtitleText = subtitle !== '' && (
+    <AppText
+      variant="caption"
+      color={colors.textOnDarkSecondary}
+      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+    >
+      {subtitle}
+    </AppText>
+  );
   return (
     <View
       style={[
@@ -52,24 +67,19 @@ export function ScreenHeader({
         <View style={styles.text}>
           <AppText
             role="heading"
-            variant={exit === 'none' ? 'title' : 'section'}
+            variant={exit === 'none' ? 'title' : titleVariant}
             color={colors.textOnDark}
             maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
           >
             {title}
           </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              color={colors.textOnDarkSecondary}
-              maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
-          )}
+          {isSubtitleInline && subtitleText}
         </View>
         {trailing}
       </View>
+      {!isSubtitleInline && (
+        <View style={styles.subtitleRow}>{subtitleText}</View>
+      )}
       {children}
     </View>
   );
@@ -88,4 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1 },
+  subtitleRow: { marginTop: -spacing.xs },
 });

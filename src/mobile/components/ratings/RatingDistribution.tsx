@@ -60,18 +60,16 @@ export function RatingDistribution({
             onPress={() => onPressRating(rating)}
             style={styles.legendItem}
           >
-            <AppText variant="label">{formatCount(counts[rating])}</AppText>
-            <View style={styles.legendLabel}>
+            <View style={styles.legendCount}>
               <View
                 style={[
                   styles.dot,
                   { backgroundColor: RATING_CHART_COLORS[rating] },
                 ]}
               />
-              <AppText variant="caption">
-                {t(`ratings.${rating}.short`)}
-              </AppText>
+              <AppText variant="label">{formatCount(counts[rating])}</AppText>
             </View>
+            <AppText variant="caption">{t(`ratings.${rating}.short`)}</AppText>
           </Touchable>
         ))}
       </View>
@@ -104,8 +102,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   legendItem: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
-  legendLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legendCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.full },
 });

@@ -40,7 +40,9 @@ export function OptionList<Value>({
             onPress={() => onPress(value)}
             style={styles.row}
           >
-            {icon && <IconTile icon={icon} tone={tone} />}
+            {icon && (
+              <IconTile icon={icon} tone={tone} size={sizes.smallIconTile} />
+            )}
             <View style={styles.text}>
               <AppText variant="row">{label}</AppText>
               {description !== undefined && (
@@ -57,11 +59,11 @@ export function OptionList<Value>({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.button,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.xs + spacing.xxs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xxs },
 });

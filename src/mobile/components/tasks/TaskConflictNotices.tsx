@@ -19,7 +19,7 @@ export function TaskConflictNotices({
       <Notice
         key={id}
         tone="yellow"
-        icon="source-merge"
+        icon="sync-alert"
         title={t('tasks.conflict.title', { code })}
         message={t('tasks.conflict.message', { title })}
         action={{

@@ -69,11 +69,11 @@ const styles = StyleSheet.create({
   body: {
     gap: spacing.lg,
     marginTop: -CARD_OVERLAP,
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
   },
   card: {
     gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg + spacing.xs,
     paddingVertical: spacing.xl,
   },
 });

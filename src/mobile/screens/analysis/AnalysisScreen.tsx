@@ -1,13 +1,13 @@
 import type { DisasterEvent } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { EventSheet } from '../../components/events/EventSheet';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { RadioChips } from '../../components/RadioChips';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useAccount } from '../../contexts/AccountContext';
@@ -22,9 +22,6 @@ import { EventOverview } from './EventOverview';
 
 const SECTION_NAMES = ['overview', 'contractors', 'lessons'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];
-
-/** On a narrower screen, the three chips fit only without the lesson count. */
-const MIN_WIDTH_FOR_LESSON_COUNT = 360;
 
 function AnalysisHeader({ event }: { event: DisasterEvent }): ReactNode {
   const { t } = useTranslation();
@@ -70,9 +67,8 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
   const { t } = useTranslation();
   const [sectionName, setSectionName] = useState<SectionName>('overview');
   const lessonCount = useLessons([event.id]).data?.length ?? 0;
-  const { width } = useWindowDimensions();
-  const isLessonCountShown =
-    lessonCount > 0 && width >= MIN_WIDTH_FOR_LESSON_COUNT;
+  // On a narrow screen, the three chips fit only without the count.
+  const isLessonCountShown = !useIsNarrowScreen() && lessonCount > 0;
   const Figures =
     sectionName === 'overview' ? EventOverview : ContractorAnalysis;
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { WrappingRow } from '../../components/layout/WrappingRow';
 import { TaskStatusPill } from '../../components/tasks/TaskStatusPill';
 import { Touchable } from '../../components/Touchable';
@@ -32,7 +32,6 @@ function ConvertedActionRow({
   action: string | undefined;
   task: Task;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Touchable
@@ -46,7 +45,7 @@ function ConvertedActionRow({
           <AppText variant="caption">{task.code}</AppText>
         </WrappingRow>
       </View>
-      <Icon name="chevron-right" color={colors.iconSecondary} />
+      <Chevron />
     </Touchable>
   );
 }

@@ -74,6 +74,7 @@ function VoidForm({
       title={t('voiding.action')}
       subtitle={asset.name}
       submitLabel={t('voiding.action')}
+      isDestructive
       formState={formState}
       mutation={voidAssessment}
       onSubmit={handleSubmit(submitReason)}

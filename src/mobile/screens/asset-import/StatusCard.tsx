@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Card } from '../../components/layout/Card';
 import type { IconName } from '../../config/icons';
+import { spacing } from '../../config/theme';
 
 interface StatusCardProps {
   icon: IconName;
@@ -19,5 +20,5 @@ export function StatusCard(props: StatusCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingVertical: 0 },
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

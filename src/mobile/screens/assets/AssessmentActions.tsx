@@ -83,5 +83,5 @@ export function AssessmentActions({ asset }: { asset: Asset }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

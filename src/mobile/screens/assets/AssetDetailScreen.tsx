@@ -67,6 +67,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           hazards={asset.hazards}
           restrictions={asset.restrictions}
         />
+        <SyncNotice concern="staleRatings" />
         {canReadRegister && isReadyToReassess && (
           <Notice
             tone="violet"
@@ -90,7 +91,6 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           />
         </ListCard>
         <AssetAssignmentCard asset={asset} />
-        <SyncNotice concern="staleRatings" />
         <AssetTasksSection asset={asset} />
         {canReadRegister && <AssetHistory assetId={asset.id} />}
         {canReadRegister && <AssetSchedulesSection asset={asset} />}

@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
-import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
-import { EVENT_TYPE_ICONS } from '../../config/icons';
-import { EVENT_STATUS_TONES } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useActiveEvents } from '../../hooks/account';
-import { formatDate, joinDetails } from '../../locales/formatters';
 import type { ScreenProps } from '../../navigation/routes';
+import { EventRow } from './EventRow';
 
 export function EventListScreen({
   navigation,
@@ -45,34 +39,7 @@ export function EventListScreen({
         ) : (
           <ListCard>
             {events.map(event => (
-              <ListRow
-                key={event.id}
-                title={event.name}
-                subtitle={joinDetails(
-                  t(`eventTypes.${event.type}`),
-                  event.endDate === null
-                    ? t('events.from', { date: formatDate(event.startDate) })
-                    : t('events.dateRange', {
-                        start: formatDate(event.startDate),
-                        end: formatDate(event.endDate),
-                      }),
-                )}
-                leading={
-                  <IconTile
-                    icon={EVENT_TYPE_ICONS[event.type]}
-                    tone={EVENT_STATUS_TONES[event.status]}
-                  />
-                }
-                onPress={() =>
-                  navigation.navigate('EventDetail', { eventId: event.id })
-                }
-              >
-                <Pill
-                  label={t(`events.statuses.${event.status}`)}
-                  tone={EVENT_STATUS_TONES[event.status]}
-                />
-                <AppText variant="caption">{event.areaName}</AppText>
-              </ListRow>
+              <EventRow key={event.id} event={event} />
             ))}
           </ListCard>
         )}

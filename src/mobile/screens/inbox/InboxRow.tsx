@@ -48,9 +48,15 @@ export function InboxRow({
     >
       <IconTile {...KIND_TILES[kind]} />
       <View style={styles.text}>
-        <AppText variant="row" style={isRead && styles.readTitle}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="row"
+            style={[styles.title, isRead && styles.readTitle]}
+          >
+            {title}
+          </AppText>
+          {!isRead && <View style={styles.unreadDot} />}
+        </View>
         <AppText color={isRead ? colors.textSecondary : colors.text}>
           {body}
         </AppText>
@@ -58,7 +64,6 @@ export function InboxRow({
           {time}
         </AppText>
       </View>
-      <View style={[styles.dot, !isRead && styles.unreadDot]} />
     </Touchable>
   );
 }
@@ -66,13 +71,15 @@ export function InboxRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   readTitle: { fontFamily: fonts.regular },
   unreadTime: { fontFamily: fonts.medium, color: colors.primary },
-  dot: {
+  unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,
     marginTop: spacing.xs + spacing.xxs,
     borderRadius: radii.full,
+    backgroundColor: colors.primary,
   },
-  unreadDot: { backgroundColor: colors.primary },
 });

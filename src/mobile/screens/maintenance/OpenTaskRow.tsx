@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { TaskStatusPill } from '../../components/tasks/TaskStatusPill';
 import { Touchable } from '../../components/Touchable';
 import { colors, spacing } from '../../config/theme';
@@ -32,7 +32,7 @@ export function OpenTaskRow({ task }: { task: Task }): ReactNode {
         </AppText>
       </View>
       <TaskStatusPill status={task.status} />
-      <Icon name="chevron-right" color={colors.iconSecondary} />
+      <Chevron />
     </Touchable>
   );
 }

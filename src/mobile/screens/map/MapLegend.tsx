@@ -1,6 +1,7 @@
 import { sumRatingCounts } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { hasCriteria } from '../../components/has-criteria';
 import { Card } from '../../components/layout/Card';
 import { TitleRow } from '../../components/layout/TitleRow';
@@ -37,6 +38,9 @@ export function MapLegend({
                 />
               )}
             </TitleRow>
+            {!isFiltered && (
+              <AppText variant="caption">{t('assets.empty.message')}</AppText>
+            )}
           </Card>
         ) : (
           <Card>

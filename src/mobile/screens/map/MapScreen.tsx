@@ -43,6 +43,7 @@ function AssetMap({
   const { territory } = useAccount();
   const mapRef = useRef<MapViewHandle>(null);
   const [criteria, setCriteria] = useState<AssetCriteria>({});
+  const [isLocationNoticeShown, setIsLocationNoticeShown] = useState(true);
   const { data: pins, isPlaceholderData } = useAssetPins(criteria);
   const assignedPins =
     criteria.assessorId !== undefined && !isPlaceholderData ? pins : undefined;
@@ -68,6 +69,11 @@ function AssetMap({
     }
   }, [assignedPins]);
 
+  function locateDevice(): void {
+    setIsLocationNoticeShown(true);
+    requestFix();
+  }
+
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle="dark-content" />}
@@ -83,10 +89,13 @@ function AssetMap({
           <AssetFilterChips criteria={criteria} onChange={setCriteria} />
         </FilterBar>
         <View style={styles.stack}>
-          <LocationNotice
-            request={locationRequest}
-            message={t('map.withoutLocation')}
-          />
+          {isLocationNoticeShown && (
+            <LocationNotice
+              request={locationRequest}
+              message={t('map.withoutLocation')}
+              onDismiss={() => setIsLocationNoticeShown(false)}
+            />
+          )}
           <SyncNotice concern="staleRatings" />
         </View>
       </View>
@@ -96,7 +105,7 @@ function AssetMap({
             variant="floating"
             icon="crosshairs-gps"
             label={t('map.locate')}
-            onPress={requestFix}
+            onPress={locateDevice}
           />
         </View>
         <MapLegend criteria={criteria} onClear={() => setCriteria({})} />

@@ -12,6 +12,7 @@ import {
   getSiteViewBounds,
 } from '../../components/map/view-bounds';
 import { useAccount } from '../../contexts/AccountContext';
+import { useSession } from '../../contexts/SessionContext';
 import type { MapMarker } from '../../device/map-view';
 import { useRecentFix } from '../../hooks/location';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,6 +28,7 @@ function PinPicker({
   const { t } = useTranslation();
   const { returnTo, initialPosition } = route.params;
   const { territory } = useAccount();
+  const { MapView } = useSession().device;
   const recentFix = useRecentFix();
   const [position, setPosition] = useState(initialPosition);
 
@@ -34,7 +36,7 @@ function PinPicker({
     <Screen>
       <ScreenHeader
         title={t('pinPicker.title')}
-        subtitle={t('pinPicker.instruction')}
+        subtitle={MapView ? t('pinPicker.instruction') : undefined}
       />
       <PositionPicker
         initialBounds={

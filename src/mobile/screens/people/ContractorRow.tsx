@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface ContractorRowProps {
@@ -25,7 +24,7 @@ export function ContractorRow({
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(...trades) || t('contractors.noTrades')}
+      subtitle={trades.join(', ') || t('contractors.noTrades')}
       leading={
         <IconTile
           icon="account-hard-hat-outline"

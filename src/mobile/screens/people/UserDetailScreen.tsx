@@ -20,7 +20,7 @@ import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useHasPermission, useTerritoryCalendar } from '../../hooks/account';
 import { useRecord } from '../../hooks/local-queries';
 import { useSetActive } from '../../hooks/online-writes';
-import { formatDate, joinDetails } from '../../locales/formatters';
+import { formatDate } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { PhoneRow } from './PhoneRow';
 import { RenewInviteButton } from './RenewInviteButton';
@@ -46,7 +46,7 @@ function UserDetail({ user }: { user: User }): ReactNode {
     <Screen>
       <ScreenHeader
         title={user.displayName}
-        subtitle={joinDetails(roleName, contractor?.name)}
+        subtitle={roleName}
         trailing={canManageUsers && <UserMenu user={user} />}
       />
       <SyncingScrollBody>

@@ -10,6 +10,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleRow } from '../../components/layout/TitleRow';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { colors, spacing } from '../../config/theme';
@@ -21,6 +22,7 @@ export function UserInviteScreen({
   route,
 }: ScreenProps<'UserInvite'>): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { user, inviteUrl } = route.params.invitation;
   const { code, composeMessage } = useInviteMessage(route.params.invitation);
 
@@ -31,7 +33,8 @@ export function UserInviteScreen({
         title={t('userInvite.title')}
         subtitle={user.displayName}
       />
-      <ScrollBody>
+      {/* It contains no control, so a keyboard can scroll it only if it takes focus itself. */}
+      <ScrollBody tabIndex={0}>
         <Card style={styles.card}>
           <TitleRow variant="section" title={t('invite.code')}>
             <Pill
@@ -62,12 +65,12 @@ export function UserInviteScreen({
         <ButtonRow>
           <Button
             variant="secondary"
-            icon="message-text-outline"
+            icon={isNarrowScreen ? undefined : 'message-text-outline'}
             label={t('userInvite.sms')}
             onPress={() => composeMessage('sms')}
           />
           <Button
-            icon="email-outline"
+            icon={isNarrowScreen ? undefined : 'email-outline'}
             label={t('userInvite.email')}
             onPress={() => composeMessage('email')}
           />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { ListRow } from '../../components/ListRow';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Pill } from '../../components/Pill';
@@ -42,7 +43,9 @@ export function QueueEntryRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isPhoto = entry.kind === 'photo';
+  const statusPill = <EntryStatusPill entry={entry} />;
   return (
     <ListRow
       title={getEntryTitle(t, entry)}
@@ -60,8 +63,10 @@ export function QueueEntryRow({
           <IconTile icon="clipboard-text-outline" tone="blue" />
         )
       }
-      trailing={<EntryStatusPill entry={entry} />}
+      trailing={isNarrowScreen ? undefined : statusPill}
       onPress={onPress}
-    />
+    >
+      {isNarrowScreen && statusPill}
+    </ListRow>
   );
 }

@@ -2,10 +2,10 @@ import type { Task, TaskStatus } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Card } from '../../components/layout/Card';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { Notice } from '../../components/Notice';
 import { TASK_ACTION_ICONS } from '../../config/icons';
 import { colors, radii, spacing } from '../../config/theme';
@@ -18,13 +18,10 @@ const STEPS: TaskStatus[] = [
   'verified',
 ];
 const MARKER_SIZE = 24;
-/** On a narrower screen, only the current step is labelled. */
-const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 function Steps({ status }: { status: TaskStatus }): ReactNode {
   const { t } = useTranslation();
-  const areAllLabelsShown =
-    useSafeAreaFrame().width >= MIN_WIDTH_FOR_ALL_LABELS;
+  const areAllLabelsShown = !useIsNarrowScreen();
   const currentIndex = STEPS.indexOf(status);
   const summary = t('tasks.step', {
     status: t(`taskStatuses.${status}`),

@@ -36,7 +36,7 @@ export function TaskBrowser({
   const [filter, setFilter] = useState(initialFilter);
   const event = useEvent(filter.eventId);
   const assigneeName = useUserName(filter.assigneeId ?? null);
-  const { data: taskCount = 0 } = useTaskCount(filter);
+  const { data: taskCount } = useTaskCount(filter);
 
   function updateFilter(changes: TaskFilter): void {
     setFilter({ ...filter, ...changes });
@@ -50,9 +50,11 @@ export function TaskBrowser({
         subtitle={joinDetails(
           assigneeName || contractor?.name,
           event?.name,
-          t(isOpenFilter(filter) ? 'tasks.openCount' : 'tasks.foundCount', {
-            taskCount,
-          }),
+          taskCount === undefined
+            ? t('common.loading')
+            : t(isOpenFilter(filter) ? 'tasks.openCount' : 'tasks.foundCount', {
+                taskCount,
+              }),
         )}
         trailing={
           canManageTasks && (

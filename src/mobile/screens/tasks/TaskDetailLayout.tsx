@@ -7,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import type { MenuItem } from '../../components/MenuItemRow';
 import { MenuButton } from '../../components/sheets/MenuButton';
 import { useSheetState } from '../../components/sheets/useSheetState';
@@ -39,6 +40,7 @@ export function TaskDetailLayout({
     useAccount().user,
     task,
   );
+  const isNarrowScreen = useIsNarrowScreen();
   const queueTransition = useQueueTransition();
   const allocateSheet = useSheetState();
   const assignSheet = useSheetState();
@@ -100,7 +102,11 @@ export function TaskDetailLayout({
               />
             )}
             <Button
-              {...createMenuItem(primary)}
+              label={t(`taskActions.${primary}`)}
+              icon={
+                secondary && isNarrowScreen ? undefined : COMMAND_ICONS[primary]
+              }
+              onPress={() => runCommand(primary)}
               isBusy={queueTransition.isPending}
             />
           </ButtonRow>

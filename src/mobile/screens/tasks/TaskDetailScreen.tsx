@@ -1,6 +1,7 @@
 import { canReadTask, type Task } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Card } from '../../components/layout/Card';
@@ -8,6 +9,7 @@ import { RecordLoader } from '../../components/layout/RecordLoader';
 import { TitleRow } from '../../components/layout/TitleRow';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { TaskConflictNotices } from '../../components/tasks/TaskConflictNotices';
+import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useEvent } from '../../hooks/account';
 import { useAsset } from '../../hooks/assets';
@@ -30,11 +32,10 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       <TaskConflictNotices taskId={task.id} />
       <StatusTimeline task={task} />
       {asset && <TaskSite asset={asset} />}
-      <Card>
-        <TitleRow variant="label" title={t('tasks.job')}>
-          {event && <AppText variant="caption">{event.name}</AppText>}
-        </TitleRow>
+      <Card style={styles.job}>
+        <TitleRow variant="label" title={t('tasks.job')} />
         <AppText selectable>{task.description || task.title}</AppText>
+        {event && <AppText variant="caption">{event.name}</AppText>}
       </Card>
       {task.scheduleId !== null && (
         <TaskScheduleCard scheduleId={task.scheduleId} />
@@ -81,3 +82,7 @@ export function TaskDetailScreen({
     </RecordLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  job: { gap: spacing.sm },
+});

@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { AssetLoader } from '../../components/assets/AssetLoader';
 import { EventSelectField } from '../../components/events/EventSelectField';
 import { ControlledDateField } from '../../components/forms/ControlledDateField';
@@ -117,6 +118,11 @@ function TaskForm({
           />
         )}
       />
+      {!task && selectedEvent && (
+        <AppText variant="caption">
+          {t('tasks.recordedUnder', { eventName: selectedEvent.name })}
+        </AppText>
+      )}
     </OnlineFormScreen>
   );
 }

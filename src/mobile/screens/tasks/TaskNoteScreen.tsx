@@ -101,7 +101,7 @@ function TaskNoteForm({
       ) : (
         <Notice
           tone="yellow"
-          icon="source-merge"
+          icon="sync-alert"
           title={t('taskNote.changed.title')}
           message={t('taskNote.changed.message')}
         />

@@ -46,7 +46,7 @@ export function useActivitySummary(entry: ActivityEntry): {
   }
   if (toStatus) {
     return {
-      icon: 'source-merge',
+      icon: 'sync-alert',
       summary: t('taskActivity.conflict', {
         ...names,
         status: t(`taskStatuses.${toStatus}`),
