@@ -3,6 +3,7 @@ import {
   photoInputSchema,
   photoQuerySchema,
 } from '@standfast/domain';
+import { Semaphore } from 'async-mutex';
 import { Router } from 'express';
 import { ApiError } from '../api-error';
 import type { Dependencies } from '../dependencies';
@@ -12,9 +13,13 @@ import { getRequestTimes } from '../middleware/request-times.middleware';
 import { createPhoto, getPhotoFile } from '../services/photo.service';
 import { sendCreateResult } from './send-create-result';
 
+/** A photo is in memory while it is validated. The others wait on disk. */
+const MAX_CONCURRENT_PHOTO_SAVES = 16;
+
 export function createPhotosRouter(dependencies: Dependencies): Router {
   const router = Router();
   const { photoStore } = dependencies;
+  const saveSemaphore = new Semaphore(MAX_CONCURRENT_PHOTO_SAVES);
 
   router.get('/:id', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
@@ -34,11 +39,13 @@ export function createPhotosRouter(dependencies: Dependencies): Router {
         });
       }
       try {
-        const result = await createPhoto(
-          dependencies,
-          getActor(response),
-          { ...photoInputSchema.parse(request.body), uploadPath },
-          getRequestTimes(request, response),
+        const result = await saveSemaphore.runExclusive(() =>
+          createPhoto(
+            dependencies,
+            getActor(response),
+            { ...photoInputSchema.parse(request.body), uploadPath },
+            getRequestTimes(request, response),
+          ),
         );
         sendCreateResult(response, result);
       } catch (error) {

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { describe, expect, vi } from 'vitest';
 import { pullChangePage } from '../../../tests/support/api/requests';
 import {
@@ -72,6 +73,25 @@ describe('the change feed with concurrent writers', () => {
     ]);
 
     expect(receivedIds).toEqual(writtenIds);
+  });
+
+  it('accepts an assessment while more pulls wait than the pool has connections', async ({
+    database,
+    assessor,
+    postAssessment,
+  }) => {
+    const lockHolder = await openTransaction(database);
+    await sql`lock table lessons`.execute(lockHolder);
+    const { result: pages } = await runUntilBlocked(
+      database,
+      Promise.all(Array.from({ length: 20 }, () => pullChangePage(assessor))),
+    );
+
+    const response = await postAssessment({ rating: 'red' });
+    await lockHolder.commit().execute();
+    await pages;
+
+    expect(response.status).toBe(201);
   });
 
   it("sends an assessment's asset although it is written again during the pull", async ({
