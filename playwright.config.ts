@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './tests/support/browser/chromium';
+import { CHROMIUM_ARGS, findChromium } from './tests/support/browser/chromium';
 import { WORKER_COUNT } from './tests/support/worker-count';
 
 export default defineConfig({
@@ -18,17 +18,16 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-sync',
-      ],
+      args: CHROMIUM_ARGS,
     },
   },
   projects: [
-    { name: 'acceptance', testDir: 'tests/acceptance' },
+    {
+      name: 'acceptance',
+      testDir: 'tests/acceptance',
+      // An animated sheet takes 2 s to open and close.
+      use: { reducedMotion: 'reduce' },
+    },
     {
       name: 'screenshots-390',
       testDir: 'tests/screenshots',

@@ -25,6 +25,8 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // The default leaves one core idle.
+  maxWorkers: '100%',
   testMatch: ['**/*.test.{ts,tsx}'],
   // Vitest runs the tests of the layers that do not depend on React Native.
   testPathIgnorePatterns: [

@@ -18,6 +18,9 @@ async function fillFirstEvent(page: Page): Promise<void> {
   await getTextbox(page, 'Area').fill('Daly River');
 }
 
+// The other files disable animations, for speed.
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(({ server }) => server.insertTestLogins());
 
 test('the first event appears as active in the picker', async ({

@@ -4,8 +4,8 @@ import {
   retryFailedItem,
 } from '../../src/mobile/services/sync/queue-actions';
 import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
-import { changeStatus, postTaskPhoto } from '../support/api/task-requests';
 import { createSignedInClient } from '../support/api/requests';
+import { changeStatus, postTaskPhoto } from '../support/api/task-requests';
 import { backUpDatabase } from '../support/database-backup';
 import { respondWithError } from '../support/device/network-faults';
 import { it as taskIt } from '../support/fixtures/task-sync-fixtures';

@@ -3,6 +3,32 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These load for every context, at a cost of over 1 s of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, which disables these.
+  'AimEnabled',
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
+
+export const CHROMIUM_ARGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+];
+
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidatePaths = EXECUTABLE_NAMES.flatMap(name =>

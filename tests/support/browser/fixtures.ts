@@ -25,11 +25,16 @@ interface Fixtures {
   ) => Promise<Phone>;
 }
 
+const EXPECTED_MESSAGES = [
+  // Chromium logs this for every failed request, also one that the app handles.
+  /^Failed to load resource/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
+
 function isUnexpectedMessage(message: ConsoleMessage): boolean {
   return (
     ['error', 'warning'].includes(message.type()) &&
-    // Chromium logs this line for every failed request, also one that the app handles.
-    !message.text().startsWith('Failed to load resource')
+    !EXPECTED_MESSAGES.some(pattern => pattern.test(message.text()))
   );
 }
 

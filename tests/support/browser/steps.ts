@@ -38,12 +38,19 @@ export async function pressButton(
   await getButton(page, name).click();
 }
 
+/** A sheet mounts below the screen, where Playwright could press a control that no user can reach. */
+async function waitUntilSheetOpens(sheet: Locator): Promise<void> {
+  await expect(sheet).toBeInViewport();
+}
+
 export async function pressSheetButton(
   page: Page,
   name: string | RegExp,
 ): Promise<void> {
-  const button = getButton(page.getByRole('dialog').last(), name);
+  const sheet = page.getByRole('dialog').last();
+  const button = getButton(sheet, name);
   const element = await button.elementHandle();
+  await waitUntilSheetOpens(sheet);
   await button.click();
   await element?.waitForElementState('hidden');
 }
@@ -53,10 +60,15 @@ export async function chooseOption(
   name: string | RegExp,
 ): Promise<void> {
   const options = { name, exact: true };
-  await page
+  const control = page
     .getByRole('radio', options)
-    .or(page.getByRole('checkbox', options))
-    .click();
+    .or(page.getByRole('checkbox', options));
+  const sheet = page.getByRole('dialog').filter({ has: control });
+  await control.waitFor();
+  if (await sheet.isVisible()) {
+    await waitUntilSheetOpens(sheet);
+  }
+  await control.click();
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type {
   Geolocation,
   GpsFix,
@@ -11,11 +12,12 @@ export const TEST_GPS_FIX: GpsFix = {
   accuracyMetres: 8,
 };
 
+/** Resolves in a later task, as a native module does. A microtask could update a form just after `act` exits. */
 export class FakeGeolocation implements Geolocation {
   result: LocationResult = { status: 'located', fix: TEST_GPS_FIX };
 
   isPermissionGranted = (): Promise<boolean> =>
-    Promise.resolve(this.result.status !== 'denied');
+    setImmediate(this.result.status !== 'denied');
 
-  requestFix = (): Promise<LocationResult> => Promise.resolve(this.result);
+  requestFix = (): Promise<LocationResult> => setImmediate(this.result);
 }

@@ -1,7 +1,8 @@
-import type { Changes, User } from '@standfast/domain';
+import type { Asset, Changes, User } from '@standfast/domain';
 import {
   act,
   cleanupAsync,
+  configure,
   render,
   screen,
   userEvent,
@@ -9,8 +10,15 @@ import {
 import { App } from '../../../src/mobile/App';
 import { createFakeDevice, type FakeDevice } from '../device/fake-device';
 import { FakeMapView } from '../device/FakeMapView';
-import { createUserRecord } from './replica-records';
+import {
+  createAssetRecord,
+  createEventRecord,
+  createUserRecord,
+} from './replica-records';
 import { prepareSignedInDevice } from './signed-in-device';
+
+// The default of 1 s is shorter than a screen's first render on a slow machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const devices: FakeDevice[] = [];
 
@@ -56,4 +64,26 @@ export async function openAsset(assetName: string): Promise<void> {
   await pressElement('tab', 'Assets');
   await pressElement('button', assetName);
   await screen.findByRole('heading', { name: assetName });
+}
+
+/** Mounts the app for an assessor during an active event, and opens the only asset. */
+export async function renderAssetDetail(
+  assetFields: Partial<Asset> = {},
+): Promise<FakeDevice> {
+  const asset = createAssetRecord(assetFields);
+  const device = await renderApp({
+    user: { role: 'assessor' },
+    changes: { events: [createEventRecord()], assets: [asset] },
+  });
+  await openAsset(asset.name);
+  return device;
+}
+
+/** Starts on Asset detail, and leaves the form open. */
+export async function fillRapidAssessment(
+  rating = 'Restricted use',
+): Promise<void> {
+  await pressElement('button', 'Rapid assessment');
+  await pressElement('radio', rating);
+  await pressElement('radio', '1 · Minor');
 }

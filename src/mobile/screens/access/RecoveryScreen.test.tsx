@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../../../tests/support/device/fake-device';
 import {
-  openAsset,
+  fillRapidAssessment,
   pressElement,
-  renderApp,
+  renderAssetDetail,
 } from '../../../../tests/support/phone/app-steps';
-import {
-  createAssetRecord,
-  createEventRecord,
-} from '../../../../tests/support/phone/replica-records';
 
 function FailingMapView(): never {
   throw new Error('injected render error');
@@ -16,15 +12,8 @@ function FailingMapView(): never {
 
 /** Queues an assessment, and then opens a map that throws. */
 async function causeRenderError(): Promise<FakeDevice> {
-  const asset = createAssetRecord();
-  const device = await renderApp({
-    user: { role: 'assessor' },
-    changes: { events: [createEventRecord()], assets: [asset] },
-  });
-  await openAsset(asset.name);
-  await pressElement('button', 'Rapid assessment');
-  await pressElement('radio', 'Restricted use');
-  await pressElement('radio', '1 · Minor');
+  const device = await renderAssetDetail();
+  await fillRapidAssessment();
   await pressElement('button', 'Save assessment');
   await screen.findByText('Waiting to send');
   await pressElement('button', 'Back');

@@ -5,24 +5,14 @@ import {
   within,
 } from '@testing-library/react-native';
 import {
-  openAsset,
   pressElement,
-  renderApp,
+  renderAssetDetail,
 } from '../../../../tests/support/phone/app-steps';
-import {
-  createAssetRecord,
-  createEventRecord,
-} from '../../../../tests/support/phone/replica-records';
 
 const COST_LABEL = 'Estimated repair cost';
 
 async function openForm() {
-  const asset = createAssetRecord();
-  const device = await renderApp({
-    user: { role: 'assessor' },
-    changes: { events: [createEventRecord()], assets: [asset] },
-  });
-  await openAsset(asset.name);
+  const device = await renderAssetDetail();
   await pressElement('button', 'Detailed assessment');
   return device;
 }

@@ -1,43 +1,19 @@
-import type { Asset } from '@standfast/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { FakeDevice } from '../../../../tests/support/device/fake-device';
 import { TEST_GPS_FIX } from '../../../../tests/support/device/fake-geolocation';
 import {
-  openAsset,
+  fillRapidAssessment,
   pressElement,
-  renderApp,
+  renderAssetDetail,
 } from '../../../../tests/support/phone/app-steps';
-import {
-  createAssetRecord,
-  createEventRecord,
-} from '../../../../tests/support/phone/replica-records';
 
 const POSITION_ERROR = 'A location is needed. Use GPS or place the pin.';
-
-async function openAssetDetail(
-  assetFields: Partial<Asset> = {},
-): Promise<FakeDevice> {
-  const asset = createAssetRecord(assetFields);
-  const device = await renderApp({
-    user: { role: 'assessor' },
-    changes: { events: [createEventRecord()], assets: [asset] },
-  });
-  await openAsset(asset.name);
-  return device;
-}
-
-async function fillForm(rating = 'Restricted use'): Promise<void> {
-  await pressElement('button', 'Rapid assessment');
-  await pressElement('radio', rating);
-  await pressElement('radio', '1 · Minor');
-}
 
 async function expectQueuedAssessment(): Promise<void> {
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 }
 
 it('requires a rating and a damage level', async () => {
-  await openAssetDetail();
+  await renderAssetDetail();
   await pressElement('button', 'Rapid assessment');
 
   await pressElement('button', 'Save assessment');
@@ -47,9 +23,9 @@ it('requires a rating and a damage level', async () => {
 });
 
 it('requires a pin placed by hand when GPS is denied', async () => {
-  const { geolocation } = await openAssetDetail();
+  const { geolocation } = await renderAssetDetail();
   geolocation.result = { status: 'denied' };
-  await fillForm();
+  await fillRapidAssessment();
 
   await pressElement('button', 'Save assessment');
   expect(await screen.findByText(POSITION_ERROR)).toBeOnTheScreen();
@@ -67,13 +43,13 @@ it('requires a pin placed by hand when GPS is denied', async () => {
 });
 
 it('warns about an accuracy worse than 100 m, and allows saving', async () => {
-  const { geolocation } = await openAssetDetail();
+  const { geolocation } = await renderAssetDetail();
   geolocation.result = {
     status: 'located',
     fix: { ...TEST_GPS_FIX, accuracyMetres: 150 },
   };
 
-  await fillForm();
+  await fillRapidAssessment();
   expect(
     await screen.findByText('Weak GPS: could be out by 150 m.'),
   ).toBeOnTheScreen();
@@ -83,7 +59,7 @@ it('warns about an accuracy worse than 100 m, and allows saving', async () => {
 });
 
 it('offers the gallery when the camera is denied', async () => {
-  const { imagePicker } = await openAssetDetail();
+  const { imagePicker } = await renderAssetDetail();
   imagePicker.cameraResult = { status: 'denied' };
   await pressElement('button', 'Rapid assessment');
 
@@ -99,8 +75,8 @@ it('offers the gallery when the camera is denied', async () => {
 });
 
 it('saves a safer rating only after confirmation', async () => {
-  await openAssetDetail({ latestRating: 'red' });
-  await fillForm('Safe to use');
+  await renderAssetDetail({ latestRating: 'red' });
+  await fillRapidAssessment('Safe to use');
 
   await pressElement('button', 'Save assessment');
   expect(await screen.findByText('Give it a safer rating?')).toBeOnTheScreen();

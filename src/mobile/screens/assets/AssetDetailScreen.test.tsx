@@ -1,4 +1,4 @@
-import type { Photo } from '@standfast/domain';
+import type { Assessment, Photo } from '@standfast/domain';
 import { screen } from '@testing-library/react-native';
 import {
   openAsset,
@@ -70,54 +70,70 @@ it('disables both assessment buttons, with the reason, when the only event is cl
   ).toBeOnTheScreen();
 });
 
+/** Opens, as a coordinator, an asset that has a green assessment with a photo. */
+async function openAssessedAsset(
+  fields: Partial<Assessment> = {},
+): Promise<void> {
+  const event = createEventRecord();
+  const asset = createAssetRecord();
+  const assessment = createAssessmentRecord({
+    assetId: asset.id,
+    eventId: event.id,
+    rating: 'green',
+    ...fields,
+  });
+  const photo: Photo = {
+    id: 'photo-1',
+    changeSequence: 1,
+    ownerType: 'assessment',
+    ownerId: assessment.id,
+    authorId: assessment.assessorId,
+    width: 800,
+    height: 600,
+    lat: null,
+    lng: null,
+    takenAt: assessment.capturedAt,
+    element: null,
+    revision: null,
+    taskUpdateId: null,
+    authorContractorId: null,
+  };
+  await renderApp({
+    user: {
+      id: 'coordinator-1',
+      role: 'coordinator',
+      displayName: 'Dana Reid',
+    },
+    changes: {
+      events: [event],
+      assets: [asset],
+      assessments: [assessment],
+      photos: [photo],
+    },
+  });
+  await openAsset(asset.name);
+}
+
+it("offers an assessment's photo to attach to a new task", async () => {
+  await openAssessedAsset();
+
+  await pressElement('button', 'New task');
+
+  await screen.findByLabelText('Title');
+  expect(screen.getByText('Assessment photos')).toBeOnTheScreen();
+});
+
 describe('a voided green assessment', () => {
-  async function openAssetWithVoidedGreen(): Promise<void> {
-    const event = createEventRecord();
-    const asset = createAssetRecord();
-    const assessment = createAssessmentRecord({
-      assetId: asset.id,
-      eventId: event.id,
-      rating: 'green',
+  beforeEach(async () => {
+    await openAssessedAsset({
       voidedAt: '2025-03-03T00:00:00.000Z',
       voidedBy: 'coordinator-1',
       voidReason: 'Wrong building',
     });
-    const photo: Photo = {
-      id: 'photo-1',
-      changeSequence: 1,
-      ownerType: 'assessment',
-      ownerId: assessment.id,
-      authorId: assessment.assessorId,
-      width: 800,
-      height: 600,
-      lat: null,
-      lng: null,
-      takenAt: assessment.capturedAt,
-      element: null,
-      revision: null,
-      taskUpdateId: null,
-      authorContractorId: null,
-    };
-    await renderApp({
-      user: {
-        id: 'coordinator-1',
-        role: 'coordinator',
-        displayName: 'Dana Reid',
-      },
-      changes: {
-        events: [event],
-        assets: [asset],
-        assessments: [assessment],
-        photos: [photo],
-      },
-    });
-    await openAsset(asset.name);
     await screen.findByText('Voided by Dana Reid: Wrong building');
-  }
+  });
 
   it('opens without its rating banner', async () => {
-    await openAssetWithVoidedGreen();
-
     await pressElement('button', 'Voided');
 
     expect(
@@ -127,11 +143,9 @@ describe('a voided green assessment', () => {
   });
 
   it('offers no photo to attach to a new task', async () => {
-    await openAssetWithVoidedGreen();
-
     await pressElement('button', 'New task');
 
-    await screen.findByRole('button', { name: 'Close' });
+    await screen.findByLabelText('Title');
     expect(screen.queryByText('Assessment photos')).not.toBeOnTheScreen();
   });
 });
