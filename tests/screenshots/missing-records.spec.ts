@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
+  fillRapidAssessment,
   getButton,
   getHeading,
   getTextbox,
@@ -27,8 +28,15 @@ test('an asset that a restore removed', async ({ server, openPhoneAs }) => {
   const asset = await insertAsset(database);
   await resumeApp(page);
   await openAsset(page, asset.name);
+  await fillRapidAssessment(page, 'Unsafe');
+  await expect(getButton(page, 'Move pin')).toBeVisible();
 
   await restoreBackup();
+  await resumeApp(page);
+  await expect(getHeading(page, 'Asset no longer available')).toBeVisible();
+  await captureScreen(page, 'missing-asset-draft');
+
+  await pressButton(page, 'Close');
   await syncUntilRecordIsMissing(page);
   await captureScreen(page, 'missing-asset');
 });

@@ -1,9 +1,4 @@
-import {
-  StackActions,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { joinDetails } from '../../locales/formatters';
@@ -12,6 +7,7 @@ import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormScreen } from '../forms/FormScreen';
 import { Notice } from '../Notice';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import { useRemoveCoveredForm } from './useRemoveCoveredForm';
 
 interface DraftFormScreenProps<Draft> {
   title: string;
@@ -20,21 +16,6 @@ interface DraftFormScreenProps<Draft> {
   editor: DraftEditor<Draft>;
   submitCount: number;
   footer: ReactNode;
-}
-
-/** A notification can lead to a second form on the same editor. Closing that one removes this one. */
-function useRemoveCoveredForm(isClosed: boolean): void {
-  const navigation = useNavigation();
-  const { key } = useRoute();
-  useEffect(() => {
-    if (isClosed && !navigation.isFocused()) {
-      navigation.dispatch(state => ({
-        ...StackActions.pop(),
-        source: key,
-        target: state.key,
-      }));
-    }
-  }, [isClosed, navigation, key]);
 }
 
 /** A form that saves a draft as it is filled in, and so can be closed without a question. */

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { DiscardDraftButton } from '../../components/drafts/DiscardDraftButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAction } from '../../hooks/actions';
+import { useOrphanedDraft } from '../../hooks/orphaned-drafts';
 import { useAppNavigation } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/draft-editor';
-import { parseDraft } from '../../services/assessments/parse-draft';
 
 /** For a draft whose asset has left the replica. Once it is queued and rejected, it can be moved. */
 export function OrphanedDraftScreen({
@@ -19,8 +18,7 @@ export function OrphanedDraftScreen({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { draft } = useStore(editor.store);
-  const isComplete = parseDraft(draft).success;
+  const { draft, isComplete } = useOrphanedDraft(editor);
   const submitDraft = useAction(async () => {
     await editor.submitDraft();
     navigation.popTo('Tabs', { screen: 'Profile' });

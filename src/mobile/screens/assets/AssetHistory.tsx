@@ -10,17 +10,11 @@ import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
 import { TASK_ACTION_ICONS } from '../../config/icons';
 import { useTerritoryCalendar } from '../../hooks/account';
-import { useAssetAssessments } from '../../hooks/assessments';
+import { useAssetHistory } from '../../hooks/asset-history';
 import { useRecord } from '../../hooks/local-queries';
-import { useTaskPages } from '../../hooks/tasks';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import {
-  buildAssetHistory,
-  type HistoryEntry,
-} from '../../services/assets/asset-history';
-
-const MAX_REPAIR_COUNT = 200;
+import type { HistoryEntry } from '../../services/assets/asset-history';
 
 function RepairRow({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
@@ -66,23 +60,16 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
 
 export function AssetHistory({ assetId }: { assetId: string }): ReactNode {
   const { t } = useTranslation();
-  const { utcOffsetMinutes } = useTerritoryCalendar();
-  const assessmentsQuery = useAssetAssessments(assetId);
-  const { data: tasks = [] } = useTaskPages(
-    { assetId, statuses: ['verified'] },
-    MAX_REPAIR_COUNT,
-  );
+  const historyQuery = useAssetHistory(assetId);
   return (
     <Section title={t('assets.history.title')}>
-      <QueryView query={assessmentsQuery}>
-        {assessments => (
+      <QueryView query={historyQuery}>
+        {entries => (
           <ListCard>
-            {buildAssetHistory(assessments, tasks, utcOffsetMinutes).map(
-              entry => (
-                <HistoryRow key={entry.id} entry={entry} />
-              ),
-            )}
-            {assessments.length === 0 && (
+            {entries.map(entry => (
+              <HistoryRow key={entry.id} entry={entry} />
+            ))}
+            {!entries.some(entry => entry.kind === 'assessment') && (
               <ListRow
                 title={t('assets.noAssessments.title')}
                 subtitle={t('assets.noAssessments.message')}

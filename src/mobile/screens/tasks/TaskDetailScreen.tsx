@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Card } from '../../components/layout/Card';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { TitleRow } from '../../components/layout/TitleRow';
-import { SyncNotice } from '../../components/sync/SyncNotice';
 import { TaskConflictNotices } from '../../components/tasks/TaskConflictNotices';
 import { spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
@@ -42,7 +41,6 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       )}
       <TaskPhotos task={task} />
       <TaskContacts task={task} />
-      <SyncNotice concern="queuedWork" />
       <ActivitySection task={task} />
     </TaskDetailLayout>
   );

@@ -9,7 +9,6 @@ import {
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { AssetLoader } from '../../components/assets/AssetLoader';
 import { EventSelectField } from '../../components/events/EventSelectField';
 import { ControlledDateField } from '../../components/forms/ControlledDateField';
@@ -118,11 +117,6 @@ function TaskForm({
           />
         )}
       />
-      {!task && selectedEvent && (
-        <AppText variant="caption">
-          {t('tasks.recordedUnder', { eventName: selectedEvent.name })}
-        </AppText>
-      )}
     </OnlineFormScreen>
   );
 }
