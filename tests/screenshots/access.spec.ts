@@ -3,10 +3,10 @@ import { expect, test } from '../support/browser/fixtures';
 import {
   getTextbox,
   getVisibleText,
-  openTab,
   pressButton,
 } from '../support/browser/steps';
 import { insertAssets, updateUser } from '../support/records';
+import { resumeApp } from './app-state';
 import { captureScreen } from './capture-screen';
 
 test('sign in', async ({ server, openPhone }) => {
@@ -41,8 +41,7 @@ test('expired sign-in', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();
   const { page } = await openPhoneAs('assessor');
   await server.dependencies.database.deleteFrom('signIns').execute();
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Sync now');
+  await resumeApp(page);
   await expect(getVisibleText(page, 'Your sign-in has expired')).toBeVisible();
   await captureScreen(page, 'sign-in-expired');
 });

@@ -39,6 +39,7 @@ export function AssetPositionField({
         icon="map-marker-outline"
         value={position ? formatCoordinates(position) : t('assets.pickOnMap')}
         description={position && t('assets.tapToMovePin')}
+        isInvalid={error !== undefined}
         onPress={() =>
           navigation.navigate('PinPicker', {
             returnTo: 'AssetForm',

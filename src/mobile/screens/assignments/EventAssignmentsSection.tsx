@@ -10,6 +10,7 @@ import type { AssessorProgress } from '../../database/assessment-assignments';
 import { useAssetCount, type AssetCriteria } from '../../hooks/assets';
 import { useAssessorProgress } from '../../hooks/assignments';
 import { useUserName } from '../../hooks/local-queries';
+import { useUsers } from '../../hooks/people';
 import { useAppNavigation } from '../../navigation/routes';
 import { UNASSIGNED_CRITICAL_CRITERIA } from './assignment-criteria';
 
@@ -45,6 +46,7 @@ export function EventAssignmentsSection({
   const eventId = event.id;
   const isActive = event.status === 'active';
   const { data: progressList } = useAssessorProgress(eventId);
+  const { data: users = [] } = useUsers();
   const criticalCount = useAssetCount({
     ...UNASSIGNED_CRITICAL_CRITERIA,
     eventId,
@@ -61,6 +63,10 @@ export function EventAssignmentsSection({
   if (!progressList || (!isActive && progressList.length === 0)) {
     return null;
   }
+  // `users` is sorted by name.
+  const sortedProgressList = users.flatMap(user =>
+    progressList.filter(({ assessorId }) => assessorId === user.id),
+  );
   return (
     <Section
       title={t('assignments.assessors')}
@@ -81,7 +87,7 @@ export function EventAssignmentsSection({
             onPress={() => openAssets(UNASSIGNED_CRITICAL_CRITERIA)}
           />
         )}
-        {progressList.map(progress => (
+        {sortedProgressList.map(progress => (
           <ProgressRow
             key={progress.assessorId}
             progress={progress}

@@ -33,7 +33,11 @@ export function AssetPreviewSection({
       action={{
         label: linkLabel,
         onPress: () =>
-          navigation.navigate('AssetList', { criteria, isNearestFirst: true }),
+          navigation.navigate('AssetList', {
+            title,
+            criteria,
+            isNearestFirst: true,
+          }),
       }}
     >
       <ListCard>
