@@ -23,6 +23,7 @@ test.beforeEach(({ server }) => server.insertTestLogins());
 
 test('an asset that a restore removed', async ({ server, openPhoneAs }) => {
   const { database } = server.dependencies;
+  await insertEvent(database);
   const { page } = await openPhoneAs('coordinator');
   const restoreBackup = await backUpDatabase(database);
   const asset = await insertAsset(database);
