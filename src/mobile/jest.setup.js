@@ -1,3 +1,4 @@
+const { cleanupAsync } = require('@testing-library/react-native/pure');
 const {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -5,6 +6,9 @@ const {
 } = require('react-native-reanimated');
 
 setUpTests();
+
+// The library's own cleanup yields to timers before it unmounts, which causes `act` warnings.
+afterEach(cleanupAsync);
 
 // @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which warn on every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

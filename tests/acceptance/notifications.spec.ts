@@ -33,10 +33,9 @@ async function insertCriticalAsset(server: PreviewServer) {
   return { coordinator };
 }
 
-async function saveRedRating(page: Page): Promise<void> {
+async function fillRedAssessment(page: Page): Promise<void> {
   await openAsset(page, ASSET_NAME);
   await fillRapidAssessment(page, 'Unsafe');
-  await saveAssessment(page);
 }
 
 function getAlert(page: Page): Locator {
@@ -51,7 +50,8 @@ test('a red rating on a critical asset creates an urgent draft task and a push',
   const otherCoordinator = await insertUser(server.dependencies.database);
   const assessor = await openPhoneAs('assessor');
 
-  await saveRedRating(assessor.page);
+  await fillRedAssessment(assessor.page);
+  await saveAssessment(assessor.page);
 
   await expect
     .poll(() => server.pushGateway.sends.map(send => new Set(send.userIds)))
@@ -70,9 +70,10 @@ test('tapping the alert opens the task and marks the notification read', async (
   await insertCriticalAsset(server);
   const assessor = await openPhoneAs('assessor');
   const { page } = await openPhoneAs('coordinator');
-  await saveRedRating(assessor.page);
+  await fillRedAssessment(assessor.page);
 
-  await getAlert(page).click();
+  // The banner can appear, and expire, before `saveAssessment` returns.
+  await Promise.all([saveAssessment(assessor.page), getAlert(page).click()]);
 
   await expect(getHeading(page, TASK_TITLE)).toBeVisible();
   await pressButton(page, 'Back');

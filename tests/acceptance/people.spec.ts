@@ -1,4 +1,5 @@
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
+import { postLogin } from '../support/api/requests';
 import { expect, test } from '../support/browser/fixtures';
 import {
   acceptInvite,
@@ -52,7 +53,11 @@ test('an invite link opens the form with its code', async ({ openPhone }) => {
   await expect(getTextbox(page, 'Invite code')).toHaveValue('K7QM-2XRD-9HTW');
 });
 
-test('a new invite resets a password', async ({ openPhone, openPhoneAs }) => {
+test('a new invite resets a password', async ({
+  server,
+  openPhone,
+  openPhoneAs,
+}) => {
   const { displayName, email } = TEST_LOGINS.assessor;
   const admin = await openPhoneAs('admin');
   await openUser(admin.page, displayName);
@@ -62,16 +67,11 @@ test('a new invite resets a password', async ({ openPhone, openPhoneAs }) => {
   const assessor = await openPhone();
   await acceptInvite(assessor.page, await readInviteCode(admin.page));
 
-  const { page, signIn } = await openPhone();
-  await signIn(email, NEW_PASSWORD);
-  await expect(getHeading(page, displayName)).toBeVisible();
+  await postLogin(server, email, NEW_PASSWORD).expect(200);
 });
 
-test('a user signs in with their changed password', async ({
-  openPhone,
-  openPhoneAs,
-}) => {
-  const { displayName, email } = TEST_LOGINS.assessor;
+test('a user changes their password', async ({ server, openPhoneAs }) => {
+  const { email } = TEST_LOGINS.assessor;
   const assessor = await openPhoneAs('assessor');
   await openTab(assessor.page, 'Profile');
   await pressButton(assessor.page, 'Change password');
@@ -79,9 +79,7 @@ test('a user signs in with their changed password', async ({
   await submitPasswordForm(assessor.page, TEST_LOGIN_PASSWORD, NEW_PASSWORD);
   await expect(getVisibleText(assessor.page, 'Password changed')).toBeVisible();
 
-  const { page, signIn } = await openPhone();
-  await signIn(email, NEW_PASSWORD);
-  await expect(getHeading(page, displayName)).toBeVisible();
+  await postLogin(server, email, NEW_PASSWORD).expect(200);
 });
 
 test('a user changes their own name', async ({ openPhoneAs }) => {

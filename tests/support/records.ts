@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import {
   isContractorRole,
+  type AssessmentAssignment,
   type Asset,
   type Contractor,
   type DisasterEvent,
@@ -169,4 +170,17 @@ export async function insertTask(
     .executeTakeFirstOrThrow();
   await recordAllocation(database, task);
   return task;
+}
+
+export async function insertAssignment(
+  database: Database,
+  fields: Pick<
+    AssessmentAssignment,
+    'eventId' | 'assetId' | 'assessorId' | 'assignedBy'
+  >,
+): Promise<void> {
+  await database
+    .insertInto('assessmentAssignments')
+    .values({ ...fields, assignedAt: new Date().toISOString() })
+    .execute();
 }

@@ -6,7 +6,7 @@ import { respondWithError } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/task-sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertTask } from '../support/records';
+import { insertAssignment, insertTask } from '../support/records';
 
 const it = syncIt
   /** Two photos of an assessment of `asset`, newest first. */
@@ -17,15 +17,11 @@ const it = syncIt
   })
   .extend('assignAsset', ({ database, target, coordinator }) => {
     return (assessorId: string) =>
-      database
-        .insertInto('assessmentAssignments')
-        .values({
-          ...target,
-          assessorId,
-          assignedBy: coordinator.user.id,
-          assignedAt: new Date().toISOString(),
-        })
-        .execute();
+      insertAssignment(database, {
+        ...target,
+        assessorId,
+        assignedBy: coordinator.user.id,
+      });
   });
 
 function listDownloadedIds({ network }: TestPhone): string[] {

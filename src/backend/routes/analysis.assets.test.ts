@@ -5,6 +5,7 @@ import { it as analysisIt } from '../../../tests/support/fixtures/analysis-fixtu
 import {
   insertAsset,
   insertAssets,
+  insertAssignment,
   insertEvent,
   insertTask,
 } from '../../../tests/support/records';
@@ -20,18 +21,14 @@ const it = analysisIt
     const analysis = await fetchAnalysis({ eventId: flood.id });
     return analysis.ratingDistribution.unassessed;
   })
-  .extend('insertAssignment', ({ database, flood, asset }) => {
+  .extend('assignAsset', ({ database, flood, asset }) => {
     return (assessorId: string | null) =>
-      database
-        .insertInto('assessmentAssignments')
-        .values({
-          eventId: flood.id,
-          assetId: asset.id,
-          assessorId,
-          assignedBy: flood.createdBy,
-          assignedAt: getEventTime(flood, 0),
-        })
-        .execute();
+      insertAssignment(database, {
+        eventId: flood.id,
+        assetId: asset.id,
+        assessorId,
+        assignedBy: flood.createdBy,
+      });
   });
 
 describe('ratingDistribution', () => {
@@ -119,19 +116,19 @@ describe('ratingDistribution.unassessed', () => {
 
   it('counts an outside asset that is assigned', async ({
     assessor,
-    insertAssignment,
+    assignAsset,
     countUnassessedAssets,
   }) => {
-    await insertAssignment(assessor.user.id);
+    await assignAsset(assessor.user.id);
 
     expect(await countUnassessedAssets()).toBe(1);
   });
 
   it('omits an outside asset whose assignment was withdrawn', async ({
-    insertAssignment,
+    assignAsset,
     countUnassessedAssets,
   }) => {
-    await insertAssignment(null);
+    await assignAsset(null);
 
     expect(await countUnassessedAssets()).toBe(0);
   });

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type {
   Geolocation,
   GpsFix,
@@ -12,12 +11,11 @@ export const TEST_GPS_FIX: GpsFix = {
   accuracyMetres: 8,
 };
 
-/** Resolves in a later task, as a native module does. A microtask could update a form just after `act` exits. */
 export class FakeGeolocation implements Geolocation {
   result: LocationResult = { status: 'located', fix: TEST_GPS_FIX };
 
   isPermissionGranted = (): Promise<boolean> =>
-    setImmediate(this.result.status !== 'denied');
+    Promise.resolve(this.result.status !== 'denied');
 
-  requestFix = (): Promise<LocationResult> => setImmediate(this.result);
+  requestFix = (): Promise<LocationResult> => Promise.resolve(this.result);
 }

@@ -1,7 +1,6 @@
 import type { Asset, Changes, User } from '@standfast/domain';
 import {
   act,
-  cleanupAsync,
   configure,
   render,
   screen,
@@ -22,9 +21,8 @@ configure({ asyncUtilTimeout: 20_000 });
 
 const devices: FakeDevice[] = [];
 
+// jest.setup.js has unmounted the app. Its last sync must finish before its database is deleted.
 afterEach(async () => {
-  // Unmounting stops sync, which must finish before its database is deleted.
-  await cleanupAsync();
   for (const device of devices.splice(0)) {
     await device.network.waitUntilIdle();
     device.deleteData();
