@@ -8,8 +8,7 @@ import {
 } from '@standfast/domain';
 
 const CIRCLE_MARGIN_FACTOR = 1.15;
-const FILTER_BAR_PADDING_FACTOR = 0.45;
-const LEGEND_PADDING_FACTOR = 0.65;
+const OVERLAY_PADDING_FACTOR = 0.55;
 const SITE_RADIUS_METRES = 250;
 const DISTRICT_RADIUS_METRES = 5000;
 
@@ -34,11 +33,11 @@ export function getDistrictViewBounds(
 
 /** Extends `bounds` north and south, so that they fit between the filters and the legend that cover the map. */
 export function padForOverlays(bounds: Bounds): Bounds {
-  const latitudeSpan = bounds.north - bounds.south;
+  const padding = (bounds.north - bounds.south) * OVERLAY_PADDING_FACTOR;
   return {
     ...bounds,
-    north: bounds.north + latitudeSpan * FILTER_BAR_PADDING_FACTOR,
-    south: bounds.south - latitudeSpan * LEGEND_PADDING_FACTOR,
+    north: bounds.north + padding,
+    south: bounds.south - padding,
   };
 }
 
