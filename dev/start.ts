@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import { runCommand } from '../src/backend/cli/run-command';
 import { loadConfig, type Environment } from '../src/backend/config/config';
+import { runCommand } from '../src/backend/run-command';
 import {
   API_PORT,
   getLoopbackUrl,

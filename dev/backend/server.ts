@@ -1,6 +1,6 @@
-import { runCommand } from '../../src/backend/cli/run-command';
 import { loadConfig } from '../../src/backend/config/config';
 import { createLogger } from '../../src/backend/logger';
+import { runCommand } from '../../src/backend/run-command';
 import { runServer } from '../../src/backend/run-server';
 import { createRecordingPushGateway } from './recording-push-gateway';
 

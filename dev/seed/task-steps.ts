@@ -9,7 +9,7 @@ import {
   type Timestamp,
   type User,
 } from '@standfast/domain';
-import { assignTask } from '../../src/backend/services/task-assignment.service';
+import { assignTask } from '../../src/backend/services/task-assignee.service';
 import { transitionTask } from '../../src/backend/services/task-transition.service';
 import { createTaskUpdate } from '../../src/backend/services/task-update.service';
 import { uploadIllustration } from './photos';

@@ -15,6 +15,6 @@ export interface Dependencies {
   logger: Logger;
   config: AppConfig;
   attemptLimiters: AttemptLimiters;
-  /** `config.tokenSecret`, imported once so that no request pays for the import. */
+  /** `config.tokenSecret`, imported once instead of on every request. */
   accessTokenKey: CryptoKey;
 }

@@ -33,7 +33,7 @@ export interface HttpServer {
   close: () => Promise<void>;
 }
 
-async function closeGracefully(server: Server): Promise<void> {
+async function closeServer(server: Server): Promise<void> {
   // `close` does not end a keep-alive connection that becomes idle after the call.
   const pollTimer = setInterval(
     () => server.closeIdleConnections(),
@@ -81,6 +81,6 @@ export async function startHttpServer(
   const address = server.address() as AddressInfo;
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
-    close: () => closeGracefully(server),
+    close: () => closeServer(server),
   };
 }

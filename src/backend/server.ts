@@ -1,5 +1,5 @@
-import { runCommand } from './cli/run-command';
 import { loadConfig } from './config/config';
+import { runCommand } from './run-command';
 import { runServer } from './run-server';
 
 await runCommand(() => runServer(loadConfig(process.env)));

@@ -14,7 +14,7 @@ import { createI18n } from './locales/i18n';
 import { LINKING_OPTIONS, NAVIGATION_THEME } from './navigation/options';
 import { SessionGate } from './navigation/SessionGate';
 import { RecoveryScreen } from './screens/access/RecoveryScreen';
-import { createSessionManager } from './services/auth/session-manager';
+import { createSessionManager } from './services/session/session-manager';
 import { runBackgroundSync } from './services/sync/background-sync';
 
 export function App({ services }: { services: DeviceServices }): ReactNode {

@@ -5,7 +5,7 @@ import {
   listInboxEntries,
   listUnreadIds,
 } from '../../src/mobile/database/notifications';
-import { countUnsentWork } from '../../src/mobile/services/auth/local-data';
+import { countUnsentWork } from '../../src/mobile/services/session/local-data';
 import { markNotificationsRead } from '../../src/mobile/services/notifications/read-marks';
 import { respondWithError } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';

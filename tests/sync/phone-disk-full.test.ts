@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@standfast/domain';
 import { describe, expect, vi } from 'vitest';
 import { listDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listRecords } from '../../src/mobile/database/replica';
-import { getAccount } from '../../src/mobile/services/auth/account';
+import { getAccount } from '../../src/mobile/services/session/account';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { findTask } from '../../src/mobile/database/tasks';
-import { countUnsentWork } from '../../src/mobile/services/auth/local-data';
+import { countUnsentWork } from '../../src/mobile/services/session/local-data';
 import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
 import { getTaskActivity } from '../../src/mobile/services/tasks/task-activity';
 import { openTaskNoteEditor } from '../../src/mobile/services/tasks/task-notes';

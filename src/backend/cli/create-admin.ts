@@ -6,7 +6,7 @@ import {
 } from '@standfast/domain';
 import { z } from 'zod';
 import { formatInviteUrl, inviteAdmin } from '../services/invite.service';
-import { runDatabaseCommand } from './run-command';
+import { runDatabaseCommand } from './database-command';
 
 const USAGE = 'Usage: npm run create-admin -- --email EMAIL --name NAME';
 

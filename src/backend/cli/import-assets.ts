@@ -12,9 +12,10 @@ import {
 } from '@standfast/domain';
 import { z } from 'zod';
 import { createFileSizeError } from '../import/limit-errors';
+import { runCommand } from '../run-command';
 import { importAssets } from '../services/asset-import.service';
 import { formatImportReport } from './import-report';
-import { runCommand, runDatabaseCommand } from './run-command';
+import { runDatabaseCommand } from './database-command';
 
 const USAGE = `Usage: npm run import-assets -- FILE [options]
   --dry-run                    report the result without saving it

@@ -1,5 +1,5 @@
 import { processDailyJobs } from '../jobs/daily-jobs';
-import { runServiceCommand } from './run-command';
+import { runServiceCommand } from './database-command';
 
 await runServiceCommand(async dependencies => {
   const { today, createdTaskCount, sentDigestCount } =

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { updateGeneration } from '../models/generation.model';
-import { runDatabaseCommand } from './run-command';
+import { runDatabaseCommand } from './database-command';
 
 await runDatabaseCommand(async database => {
   const generation = randomUUID();

@@ -1,5 +1,6 @@
 import {
   BUILDING_ELEMENTS,
+  COMPLETED_TASK_STATUSES,
   isTaskOverdue,
   type BuildingElement,
   type CalendarDate,
@@ -103,7 +104,7 @@ export function listTaskCsvColumns(
       header: 'Completed at',
       // A reopened or cancelled task can have a completion in its history.
       getTime: row =>
-        ['completed', 'verified'].includes(row.status)
+        COMPLETED_TASK_STATUSES.includes(row.status)
           ? row.lastCompletedAt
           : null,
     },

@@ -4,7 +4,7 @@ import {
   type ImportField,
 } from '@standfast/domain';
 import { ApiError } from '../api-error';
-import { truncateText } from '../services/truncate-text';
+import { truncateText } from '../truncate-text';
 import { foldText } from './cell-text';
 import { HEADER_PATTERNS } from './header-patterns';
 

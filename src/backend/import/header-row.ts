@@ -1,5 +1,5 @@
 import { listUnmappedRequiredFields, MAX_NAME_LENGTH } from '@standfast/domain';
-import { truncateText } from '../services/truncate-text';
+import { truncateText } from '../truncate-text';
 import { detectColumnMapping } from './column-mapping';
 import { parseCoordinate } from './coordinates';
 import { getCellText, type SheetRow } from './sheet';
@@ -43,7 +43,7 @@ function getHeaderScore(row: SheetRow): number {
 
 /**
  * Returns the first row that names every required field. Failing that, it returns
- * the fullest row above the data, whose columns the caller can map explicitly.
+ * the row above the data with the most cells, whose columns the caller can map.
  */
 export function findHeaderRow(rows: SheetRow[]): SheetRow | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);

@@ -11,7 +11,7 @@ import {
   type Position,
   type SkippedRow,
 } from '@standfast/domain';
-import { truncateText } from '../services/truncate-text';
+import { truncateText } from '../truncate-text';
 import { parseCoordinate } from './coordinates';
 import { parseCategory, parseCriticality } from './keywords';
 import type { Table } from './read-table';

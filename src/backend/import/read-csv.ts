@@ -24,7 +24,7 @@ function decodeText(content: Uint8Array): string {
   }
 }
 
-/** Title rows and decimal commas mislead papaparse's guess, so it is taken from the header line alone. */
+/** Title rows and decimal commas break papaparse's detection, so it runs on the header line alone. */
 function findDelimiter(text: string): string | undefined {
   const lines = text
     .split('\n', HEADER_SEARCH_ROW_COUNT)

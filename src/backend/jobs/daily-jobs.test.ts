@@ -10,10 +10,10 @@ import {
 import { it as jobIt } from '../../../tests/support/fixtures/job-fixtures';
 import { insertSchedule } from '../../../tests/support/maintenance-records';
 import { loadConfig } from '../config/config';
+import { runWithAdvisoryLock } from '../database/advisory-lock';
 import { lockAsset } from '../models/asset.model';
 import { startServer } from '../start-server';
 import { processDailyJobs } from './daily-jobs';
-import { runWithJobLock } from './job-lock';
 
 const PROCESS_START_TIMEOUT_MS = 20_000;
 
@@ -50,13 +50,17 @@ describe('two servers', () => {
   });
 
   it('run one after the other', async ({ database, secondServer }) => {
-    const { run, blockedIds } = await runWithJobLock(database, async () => ({
-      run: await runUntilBlocked(
-        database,
-        processDailyJobs(secondServer.dependencies),
-      ),
-      blockedIds: await listBlockedConnections(database),
-    }));
+    const { run, blockedIds } = await runWithAdvisoryLock(
+      database,
+      'dailyJobs',
+      async () => ({
+        run: await runUntilBlocked(
+          database,
+          processDailyJobs(secondServer.dependencies),
+        ),
+        blockedIds: await listBlockedConnections(database),
+      }),
+    );
     await run.result;
 
     expect(blockedIds).toHaveLength(1);
@@ -67,7 +71,7 @@ describe('two servers', () => {
     secondServer,
   }) => {
     await expect(
-      runWithJobLock(database, () =>
+      runWithAdvisoryLock(database, 'dailyJobs', () =>
         Promise.reject(new Error('injected fault')),
       ),
     ).rejects.toThrow('injected fault');

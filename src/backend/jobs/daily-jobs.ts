@@ -1,8 +1,8 @@
-import { getTerritoryDate, type CalendarDate } from '@standfast/domain';
+import { type CalendarDate } from '@standfast/domain';
+import { runWithAdvisoryLock } from '../database/advisory-lock';
 import type { Dependencies } from '../dependencies';
-import { getTerritory } from '../services/territory.service';
+import { getToday } from '../services/territory.service';
 import { sendAllocationNotifications } from './allocation-notifications';
-import { runWithJobLock } from './job-lock';
 import { createMaintenanceTasks } from './maintenance-tasks';
 import { sendOverdueDigests } from './overdue-digests';
 
@@ -16,11 +16,8 @@ export interface DailyJobsResult {
 export function processDailyJobs(
   dependencies: Dependencies,
 ): Promise<DailyJobsResult> {
-  return runWithJobLock(dependencies.database, async () => {
-    const today = getTerritoryDate(
-      dependencies.clock.now(),
-      getTerritory(dependencies).utcOffsetMinutes,
-    );
+  return runWithAdvisoryLock(dependencies.database, 'dailyJobs', async () => {
+    const today = getToday(dependencies);
     const createdTaskCount = await createMaintenanceTasks(dependencies, today);
     await sendAllocationNotifications(dependencies);
     // Last, because the task for a missed interval is overdue when it is created.

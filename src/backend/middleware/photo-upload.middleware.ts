@@ -5,6 +5,7 @@ import { MAX_PHOTO_BYTES } from '@standfast/domain';
 import type { RequestHandler } from 'express';
 import multer from 'multer';
 import { ApiError } from '../api-error';
+import { convertUploadError } from './multipart';
 
 const UPLOAD_LIMITS = {
   fileSize: MAX_PHOTO_BYTES,
@@ -15,21 +16,9 @@ const UPLOAD_LIMITS = {
   fieldNestingDepth: 0,
 };
 
-function convertUploadError(error: Error): Error {
-  // A file system failure must stay a 5xx, so that the phone retries the upload.
-  if ('syscall' in error) {
-    return error;
-  }
-  if (!(error instanceof multer.MulterError)) {
-    return ApiError.fromFields('invalid_input', { body: error.message });
-  }
-  if (error.code === 'LIMIT_FILE_SIZE') {
-    return ApiError.fromFields('photo_too_large', {
-      file: `must be at most ${MAX_PHOTO_BYTES} bytes`,
-    });
-  }
-  return ApiError.fromFields('invalid_input', {
-    [error.field ?? 'body']: error.message,
+function createPhotoSizeError(): ApiError {
+  return ApiError.fromFields('photo_too_large', {
+    file: `must be at most ${MAX_PHOTO_BYTES} bytes`,
   });
 }
 
@@ -55,7 +44,7 @@ export function receivePhotoUpload(uploadDirectory: string): RequestHandler {
     if (error instanceof Error) {
       // multer leaves the partial file when writing it fails, as on a full disk.
       await rm(path.join(uploadDirectory, fileName), { force: true });
-      throw convertUploadError(error);
+      throw convertUploadError(error, createPhotoSizeError());
     }
     next();
   };

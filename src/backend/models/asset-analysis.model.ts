@@ -59,7 +59,7 @@ export function listUnassessedAssets(
     .execute();
 }
 
-/** A later assessment without an estimate leaves the earlier estimate in force. */
+/** A later assessment without an estimate does not replace the earlier estimate. */
 export function sumRepairEstimates(
   database: Database,
   eventId: string,

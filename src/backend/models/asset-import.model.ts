@@ -3,10 +3,6 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
 
-const IMPORT_LOCK_ID = 7015;
-/** Longer than an import of the maximum size. */
-const IMPORT_LOCK_TIMEOUT = '2min';
-
 export interface ImportedAsset extends AssetFields {
   id: string;
   externalId: string | null;
@@ -26,33 +22,6 @@ const IMPORTED_COLUMNS = sql`(
   id uuid, name text, category text, criticality text, "addressText" text,
   lat float8, lng float8, "externalId" text, "registerName" text
 )`;
-
-/**
- * Serialises imports across server processes. The lock belongs to `connection`,
- * not to a transaction, so it spans the batches without blocking the change feed.
- */
-export function runWithImportLock<Result>(
-  database: Database,
-  callback: (connection: Database) => Promise<Result>,
-): Promise<Result> {
-  return database.connection().execute(async connection => {
-    await connection.transaction().execute(async transaction => {
-      await sql`set local lock_timeout = ${sql.lit(IMPORT_LOCK_TIMEOUT)}`.execute(
-        transaction,
-      );
-      await sql`select pg_advisory_lock(${IMPORT_LOCK_ID})`.execute(
-        transaction,
-      );
-    });
-    try {
-      return await callback(connection);
-    } finally {
-      await sql`select pg_advisory_unlock(${IMPORT_LOCK_ID})`.execute(
-        connection,
-      );
-    }
-  });
-}
 
 /** Includes archived assets. The order is stable, so equally near assets match the same rows each time. */
 export function listStoredAssets(database: Database): Promise<StoredAsset[]> {

@@ -85,7 +85,7 @@ export function readAssetPage(
   return readListPage(selectVisibleAssets(database, reader), cursor);
 }
 
-/** Serialises the writers of one asset. FOR UPDATE would also block foreign key checks. */
+/** Serialises the writers of one asset. Foreign key checks proceed until the row is updated. */
 export function lockAsset(
   transaction: Transaction,
   id: string,

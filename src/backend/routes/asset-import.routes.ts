@@ -13,10 +13,8 @@ import {
   getActor,
   requirePermission,
 } from '../middleware/authentication.middleware';
-import {
-  getUploadedFile,
-  receiveSpreadsheetUpload,
-} from '../middleware/spreadsheet-upload.middleware';
+import { getUploadedFile } from '../middleware/multipart';
+import { receiveSpreadsheetUpload } from '../middleware/spreadsheet-upload.middleware';
 import {
   importAssets,
   readImportLayout,

@@ -2,7 +2,7 @@ import { deviceTokenSchema } from '@standfast/domain';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication.middleware';
-import { registerDeviceToken } from '../services/inbox.service';
+import { registerDeviceToken } from '../services/device-token.service';
 
 export function createDeviceTokensRouter(dependencies: Dependencies): Router {
   const router = Router();

@@ -5,9 +5,9 @@ import {
 } from '@standfast/domain';
 import { Semaphore } from 'async-mutex';
 import { Router } from 'express';
-import { ApiError } from '../api-error';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication.middleware';
+import { getUploadedFile } from '../middleware/multipart';
 import { receivePhotoUpload } from '../middleware/photo-upload.middleware';
 import { getRequestTimes } from '../middleware/request-times.middleware';
 import { createPhoto, getPhotoFile } from '../services/photo.service';
@@ -32,12 +32,7 @@ export function createPhotosRouter(dependencies: Dependencies): Router {
     '/',
     receivePhotoUpload(photoStore.uploadDirectory),
     async (request, response) => {
-      const uploadPath = request.file?.path;
-      if (uploadPath === undefined) {
-        throw ApiError.fromFields('invalid_input', {
-          file: 'must be a multipart/form-data part with a file name',
-        });
-      }
+      const uploadPath = getUploadedFile(request).path;
       try {
         const result = await saveSemaphore.runExclusive(() =>
           createPhoto(

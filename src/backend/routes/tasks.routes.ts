@@ -14,8 +14,8 @@ import {
   requirePermission,
 } from '../middleware/authentication.middleware';
 import { getRequestTimes } from '../middleware/request-times.middleware';
-import { allocateTasks } from '../services/task-allocation.service';
-import { assignTask } from '../services/task-assignment.service';
+import { allocateTasks } from '../services/bulk-allocation.service';
+import { assignTask } from '../services/task-assignee.service';
 import { transitionTask } from '../services/task-transition.service';
 import {
   createTask,

@@ -38,7 +38,7 @@ export function createAttemptLimiters(pool: pg.Pool): AttemptLimiters {
 
 /**
  * Runs `attempt` unless `key` has reached its limit of wrong credentials. The attempt is
- * counted first and refunded afterwards, so parallel requests cannot exceed the limit.
+ * counted first and subtracted on success, so parallel requests cannot exceed the limit.
  */
 export async function limitFailures<Result>(
   limiter: RateLimiterPostgres,

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { getTerritoryDate, type EventAnalysis } from '@standfast/domain';
+import { type EventAnalysis } from '@standfast/domain';
 import { requireRecord } from '../api-error';
 import { runInSnapshot } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
@@ -11,15 +11,15 @@ import {
 import { findEvent } from '../models/event.model';
 import { analyseAssets } from './asset-analysis';
 import { analyseTasks } from './task-analysis';
-import { getTerritory } from './territory.service';
+import { getToday } from './territory.service';
 
 export function getEventAnalysis(
   dependencies: Dependencies,
   eventId: string,
 ): Promise<EventAnalysis> {
-  const { timeZone, utcOffsetMinutes } = getTerritory(dependencies);
+  const { timeZone } = dependencies.config.territory;
   const generatedAt = dependencies.clock.now().toISOString();
-  const today = getTerritoryDate(generatedAt, utcOffsetMinutes);
+  const today = getToday(dependencies);
 
   return runInSnapshot(dependencies.database, async snapshot => {
     const event = requireRecord(await findEvent(snapshot, eventId));

@@ -30,7 +30,7 @@ import { resolveRepeat, type CreateResult } from './idempotency';
 import { runWithNotifications } from './notification-delivery';
 import { recordRedRating } from './red-rating.service';
 import { composeTaskNotification } from './task-notification';
-import { requireVisibleAssessment } from './visibility';
+import { requireVisibleAssessment } from './assessment-access';
 
 export async function getAssessment(
   { database }: Dependencies,

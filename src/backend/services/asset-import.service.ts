@@ -5,6 +5,7 @@ import type {
   ImportResult,
   TableSummary,
 } from '@standfast/domain';
+import { runWithAdvisoryLock } from '../database/advisory-lock';
 import type { Database } from '../database/database';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
@@ -22,10 +23,9 @@ import {
   insertImportedAssets,
   listRegisterNames,
   listStoredAssets,
-  runWithImportLock,
   updateImportedAssets,
 } from '../models/asset-import.model';
-import { truncateText } from './truncate-text';
+import { truncateText } from '../truncate-text';
 
 /** Feed readers wait for each write transaction, so a long one would stop every phone's sync. */
 const BATCH_ROW_COUNT = 500;
@@ -148,5 +148,5 @@ export async function importAssets(
 
   return isDryRun
     ? processRows(database)
-    : runWithImportLock(database, processRows);
+    : runWithAdvisoryLock(database, 'assetImport', processRows);
 }

@@ -59,7 +59,7 @@ export function createAsset(
   input: AssetInput,
 ): Promise<CreateResult<Asset>> {
   return runInTransaction(database, async transaction => {
-    // Checked first because even an insert that conflicts uses up an asset code.
+    // Checked first because even an insert that conflicts advances the asset code sequence.
     const stored = await findAssetByAuthor(transaction, input.id, actor.id);
     if (stored) {
       return resolveRepeat(stored);

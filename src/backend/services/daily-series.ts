@@ -61,9 +61,9 @@ export function countOutOfServicePerDay(
   const outages = histories.flatMap(history => history.outages);
   const startCounts = countByDate(outages.map(outage => outage.start));
   const endCounts = countByDate(outages.flatMap(outage => outage.end ?? []));
-  let count = 0;
+  let assetCount = 0;
   return dates.map(date => {
-    count += (startCounts.get(date) ?? 0) - (endCounts.get(date) ?? 0);
-    return { date, count };
+    assetCount += (startCounts.get(date) ?? 0) - (endCounts.get(date) ?? 0);
+    return { date, count: assetCount };
   });
 }

@@ -1,5 +1,4 @@
 import {
-  getTerritoryDate,
   type DisasterEvent,
   type EventInput,
   type EventPatch,
@@ -18,7 +17,7 @@ import {
   type EventChanges,
 } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
-import { getTerritory } from './territory.service';
+import { getToday } from './territory.service';
 
 export function listEvents(
   { database }: Dependencies,
@@ -88,13 +87,12 @@ export function closeEvent(
   dependencies: Dependencies,
   id: string,
 ): Promise<DisasterEvent> {
-  const { utcOffsetMinutes } = getTerritory(dependencies);
   return changeEvent(dependencies, id, ({ status, startDate }) => {
     if (status === 'closed') {
       return {};
     }
     const now = dependencies.clock.now();
-    const today = getTerritoryDate(now, utcOffsetMinutes);
+    const today = getToday(dependencies);
     return {
       status: 'closed',
       closedAt: now.toISOString(),

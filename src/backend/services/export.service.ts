@@ -1,6 +1,5 @@
 import {
   findEventSinceGreen,
-  getTerritoryDate,
   type AssessmentExportFilter,
   type AssetExportFilter,
   type CalendarDate,
@@ -23,14 +22,14 @@ import {
   listExportedTasks,
 } from '../models/export.model';
 import { getEvent } from './event.service';
-import { getTerritory } from './territory.service';
+import { getTerritory, getToday } from './territory.service';
 
 function getCalendar(dependencies: Dependencies): {
   today: CalendarDate;
   timeZone: string;
 } {
-  const { timeZone, utcOffsetMinutes } = getTerritory(dependencies);
-  const today = getTerritoryDate(dependencies.clock.now(), utcOffsetMinutes);
+  const { timeZone } = dependencies.config.territory;
+  const today = getToday(dependencies);
   return { today, timeZone };
 }
 

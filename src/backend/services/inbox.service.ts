@@ -1,4 +1,4 @@
-import type { DeviceToken, User, UserNotification } from '@standfast/domain';
+import type { User, UserNotification } from '@standfast/domain';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
@@ -16,12 +16,4 @@ export function markNotificationsRead(
     await updateReadTime(transaction, actor, ids, clock.now().toISOString());
     return listVisibleNotifications(transaction, actor, ids);
   });
-}
-
-export function registerDeviceToken(
-  { pushGateway }: Dependencies,
-  actor: User,
-  { token, platform }: DeviceToken,
-): Promise<void> {
-  return pushGateway.registerToken(actor.id, token, platform);
 }

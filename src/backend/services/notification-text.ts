@@ -3,7 +3,7 @@ import type {
   TaskNotificationKind,
   UserNotification,
 } from '@standfast/domain';
-import { truncateText } from './truncate-text';
+import { truncateText } from '../truncate-text';
 
 type NotificationText = Pick<UserNotification, 'title' | 'body'>;
 

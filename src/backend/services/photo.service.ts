@@ -23,7 +23,7 @@ import { lockTask } from '../models/task.model';
 import { validateImage } from '../storage/image';
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { findAttribution } from './task-access';
-import { requireVisibleAssessment } from './visibility';
+import { requireVisibleAssessment } from './assessment-access';
 
 const MAX_TASK_PHOTO_COUNT = 200;
 

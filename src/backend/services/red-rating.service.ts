@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
-  getTerritoryDate,
   MAX_NAME_LENGTH,
   type Assessment,
   type Task,
@@ -11,8 +10,8 @@ import type { Dependencies } from '../dependencies';
 import { insertTaskUpdate } from '../models/task-update.model';
 import { insertDraftTask, lockRedRatingDraft } from '../models/task.model';
 import { requireOwnRecord } from './idempotency';
-import { getTerritory } from './territory.service';
-import { truncateText } from './truncate-text';
+import { getToday } from './territory.service';
+import { truncateText } from '../truncate-text';
 
 // Firms read both texts, so neither quotes the assessment.
 const DESCRIPTION =
@@ -43,7 +42,6 @@ export async function recordRedRating(
     return draft;
   }
 
-  const { utcOffsetMinutes } = getTerritory(dependencies);
   return requireOwnRecord(
     await insertDraftTask(transaction, {
       id: randomUUID(),
@@ -53,7 +51,7 @@ export async function recordRedRating(
       title: truncateText(`Make safe: ${assetName}`, MAX_NAME_LENGTH),
       description: DESCRIPTION,
       priority: 'urgent',
-      dueDate: addDays(getTerritoryDate(createdAt, utcOffsetMinutes), 1),
+      dueDate: addDays(getToday(dependencies), 1),
       createdAt,
     }),
   );

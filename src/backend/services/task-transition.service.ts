@@ -30,7 +30,7 @@ import {
   lockTaskForWrite,
   storeTaskUpdate,
   type TaskWrite,
-} from './task-update.service';
+} from './task-write';
 
 type Requirement = NonNullable<TaskTransition['requirement']>;
 

@@ -89,7 +89,7 @@ export function createTask(
   input: TaskInput,
 ): Promise<CreateResult<Task>> {
   return runInTransaction(database, async transaction => {
-    // The lock serialises parallel repeats, so that none of them uses up a task code.
+    // The lock serialises parallel repeats, so that none advances the task code sequence.
     requireRecord(await lockAsset(transaction, input.assetId), 'assetId');
     const stored = await findTaskByAuthor(transaction, input.id, actor.id);
     if (stored) {

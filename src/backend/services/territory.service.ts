@@ -1,4 +1,8 @@
-import type { Territory } from '@standfast/domain';
+import {
+  getTerritoryDate,
+  type CalendarDate,
+  type Territory,
+} from '@standfast/domain';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
@@ -13,4 +17,11 @@ export function getTerritory({ config, clock }: Dependencies): Territory {
     ...territory,
     utcOffsetMinutes: dayjs(clock.now()).tz(territory.timeZone).utcOffset(),
   };
+}
+
+export function getToday(dependencies: Dependencies): CalendarDate {
+  return getTerritoryDate(
+    dependencies.clock.now(),
+    getTerritory(dependencies).utcOffsetMinutes,
+  );
 }

@@ -14,7 +14,7 @@ import {
 } from '../models/user.model';
 import { assertPermission } from '../security/authorization';
 import { lockActiveContractor } from './contractor.service';
-import { unassignOpenTasks } from './task-assignment.service';
+import { unassignOpenTasks } from './task-assignee.service';
 import {
   assertContractorMatchesRole,
   createEmailInUseError,

@@ -27,7 +27,7 @@ async function flushToDisk(fileOrDirectoryPath: string): Promise<void> {
 }
 
 /** After a crash, `targetPath` is either absent or complete. */
-async function moveDurably(
+async function moveFileDurably(
   sourcePath: string,
   targetPath: string,
 ): Promise<void> {
@@ -66,14 +66,14 @@ export async function createDiskPhotoStore(
     return path.join(originalDirectory, storageKey);
   }
 
-  async function writeDurably(
+  async function writeFileDurably(
     targetPath: string,
     content: Buffer,
   ): Promise<void> {
     const temporaryPath = path.join(uploadDirectory, randomUUID());
     try {
       await fs.writeFile(temporaryPath, content);
-      await moveDurably(temporaryPath, targetPath);
+      await moveFileDurably(temporaryPath, targetPath);
     } finally {
       await deleteFile(temporaryPath);
     }
@@ -88,14 +88,14 @@ export async function createDiskPhotoStore(
 
     const thumbnail = await createThumbnail(getOriginalPath(storageKey));
     // On a full disk, the thumbnail is served without being cached.
-    await Promise.allSettled([writeDurably(thumbnailPath, thumbnail)]);
+    await Promise.allSettled([writeFileDurably(thumbnailPath, thumbnail)]);
     return thumbnail;
   }
 
   return {
     uploadDirectory,
     savePhoto: (storageKey, uploadPath) =>
-      moveDurably(uploadPath, getOriginalPath(storageKey)),
+      moveFileDurably(uploadPath, getOriginalPath(storageKey)),
     readPhoto: (storageKey, size) =>
       size === 'thumbnail'
         ? readThumbnail(storageKey)

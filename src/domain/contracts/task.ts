@@ -76,7 +76,7 @@ export const taskSchema = syncedRecordSchema.extend({
   status: z.enum(TASK_STATUSES),
   /** The time of the last transition, or of creation. */
   statusChangedAt: z.string(),
-  /** Starts at 0, and increases whenever a firm's work on the task starts over. */
+  /** Starts at 0, and increases on every allocation, recall and reopening. */
   revision: z.number(),
   contractorId: z.string().nullable(),
   assigneeId: z.string().nullable(),

@@ -56,7 +56,7 @@ export function isAwaitingAssessment(
 type CompleteEvidence = ServiceEvidence & RatingEvidence;
 
 /** The empty fields do not affect the rating, so no caller has to load them. */
-function completeEvidence({
+function convertToRatingEvidence({
   assetId,
   rating,
   capturedAt,
@@ -106,7 +106,7 @@ export function computeServiceHistories(
   const assessmentsByAssetId = new Map<string, CompleteEvidence[]>();
   for (const assessment of assessments) {
     const group = assessmentsByAssetId.get(assessment.assetId) ?? [];
-    group.push(completeEvidence(assessment));
+    group.push(convertToRatingEvidence(assessment));
     assessmentsByAssetId.set(assessment.assetId, group);
   }
   return Array.from(assessmentsByAssetId, ([assetId, group]) =>

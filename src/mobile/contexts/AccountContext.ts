@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { Account } from '../services/auth/account';
+import type { Account } from '../services/session/account';
 import { useRequiredContext } from './useRequiredContext';
 
 export const AccountContext = createContext<Account | null>(null);

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import { createQueryClient, LOCAL_QUERY_KEY } from '../config/query-client';
-import type { UserSession } from '../services/auth/user-session';
+import type { UserSession } from '../services/session/user-session';
 import { useRequiredContext } from './useRequiredContext';
 
 const SessionContext = createContext<UserSession | null>(null);

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { SessionManager } from '../services/auth/session-manager';
+import type { SessionManager } from '../services/session/session-manager';
 import { useRequiredContext } from './useRequiredContext';
 
 export const SessionManagerContext = createContext<SessionManager | null>(null);

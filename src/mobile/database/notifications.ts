@@ -16,7 +16,7 @@ function lacksFlag(flag: StateFlag): RawBuilder<boolean> {
 
 const IS_UNREAD = sql<boolean>`(read_at is null and ${lacksFlag('is_read')})`;
 
-function selectUnread(
+function selectUnreadNotifications(
   database: LocalDatabase,
 ): SelectQueryBuilder<Tables, 'notifications', object> {
   return database.selectFrom('notifications').where(IS_UNREAD);
@@ -48,7 +48,7 @@ export async function listInboxEntries(
 export async function listUnreadIds(
   database: LocalDatabase,
 ): Promise<string[]> {
-  const rows = await selectUnread(database).select('id').execute();
+  const rows = await selectUnreadNotifications(database).select('id').execute();
   return rows.map(row => row.id);
 }
 
@@ -56,7 +56,7 @@ export async function listUnreadIds(
 export async function listUndisplayedNotifications(
   database: LocalDatabase,
 ): Promise<UserNotification[]> {
-  const rows = await selectUnread(database)
+  const rows = await selectUnreadNotifications(database)
     .select('record')
     .where(lacksFlag('is_displayed'))
     .orderBy('created_at')

@@ -1,4 +1,4 @@
-import type { Assessment, Timestamp } from '@standfast/domain';
+import type { Timestamp } from '@standfast/domain';
 import { sql, type Selectable } from 'kysely';
 import {
   UNSENT_STATUSES,
@@ -200,42 +200,6 @@ export async function replaceQueuedWrite(
     .set({ ...UNATTEMPTED_COLUMNS, kind, payload: JSON.stringify(payload) })
     .where('id', '=', payload.id)
     .where('status', 'in', UNSENT_STATUSES)
-    .execute();
-}
-
-/** Files an assessment and its photos under the asset that its payload names. */
-export async function updateAssessmentAsset(
-  database: LocalDatabase,
-  { id, assetId }: Pick<Assessment, 'id' | 'assetId'>,
-): Promise<void> {
-  await database
-    .updateTable('queue_items')
-    .set({ asset_id: assetId })
-    .where(sql<boolean>`${id} in (id, payload ->> '$.ownerId')`)
-    .execute();
-}
-
-/** Orders the asset's assessments that were queued after `assessment` after its corrected time. */
-export async function advancePreviousRatedAt(
-  database: LocalDatabase,
-  { id, assetId, capturedAt }: Assessment,
-): Promise<void> {
-  await database
-    .updateTable('queue_items')
-    .set({
-      payload: sql`json_set(payload, '$.previousRatedAt', ${capturedAt})`,
-    })
-    .where('asset_id', '=', assetId)
-    .where('kind', '=', 'assessment')
-    .where(
-      'sequence',
-      '>',
-      database
-        .selectFrom('queue_items')
-        .select('sequence')
-        .where('id', '=', id),
-    )
-    .where(sql`coalesce(payload ->> '$.previousRatedAt', '')`, '<', capturedAt)
     .execute();
 }
 

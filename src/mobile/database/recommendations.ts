@@ -2,10 +2,10 @@ import { RATINGS, type Assessment, type Task } from '@standfast/domain';
 import { sql } from 'kysely';
 import type { LocalDatabase, PageRange } from './tables';
 import { getTaskOverlay } from './task-overlay';
-import { buildValueIndex } from './tasks';
+import { buildValueIndex } from './value-index';
 
 /** The assessments that are neither reviewed nor voided, and have an action without a task. */
-const PENDING_REVIEWS = sql`
+const PENDING_REVIEW_SELECT = sql`
   select * from (
     select id, asset_id, rating, captured_at, record,
       recommendation_count - (
@@ -53,7 +53,7 @@ export async function listPendingReviews(
   }>`
     select review.id, review.record, action_count,
       (select name from assets where assets.id = asset_id) as name
-    from (${PENDING_REVIEWS}) as review
+    from (${PENDING_REVIEW_SELECT}) as review
     order by ${buildValueIndex(sql`rating`, RATINGS)} desc, captured_at, review.id
     limit ${limit} offset ${offset}
   `.execute(database);
@@ -79,7 +79,7 @@ export async function countPendingReviews(
 ): Promise<PendingReviewCounts> {
   const { rows } = await sql<PendingReviewCounts>`
     select count(*) as assessmentCount, coalesce(sum(action_count), 0) as actionCount
-    from (${PENDING_REVIEWS})
+    from (${PENDING_REVIEW_SELECT})
   `.execute(database);
   return rows[0] ?? { assessmentCount: 0, actionCount: 0 };
 }

@@ -1,5 +1,3 @@
-import type { Assessment } from '@standfast/domain';
-import { sql } from 'kysely';
 import { UNATTEMPTED_COLUMNS } from './queue';
 import type { LocalDatabase } from './tables';
 
@@ -7,9 +5,6 @@ import type { LocalDatabase } from './tables';
 
 /** The `error_code` of a confirmed item that an earlier database generation stored. */
 const UNVERIFIED_CODE = 'cursor_generation_changed';
-
-/** The server marks a time as uncertain when it is over a year old. */
-const UNTRUSTED_TIMESTAMP = new Date(0).toISOString();
 
 /** Overlays every retained item again, until a complete pull shows whether the server has it. */
 export async function markItemsUnverified(
@@ -52,20 +47,4 @@ export async function markItemsReplicated(
     .returning('id')
     .execute();
   return rows.length;
-}
-
-export async function storeConfirmedCapturedAt(
-  database: LocalDatabase,
-  { id, capturedAt, isTimeUncertain }: Assessment,
-): Promise<void> {
-  const confirmedCapturedAt = isTimeUncertain
-    ? UNTRUSTED_TIMESTAMP
-    : capturedAt;
-  await database
-    .updateTable('queue_items')
-    .set({
-      payload: sql`json_set(payload, '$.confirmedCapturedAt', ${confirmedCapturedAt})`,
-    })
-    .where('id', '=', id)
-    .execute();
 }

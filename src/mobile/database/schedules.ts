@@ -11,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { buildSearchConditions } from './search-terms';
 import type { LocalDatabase, PageRange } from './tables';
 import { getTaskOverlay, type TaskOverlay } from './task-overlay';
-import { buildValueIndex } from './tasks';
+import { buildValueIndex } from './value-index';
 
 const DUE_SOON_DAY_COUNT = 30;
 

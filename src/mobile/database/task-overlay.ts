@@ -12,7 +12,7 @@ import type { LocalDatabase } from './tables';
 /** By task id, each task that has a queued change, with those changes applied. */
 export type TaskOverlay = Partial<Record<string, Task>>;
 
-/** A change that the replica already has, or has overtaken, has no effect. */
+/** A change that the replica already has, or has superseded, has no effect. */
 function applyQueuedChange(
   task: Task,
   item: Extract<QueueItem, { kind: 'transition' | 'assignment' }>,

@@ -15,6 +15,7 @@ import {
   type TaskGroup,
 } from './task-filter';
 import { getTaskOverlay, type TaskOverlay } from './task-overlay';
+import { buildValueIndex } from './value-index';
 
 export interface TaskQuery {
   filter: TaskFilter;
@@ -46,17 +47,6 @@ function buildTaskSelect(
       from ${overlayRows} cross join tasks on tasks.id = key
     ) as task
     where ${condition}`;
-}
-
-/** The index of `column`'s value in `values`, for sorting. */
-export function buildValueIndex(
-  column: RawBuilder<unknown>,
-  values: readonly string[],
-): RawBuilder<number> {
-  const cases = values.map(
-    (value, index) => sql`when ${value} then ${sql.lit(index)}`,
-  );
-  return sql`case ${column} ${sql.join(cases, sql` `)} end`;
 }
 
 export async function findTask(

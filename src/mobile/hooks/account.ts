@@ -8,11 +8,8 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../contexts/AccountContext';
 import { useSession } from '../contexts/SessionContext';
 import type { TerritoryCalendar } from '../locales/formatters';
-import {
-  getAccount,
-  selectEvent,
-  type Account,
-} from '../services/auth/account';
+import { getAccount, type Account } from '../services/session/account';
+import { selectEvent } from '../services/session/selected-event';
 import { useAction } from './actions';
 import { useLocalQuery } from './local-queries';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useSession } from '../contexts/SessionContext';
 import { describeError } from '../locales/error-text';
-import type { UserSession } from '../services/auth/user-session';
+import type { UserSession } from '../services/session/user-session';
 
 /** A mutation that has no form to show its failure in, and so reports it in a toast. */
 export function useAction<Result, Input = void>(

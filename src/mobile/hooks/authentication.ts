@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useSessionManager } from '../contexts/SessionManagerContext';
 import { getErrorCode } from '../services/api/request-errors';
-import type { SessionState } from '../services/auth/session-manager';
+import type { SessionState } from '../services/session/session-manager';
 import { useAction } from './actions';
 
 export function useSessionState(): SessionState {

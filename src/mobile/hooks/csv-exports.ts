@@ -10,7 +10,7 @@ import {
   type ExportSelection,
 } from '../database/export-counts';
 import type { SaveStatus } from '../device/document-picker';
-import type { UserSession } from '../services/auth/user-session';
+import type { UserSession } from '../services/session/user-session';
 import { saveImportTemplate } from '../services/spreadsheets/asset-import';
 import { saveExport } from '../services/spreadsheets/csv-exports';
 import { useAction } from './actions';

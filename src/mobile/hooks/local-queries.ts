@@ -13,7 +13,7 @@ import { LOCAL_QUERY_KEY } from '../config/query-client';
 import { useSession } from '../contexts/SessionContext';
 import { findRecord, type ReplicaRecord } from '../database/replica';
 import type { PageRange } from '../database/tables';
-import type { UserSession } from '../services/auth/user-session';
+import type { UserSession } from '../services/session/user-session';
 
 const DEFAULT_PAGE_SIZE = 40;
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { AssessmentDraft } from '../database/assessment-drafts';
-import type { AssessmentEditor } from '../services/assessments/draft-editor';
+import type { AssessmentEditor } from '../services/assessments/assessment-editor';
 import { parseDraft } from '../services/assessments/parse-draft';
 
 /** Unlike `useDraftState`, this does not need the draft's asset. */

@@ -10,7 +10,7 @@ import {
   searchContractors,
   searchUsers,
   type UserFilter,
-} from '../services/people/search';
+} from '../database/people';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 /** Uses one collator: on Hermes, `localeCompare` creates one for every comparison. */

@@ -8,7 +8,7 @@ import { useSession } from '../contexts/SessionContext';
 import type { LocalPhoto } from '../database/assessment-drafts';
 import {
   capturePhotos,
-  type PhotoProblem,
+  type PhotoFailure,
   type PhotoSource,
 } from '../services/photos/capture-photos';
 import { getPhotoUri } from '../services/photos/photo-files';
@@ -39,7 +39,7 @@ export interface PhotoCapture {
   /** The `element` of the last request. */
   element: BuildingElement | undefined;
   /** Why the last capture added fewer photos than the user intended. */
-  problem: PhotoProblem | null;
+  failure: PhotoFailure | null;
 }
 
 export function usePhotoCapture(
@@ -59,6 +59,6 @@ export function usePhotoCapture(
     startCapture: mutate,
     isCapturing: isPending,
     element: variables?.element,
-    problem: data ?? null,
+    failure: data ?? null,
   };
 }

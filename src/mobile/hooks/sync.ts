@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useSession } from '../contexts/SessionContext';
 import type { QueuedWrite } from '../database/queue-item';
 import { DEVICE_ERROR_CODE } from '../services/api/request-errors';
-import { countUnsentWork } from '../services/auth/local-data';
+import { countUnsentWork } from '../services/session/local-data';
 import {
   discardFailedItem,
   retryFailedItem,
@@ -22,9 +22,9 @@ export function useSyncState<Value>(
   return useStore(useSession().syncEngine.store, selectValue);
 }
 
-export type SyncProblem = 'offline' | 'unreachable' | 'storage';
+export type SyncFailure = 'offline' | 'unreachable' | 'storage';
 
-export function useSyncProblem(): SyncProblem | null {
+export function useSyncFailure(): SyncFailure | null {
   return useSyncState(({ isConnected, errorCode }) => {
     if (errorCode === DEVICE_ERROR_CODE) {
       return 'storage';

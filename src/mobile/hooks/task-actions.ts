@@ -7,7 +7,7 @@ import {
 import {
   queueAssignment,
   queueTransition,
-  type AssignmentRequest,
+  type AssigneeRequest,
   type TransitionRequest,
 } from '../services/tasks/queue-task-writes';
 import { dismissTaskConflict } from '../services/tasks/task-conflicts';
@@ -32,7 +32,7 @@ export function useQueueTransition(): UseMutationResult<
 export function useQueueAssignment(): UseMutationResult<
   void,
   Error,
-  AssignmentRequest
+  AssigneeRequest
 > {
   return useAction(queueAssignment);
 }

@@ -6,18 +6,18 @@ import type {
 } from '../../../src/mobile/database/assessment-drafts';
 import { findAsset } from '../../../src/mobile/database/assets';
 import {
-  openDraftEditor,
+  openAssessmentEditor,
   type DraftEditor,
-} from '../../../src/mobile/services/assessments/draft-editor';
+} from '../../../src/mobile/services/assessments/assessment-editor';
 import {
   createSessionManager,
   type SessionManager,
   type SessionState,
-} from '../../../src/mobile/services/auth/session-manager';
-import type { UserSession } from '../../../src/mobile/services/auth/user-session';
+} from '../../../src/mobile/services/session/session-manager';
+import type { UserSession } from '../../../src/mobile/services/session/user-session';
 import {
   capturePhotos,
-  type PhotoProblem,
+  type PhotoFailure,
   type PhotoSource,
 } from '../../../src/mobile/services/photos/capture-photos';
 import { getLocalPhotoPath } from '../../../src/mobile/services/photos/photo-files';
@@ -98,26 +98,26 @@ export class TestPhone {
   async capturePhotos(
     source: PhotoSource,
     maxCount = 1,
-  ): Promise<{ photos: LocalPhoto[]; problem: PhotoProblem | null }> {
+  ): Promise<{ photos: LocalPhoto[]; failure: PhotoFailure | null }> {
     const photos: LocalPhoto[] = [];
-    const problem = await capturePhotos(this.session, {
+    const failure = await capturePhotos(this.session, {
       source,
       maxCount,
       async onPhoto(photo) {
         photos.push(photo);
       },
     });
-    return { photos, problem };
+    return { photos, failure };
   }
 
   async takePhoto(): Promise<LocalPhoto> {
-    const { photos, problem } = await this.capturePhotos('camera');
-    assert(photos[0], `capturePhotos returned ${problem}`);
+    const { photos, failure } = await this.capturePhotos('camera');
+    assert(photos[0], `capturePhotos returned ${failure}`);
     return photos[0];
   }
 
   async openDraft(target: DraftTarget): Promise<DraftEditor> {
-    const editor = await openDraftEditor(this.session, target);
+    const editor = await openAssessmentEditor(this.session, target);
     assert(editor, `The replica lacks asset ${target.assetId}`);
     return editor;
   }

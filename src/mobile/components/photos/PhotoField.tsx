@@ -50,7 +50,7 @@ export function PhotoField({
   const openSettingsAction = useOpenSettingsAction();
   const { startCapture, isCapturing } = capture;
   const isCaptureTarget = capture.element === element;
-  const problem = isCaptureTarget ? capture.problem : null;
+  const failure = isCaptureTarget ? capture.failure : null;
   const fieldPhotos = photos.filter(photo => photo.element === element);
   const sheet = useSheetState();
   const [selectedPhoto, setSelectedPhoto] = useState<LocalPhoto>();
@@ -107,14 +107,14 @@ export function PhotoField({
         )}
       </PhotoGrid>
 
-      {problem && (
+      {failure && (
         <Notice
           tone="yellow"
           icon="camera-off-outline"
-          title={t(`photos.problems.${problem}.title`)}
-          message={t(`photos.problems.${problem}.message`)}
+          title={t(`photos.problems.${failure}.title`)}
+          message={t(`photos.problems.${failure}.message`)}
           action={
-            problem === 'cameraDenied' || problem === 'galleryDenied'
+            failure === 'cameraDenied' || failure === 'galleryDenied'
               ? openSettingsAction
               : undefined
           }

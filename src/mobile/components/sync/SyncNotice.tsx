@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTerritoryCalendar } from '../../hooks/account';
-import { useSyncProblem, useSyncState } from '../../hooks/sync';
+import { useSyncFailure, useSyncState } from '../../hooks/sync';
 import { formatTimestamp } from '../../locales/formatters';
 import { Notice } from '../Notice';
 
@@ -14,13 +14,13 @@ interface SyncNoticeProps {
 export function SyncNotice({ concern }: SyncNoticeProps): ReactNode {
   const { t } = useTranslation();
   const calendar = useTerritoryCalendar();
-  const problem = useSyncProblem();
+  const failure = useSyncFailure();
   const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
 
-  if (problem === null || lastSyncedAt === null) {
+  if (failure === null || lastSyncedAt === null) {
     return null;
   }
-  if (problem === 'storage') {
+  if (failure === 'storage') {
     return (
       <Notice
         tone="red"
@@ -34,7 +34,7 @@ export function SyncNotice({ concern }: SyncNoticeProps): ReactNode {
     <Notice
       tone="yellow"
       icon="cloud-off-outline"
-      title={t(`sync.problems.${problem}`)}
+      title={t(`sync.problems.${failure}`)}
       message={t(`sync.concerns.${concern}`, {
         time: formatTimestamp(t, lastSyncedAt, calendar),
       })}

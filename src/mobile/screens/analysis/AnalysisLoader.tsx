@@ -11,7 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Skeleton } from '../../components/Skeleton';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useAnalysisDownload, useStoredAnalysis } from '../../hooks/analysis';
-import { useSyncProblem } from '../../hooks/sync';
+import { useSyncFailure } from '../../hooks/sync';
 import { describeError } from '../../locales/error-text';
 import { formatTimestamp } from '../../locales/formatters';
 
@@ -21,12 +21,12 @@ function MissingAnalysis({
   download: UseQueryResult;
 }): ReactNode {
   const { t } = useTranslation();
-  const problem = useSyncProblem();
+  const failure = useSyncFailure();
   const retryAction = {
     label: t('common.tryAgain'),
     onPress: () => void download.refetch(),
   };
-  if (problem === 'offline' || problem === 'unreachable') {
+  if (failure === 'offline' || failure === 'unreachable') {
     return (
       <EmptyState
         tone="yellow"
@@ -59,9 +59,9 @@ function AnalysisTime({
   download: UseQueryResult;
 }): ReactNode {
   const { t } = useTranslation();
-  const problem = useSyncProblem();
+  const failure = useSyncFailure();
   const time = formatTimestamp(t, generatedAt, useTerritoryCalendar());
-  if (problem === null && !download.isError) {
+  if (failure === null && !download.isError) {
     return (
       <AppText variant="caption">{t('analysis.updated', { time })}</AppText>
     );
@@ -71,7 +71,7 @@ function AnalysisTime({
       tone="yellow"
       icon="cloud-off-outline"
       title={t(
-        problem ? `sync.problems.${problem}` : 'analysis.outdated.title',
+        failure ? `sync.problems.${failure}` : 'analysis.outdated.title',
       )}
       message={t('analysis.outdated.message', { time })}
     />

@@ -13,11 +13,14 @@ import { RecordLoader } from '../../components/layout/RecordLoader';
 import type { AssessmentDraft } from '../../database/assessment-drafts';
 import { useEvent } from '../../hooks/account';
 import { useAsset } from '../../hooks/assets';
-import { useDraftEditor, useDraftState } from '../../hooks/draft-editor';
+import {
+  useAssessmentEditor,
+  useDraftState,
+} from '../../hooks/assessment-editor';
 import { useLocationRequest } from '../../hooks/location';
 import { usePhotoCapture } from '../../hooks/photos';
 import type { MainStackParams } from '../../navigation/routes';
-import type { AssessmentEditor } from '../../services/assessments/draft-editor';
+import type { AssessmentEditor } from '../../services/assessments/assessment-editor';
 import { EventField } from './EventField';
 import type { AssessmentFieldsProps } from './field-props';
 import { OrphanedDraftScreen } from './OrphanedDraftScreen';
@@ -126,7 +129,7 @@ export function AssessmentFormScreen({
   Fields: ComponentType<AssessmentFieldsProps>;
 }): ReactNode {
   const { t } = useTranslation();
-  const editorQuery = useDraftEditor({ assetId, eventId, type });
+  const editorQuery = useAssessmentEditor({ assetId, eventId, type });
   const isAssetMissing = useAsset(assetId).data === null;
   if (editorQuery.data && isAssetMissing) {
     return <OrphanedDraftScreen editor={editorQuery.data} />;

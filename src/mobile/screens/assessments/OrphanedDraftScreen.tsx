@@ -8,7 +8,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAction } from '../../hooks/actions';
 import { useOrphanedDraft } from '../../hooks/orphaned-drafts';
 import { useAppNavigation } from '../../navigation/routes';
-import type { AssessmentEditor } from '../../services/assessments/draft-editor';
+import type { AssessmentEditor } from '../../services/assessments/assessment-editor';
 
 /** For a draft whose asset has left the replica. Once it is queued and rejected, it can be moved. */
 export function OrphanedDraftScreen({

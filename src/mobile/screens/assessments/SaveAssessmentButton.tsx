@@ -8,10 +8,10 @@ import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useAction } from '../../hooks/actions';
-import { useDraftState } from '../../hooks/draft-editor';
-import { useSyncProblem } from '../../hooks/sync';
+import { useDraftState } from '../../hooks/assessment-editor';
+import { useSyncFailure } from '../../hooks/sync';
 import { useAppNavigation } from '../../navigation/routes';
-import type { AssessmentEditor } from '../../services/assessments/draft-editor';
+import type { AssessmentEditor } from '../../services/assessments/assessment-editor';
 
 interface SaveAssessmentButtonProps {
   asset: Asset;
@@ -30,7 +30,7 @@ export function SaveAssessmentButton({
 }: SaveAssessmentButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const syncProblem = useSyncProblem();
+  const syncFailure = useSyncFailure();
   const { draft, newWarnings, addNewWarnings } = useDraftState(editor, asset);
   const saferRatingSheet = useSheetState();
   const newWarningsSheet = useSheetState();
@@ -41,7 +41,7 @@ export function SaveAssessmentButton({
       type: 'success',
       text1: t('assessment.saved.title'),
       text2: t(
-        syncProblem ? 'assessment.saved.queued' : 'assessment.saved.sending',
+        syncFailure ? 'assessment.saved.queued' : 'assessment.saved.sending',
       ),
     });
     navigation.popTo('AssetDetail', { assetId: asset.id });

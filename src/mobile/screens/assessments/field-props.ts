@@ -1,5 +1,5 @@
 import type { AssessmentDraft } from '../../database/assessment-drafts';
-import type { DraftErrors } from '../../hooks/draft-editor';
+import type { DraftErrors } from '../../hooks/assessment-editor';
 import type { PhotoCapture } from '../../hooks/photos';
 
 export interface DraftFieldProps {

@@ -14,7 +14,7 @@ import { SyncNotice } from '../../components/sync/SyncNotice';
 import { toggleValue } from '../../components/toggle-value';
 import { useContractors, useUserCount, useUserPages } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/routes';
-import type { UserFilter } from '../../services/people/search';
+import type { UserFilter } from '../../database/people';
 import { ROLE_STYLES, STATUS_STYLES } from './user-styles';
 import { UserRow } from './UserRow';
 

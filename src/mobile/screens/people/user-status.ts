@@ -1,5 +1,5 @@
 import type { User } from '@standfast/domain';
-import type { UserStatus } from '../../services/people/search';
+import type { UserStatus } from '../../database/people';
 
 export function getUserStatus({ active, hasJoined }: User): UserStatus {
   if (!active) {

@@ -7,7 +7,7 @@ import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/ListRow';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useTerritoryCalendar } from '../../hooks/account';
-import { useForceSync, useSyncProblem, useSyncState } from '../../hooks/sync';
+import { useForceSync, useSyncFailure, useSyncState } from '../../hooks/sync';
 import { formatTimestamp } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import type { QueueEntry } from '../../services/sync/queue-entries';
@@ -25,7 +25,7 @@ export function SyncQueueSection({
   const navigation = useAppNavigation();
   const calendar = useTerritoryCalendar();
   const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
-  const syncProblem = useSyncProblem();
+  const syncFailure = useSyncFailure();
   const forceSync = useForceSync();
   const isEmpty = entries.length === 0;
   const visibleEntries = [
@@ -67,7 +67,7 @@ export function SyncQueueSection({
           <ListRow
             title={t('queue.empty')}
             subtitle={
-              lastSyncedAt && !syncProblem
+              lastSyncedAt && !syncFailure
                 ? t('sync.concerns.lastSync', {
                     time: formatTimestamp(t, lastSyncedAt, calendar),
                   })

@@ -1,6 +1,6 @@
 import { eventAnalysisSchema, type EventAnalysis } from '@standfast/domain';
 import { storeAnalysis } from '../../database/analyses';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /** Also stores the result, for use offline. */
 export async function downloadAnalysis(

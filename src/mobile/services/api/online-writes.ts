@@ -10,7 +10,7 @@ import {
 } from '@standfast/domain';
 import type { z } from 'zod';
 import { upsertRecords, type ReplicaRecord } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /** The collections with writes that call the server directly, not through the queue. */
 export type OnlineCollectionName =

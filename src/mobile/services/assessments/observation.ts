@@ -1,6 +1,6 @@
 import type { Observation } from '../../database/assessment-drafts';
 import { findRecord } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export async function createObservation(
   { database, device }: SessionResources,

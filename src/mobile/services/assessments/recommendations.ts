@@ -1,7 +1,7 @@
 import type { Assessment, Task, TaskInput } from '@standfast/domain';
 import { sendOnlineWrite } from '../api/online-writes';
 import { isRejection } from '../api/request-errors';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 
 /** A rejection means that another user converted the action or voided its assessment, so the replica is outdated. */
 async function syncOnRejection<Result>(

@@ -6,7 +6,7 @@ import {
 import { insertQueueItems, listQueueItems } from '../../database/queue';
 import type { NewQueueItem } from '../../database/queue-item';
 import type { LocalDatabase } from '../../database/tables';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 import { createObservation } from './observation';
 import { parseDraft } from './parse-draft';
 

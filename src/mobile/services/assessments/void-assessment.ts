@@ -9,7 +9,7 @@ import {
 } from '@standfast/domain';
 import { listAssetAssessments } from '../../database/assessments';
 import { upsertRecords } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export interface VoidPreview {
   /** The asset with the safety status that its other assessments give it. */

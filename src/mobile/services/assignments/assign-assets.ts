@@ -3,7 +3,7 @@ import {
   type AssignmentInput,
 } from '@standfast/domain';
 import { upsertRecords } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export async function assignAssets(
   session: SessionResources,

@@ -9,7 +9,7 @@ import {
 } from '../api/send-request';
 
 export interface CheckedCredentials extends Credentials {
-  /** A duration, because the token's absolute expiry is useless on a phone whose clock is wrong. */
+  /** A duration, because a phone with a wrong clock would misread an absolute expiry. */
   accessTokenLifetimeMs: number;
   /** On the server's clock. */
   issuedAt: Date;

@@ -58,7 +58,7 @@ export function createTokenProvider({
    * The stored token stops working when its successor is used. A successor that cannot
    * be stored, as on a full disk, is therefore discarded, and the stored token stays in use.
    */
-  async function adoptRefreshToken(
+  async function storeRefreshToken(
     credentials: CheckedCredentials,
   ): Promise<void> {
     const signIn = await storeSignIn(device.secureStorage, credentials).catch(
@@ -73,7 +73,7 @@ export function createTokenProvider({
       return cached.accessToken;
     }
     const credentials = await refreshCredentials();
-    await adoptRefreshToken(credentials);
+    await storeRefreshToken(credentials);
     lastIssuedAt = credentials.issuedAt;
     cached = {
       accessToken: credentials.accessToken,

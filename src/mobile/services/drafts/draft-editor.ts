@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalPhoto } from '../../database/assessment-drafts';
 import type { LocalDatabase } from '../../database/tables';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 import { deleteLocalPhotos } from '../photos/photo-files';
 
 export interface BaseDraft {

@@ -1,7 +1,7 @@
 import { deviceTokenSchema, type DeviceToken } from '@standfast/domain';
 import { v4 as createUuid } from 'uuid';
 import type { KeyValueStorage } from '../../device/key-value-storage';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 const STORAGE_KEY = 'installationId';
 

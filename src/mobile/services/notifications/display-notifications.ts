@@ -4,7 +4,7 @@ import {
   setNotificationFlag,
 } from '../../database/notifications';
 import type { NotificationPriority } from '../../device/system-notifications';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { isDigestRedundant, updateOverdueReminders } from './overdue-reminders';
 
 const PRIORITIES: Record<NotificationKind, NotificationPriority> = {

@@ -13,7 +13,7 @@ import {
 } from '../../database/overdue-reminders';
 import type { LocalDatabase } from '../../database/tables';
 import type { TerritoryCalendar } from '../../locales/formatters';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { getReminderId, planReminders } from './reminder-plan';
 
 /** Sync and the mounted app both update a user's reminders, and must not interleave. */

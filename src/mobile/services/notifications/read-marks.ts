@@ -7,8 +7,8 @@ import {
   setNotificationFlag,
 } from '../../database/notifications';
 import { upsertRecords } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
-import type { UserSession } from '../auth/user-session';
+import type { SessionResources } from '../session/session-resources';
+import type { UserSession } from '../session/user-session';
 
 /** Read marks are not field work, so they bypass the queue and never count as unsent. */
 export async function markNotificationsRead(

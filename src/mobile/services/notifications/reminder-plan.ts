@@ -13,7 +13,7 @@ import { findRecord } from '../../database/replica';
 import { listTasks, type ListedTask } from '../../database/tasks';
 import { formatDate, type TerritoryCalendar } from '../../locales/formatters';
 import { createI18n } from '../../locales/i18n';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /** Two hours after the server's digest, which a phone with signal then shows instead. */
 const REMINDER_HOUR = 8;
@@ -47,17 +47,23 @@ async function listOverdueTasks(
 function describeOverdueTasks(
   t: TFunction,
   oldestTask: ListedTask,
-  count: number,
+  taskCount: number,
 ): Pick<OverdueReminder, 'title' | 'body' | 'taskId'> {
   const { id, code, title, assetName, dueDate } = oldestTask;
-  const values = { count, code, title, assetName, date: formatDate(dueDate) };
+  const values = {
+    count: taskCount,
+    code,
+    title,
+    assetName,
+    date: formatDate(dueDate),
+  };
   return {
     title:
-      count < MAX_TASK_COUNT
+      taskCount < MAX_TASK_COUNT
         ? t('overdueReminder.title', values)
         : t('overdueReminder.titleAtLimit', values),
     body: t('overdueReminder.body', values),
-    taskId: count === 1 ? id : null,
+    taskId: taskCount === 1 ? id : null,
   };
 }
 

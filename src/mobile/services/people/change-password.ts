@@ -3,7 +3,7 @@ import {
   type PasswordChangeInput,
   type User,
 } from '@standfast/domain';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export function changePassword(
   { apiClient }: SessionResources,

@@ -4,7 +4,7 @@ import {
   type UserFields,
 } from '@standfast/domain';
 import { saveRecord, storeResponseRecord } from '../api/online-writes';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export function getInviteCode({ inviteUrl }: Invitation): string {
   return inviteUrl.slice(inviteUrl.indexOf('#') + 1);

@@ -36,12 +36,12 @@ describe('capturePhotos', () => {
     ['gallery', 'unavailable', 'galleryUnavailable'],
   ] as const)(
     'maps the %s status %s to %s',
-    async ([source, status, problem], { phone }) => {
+    async ([source, status, failure], { phone }) => {
       phone.device.imagePicker[`${source}Result`] = { status };
 
       expect(await phone.capturePhotos(source)).toEqual({
         photos: [],
-        problem,
+        failure,
       });
     },
   );
@@ -54,10 +54,10 @@ describe('capturePhotos', () => {
       images: [image, image, image],
     };
 
-    const { photos, problem } = await phone.capturePhotos('gallery', 2);
+    const { photos, failure } = await phone.capturePhotos('gallery', 2);
 
     expect(photos).toHaveLength(2);
-    expect(problem).toBe('tooMany');
+    expect(failure).toBe('tooMany');
   });
 
   it('adds the images that follow an unreadable one', async ({ phone }) => {
@@ -68,10 +68,10 @@ describe('capturePhotos', () => {
     ];
     imagePicker.galleryResult = { status: 'picked', images };
 
-    const { photos, problem } = await phone.capturePhotos('gallery', 2);
+    const { photos, failure } = await phone.capturePhotos('gallery', 2);
 
     expect(photos).toHaveLength(1);
-    expect(problem).toBe('unreadable');
+    expect(failure).toBe('unreadable');
   });
 
   it.for([
@@ -86,9 +86,9 @@ describe('capturePhotos', () => {
       });
       vi.spyOn(imageResizer, 'resizeImage').mockResolvedValue(resizedImage);
 
-      const { problem } = await phone.capturePhotos('camera');
+      const { failure } = await phone.capturePhotos('camera');
 
-      expect(problem).toBe(expectedProblem);
+      expect(failure).toBe(expectedProblem);
       expect(documentFiles.listFiles()).toHaveLength(expectedFileCount);
     },
   );
@@ -100,7 +100,7 @@ describe('capturePhotos', () => {
 
     expect(await phone.capturePhotos('camera')).toEqual({
       photos: [],
-      problem: 'notStored',
+      failure: 'notStored',
     });
   });
 });

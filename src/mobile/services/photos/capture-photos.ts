@@ -6,12 +6,12 @@ import {
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../database/assessment-drafts';
 import type { LocalImage } from '../../device/images';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { deleteLocalPhotos, getLocalPhotoPath } from './photo-files';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export type PhotoProblem =
+export type PhotoFailure =
   | `${PhotoSource}Denied`
   | `${PhotoSource}Unavailable`
   | 'unreadable'
@@ -23,7 +23,7 @@ export type PhotoProblem =
 async function importPhoto(
   session: SessionResources,
   image: LocalImage,
-): Promise<{ photo: LocalPhoto } | { problem: PhotoProblem }> {
+): Promise<{ photo: LocalPhoto } | { failure: PhotoFailure }> {
   const { imageResizer, documentFiles, clock } = session.device;
   const resized = await imageResizer
     .resizeImage(image.uri, {
@@ -32,7 +32,7 @@ async function importPhoto(
     })
     .catch(() => null);
   if (resized === null) {
-    return { problem: 'unreadable' };
+    return { failure: 'unreadable' };
   }
 
   const id = createUuid();
@@ -40,11 +40,11 @@ async function importPhoto(
     .importFile(resized.uri, getLocalPhotoPath(session.userId, id))
     .catch(() => null);
   if (byteCount === null) {
-    return { problem: 'notStored' };
+    return { failure: 'notStored' };
   }
   if (byteCount > MAX_PHOTO_BYTES) {
     await deleteLocalPhotos(session, [id]);
-    return { problem: 'tooLarge' };
+    return { failure: 'tooLarge' };
   }
 
   const { width, height } = resized;
@@ -60,11 +60,11 @@ interface CaptureOptions {
   onPhoto: (photo: LocalPhoto) => Promise<void>;
 }
 
-/** A problem with one image does not prevent the others from being added. */
+/** A failure with one image does not prevent the others from being added. */
 export async function capturePhotos(
   session: SessionResources,
   { source, maxCount, onPhoto }: CaptureOptions,
-): Promise<PhotoProblem | null> {
+): Promise<PhotoFailure | null> {
   const { imagePicker } = session.device;
   const selection = await (source === 'camera'
     ? imagePicker.takePhoto()
@@ -78,15 +78,15 @@ export async function capturePhotos(
       : `${source}Unavailable`;
   }
 
-  let problem: PhotoProblem | null =
+  let failure: PhotoFailure | null =
     selection.images.length > maxCount ? 'tooMany' : null;
   for (const image of selection.images.slice(0, maxCount)) {
     const result = await importPhoto(session, image);
     if ('photo' in result) {
       await onPhoto(result.photo);
     } else {
-      problem = result.problem;
+      failure = result.failure;
     }
   }
-  return problem;
+  return failure;
 }

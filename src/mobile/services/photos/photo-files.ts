@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@standfast/domain';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 function getUserDirectory(userId: string): string {
   return `photos/${userId}`;

@@ -1,6 +1,6 @@
 import { listOfflinePhotoIds } from '../../database/offline-photos';
 import { hasSendableItem } from '../../database/queue';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { getPhotoUri } from './photo-files';
 
 const MAX_THUMBNAIL_COUNT = 500;

@@ -7,8 +7,8 @@ import {
   type ImportResult,
 } from '@standfast/domain';
 import type { PickedDocument, SaveStatus } from '../../device/document-picker';
-import type { SessionResources } from '../auth/session-resources';
-import type { UserSession } from '../auth/user-session';
+import type { SessionResources } from '../session/session-resources';
+import type { UserSession } from '../session/user-session';
 
 const UPLOAD_REQUEST = {
   method: 'POST',

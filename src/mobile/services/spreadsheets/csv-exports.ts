@@ -1,6 +1,6 @@
 import type { ExportSelection } from '../../database/export-counts';
 import type { SaveStatus } from '../../device/document-picker';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export async function saveExport(
   { apiClient, device }: SessionResources,

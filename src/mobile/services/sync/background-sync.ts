@@ -1,10 +1,10 @@
 import type { DeviceServices } from '../../device/device-services';
-import { countUnsentWork } from '../auth/local-data';
+import { countUnsentWork } from '../session/local-data';
 import {
   createSessionManager,
   type SessionManager,
-} from '../auth/session-manager';
-import type { UserSession } from '../auth/user-session';
+} from '../session/session-manager';
+import type { UserSession } from '../session/user-session';
 
 function waitUntilAborted(signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {

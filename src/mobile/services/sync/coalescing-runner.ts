@@ -19,7 +19,7 @@ export function createCoalescingRunner(
   const abortController = new AbortController();
   const { signal } = abortController;
   let nextRun: Promise<void> | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let runTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestRun(): Promise<void> {
     nextRun ??= mutex.runExclusive(async () => {
@@ -34,13 +34,13 @@ export function createCoalescingRunner(
   return {
     requestRun,
     scheduleRun(delayMs) {
-      clearTimeout(timer);
-      timer = setTimeout(() => void requestRun(), delayMs);
+      clearTimeout(runTimer);
+      runTimer = setTimeout(() => void requestRun(), delayMs);
     },
     async stop() {
       abortController.abort();
       await mutex.waitForUnlock();
-      clearTimeout(timer);
+      clearTimeout(runTimer);
     },
   };
 }

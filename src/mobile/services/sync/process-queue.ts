@@ -1,12 +1,14 @@
 import {
-  advancePreviousRatedAt,
   findNextSendableItem,
   recordAttempt,
   type QueueChannel,
 } from '../../database/queue';
 import type { QueueItem } from '../../database/queue-item';
-import { storeConfirmedCapturedAt } from '../../database/retained-items';
-import type { SessionResources } from '../auth/session-resources';
+import {
+  advancePreviousRatedAt,
+  storeConfirmedCapturedAt,
+} from '../../database/queued-assessments';
+import type { SessionResources } from '../session/session-resources';
 import { getRemainingRetryDelayMs, getRetryDelayMs } from './retry-schedule';
 import { sendItem, type SendResult } from './send-item';
 
@@ -49,7 +51,7 @@ async function attemptItem(
 
 /**
  * Makes one attempt, in queue order, for each item of `channel` that is due. A failure
- * to record an attempt is thrown at the end, so a full disk does not hold back the rest.
+ * to record an attempt is thrown at the end, so a full disk does not block later items.
  */
 export async function processQueue(
   session: SessionResources,

@@ -7,7 +7,7 @@ import {
   requeueLostItems,
 } from '../../database/retained-items';
 import { ServerError } from '../api/request-errors';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /** Enough for a full page on a 2G connection. */
 const PAGE_TIMEOUT_MS = 120_000;

@@ -2,15 +2,15 @@ import {
   deleteQueueItems,
   listQueueItems,
   replaceQueuedWrite,
-  updateAssessmentAsset,
 } from '../../database/queue';
 import {
   UNSENT_STATUSES,
   type QueuedWrite,
   type QueueItem,
 } from '../../database/queue-item';
-import type { SessionResources } from '../auth/session-resources';
-import type { UserSession } from '../auth/user-session';
+import { updateAssessmentAsset } from '../../database/queued-assessments';
+import type { SessionResources } from '../session/session-resources';
+import type { UserSession } from '../session/user-session';
 import { deleteLocalPhotos } from '../photos/photo-files';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;

@@ -3,7 +3,7 @@ import { listPhotos } from '../../database/photos';
 import { listQueueItems } from '../../database/queue';
 import { UNSENT_STATUSES, type QueueItem } from '../../database/queue-item';
 import { getRecordsById } from '../../database/replica';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /** An unsent queue item, with what the user needs to recognise it. */
 export type QueueEntry = QueueItem & {

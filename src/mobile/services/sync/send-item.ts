@@ -17,7 +17,7 @@ import type {
 } from '../../database/queue-item';
 import { getErrorCode, isRejection } from '../api/request-errors';
 import type { RequestConfig } from '../api/send-request';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { getLocalPhotoPath } from '../photos/photo-files';
 import { resolveTaskConflict } from '../tasks/task-conflicts';
 

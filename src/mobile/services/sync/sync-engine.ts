@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getFeedState } from '../../database/feed-state';
 import { resetRetryDelays } from '../../database/queue';
 import { getErrorCode, NETWORK_ERROR_CODE } from '../api/request-errors';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 import { displayNewNotifications } from '../notifications/display-notifications';
 import { sendReadMarks } from '../notifications/read-marks';
 import { createThumbnailPrefetch } from '../photos/thumbnail-prefetch';

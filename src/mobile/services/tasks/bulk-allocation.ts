@@ -8,7 +8,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { insertQueueItems, recordAttempt } from '../../database/queue';
 import { upsertRecords } from '../../database/replica';
 import type { LocalDatabase } from '../../database/tables';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 import { getTaskReference } from './queue-task-writes';
 
 export interface BulkAllocationRequest {

@@ -8,7 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import { insertQueueItems, listQueueItems } from '../../database/queue';
 import type { QueuedWrite, TaskReference } from '../../database/queue-item';
 import { deleteTaskDraft } from '../../database/task-drafts';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 
 export function getTaskReference({
   id,
@@ -106,7 +106,7 @@ export function queueTransition(
   ]);
 }
 
-export interface AssignmentRequest {
+export interface AssigneeRequest {
   id?: string;
   task: Task;
   assigneeId: string | null;
@@ -114,7 +114,7 @@ export interface AssignmentRequest {
 
 export function queueAssignment(
   session: UserSession,
-  { id = createUuid(), task, assigneeId }: AssignmentRequest,
+  { id = createUuid(), task, assigneeId }: AssigneeRequest,
 ): Promise<void> {
   const payload = {
     id,

@@ -13,7 +13,7 @@ import {
   listTaskUpdates,
   type TaskUpdateEntry,
 } from '../../database/task-updates';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 export interface ActivityEntry extends Omit<TaskUpdateEntry, 'kind'> {
   kind: TaskUpdateEntry['kind'] | 'scheduledCreation';

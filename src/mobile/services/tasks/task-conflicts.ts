@@ -4,7 +4,7 @@ import {
   deleteTaskConflict,
   insertTaskConflict,
 } from '../../database/task-conflicts';
-import type { SessionResources } from '../auth/session-resources';
+import type { SessionResources } from '../session/session-resources';
 
 /**
  * Lets the server's version of a task win, and records a notice for the user.

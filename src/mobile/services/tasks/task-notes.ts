@@ -16,8 +16,8 @@ import {
   type TaskNotePurpose,
 } from '../../database/task-drafts';
 import { findTask } from '../../database/tasks';
-import { getAccount } from '../auth/account';
-import type { UserSession } from '../auth/user-session';
+import { getAccount } from '../session/account';
+import type { UserSession } from '../session/user-session';
 import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
 import {
   createTransitionWrite,

@@ -1,7 +1,7 @@
 import type { Contractor, Role, User } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { buildSearchConditions } from '../../database/search-terms';
-import type { LocalDatabase, PageRange } from '../../database/tables';
+import { buildSearchConditions } from './search-terms';
+import type { LocalDatabase, PageRange } from './tables';
 
 export type UserStatus = 'active' | 'invited' | 'disabled';
 

@@ -8,8 +8,11 @@ import {
 } from '../notifications/push-connection';
 import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import type { SessionResources } from './session-resources';
-import type { StoredSignIn } from './stored-sign-in';
-import { createTokenProvider, type RevocationCode } from './token-provider';
+import type { StoredSignIn } from '../auth/stored-sign-in';
+import {
+  createTokenProvider,
+  type RevocationCode,
+} from '../auth/token-provider';
 
 export interface UserSession extends SessionResources {
   syncEngine: SyncEngine;

@@ -7,7 +7,7 @@ import {
   type DraftTarget,
 } from '../../database/assessment-drafts';
 import { findAsset } from '../../database/assets';
-import type { UserSession } from '../auth/user-session';
+import type { UserSession } from '../session/user-session';
 import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
 import { createDraft } from './drafts';
 import { createObservation } from './observation';
@@ -22,7 +22,7 @@ export interface AssessmentEditor extends DraftEditor<AssessmentDraft> {
  * Resumes the asset's stored draft of `type`, or starts one under `eventId`.
  * Returns null when the replica has no such asset.
  */
-export async function openDraftEditor(
+export async function openAssessmentEditor(
   session: UserSession,
   { assetId, eventId, type = 'rapid' }: DraftTarget,
 ): Promise<AssessmentEditor | null> {

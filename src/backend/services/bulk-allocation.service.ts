@@ -14,7 +14,7 @@ import {
   applyTransition,
   requirePermittedAction,
 } from './task-transition.service';
-import { lockTaskForWrite, type TaskWrite } from './task-update.service';
+import { lockTaskForWrite, type TaskWrite } from './task-write';
 
 type Outcome = 'allocated' | 'repeated' | 'conflicting';
 

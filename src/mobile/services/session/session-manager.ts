@@ -2,15 +2,15 @@ import type { InviteAcceptanceInput, LoginInput } from '@standfast/domain';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../../device/device-services';
-import { requestCredentials, revokeRefreshToken } from './auth-requests';
+import { requestCredentials, revokeRefreshToken } from '../auth/auth-requests';
 import { pruneLocalData } from './local-data';
 import {
   deleteStoredSignIn,
   findStoredSignIn,
   storeSignIn,
   type StoredSignIn,
-} from './stored-sign-in';
-import type { RevocationCode } from './token-provider';
+} from '../auth/stored-sign-in';
+import type { RevocationCode } from '../auth/token-provider';
 import { openUserSession, type UserSession } from './user-session';
 
 /** The server's reason for ending a sign-in, and whose it was. */

@@ -12,9 +12,9 @@ import type {
 import { describeIssue } from '../locales/error-text';
 import { formatCost } from '../locales/format-cost';
 import {
-  openDraftEditor,
+  openAssessmentEditor,
   type AssessmentEditor,
-} from '../services/assessments/draft-editor';
+} from '../services/assessments/assessment-editor';
 import { findNewWarnings, mergeWarnings } from '../services/assessments/drafts';
 import {
   parseDraft,
@@ -23,11 +23,11 @@ import {
 import type { DraftEditorState } from '../services/drafts/draft-editor';
 import { useEditorQuery } from './local-queries';
 
-export function useDraftEditor(
+export function useAssessmentEditor(
   target: Required<DraftTarget>,
 ): UseQueryResult<AssessmentEditor | null> {
   return useEditorQuery(['assessment', target.assetId, target.type], session =>
-    openDraftEditor(session, target),
+    openAssessmentEditor(session, target),
   );
 }
 

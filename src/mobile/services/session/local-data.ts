@@ -1,5 +1,5 @@
 import { listDrafts } from '../../database/assessment-drafts';
-import { deleteDownloadedData } from '../../database/feed-state';
+import { deleteDownloadedData } from '../../database/downloaded-data';
 import {
   getDatabaseFileName,
   openUserDatabase,

@@ -20,7 +20,7 @@ import { lockUserForShare } from '../models/user.model';
 import { runWithNotifications } from './notification-delivery';
 import { assertTaskVisible } from './task-access';
 import { composeTaskNotification } from './task-notification';
-import { lockTaskForWrite, storeTaskUpdate } from './task-update.service';
+import { lockTaskForWrite, storeTaskUpdate } from './task-write';
 
 function assertValidAssignee(assignee: User | undefined, task: Task): void {
   if (!assignee?.active || assignee.contractorId !== task.contractorId) {

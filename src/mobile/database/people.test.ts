@@ -3,12 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Contractor } from '@standfast/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createFakeSqlDriver } from '../../../../tests/support/device/fake-sql-driver';
-import { createUserRecord } from '../../../../tests/support/phone/replica-records';
-import { openUserDatabase } from '../../database/open-database';
-import { upsertRecords } from '../../database/replica';
-import type { LocalDatabase } from '../../database/tables';
-import { searchContractors, searchUsers, type UserFilter } from './search';
+import { createFakeSqlDriver } from '../../../tests/support/device/fake-sql-driver';
+import { createUserRecord } from '../../../tests/support/phone/replica-records';
+import { openUserDatabase } from './open-database';
+import { upsertRecords } from './replica';
+import type { LocalDatabase } from './tables';
+import { searchContractors, searchUsers, type UserFilter } from './people';
 
 const ROOFER: Contractor = {
   id: 'roofer',
