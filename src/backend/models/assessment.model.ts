@@ -1,5 +1,11 @@
-import type { Assessment, RatingEvidence, Task } from '@standfast/domain';
-import type { Insertable } from 'kysely';
+import type {
+  Assessment,
+  Asset,
+  DisasterEvent,
+  RatingEvidence,
+  Task,
+} from '@standfast/domain';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
@@ -65,6 +71,25 @@ export function listRatingEvidence(
     .execute();
 }
 
+export type AssessmentTarget = Pick<Asset, 'name' | 'criticality'> &
+  Pick<DisasterEvent, 'closedAt'>;
+
+/**
+ * Locks the asset as `lockAsset` does, and prevents the event from closing or reopening.
+ * Returns undefined when either is missing.
+ */
+export async function lockAssessmentTarget(
+  transaction: Transaction,
+  { assetId, eventId }: Pick<Assessment, 'assetId' | 'eventId'>,
+): Promise<AssessmentTarget | undefined> {
+  const { rows } = await sql<AssessmentTarget>`
+    select assets.name, assets.criticality, events.closed_at from assets, events
+    where assets.id = ${assetId} and events.id = ${eventId}
+    for no key update of assets for share of events
+  `.execute(transaction);
+  return rows[0];
+}
+
 /** Serialises the photo uploads and the review of one assessment. */
 export function lockAssessment(
   transaction: Transaction,
@@ -87,7 +112,7 @@ export function insertAssessment(
     .insertInto('assessments')
     .values(assessment)
     .onConflict(conflict => conflict.column('id').doNothing())
-    .returning(ASSESSMENT_COLUMNS)
+    .returningAll()
     .executeTakeFirst();
 }
 

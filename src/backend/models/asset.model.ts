@@ -12,7 +12,6 @@ import { readListPage } from './list-page';
 import { matchVisibleAssets, type Reader } from './visibility';
 
 export type NewAsset = Insertable<Tables['assets']>;
-export type LockedAsset = Pick<Asset, 'name' | 'criticality' | 'lat' | 'lng'>;
 
 export const ASSET_COLUMNS = [
   'id',
@@ -89,10 +88,10 @@ export function readAssetPage(
 export function lockAsset(
   transaction: Transaction,
   id: string,
-): Promise<LockedAsset | undefined> {
+): Promise<Pick<Asset, 'id'> | undefined> {
   return transaction
     .selectFrom('assets')
-    .select(['name', 'criticality', 'lat', 'lng'])
+    .select('id')
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();

@@ -52,19 +52,6 @@ export function lockEventForUpdate(
     .executeTakeFirst();
 }
 
-/** Prevents the event from closing or reopening until `transaction` ends. */
-export function lockEventForShare(
-  transaction: Transaction,
-  id: string,
-): Promise<Pick<DisasterEvent, 'closedAt'> | undefined> {
-  return transaction
-    .selectFrom('events')
-    .select('closedAt')
-    .where('id', '=', id)
-    .forShare()
-    .executeTakeFirst();
-}
-
 /** Returns undefined when the id exists. */
 export function insertEvent(
   database: Database,

@@ -69,7 +69,7 @@ export const INVITE_PAGE_HTML = `<!doctype html>
         <path d="${LOGO_PATH}" fill="#2563eb" fill-rule="evenodd"/>
       </svg>
       <strong>Standfast</strong>
-      Building assessment and repair
+      Assess, repair and reopen
     </header>
     <section id="invite" hidden>
       <h1>You’re invited</h1>

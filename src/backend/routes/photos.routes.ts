@@ -14,7 +14,7 @@ import { createPhoto, getPhotoFile } from '../services/photo.service';
 import { sendCreateResult } from './send-create-result';
 
 /** A photo is in memory while it is validated. The others wait on disk. */
-const MAX_CONCURRENT_PHOTO_SAVES = 16;
+const MAX_CONCURRENT_PHOTO_SAVES = 8;
 
 export function createPhotosRouter(dependencies: Dependencies): Router {
   const router = Router();

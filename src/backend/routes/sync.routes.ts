@@ -6,7 +6,7 @@ import { getActor } from '../middleware/authentication.middleware';
 import { getChangePage } from '../services/change-feed.service';
 
 /** Fewer than the pool's connections, so that writes never queue behind hundreds of downloads. */
-const MAX_CONCURRENT_PAGE_READS = 4;
+const MAX_CONCURRENT_PAGE_READS = 3;
 
 export function createSyncRouter(dependencies: Dependencies): Router {
   const router = Router();

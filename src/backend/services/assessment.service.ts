@@ -18,14 +18,16 @@ import {
   findAssessment,
   insertAssessment,
   listRatingEvidence,
+  lockAssessmentTarget,
   updateAssessment,
+  type AssessmentTarget,
 } from '../models/assessment.model';
 import {
   findVisibleAsset,
   lockAsset,
   updateSafetyStatus,
 } from '../models/asset.model';
-import { lockEventForShare } from '../models/event.model';
+import { findEvent } from '../models/event.model';
 import { resolveRepeat, type CreateResult } from './idempotency';
 import { runWithNotifications } from './notification-delivery';
 import { recordRedRating } from './red-rating.service';
@@ -38,6 +40,17 @@ export async function getAssessment(
   id: string,
 ): Promise<Assessment> {
   return requireVisibleAssessment(actor, await findAssessment(database, id));
+}
+
+async function requireTarget(
+  transaction: Transaction,
+  references: Pick<Assessment, 'assetId' | 'eventId'>,
+): Promise<AssessmentTarget> {
+  const target = await lockAssessmentTarget(transaction, references);
+  if (!target) {
+    requireRecord(await findEvent(transaction, references.eventId), 'eventId');
+  }
+  return requireRecord(target, 'assetId');
 }
 
 /** The caller holds the asset's lock. */
@@ -73,15 +86,7 @@ export function createAssessment(
   return runWithNotifications(
     dependencies,
     async (transaction, notifyUsers) => {
-      const asset = requireRecord(
-        await lockAsset(transaction, input.assetId),
-        'assetId',
-      );
-      const event = requireRecord(
-        await lockEventForShare(transaction, input.eventId),
-        'eventId',
-      );
-
+      const target = await requireTarget(transaction, input);
       const record = await insertAssessment(transaction, {
         ...input,
         hazards: [...new Set(input.hazards)],
@@ -90,7 +95,7 @@ export function createAssessment(
         capturedAt,
         deviceCapturedAt: input.capturedAt,
         isTimeUncertain: isUncertain,
-        arrivedAfterClosing: event.closedAt !== null,
+        arrivedAfterClosing: target.closedAt !== null,
         syncedAt: requestTimes.receivedAt,
       });
       if (!record) {
@@ -100,7 +105,7 @@ export function createAssessment(
         );
       }
       // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
-      if (isCapturedAfterClosing(capturedAt, event)) {
+      if (isCapturedAfterClosing(capturedAt, target)) {
         throw ApiError.fromFields('event_closed', {
           eventId: `the event closed before capturedAt ${capturedAt}`,
         });
@@ -111,12 +116,12 @@ export function createAssessment(
         input.assetId,
         dependencies.clock.now().toISOString(),
       );
-      if (record.rating === 'red' && asset.criticality === 'critical') {
+      if (record.rating === 'red' && target.criticality === 'critical') {
         const task = await recordRedRating(
           dependencies,
           transaction,
           record,
-          asset.name,
+          target.name,
         );
         await notifyUsers(
           await composeTaskNotification(transaction, {

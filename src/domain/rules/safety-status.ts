@@ -77,8 +77,10 @@ export function compareAssessments(
   first: RatingEvidence,
   second: RatingEvidence,
 ): number {
+  if (first.capturedAt !== second.capturedAt) {
+    return first.capturedAt < second.capturedAt ? -1 : 1;
+  }
   return (
-    Date.parse(first.capturedAt) - Date.parse(second.capturedAt) ||
     Number(first.isTimeUncertain) - Number(second.isTimeUncertain) ||
     first.id.localeCompare(second.id)
   );

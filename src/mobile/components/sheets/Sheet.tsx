@@ -105,6 +105,12 @@ export function Sheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={index => {
+        // The library ignores a dismissal that precedes the opening animation.
+        if (index >= 0 && !isOpen) {
+          modalRef.current?.close();
+        }
+      }}
       onDismiss={() => {
         isPresentedRef.current = false;
         closeSheet();

@@ -41,6 +41,10 @@ function ContractorDetail({
   const canManageUsers = useHasPermission('manageUsers');
   const usersQuery = useUsers();
   const setActive = useSetActive('contractors', id);
+  const needsLeadInvite = !usersQuery.data?.some(
+    user =>
+      user.contractorId === id && user.role === 'contractorLead' && user.active,
+  );
   const isLeadMissing =
     usersQuery.isSuccess && !hasActiveLead(id, usersQuery.data);
 
@@ -116,13 +120,13 @@ function ContractorDetail({
           <Button
             icon="account-plus-outline"
             label={t(
-              isLeadMissing
+              needsLeadInvite
                 ? 'contractors.inviteLead'
                 : 'contractors.inviteStaff',
             )}
             onPress={() =>
               navigation.navigate('UserForm', {
-                role: isLeadMissing ? 'contractorLead' : 'tradeStaff',
+                role: needsLeadInvite ? 'contractorLead' : 'tradeStaff',
                 contractorId: id,
               })
             }
