@@ -1,6 +1,7 @@
 import type {
   Asset,
   ListPage,
+  Position,
   SafetyStatus,
   Timestamp,
 } from '@standfast/domain';
@@ -88,10 +89,10 @@ export function readAssetPage(
 export function lockAsset(
   transaction: Transaction,
   id: string,
-): Promise<Pick<Asset, 'id'> | undefined> {
+): Promise<Position | undefined> {
   return transaction
     .selectFrom('assets')
-    .select('id')
+    .select(['lat', 'lng'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();

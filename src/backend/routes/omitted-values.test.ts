@@ -15,14 +15,12 @@ it.for(['hazards', 'elements', 'recommendedActions'])(
 it("reads a firm's null trades and contactPhone as empty", async ({
   coordinator,
 }) => {
-  const { body } = await coordinator
-    .post('/contractors')
-    .send({
-      id: randomUUID(),
-      name: 'Harbour Glass',
-      trades: null,
-      contactPhone: null,
-    });
+  const { body } = await coordinator.post('/contractors').send({
+    id: randomUUID(),
+    name: 'Harbour Glass',
+    trades: null,
+    contactPhone: null,
+  });
 
   expect(body).toMatchObject({ trades: [], contactPhone: '' });
 });

@@ -19,11 +19,9 @@ function showKeyboard({
     contains: () => isDescendant,
     getBoundingClientRect: () => ({ bottom: VIEWPORT_BOTTOM }),
   };
-  jest
-    .spyOn(TextInput.State, 'currentlyFocusedInput')
-    .mockReturnValue({
-      getBoundingClientRect: () => ({ bottom: inputBottom }),
-    });
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+    getBoundingClientRect: () => ({ bottom: inputBottom }),
+  });
   const scrollRef = {
     current: { scrollTo, getNativeScrollRef: () => viewport },
   };
