@@ -63,14 +63,19 @@ test('five roles take an asset from assignment through red and repair to green, 
     await submitInvite(admin, 'Dana Reid'),
   );
   await pressButton(admin, /^Invite an assessor/);
-  const assessor = await joinWithCode(await submitInvite(admin, 'Priya Nair'));
+  const assessorCode = await submitInvite(admin, 'Priya Nair');
   await pressButton(admin, /^Add a firm/);
   await getTextbox(admin, 'Firm name').fill('Top End Roofing');
   await pressButton(admin, 'Save firm');
   await pressButton(admin, 'Invite a lead');
-  const lead = await joinWithCode(await submitInvite(admin, 'Lee Tran'));
+  const leadCode = await submitInvite(admin, 'Lee Tran');
   await pressButton(admin, 'Invite staff');
-  const worker = await joinWithCode(await submitInvite(admin, 'Sam Okafor'));
+  const workerCode = await submitInvite(admin, 'Sam Okafor');
+  // In this order, each first download has the accounts that its user needs.
+  const worker = await joinWithCode(workerCode);
+  const lead = await joinWithCode(leadCode);
+  const assessor = await joinWithCode(assessorCode);
+  const coordinator = await joinWithCode(coordinatorCode);
 
   await test.step('the coordinator declares an event, adds an asset and assigns it', async () => {
     await pressButton(coordinator, /^Create the first event/);

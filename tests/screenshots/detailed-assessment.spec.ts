@@ -89,7 +89,7 @@ test('detailed form, its recommendations and its voiding', async ({
   await captureScreen(page, 'recommendations-task-created');
 
   await pressButton(page, 'Dismiss');
-  await pressButton(page, 'No more tasks needed');
+  await pressButton(page, 'Finish review');
   await captureScreen(page, 'recommendations-finish');
 
   await pressSheetButton(page, 'Finish review');

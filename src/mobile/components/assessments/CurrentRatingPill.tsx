@@ -1,26 +1,42 @@
-import { isSaferRating, type Assessment } from '@standfast/domain';
+import {
+  isSaferRating,
+  type Assessment,
+  type Asset,
+  type Rating,
+} from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsset } from '../../hooks/assets';
+import { useAsset, useCurrentRating } from '../../hooks/assets';
 import { RatingPill } from '../ratings/RatingPill';
 
-/** Shows the asset's rating when it is more severe than the assessment's, and otherwise nothing. */
+function ChangedRatingPill({
+  asset,
+  assessedRating,
+}: {
+  asset: Asset;
+  assessedRating: Rating;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { rating, label, isOutdated } = useCurrentRating(asset);
+  const isLessSafeNow =
+    isSaferRating(assessedRating, asset.latestRating) ||
+    (isOutdated && assessedRating === 'green');
+  return (
+    isLessSafeNow && (
+      <RatingPill
+        rating={rating}
+        label={t('assessment.outdated.title', { rating: label })}
+      />
+    )
+  );
+}
+
+/** Shows the asset's state when the assessment would make it look safer, and otherwise nothing. */
 export function CurrentRatingPill({
   assessment: { assetId, rating },
 }: {
   assessment: Pick<Assessment, 'assetId' | 'rating'>;
 }): ReactNode {
-  const { t } = useTranslation();
-  const currentRating = useAsset(assetId).data?.latestRating;
-  if (!currentRating || !isSaferRating(rating, currentRating)) {
-    return null;
-  }
-  return (
-    <RatingPill
-      rating={currentRating}
-      label={t('assessment.outdated.title', {
-        rating: t(`ratings.${currentRating}.label`),
-      })}
-    />
-  );
+  const { data: asset } = useAsset(assetId);
+  return asset && <ChangedRatingPill asset={asset} assessedRating={rating} />;
 }

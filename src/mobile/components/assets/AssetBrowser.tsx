@@ -55,6 +55,11 @@ export function AssetBrowser({
   // These two define the list, so no chip shows them and clearing the filters keeps them.
   const { assetIds, recoveryStage, ...filters } = criteria;
   const isFiltered = hasCriteria(criteria);
+  const nearestLabel = t(
+    criteria.assessorId === undefined
+      ? 'assets.nearest'
+      : 'assets.criticalThenNearest',
+  );
   const isWaitingForFix =
     isNearestFirst && !origin && locationRequest.status === 'locating';
 
@@ -109,7 +114,7 @@ export function AssetBrowser({
         <Chip
           role="checkbox"
           icon="near-me"
-          label={t(isWaitingForFix ? 'assets.locating' : 'assets.nearest')}
+          label={isWaitingForFix ? t('assets.locating') : nearestLabel}
           isSelected={isNearestFirst}
           onPress={toggleNearestFirst}
         />

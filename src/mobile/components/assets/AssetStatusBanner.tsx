@@ -1,12 +1,12 @@
 import type { Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RatingBanner } from '../../components/ratings/RatingBanner';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useAssetAssessments } from '../../hooks/assessments';
 import { useCurrentRating } from '../../hooks/assets';
 import { useUserName } from '../../hooks/local-queries';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import { RatingBanner } from '../ratings/RatingBanner';
 
 export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
@@ -39,10 +39,15 @@ export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
       />
     );
   }
+  // A green keeps the restrictions that its author was not shown.
+  const advice =
+    latestRating === 'green' && asset.restrictions !== ''
+      ? t('assets.earlierRestrictions')
+      : t(`ratings.${latestRating}.advice`);
   return (
     <RatingBanner
       rating={latestRating}
-      details={`${t(`ratings.${latestRating}.advice`)}\n${joinDetails(assessorName, time)}`}
+      details={`${advice}\n${joinDetails(assessorName, time)}`}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 
 const CIRCLE_MARGIN_FACTOR = 1.15;
 const OVERLAY_PADDING_FACTOR = 0.55;
+const NOTICE_PADDING_FACTORS = { north: 1.6, south: 1 };
 const SITE_RADIUS_METRES = 250;
 const DISTRICT_RADIUS_METRES = 5000;
 
@@ -38,6 +39,16 @@ export function padForOverlays(bounds: Bounds): Bounds {
     ...bounds,
     north: bounds.north + padding,
     south: bounds.south - padding,
+  };
+}
+
+/** Like `padForOverlays`, for when the location notice also covers the top of the map. */
+export function padForLocationNotice(bounds: Bounds): Bounds {
+  const latitudeSpan = bounds.north - bounds.south;
+  return {
+    ...bounds,
+    north: bounds.north + latitudeSpan * NOTICE_PADDING_FACTORS.north,
+    south: bounds.south - latitudeSpan * NOTICE_PADDING_FACTORS.south,
   };
 }
 

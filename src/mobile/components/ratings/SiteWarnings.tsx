@@ -1,4 +1,4 @@
-import type { SafetyStatus } from '@standfast/domain';
+import type { Rating, Warnings } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HAZARD_ICONS } from '../../config/icons';
@@ -9,7 +9,8 @@ import { Pill } from '../Pill';
 export function SiteWarnings({
   hazards,
   restrictions,
-}: Pick<SafetyStatus, 'hazards' | 'restrictions'>): ReactNode {
+  rating,
+}: Warnings & { rating?: Rating | null }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -27,7 +28,7 @@ export function SiteWarnings({
       )}
       {restrictions !== '' && (
         <Notice
-          tone="yellow"
+          tone={rating === 'red' ? 'red' : 'yellow'}
           icon="sign-caution"
           title={t('assessment.entryRestrictions')}
           message={restrictions}

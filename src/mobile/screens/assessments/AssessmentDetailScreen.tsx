@@ -87,7 +87,11 @@ function AssessmentDetail({
       <SyncingScrollBody>
         <OutdatedRatingNotice asset={asset} assessment={assessment} />
         <AssessmentBanner assessment={assessment} />
-        <SiteWarnings hazards={hazards} restrictions={restrictions} />
+        <SiteWarnings
+          rating={assessment.rating}
+          hazards={hazards}
+          restrictions={restrictions}
+        />
         {getSyncFlags(t, assessment).map(({ label, explanation, ...style }) => (
           <Notice key={label} {...style} title={label} message={explanation} />
         ))}

@@ -64,6 +64,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         )}
         <AssetStatusBanner asset={asset} />
         <SiteWarnings
+          rating={asset.latestRating}
           hazards={asset.hazards}
           restrictions={asset.restrictions}
         />

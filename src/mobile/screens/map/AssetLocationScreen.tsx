@@ -60,7 +60,12 @@ function AssetLocation({
         markers={[
           assetMarker,
           ...(recordedPosition
-            ? [createPositionMarker(t, recordedPosition)]
+            ? [
+                {
+                  ...createPositionMarker(t, recordedPosition),
+                  zIndex: assetMarker.zIndex - 1,
+                },
+              ]
             : []),
           ...(recentFix ? [createDeviceMarker(t, recentFix)] : []),
         ]}

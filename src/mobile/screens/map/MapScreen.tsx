@@ -18,6 +18,7 @@ import {
   getCircleViewBounds,
   getDistrictViewBounds,
   getPinViewBounds,
+  padForLocationNotice,
   padForOverlays,
 } from '../../components/map/view-bounds';
 import { Notice } from '../../components/Notice';
@@ -48,14 +49,25 @@ function AssetMap({
   const assignedPins =
     criteria.assessorId !== undefined && !isPlaceholderData ? pins : undefined;
   const circle = useEvent(criteria.eventId)?.areaCircle ?? null;
-  const locationRequest = useLocationRequest(fix =>
-    mapRef.current?.showBounds(
-      padForOverlays(getDistrictViewBounds(fix, territory)),
-    ),
-  );
+  const isLocatePressedRef = useRef(false);
+  const locationRequest = useLocationRequest(fix => {
+    // The first fix can arrive after a filter has chosen the view.
+    if (isLocatePressedRef.current || !(circle || assignedPins)) {
+      mapRef.current?.showBounds(
+        padForOverlays(getDistrictViewBounds(fix, territory)),
+      );
+    }
+  });
+  const isLocationDenied = locationRequest.status === 'denied';
   const { requestFix } = locationRequest;
 
   useEffect(() => requestFix(), [requestFix]);
+
+  useEffect(() => {
+    if (isLocationDenied) {
+      mapRef.current?.showBounds(padForLocationNotice(territory.bounds));
+    }
+  }, [isLocationDenied, territory.bounds]);
 
   useEffect(() => {
     if (circle) {
@@ -70,6 +82,7 @@ function AssetMap({
   }, [assignedPins]);
 
   function locateDevice(): void {
+    isLocatePressedRef.current = true;
     setIsLocationNoticeShown(true);
     requestFix();
   }

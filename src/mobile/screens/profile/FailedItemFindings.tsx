@@ -34,6 +34,7 @@ export function FailedItemFindings({
         )}
       />
       <SiteWarnings
+        rating={payload.rating}
         hazards={payload.hazards}
         restrictions={payload.restrictions}
       />

@@ -43,7 +43,8 @@ export function QueueEntryRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
+  // The pill's usual position replaces the chevron, which a rejected entry needs.
+  const isPillBelowTitle = useIsNarrowScreen() || entry.status === 'failed';
   const isPhoto = entry.kind === 'photo';
   const statusPill = <EntryStatusPill entry={entry} />;
   return (
@@ -63,10 +64,10 @@ export function QueueEntryRow({
           <IconTile icon="clipboard-text-outline" tone="blue" />
         )
       }
-      trailing={isNarrowScreen ? undefined : statusPill}
+      trailing={isPillBelowTitle ? undefined : statusPill}
       onPress={onPress}
     >
-      {isNarrowScreen && statusPill}
+      {isPillBelowTitle && statusPill}
     </ListRow>
   );
 }

@@ -52,9 +52,14 @@ export function TaskBrowser({
           event?.name,
           taskCount === undefined
             ? t('common.loading')
-            : t(isOpenFilter(filter) ? 'tasks.openCount' : 'tasks.foundCount', {
-                taskCount,
-              }),
+            : t(
+                isOpenFilter(filter) && !filter.searchText
+                  ? 'tasks.openCount'
+                  : 'tasks.foundCount',
+                {
+                  taskCount,
+                },
+              ),
         )}
         trailing={
           canManageTasks && (

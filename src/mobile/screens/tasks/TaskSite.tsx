@@ -34,7 +34,11 @@ export function TaskSite({ asset }: { asset: Asset }): ReactNode {
           )}
         </ListRow>
       </ListCard>
-      <SiteWarnings hazards={asset.hazards} restrictions={asset.restrictions} />
+      <SiteWarnings
+        rating={asset.latestRating}
+        hazards={asset.hazards}
+        restrictions={asset.restrictions}
+      />
       <SyncNotice concern="staleRatings" />
     </>
   );
