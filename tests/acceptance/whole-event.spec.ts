@@ -59,9 +59,7 @@ test('five roles take an asset from assignment through red and repair to green, 
   );
   const admin = await joinWithCode(code);
   await pressButton(admin, /^Invite a coordinator/);
-  const coordinator = await joinWithCode(
-    await submitInvite(admin, 'Dana Reid'),
-  );
+  const coordinatorCode = await submitInvite(admin, 'Dana Reid');
   await pressButton(admin, /^Invite an assessor/);
   const assessorCode = await submitInvite(admin, 'Priya Nair');
   await pressButton(admin, /^Add a firm/);
