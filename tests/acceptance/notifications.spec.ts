@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import { assignAssets } from '../../src/backend/services/assessment-assignment.service';
 import { expect, test } from '../support/browser/fixtures';
 import type { PreviewServer } from '../support/browser/preview-server';
 import {
@@ -96,4 +98,33 @@ test('a background fetch displays a notification that had no push', async ({
   await pressButton(page, /^Run background fetch/);
 
   await expect(getAlert(page)).toBeVisible();
+});
+
+test('saving a form that a notification reopened also closes the form beneath it', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { database } = server.dependencies;
+  const { coordinator, assessor } = await server.insertTestLogins();
+  const event = await insertEvent(database);
+  const asset = await insertAsset(database);
+  const { page } = await openPhoneAs('assessor');
+  await openAsset(page, asset.name);
+  await fillRapidAssessment(page, 'Restricted use');
+  await assignAssets(server.dependencies, coordinator, {
+    id: randomUUID(),
+    eventId: event.id,
+    assessorId: assessor.id,
+    assetIds: [asset.id],
+  });
+  await pressButton(page, `${asset.name} to assess`);
+  await pressButton(page, new RegExp(asset.code));
+  await pressButton(page, 'Continue rapid assessment');
+
+  await saveAssessment(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await expect(getHeading(page, asset.name)).toBeVisible();
+  await expect(getButton(page, 'Save assessment')).toBeHidden();
 });
