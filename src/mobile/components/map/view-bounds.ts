@@ -8,7 +8,7 @@ import {
 } from '@standfast/domain';
 
 const CIRCLE_MARGIN_FACTOR = 1.15;
-const OVERLAY_PADDING_FACTOR = 0.55;
+const OVERLAY_PADDING_FACTORS = { north: 0.55, south: 0.55 };
 const NOTICE_PADDING_FACTORS = { north: 1.6, south: 1 };
 const SITE_RADIUS_METRES = 250;
 const DISTRICT_RADIUS_METRES = 5000;
@@ -32,24 +32,27 @@ export function getDistrictViewBounds(
     : territory.bounds;
 }
 
-/** Extends `bounds` north and south, so that they fit between the filters and the legend that cover the map. */
-export function padForOverlays(bounds: Bounds): Bounds {
-  const padding = (bounds.north - bounds.south) * OVERLAY_PADDING_FACTOR;
+/** Each of `factors` is a multiple of the latitude span of `bounds`. */
+function padLatitudes(
+  bounds: Bounds,
+  factors: Pick<Bounds, 'north' | 'south'>,
+): Bounds {
+  const latitudeSpan = bounds.north - bounds.south;
   return {
     ...bounds,
-    north: bounds.north + padding,
-    south: bounds.south - padding,
+    north: bounds.north + latitudeSpan * factors.north,
+    south: bounds.south - latitudeSpan * factors.south,
   };
+}
+
+/** Extends `bounds` north and south, so that they fit between the filters and the legend that cover the map. */
+export function padForOverlays(bounds: Bounds): Bounds {
+  return padLatitudes(bounds, OVERLAY_PADDING_FACTORS);
 }
 
 /** Like `padForOverlays`, for when the location notice also covers the top of the map. */
 export function padForLocationNotice(bounds: Bounds): Bounds {
-  const latitudeSpan = bounds.north - bounds.south;
-  return {
-    ...bounds,
-    north: bounds.north + latitudeSpan * NOTICE_PADDING_FACTORS.north,
-    south: bounds.south - latitudeSpan * NOTICE_PADDING_FACTORS.south,
-  };
+  return padLatitudes(bounds, NOTICE_PADDING_FACTORS);
 }
 
 export function getPaddedBounds(positions: Position[]): Bounds {

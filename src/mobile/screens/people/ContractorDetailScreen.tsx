@@ -1,5 +1,6 @@
 import {
   hasActiveLead,
+  listEnabledLeads,
   OPEN_TASK_STATUSES,
   type Contractor,
 } from '@standfast/domain';
@@ -41,10 +42,8 @@ function ContractorDetail({
   const canManageUsers = useHasPermission('manageUsers');
   const usersQuery = useUsers();
   const setActive = useSetActive('contractors', id);
-  const needsLeadInvite = !usersQuery.data?.some(
-    user =>
-      user.contractorId === id && user.role === 'contractorLead' && user.active,
-  );
+  const needsLeadInvite =
+    listEnabledLeads(id, usersQuery.data ?? []).length === 0;
   const isLeadMissing =
     usersQuery.isSuccess && !hasActiveLead(id, usersQuery.data);
 
