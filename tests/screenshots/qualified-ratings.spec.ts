@@ -1,0 +1,38 @@
+import { test } from '../support/browser/fixtures';
+import { getButton, openAsset, pressButton } from '../support/browser/steps';
+import { insertAsset } from '../support/records';
+import { captureScreen, scrollToEnd } from './capture-screen';
+
+test("an earlier event's green assessments", async ({
+  server,
+  openPhoneAs,
+}) => {
+  await server.insertSeed();
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, /^Events/);
+  await pressButton(page, /^Northern Suburbs Storm/);
+  await pressButton(page, /^Assessments/);
+  await captureScreen(page, 'assessment-list-now-unsafe');
+
+  await scrollToEnd(page);
+  await getButton(page, /Now: Not checked since/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assessment-list-now-not-checked');
+});
+
+test('a green asset that keeps earlier restrictions', async ({
+  server,
+  openPhoneAs,
+}) => {
+  await server.insertTestLogins();
+  const asset = await insertAsset(server.dependencies.database, {
+    latestRating: 'green',
+    ratedAt: new Date().toISOString(),
+    hazards: ['liveWires'],
+    restrictions: 'No entry',
+  });
+  const { page } = await openPhoneAs('coordinator');
+  await openAsset(page, asset.name);
+  await captureScreen(page, 'asset-detail-green-with-restrictions');
+});
