@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { listWorkEventIds } from '../../src/mobile/database/event-work';
+import { listWorkEventIds } from '../../src/mobile/database/assets';
 import { it } from '../support/fixtures/sync-fixtures';
 import { getAsset, insertTask } from '../support/records';
 import { DAY_MS, MINUTE_MS } from '../support/time';

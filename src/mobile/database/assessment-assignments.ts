@@ -21,11 +21,7 @@ function buildAssignmentSelect(
   return sql`
     select
       assignment.event_id, assignment.asset_id, assignment.assessor_id, assignment.assigned_at,
-      exists (
-        select 1 from assessments
-        where event_id = assignment.event_id and asset_id = assignment.asset_id
-          and captured_at > assignment.assigned_at and voided_at is null
-      ) or exists (
+      assignment.is_assessed or exists (
         select 1 from queue_items
         where asset_id = assignment.asset_id and kind = 'assessment'
           and status in ('pending', 'confirmed') and payload ->> '$.eventId' = assignment.event_id
@@ -34,7 +30,7 @@ function buildAssignmentSelect(
     where assignment.event_id in (${eventId ?? sql`select id from events where status = 'active'`})
       and assignment.assessor_id in (
         select id from users
-        where record ->> '$.active' and record ->> '$.role' in (${sql.join(ASSESSOR_ROLES)})
+        where active and role in (${sql.join(ASSESSOR_ROLES)})
       )`;
 }
 

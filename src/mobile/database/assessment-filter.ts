@@ -6,6 +6,7 @@ import {
   type Rating,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { joinConditions } from './conditions';
 import { UNSENT_STATUSES } from './queue-item';
 
 /** An omitted field or an empty list matches every assessment. */
@@ -24,8 +25,7 @@ export function buildAssessmentCondition(
   { eventId, assetId, ratings, types, assessorIds, date }: AssessmentFilter,
   utcOffsetMinutes: number,
 ): RawBuilder<boolean> {
-  const conditions = [
-    sql`true`,
+  return joinConditions([
     eventId && sql`assessment.event_id = ${eventId}`,
     assetId && sql`assessment.asset_id = ${assetId}`,
     ratings?.length && sql`assessment.rating in (${sql.join(ratings)})`,
@@ -37,6 +37,5 @@ export function buildAssessmentCondition(
         and assessment.captured_at < ${getStartOfDate(addDays(date, 1), utcOffsetMinutes)}
         and assessment.voided_at is null
         and assessment.sync_status not in (${sql.join(UNSENT_STATUSES)})`,
-  ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+  ]);
 }

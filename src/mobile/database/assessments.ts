@@ -142,8 +142,8 @@ export async function countAssessments(
   query: AssessmentQuery,
 ): Promise<AssessmentCounts> {
   const { rows } = await sql<AssessmentCounts>`
-    select count(*) - count(voided_at) as assessmentCount, count(voided_at) as voidedCount
-    from (${buildAssessmentSelect(query, sql`voided_at`)})
+    select sum(row_count - voided_count) as assessmentCount, sum(voided_count) as voidedCount
+    from (${buildAssessmentSelect(query, sql`count(*) as row_count, count(voided_at) as voided_count`)})
   `.execute(database);
   return rows[0] ?? { assessmentCount: 0, voidedCount: 0 };
 }

@@ -1,18 +1,15 @@
-import type { ServiceEvidence, UnassessedAsset } from '@standfast/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { LocalDatabase, Tables } from './tables';
+import type {
+  Position,
+  ServiceEvidence,
+  UnassessedAsset,
+} from '@standfast/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { LocalDatabase } from './tables';
 
 // These queries ignore the queue, so that they read the same records as the server's analysis.
 
-function selectCountedAssessments(
-  database: LocalDatabase,
-  eventId: string,
-): SelectQueryBuilder<Tables, 'assessments', { assetId: string }> {
-  return database
-    .selectFrom('assessments')
-    .select('asset_id as assetId')
-    .where('event_id', '=', eventId)
-    .where('voided_at', 'is', null);
+function buildAssessmentSource(eventId: string): RawBuilder<unknown> {
+  return sql`assessments indexed by assessments_list where event_id = ${eventId} and voided_at is null`;
 }
 
 export async function listServiceEvidence(
@@ -20,15 +17,14 @@ export async function listServiceEvidence(
   eventId: string,
   utcOffsetMinutes: number,
 ): Promise<ServiceEvidence[]> {
-  const offsetModifier = `${utcOffsetMinutes} minutes`;
-  const rows = await selectCountedAssessments(database, eventId)
-    .select([
-      'rating',
-      'captured_at as capturedAt',
-      sql<number>`record ->> '$.isTimeUncertain'`.as('isTimeUncertain'),
-      sql<string>`date(captured_at, ${offsetModifier})`.as('date'),
-    ])
-    .execute();
+  const { rows } = await sql<
+    Omit<ServiceEvidence, 'isTimeUncertain'> & { isTimeUncertain: number }
+  >`
+    select
+      asset_id as assetId, rating, captured_at as capturedAt, is_time_uncertain as isTimeUncertain,
+      date(captured_at, ${`${utcOffsetMinutes} minutes`}) as date
+    from ${buildAssessmentSource(eventId)}
+  `.execute(database);
   return rows.map(row => ({
     ...row,
     isTimeUncertain: row.isTimeUncertain === 1,
@@ -39,21 +35,16 @@ export async function listUnassessedAssets(
   database: LocalDatabase,
   eventId: string,
 ): Promise<(UnassessedAsset & { id: string })[]> {
-  const hasEventWork = sql<number>`id in (
-    select asset_id from tasks where event_id = ${eventId}
-    union all
-    select asset_id from assessment_assignments
-    where event_id = ${eventId} and assessor_id is not null
-  )`;
-  const rows = await database
-    .selectFrom('assets')
-    .select(['id', 'lat', 'lng', 'archived', hasEventWork.as('hasEventWork')])
-    .where('id', 'not in', selectCountedAssessments(database, eventId))
-    .execute();
-  return rows.map(row => ({
+  const { rows } = await sql<
+    Position & { id: string; archived: number; work_event_ids: string }
+  >`
+    select id, lat, lng, archived, work_event_ids from assets indexed by assets_list
+    where id not in (select asset_id from ${buildAssessmentSource(eventId)})
+  `.execute(database);
+  return rows.map(({ archived, work_event_ids, ...row }) => ({
     ...row,
-    archived: row.archived === 1,
-    hasEventWork: row.hasEventWork === 1,
+    archived: archived === 1,
+    hasEventWork: (JSON.parse(work_event_ids) as string[]).includes(eventId),
   }));
 }
 
@@ -61,9 +52,8 @@ export async function listEstimatedAssetIds(
   database: LocalDatabase,
   eventId: string,
 ): Promise<string[]> {
-  const rows = await selectCountedAssessments(database, eventId)
-    .distinct()
-    .where(sql`record ->> '$.estCost'`, 'is not', null)
-    .execute();
-  return rows.map(row => row.assetId);
+  const { rows } = await sql<{ asset_id: string }>`
+    select distinct asset_id from ${buildAssessmentSource(eventId)} and est_cost is not null
+  `.execute(database);
+  return rows.map(row => row.asset_id);
 }

@@ -10,6 +10,7 @@ import {
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { buildOpenAssignmentSelect } from './assessment-assignments';
+import { joinConditions } from './conditions';
 import { buildRecoveryCondition, type RecoveryStage } from './recovery-stage';
 import { buildSearchConditions } from './search-terms';
 
@@ -36,26 +37,28 @@ export interface AssetFilter {
   isArchived?: boolean;
 }
 
-// These expressions refer to `assets`, left-joined to `overlay`.
+// These expressions refer to `asset`.
 
 /** The SQL form of `getDistanceMetres`, in degrees and squared. */
 export function buildSquaredDistance(origin: Position): RawBuilder<number> {
-  const north = sql`(assets.lat - ${origin.lat})`;
-  const east = sql`((assets.lng - ${origin.lng}) * ${getLongitudeScale(origin)})`;
+  const north = sql`(asset.lat - ${origin.lat})`;
+  const east = sql`((asset.lng - ${origin.lng}) * ${getLongitudeScale(origin)})`;
   return sql`(${north} * ${north} + ${east} * ${east})`;
 }
 
-/** Under an event, applies the SQL form of `isGreenOlderThanEvent`. */
+/** The SQL form of `isGreenOlderThanEvent`. False without an event. */
+export function buildOutdatedCondition(
+  event: AssetFilter['event'],
+): RawBuilder<boolean> {
+  return event
+    ? sql`asset.latest_rating = 'green' and asset.rated_at < ${event.startedAt}`
+    : sql`false`;
+}
+
 export function buildDisplayRating(
   event: AssetFilter['event'],
 ): RawBuilder<DisplayRating> {
-  const rating = sql<DisplayRating>`coalesce(overlay.latest_rating, assets.latest_rating, 'unassessed')`;
-  if (!event) {
-    return rating;
-  }
-  return sql`case
-    when ${rating} = 'green' and coalesce(overlay.rated_at, assets.rated_at) < ${event.startedAt}
-    then 'unassessed' else ${rating} end`;
+  return sql`iif(${buildOutdatedCondition(event)}, 'unassessed', coalesce(asset.latest_rating, 'unassessed'))`;
 }
 
 function buildEventCondition(
@@ -64,54 +67,42 @@ function buildEventCondition(
 ): RawBuilder<boolean> {
   const radiusDegrees = (areaCircle.radiusKm * 1000) / METRES_PER_DEGREE;
   return sql`(
-    ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
-    or exists (select 1 from assessments where event_id = ${eventId} and asset_id = assets.id and voided_at is null)
-    or exists (select 1 from tasks where asset_id = assets.id and event_id = ${eventId})
-    or exists (
-      select 1 from assessment_assignments
-      where asset_id = assets.id and event_id = ${eventId} and assessor_id is not null
+    instr(asset.work_event_ids, ${JSON.stringify(eventId)})
+    or ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
+    or asset.rowid in (
+      select assets.rowid from queue_items cross join assets on assets.id = asset_id
+      where payload ->> '$.eventId' = ${eventId}
     )
-    or assets.id in (select asset_id from queue_items where payload ->> '$.eventId' = ${eventId})
   )`;
 }
 
 export function buildAssetCondition(filter: AssetFilter): RawBuilder<boolean> {
-  const { searchText, event, categories, criticalities, ratings } = filter;
-  const conditions = buildSearchConditions(sql`assets.search_text`, searchText);
-  if (filter.isArchived || !filter.assetIds) {
-    conditions.push(sql`assets.archived = ${filter.isArchived ? 1 : 0}`);
-  }
-  if (filter.assetIds) {
-    conditions.push(
-      sql`assets.id in (select value from json_each(${JSON.stringify(filter.assetIds)}))`,
-    );
-  }
-  if (categories?.length) {
-    conditions.push(sql`assets.category in (${sql.join(categories)})`);
-  }
-  if (criticalities?.length) {
-    conditions.push(sql`assets.criticality in (${sql.join(criticalities)})`);
-  }
-  if (ratings?.length) {
-    conditions.push(
+  const {
+    assetIds,
+    assessorId,
+    event,
+    categories,
+    criticalities,
+    ratings,
+    isArchived = false,
+  } = filter;
+  return joinConditions([
+    // `likely` stops SQLite from preferring this column's indexes to a list of ids.
+    (isArchived || !assetIds) &&
+      sql`likely(asset.archived = ${Number(isArchived)})`,
+    assetIds &&
+      sql`asset.id in (select value from json_each(${JSON.stringify(assetIds)}))`,
+    categories?.length && sql`asset.category in (${sql.join(categories)})`,
+    criticalities?.length &&
+      sql`asset.criticality in (${sql.join(criticalities)})`,
+    ratings?.length &&
       sql`${buildDisplayRating(event)} in (${sql.join(ratings)})`,
-    );
-  }
-  if (filter.assessorId !== undefined) {
-    conditions.push(
-      sql`assets.id in (${buildOpenAssignmentSelect(event?.id, filter.assessorId)})`,
-    );
-  }
-  if (filter.isUnassigned) {
-    conditions.push(
-      sql`not exists (select 1 from (${buildOpenAssignmentSelect(event?.id)}) where asset_id = assets.id)`,
-    );
-  }
-  if (filter.recoveryStage) {
-    conditions.push(buildRecoveryCondition(filter.recoveryStage));
-  }
-  if (event?.areaCircle) {
-    conditions.push(buildEventCondition(event.id, event.areaCircle));
-  }
-  return sql`${sql.join(conditions, sql` and `)}`;
+    ...buildSearchConditions(sql`asset.search_text`, filter.searchText),
+    assessorId &&
+      sql`asset.id in (${buildOpenAssignmentSelect(event?.id, assessorId)})`,
+    filter.recoveryStage && buildRecoveryCondition(filter.recoveryStage),
+    event?.areaCircle && buildEventCondition(event.id, event.areaCircle),
+    filter.isUnassigned &&
+      sql`not exists (select 1 from (${buildOpenAssignmentSelect(event?.id)}) where asset_id = asset.id)`,
+  ]);
 }

@@ -3,12 +3,14 @@ import {
   type Asset,
   type DisplayRating,
   type Position,
+  type Rating,
   type RatingCounts,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import {
   buildAssetCondition,
   buildDisplayRating,
+  buildOutdatedCondition,
   buildSquaredDistance,
   type AssetFilter,
 } from './asset-filter';
@@ -17,23 +19,68 @@ import { getSafetyOverlay, type SafetyOverlay } from './safety-overlay';
 import type { LocalDatabase, PageRange } from './tables';
 import { countOpenTasksByAsset } from './tasks';
 
-/** Selects `columns` and `rating` from the matching assets, with the queue overlaid. */
+interface AssetSelection {
+  columns: RawBuilder<unknown>;
+  /** True when `columns` has the name. */
+  isNameRequired?: boolean;
+  groupByClause?: RawBuilder<unknown>;
+}
+
+/**
+ * SQLite's planner never counts an index of generated columns as covering.
+ * `assets_rating` is the faster to scan, but lacks the name, the id and the search text.
+ */
+function buildIndexClause(
+  { assetIds, assessorId, searchText, isUnassigned }: AssetFilter,
+  isNameRequired: boolean,
+): RawBuilder<unknown> {
+  if (assetIds || assessorId) {
+    return sql``;
+  }
+  return isNameRequired || searchText || isUnassigned
+    ? sql`indexed by assets_list`
+    : sql`indexed by assets_rating`;
+}
+
+/**
+ * Selects from the matching assets, with the queue overlaid. The overlaid assets
+ * are selected and grouped apart, so that the others are read in index order.
+ */
 function buildAssetSelect(
   overlay: SafetyOverlay,
   filter: AssetFilter,
-  columns: RawBuilder<unknown>,
+  { columns, isNameRequired = false, groupByClause = sql`` }: AssetSelection,
 ): RawBuilder<unknown> {
+  const overlaidAssets = sql`json_each(${JSON.stringify(overlay)}) cross join assets on assets.id = key`;
+  const condition = buildAssetCondition(filter);
   return sql`
-    with overlay as materialized (
+    select ${columns} from assets as asset ${buildIndexClause(filter, isNameRequired)}
+    where ${condition} and asset.rowid not in (select assets.rowid from ${overlaidAssets})
+    ${groupByClause}
+    union all
+    select ${columns} from (
       select
-        cast(key as text) as asset_id,
+        assets.rowid as rowid, assets.id, name, category, criticality, lat, lng, archived, search_text,
+        work_event_ids, has_open_repair, has_open_event_task, repair_verified_at,
         value ->> '$.latestRating' as latest_rating,
         value ->> '$.ratedAt' as rated_at
-      from json_each(${JSON.stringify(overlay)})
-    )
-    select ${columns}, ${buildDisplayRating(filter.event)} as rating
-    from assets left join overlay on overlay.asset_id = assets.id
-    where ${buildAssetCondition(filter)}`;
+      from ${overlaidAssets}
+    ) as asset
+    where ${condition}
+    ${groupByClause}`;
+}
+
+/** The events under which the asset has been assigned, assessed or given a task. */
+export async function listWorkEventIds(
+  database: LocalDatabase,
+  assetId: string,
+): Promise<string[]> {
+  const row = await database
+    .selectFrom('assets')
+    .select('work_event_ids')
+    .where('id', '=', assetId)
+    .executeTakeFirst();
+  return row ? (JSON.parse(row.work_event_ids) as string[]) : [];
 }
 
 export async function findAsset(
@@ -48,6 +95,7 @@ export async function findAsset(
 export interface RatedAsset extends Asset {
   /** `latestRating` as it shows under the filter's event. */
   rating: DisplayRating;
+  workEventIds: string[];
   openTaskCount: number;
 }
 
@@ -63,30 +111,37 @@ export async function listAssets(
   { origin, offset, limit }: AssetPageOptions,
 ): Promise<RatedAsset[]> {
   const overlay = await getSafetyOverlay(database);
-  const sortKeys = [
-    ...(filter.assessorId === undefined
-      ? []
-      : [sql`assets.criticality = 'critical' desc`]),
-    origin ? buildSquaredDistance(origin) : sql`assets.name`,
-    sql`assets.id`,
-  ];
+  const select = buildAssetSelect(overlay, filter, {
+    columns: sql`
+      asset.rowid as asset_rowid,
+      asset.criticality = 'critical' as is_critical,
+      ${origin ? buildSquaredDistance(origin) : sql`asset.name`} as sort_key,
+      ${buildDisplayRating(filter.event)} as rating`,
+    isNameRequired: origin === null,
+  });
+  const sortKeys = filter.assessorId
+    ? sql`is_critical desc, sort_key, asset_rowid`
+    : sql`sort_key, asset_rowid`;
   const { rows } = await sql<{
     id: string;
     record: string;
     rating: DisplayRating;
+    work_event_ids: string;
   }>`
-    ${buildAssetSelect(overlay, filter, sql`assets.id, assets.record`)}
-    order by ${sql.join(sortKeys)}
-    limit ${limit} offset ${offset}
+    select id, record, rating, work_event_ids
+    from (${select} order by ${sortKeys} limit ${limit} offset ${offset})
+    join assets on assets.rowid = asset_rowid
+    order by ${sortKeys}
   `.execute(database);
   const taskCounts = await countOpenTasksByAsset(
     database,
     rows.map(row => row.id),
   );
-  return rows.map(({ id, record, rating }) => ({
+  return rows.map(({ id, record, rating, work_event_ids }) => ({
     ...(JSON.parse(record) as Asset),
     ...overlay[id],
     rating,
+    workEventIds: JSON.parse(work_event_ids) as string[],
     openTaskCount: taskCounts.get(id) ?? 0,
   }));
 }
@@ -101,9 +156,11 @@ export async function listAssetPins(
   filter: AssetFilter,
 ): Promise<AssetPin[]> {
   const overlay = await getSafetyOverlay(database);
-  const { rows } = await sql<AssetPin>`
-    ${buildAssetSelect(overlay, filter, sql`assets.id, assets.name, assets.lat, assets.lng`)}
-  `.execute(database);
+  const select = buildAssetSelect(overlay, filter, {
+    columns: sql`id, name, lat, lng, ${buildDisplayRating(filter.event)} as rating`,
+    isNameRequired: true,
+  });
+  const { rows } = await select.$castTo<AssetPin>().execute(database);
   return rows;
 }
 
@@ -112,13 +169,24 @@ export async function countAssetsByRating(
   filter: AssetFilter,
 ): Promise<RatingCounts> {
   const overlay = await getSafetyOverlay(database);
-  const { rows } = await sql<{ rating: DisplayRating; asset_count: number }>`
-    ${buildAssetSelect(overlay, filter, sql`count(*) as asset_count`)}
-    group by rating
-  `.execute(database);
+  const select = buildAssetSelect(overlay, filter, {
+    columns: sql`
+      latest_rating as rating, count(*) as assetCount,
+      count(*) filter (where ${buildOutdatedCondition(filter.event)}) as outdatedCount`,
+    groupByClause: sql`group by latest_rating`,
+  });
+  const { rows } = await select
+    .$castTo<{
+      rating: Rating | null;
+      assetCount: number;
+      outdatedCount: number;
+    }>()
+    .execute(database);
+
   const counts = createRatingCounts();
-  for (const row of rows) {
-    counts[row.rating] = row.asset_count;
+  for (const { rating, assetCount, outdatedCount } of rows) {
+    counts[rating ?? 'unassessed'] += assetCount - outdatedCount;
+    counts.unassessed += outdatedCount;
   }
   return counts;
 }

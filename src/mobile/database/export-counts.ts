@@ -5,6 +5,7 @@ import type {
   TaskExportFilter,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { joinConditions } from './conditions';
 import type { LocalDatabase } from './tables';
 
 export type ExportFilterName =
@@ -19,32 +20,28 @@ export type ExportSelection = { filter: ExportFilter } & (
   { kind: 'assets' } | { kind: Exclude<ExportKind, 'assets'>; eventId: string }
 );
 
-function selectFieldValue(kind: ExportKind, name: string): RawBuilder<string> {
-  return kind === 'assets' && name === 'rating'
-    ? sql`coalesce(latest_rating, 'unassessed')`
-    : sql`record ->> ${name}`;
-}
+/** Each index holds every column that the export's filter names. */
+const ROW_SOURCES: Record<ExportKind, RawBuilder<unknown>> = {
+  assets: sql`(select *, coalesce(latest_rating, 'unassessed') as rating from assets indexed by assets_rating)`,
+  assessments: sql`assessments indexed by assessments_list`,
+  tasks: sql`tasks indexed by tasks_status`,
+  lessons: sql`lessons`,
+};
 
 /** Does not overlay the queue: an export has only what has reached the server. */
 export async function countExportRows(
   database: LocalDatabase,
   selection: ExportSelection,
 ): Promise<number> {
-  let query = database
-    .selectFrom(selection.kind)
-    .select(sql<number>`count(*)`.as('rowCount'));
-  if (selection.kind !== 'assets') {
-    query = query.where(
-      selectFieldValue(selection.kind, 'eventId'),
-      '=',
-      selection.eventId,
-    );
-  }
-  for (const [name, values] of Object.entries(selection.filter)) {
-    if (values.length > 0) {
-      query = query.where(selectFieldValue(selection.kind, name), 'in', values);
-    }
-  }
-  const { rowCount } = await query.executeTakeFirstOrThrow();
-  return rowCount;
+  const condition = joinConditions([
+    selection.kind !== 'assets' && sql`event_id = ${selection.eventId}`,
+    ...Object.entries(selection.filter).map(
+      ([name, values]) =>
+        values.length > 0 && sql`${sql.id(name)} in (${sql.join(values)})`,
+    ),
+  ]);
+  const { rows } = await sql<{ rowCount: number }>`
+    select count(*) as rowCount from ${ROW_SOURCES[selection.kind]} where ${condition}
+  `.execute(database);
+  return rows[0]?.rowCount ?? 0;
 }

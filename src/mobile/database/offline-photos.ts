@@ -13,8 +13,9 @@ export async function listOfflinePhotoIds(
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     with own_tasks as (
-      select id, record from tasks
-      where contractor_id = (select record ->> '$.contractorId' from users where id = ${userId})
+      select tasks.id, tasks.record from users cross join tasks
+      where users.id = ${userId} and users.contractor_id is not null
+        and tasks.contractor_id = users.contractor_id
         and status in (${sql.join(OPEN_TASK_STATUSES)})
     ), assigned_assets as (
       select asset_id from assessment_assignments

@@ -9,8 +9,14 @@ import { ANALYSIS_STATEMENTS } from './migrations/006-analysis';
 import { createSqliteDialect } from './sqlite-dialect';
 import type { LocalDatabase, Tables } from './tables';
 
-/** An upper limit. It holds the list indexes of 20,000 assets; SQLite's default is 2 MB. */
-const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+const TUNING_STATEMENTS = [
+  // Up to 32 MB, which holds the list indexes of 20,000 assets. The default is 2 MB.
+  'pragma cache_size = -32768',
+  // Each page of a download rewrites most index pages. The default checkpoints after every one.
+  'pragma wal_autocheckpoint = 16384',
+  // Shrinks the write-ahead log to 4 MB after a checkpoint.
+  'pragma journal_size_limit = 4194304',
+];
 
 /** Append only. SQLite's `user_version` is the number of migrations applied. */
 const MIGRATIONS = [
@@ -55,9 +61,9 @@ export async function openUserDatabase(
     dialect: createSqliteDialect(connection),
   });
   try {
-    await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIBIBYTES)}`.execute(
-      database,
-    );
+    for (const statement of TUNING_STATEMENTS) {
+      await sql.raw(statement).execute(database);
+    }
     await migrateDatabase(database);
   } catch (error) {
     await database.destroy();

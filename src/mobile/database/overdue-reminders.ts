@@ -1,5 +1,4 @@
 import type { Timestamp, UserNotification } from '@standfast/domain';
-import { sql } from 'kysely';
 import type { LocalDatabase } from './tables';
 
 /**
@@ -12,9 +11,11 @@ export async function listRemindersSince(
   database: LocalDatabase,
   startTime: Timestamp,
 ): Promise<OverdueReminder[]> {
-  const { rows } = await sql<{ record: string }>`
-    select record from overdue_reminders where created_at >= ${startTime}
-  `.execute(database);
+  const rows = await database
+    .selectFrom('overdue_reminders')
+    .select('record')
+    .where('created_at', '>=', startTime)
+    .execute();
   return rows.map(row => JSON.parse(row.record) as OverdueReminder);
 }
 
@@ -22,9 +23,11 @@ export async function hasReminder(
   database: LocalDatabase,
   id: string,
 ): Promise<boolean> {
-  const { rows } = await sql`
-    select 1 from overdue_reminders where id = ${id}
-  `.execute(database);
+  const rows = await database
+    .selectFrom('overdue_reminders')
+    .select('id')
+    .where('id', '=', id)
+    .execute();
   return rows.length > 0;
 }
 
@@ -32,15 +35,15 @@ export async function upsertReminder(
   database: LocalDatabase,
   reminder: OverdueReminder,
 ): Promise<void> {
-  await sql`
-    replace into overdue_reminders (id, record)
-    values (${reminder.id}, ${JSON.stringify(reminder)})
-  `.execute(database);
+  await database
+    .replaceInto('overdue_reminders')
+    .values({ id: reminder.id, record: JSON.stringify(reminder) })
+    .execute();
 }
 
 export async function deleteReminder(
   database: LocalDatabase,
   id: string,
 ): Promise<void> {
-  await sql`delete from overdue_reminders where id = ${id}`.execute(database);
+  await database.deleteFrom('overdue_reminders').where('id', '=', id).execute();
 }

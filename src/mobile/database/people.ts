@@ -1,6 +1,7 @@
 import type { Contractor, Role, User } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { buildSearchConditions } from './search-terms';
+import { joinConditions } from './conditions';
+import { buildSearchConditions, buildSearchText } from './search-terms';
 import type { LocalDatabase, PageRange } from './tables';
 
 export type UserStatus = 'active' | 'invited' | 'disabled';
@@ -10,18 +11,6 @@ export interface UserFilter {
   searchText?: string;
   roles?: Role[];
   statuses?: UserStatus[];
-}
-
-/** The equivalent of a `search_text` column, for the small tables that have none. */
-function buildSearchText(values: RawBuilder<unknown>[]): RawBuilder<string> {
-  return sql`lower(replace(replace(replace(
-    concat_ws(' ', ${sql.join(values)}), '-', ''), '''', ''), '’', ''))`;
-}
-
-function joinConditions(
-  conditions: RawBuilder<unknown>[],
-): RawBuilder<boolean> {
-  return sql`${sql.join([sql`true`, ...conditions], sql` and `)}`;
 }
 
 function buildUserCondition({
@@ -34,17 +23,17 @@ function buildUserCondition({
       sql`users.record ->> '$.displayName'`,
       sql`users.record ->> '$.email'`,
       sql`replace(users.record ->> '$.phone', ' ', '')`,
-      sql`(select record ->> '$.name' from contractors where id = users.record ->> '$.contractorId')`,
+      sql`(select record ->> '$.name' from contractors where id = users.contractor_id)`,
     ]),
     searchText,
   );
   if (roles?.length) {
-    conditions.push(sql`users.record ->> '$.role' in (${sql.join(roles)})`);
+    conditions.push(sql`users.role in (${sql.join(roles)})`);
   }
   if (statuses?.length) {
     // The SQL form of `getUserStatus`.
     conditions.push(sql`case
-      when not users.record ->> '$.active' then 'disabled'
+      when not users.active then 'disabled'
       when users.record ->> '$.hasJoined' then 'active'
       else 'invited' end in (${sql.join(statuses)})`);
   }

@@ -1,30 +1,18 @@
-import { OPEN_TASK_STATUSES } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 /** The points at which a yellow or red asset waits for a coordinator. */
 export type RecoveryStage = 'needsTask' | 'readyToReassess';
 
-function buildTaskExists(condition: RawBuilder<unknown>): RawBuilder<boolean> {
-  return sql`exists (select 1 from tasks where tasks.asset_id = assets.id and ${condition})`;
-}
-
-/** Refers to `assets`, left-joined to `overlay`. */
+/** Refers to `asset`. */
 export function buildRecoveryCondition(
   stage: RecoveryStage,
 ): RawBuilder<boolean> {
-  const isDamaged = sql`coalesce(overlay.latest_rating, assets.latest_rating) in ('yellow', 'red')`;
-  const isOpen = sql`tasks.status in (${sql.join(OPEN_TASK_STATUSES)})`;
-  const isVerifiedSinceRating = sql`(
-    tasks.status = 'verified' and tasks.schedule_id is null
-    and tasks.status_changed_at > coalesce(overlay.rated_at, assets.rated_at)
-  )`;
+  const isDamaged = sql`asset.latest_rating in ('yellow', 'red')`;
+  const isRepaired = sql`coalesce(asset.repair_verified_at > asset.rated_at, false)`;
   switch (stage) {
     case 'needsTask':
-      return sql`${isDamaged}
-        and not ${buildTaskExists(sql`tasks.schedule_id is null and (${isOpen} or ${isVerifiedSinceRating})`)}`;
+      return sql`${isDamaged} and not asset.has_open_repair and not ${isRepaired}`;
     case 'readyToReassess':
-      return sql`${isDamaged}
-        and ${buildTaskExists(isVerifiedSinceRating)}
-        and not ${buildTaskExists(sql`tasks.event_id is not null and ${isOpen}`)}`;
+      return sql`${isDamaged} and not asset.has_open_event_task and ${isRepaired}`;
   }
 }

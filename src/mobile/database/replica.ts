@@ -1,5 +1,6 @@
 import { type Changes, type CollectionName } from '@standfast/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { updateDerivedColumns } from './derived-columns';
 import type { LocalDatabase, Tables } from './tables';
 
 export type ReplicaRecord<Name extends CollectionName> = Changes[Name][number];
@@ -22,6 +23,38 @@ const TABLE_NAMES = {
 /** Lower than every `changeSequence` that a server assigns. */
 const STALE_SEQUENCE = -1;
 
+/** For each table on which derived columns depend, the column that names the asset. */
+const ASSET_ID_COLUMNS: Partial<Record<keyof Tables, string>> = {
+  assets: 'id',
+  assessment_assignments: 'asset_id',
+  assessments: 'asset_id',
+  tasks: 'asset_id',
+};
+
+/** Runs an insert or delete on `tableName`, and updates the derived columns with it. */
+async function executeWrite(
+  database: LocalDatabase,
+  tableName: keyof Tables,
+  statement: RawBuilder<unknown>,
+): Promise<void> {
+  const assetIdColumn = ASSET_ID_COLUMNS[tableName];
+  if (assetIdColumn === undefined) {
+    await statement.execute(database);
+  } else if (database.isTransaction) {
+    const { rows } = await sql<{ assetId: string }>`
+      ${statement} returning ${sql.id(assetIdColumn)} as assetId
+    `.execute(database);
+    await updateDerivedColumns(
+      database,
+      rows.map(row => row.assetId),
+    );
+  } else {
+    await database
+      .transaction()
+      .execute(transaction => executeWrite(transaction, tableName, statement));
+  }
+}
+
 /**
  * Keeps the newer of the stored and the given copy. A delayed response to an edit
  * must not overwrite a rating that a pull has stored since.
@@ -34,16 +67,17 @@ export async function upsertRecords<Name extends CollectionName>(
   if (records.length === 0) {
     return;
   }
+  const tableName = TABLE_NAMES[collectionName];
   // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
-  await sql`
-    insert into ${sql.table(TABLE_NAMES[collectionName])} (id, change_sequence, record)
+  const statement = sql`
+    insert into ${sql.table(tableName)} (id, change_sequence, record)
     select value ->> '$.id', value ->> '$.changeSequence', value
     from json_each(${JSON.stringify(records)})
     where true
     on conflict (id) do update
     set change_sequence = excluded.change_sequence, record = excluded.record
-    where excluded.change_sequence >= change_sequence
-  `.execute(database);
+    where excluded.change_sequence >= change_sequence`;
+  await executeWrite(database, tableName, statement);
 }
 
 export async function getRecordsById<Name extends CollectionName>(
@@ -94,9 +128,7 @@ export async function deleteStaleRecords(
   database: LocalDatabase,
 ): Promise<void> {
   for (const tableName of Object.values(TABLE_NAMES)) {
-    await database
-      .deleteFrom(tableName)
-      .where('change_sequence', '=', STALE_SEQUENCE)
-      .execute();
+    const statement = sql`delete from ${sql.table(tableName)} where change_sequence = ${STALE_SEQUENCE}`;
+    await executeWrite(database, tableName, statement);
   }
 }

@@ -1,13 +1,13 @@
 import {
   addDays,
   isTaskOpen,
-  OPEN_TASK_STATUSES,
   type Asset,
   type CalendarDate,
   type MaintenanceSchedule,
   type Task,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { joinConditions } from './conditions';
 import { buildSearchConditions } from './search-terms';
 import type { LocalDatabase, PageRange } from './tables';
 import { getTaskOverlay, type TaskOverlay } from './task-overlay';
@@ -44,19 +44,21 @@ function buildFromClause({
   assetId,
   active,
 }: ScheduleFilter): RawBuilder<unknown> {
-  const conditions = [
-    sql`true`,
+  const condition = joinConditions([
     ...buildSearchConditions(
       sql`schedule.search_text || ' ' || assets.search_text`,
       searchText,
     ),
     assetId && sql`schedule.asset_id = ${assetId}`,
     active !== undefined && sql`schedule.active = ${Number(active)}`,
-  ];
+  ]);
   return sql`
     from maintenance_schedules as schedule
     join assets on assets.id = schedule.asset_id
-    where ${sql.join(conditions.filter(Boolean), sql` and `)}`;
+    left join tasks as task on task.rowid = (
+      select rowid from tasks where schedule_id = schedule.id and closed_at is null
+    )
+    where ${condition}`;
 }
 
 function parseOpenTask(record: string, overlay: TaskOverlay): Task | null {
@@ -74,36 +76,33 @@ export async function listSchedules(
   const overlay = await getTaskOverlay(database);
   const { rows } = await sql<{
     record: string;
-    asset: string;
+    name: string;
+    category: Asset['category'];
+    archived: number;
     task: string | null;
     schedule_group: ScheduleGroup;
   }>`
-    with listed as materialized (
-      select schedule.*, assets.archived, (
-        select tasks.record from tasks
-        where tasks.asset_id = schedule.asset_id
-          and tasks.status in (${sql.join(OPEN_TASK_STATUSES)})
-          and tasks.schedule_id = schedule.id
-      ) as task
-      ${buildFromClause(filter)}
-    )
-    select record, task, (select record from assets where id = listed.asset_id) as asset, case
-      when archived then 'archived'
-      when not active then 'paused'
-      when task is not null then 'hasOpenTask'
+    select schedule.record, task.record as task, assets.name, assets.category, assets.archived, case
+      when assets.archived then 'archived'
+      when not schedule.active then 'paused'
+      when task.id is not null then 'hasOpenTask'
       when next_due <= ${addDays(today, DUE_SOON_DAY_COUNT)} then 'dueSoon'
       else 'later' end as schedule_group
-    from listed
+    ${buildFromClause(filter)}
     order by
       ${buildValueIndex(sql`schedule_group`, SCHEDULE_GROUPS)},
-      coalesce(task ->> '$.dueDate', next_due),
-      search_text,
-      id
+      coalesce(task.due_date, next_due),
+      schedule.search_text,
+      schedule.id
     limit ${limit} offset ${offset}
   `.execute(database);
   return rows.map(row => ({
     ...(JSON.parse(row.record) as MaintenanceSchedule),
-    asset: JSON.parse(row.asset) as Asset,
+    asset: {
+      name: row.name,
+      category: row.category,
+      archived: row.archived === 1,
+    },
     openTask: row.task === null ? null : parseOpenTask(row.task, overlay),
     group: row.schedule_group,
   }));

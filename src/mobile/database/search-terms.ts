@@ -1,29 +1,24 @@
 import { sql, type RawBuilder } from 'kysely';
 
-/**
- * The `search_text` columns omit the same punctuation, so "a0142" finds A-0142
- * and "marys" finds Mary’s.
- */
-export function splitSearchTerms(searchText = ''): string[] {
-  return searchText
-    .replace(/[-'’]/g, '')
-    .split(/\s+/)
-    .filter(term => term !== '');
-}
+// Both sides of a search omit the same punctuation, so "a0142" finds A-0142 and "marys" finds Mary’s.
 
-export function buildTermCondition(
-  column: RawBuilder<unknown>,
-  term: string,
-): RawBuilder<unknown> {
-  return sql`instr(${column}, lower(${term})) > 0`;
+/** The same form as the generated `search_text` columns. */
+export function buildSearchText(
+  values: RawBuilder<unknown>[],
+): RawBuilder<string> {
+  return sql`lower(replace(replace(replace(
+    concat_ws(' ', ${sql.join(values)}), '-', ''), '''', ''), '’', ''))`;
 }
 
 /** One condition for each word of `searchText`. */
 export function buildSearchConditions(
   column: RawBuilder<unknown>,
-  searchText?: string,
+  searchText = '',
 ): RawBuilder<unknown>[] {
-  return splitSearchTerms(searchText).map(term =>
-    buildTermCondition(column, term),
-  );
+  return searchText
+    .replace(/[-'’]/g, '')
+    .split(/\s+/)
+    .filter(term => term !== '')
+    .map(term => `%${term.replace(/[%_!]/g, '!$&')}%`)
+    .map(pattern => sql`${column} like ${pattern} escape '!'`);
 }

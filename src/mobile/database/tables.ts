@@ -8,8 +8,8 @@ import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 import type { QueueItemKind, QueueItemStatus } from './queue-item';
 
 /**
- * A replica table stores each server record as JSON. SQLite generates its other
- * columns from that JSON, for filtering and sorting.
+ * A replica table stores each server record as JSON. Its other columns are for filtering
+ * and sorting: SQLite generates them from that JSON, or `updateDerivedColumns` sets them.
  */
 interface ReplicaTable {
   id: string;
@@ -35,6 +35,7 @@ export interface Tables {
     rated_at: string | null;
     archived: number;
     search_text: string;
+    work_event_ids: string;
   }>;
   assessment_assignments: WithGeneratedColumns<{
     event_id: string;
@@ -49,6 +50,8 @@ export interface Tables {
     assessor_id: string;
     rating: Rating;
     captured_at: string;
+    is_time_uncertain: number;
+    est_cost: number | null;
     voided_at: string | null;
   }>;
   tasks: WithGeneratedColumns<{
@@ -105,6 +108,11 @@ export interface Tables {
   };
   /** The tasks on which a queued change lost a conflict that the user has not yet acknowledged. */
   task_conflicts: { task_id: string; task: string };
+  overdue_reminders: {
+    id: string;
+    created_at: GeneratedAlways<string>;
+    record: string;
+  };
   /** What this phone has done with each notification. */
   notification_states: {
     id: string;

@@ -112,6 +112,47 @@ describe('listTasks', () => {
     ]);
   });
 
+  it('searches the new name of a renamed asset', async ({
+    database,
+    coordinator,
+    listPhoneTasks,
+  }) => {
+    const task = await insertTask(database);
+    await listPhoneTasks();
+
+    await coordinator
+      .patch(`/assets/${task.assetId}`)
+      .send({ name: 'Wagait Jetty' })
+      .expect(200);
+
+    expect(await listPhoneTasks({ searchText: 'wagait' })).toMatchObject([
+      { id: task.id },
+    ]);
+  });
+
+  it('sorts a task whose verification is queued first among the closed', async ({
+    database,
+    coordinatorPhone,
+    listPhoneTasks,
+  }) => {
+    const verifiedTask = await insertTask(database, {
+      status: 'verified',
+      statusChangedAt: '2025-01-01T00:00:00.000Z',
+    });
+    const queuedTask = await insertTask(database, { status: 'completed' });
+    const completedTask = await insertTask(database, { status: 'completed' });
+    await coordinatorPhone.syncFully();
+    coordinatorPhone.disconnect();
+
+    await performTaskAction(coordinatorPhone, queuedTask.id, 'verify');
+
+    expect(await listPhoneTasks()).toMatchObject([
+      { id: completedTask.id },
+      { id: queuedTask.id },
+      { id: verifiedTask.id },
+    ]);
+  });
+
   it('filters by the firm of a queued allocation', async ({
     database,
     coordinatorPhone,

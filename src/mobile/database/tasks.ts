@@ -1,52 +1,63 @@
 import {
   OPEN_TASK_STATUSES,
-  TASK_PRIORITIES,
   type CalendarDate,
   type Task,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { findRecord } from './replica';
 import type { LocalDatabase, PageRange } from './tables';
+import { buildTaskCondition, type TaskFilter } from './task-filter';
 import {
-  buildTaskCondition,
+  buildClosedAt,
+  buildPhaseIndex,
   buildTaskGroup,
-  TASK_GROUPS,
-  type TaskFilter,
+  buildOverdueCondition,
+  TASK_SORT_KEYS,
   type TaskGroup,
-} from './task-filter';
+} from './task-order';
 import { getTaskOverlay, type TaskOverlay } from './task-overlay';
-import { buildValueIndex } from './value-index';
 
 export interface TaskQuery {
   filter: TaskFilter;
   today: CalendarDate;
 }
 
+interface TaskSelection {
+  columns: RawBuilder<unknown>;
+  /** SQLite's planner never counts an index of generated columns as covering. */
+  indexName: 'tasks_list' | 'tasks_status';
+  groupByClause?: RawBuilder<unknown>;
+}
+
 /**
- * Selects `columns` from the matching tasks, with the queue overlaid. The overlaid
- * tasks are selected apart, so that the condition on the others can use an index.
+ * Selects from the matching tasks, with the queue overlaid. The overlaid tasks
+ * are selected and grouped apart, so that the others are read in index order.
  */
 function buildTaskSelect(
   overlay: TaskOverlay,
   { filter, today }: TaskQuery,
-  columns: RawBuilder<unknown>,
+  { columns, indexName, groupByClause = sql`` }: TaskSelection,
 ): RawBuilder<unknown> {
-  const overlayRows = sql`json_each(${JSON.stringify(overlay)})`;
+  const overlaidTasks = sql`json_each(${JSON.stringify(overlay)}) cross join tasks on tasks.id = key`;
+  const status = sql`value ->> '$.status'`;
   const condition = buildTaskCondition(filter, today);
   return sql`
-    select ${columns} from tasks as task
-    where ${condition} and task.id not in (select key from ${overlayRows})
+    select ${columns} from tasks as task indexed by ${sql.id(filter.assetId ? 'tasks_asset' : indexName)}
+    where ${condition} and task.rowid not in (select tasks.rowid from ${overlaidTasks})
+    ${groupByClause}
     union all
     select ${columns} from (
       select
-        tasks.id, asset_id, event_id, code, priority, due_date, search_text,
-        value ->> '$.status' as status,
-        value ->> '$.statusChangedAt' as status_changed_at,
+        tasks.rowid as rowid, asset_id, event_id, code, priority, priority_index, due_date, search_text,
+        ${status} as status,
+        ${buildPhaseIndex(status)} as phase_index,
+        ${buildClosedAt(status, sql`value ->> '$.statusChangedAt'`)} as closed_at,
         value ->> '$.contractorId' as contractor_id,
         value ->> '$.assigneeId' as assignee_id
-      from ${overlayRows} cross join tasks on tasks.id = key
+      from ${overlaidTasks}
     ) as task
-    where ${condition}`;
+    where ${condition}
+    ${groupByClause}`;
 }
 
 export async function findTask(
@@ -62,38 +73,29 @@ export interface ListedTask extends Task {
   group: TaskGroup;
 }
 
-/** By group. Closed tasks are then most recent first; others are by due date and priority. */
 export async function listTasks(
   database: LocalDatabase,
   query: TaskQuery,
   { offset, limit }: PageRange,
 ): Promise<ListedTask[]> {
   const overlay = await getTaskOverlay(database);
-  const columns = sql`
-    task.id, task.status_changed_at, task.due_date, task.priority, task.code,
-    ${buildTaskGroup(query.today)} as task_group`;
-  const sortKeys = sql`
-    ${buildValueIndex(sql`task_group`, TASK_GROUPS)},
-    iif(task_group = 'closed', task.status_changed_at, null) desc,
-    task.due_date,
-    ${buildValueIndex(sql`task.priority`, TASK_PRIORITIES)},
-    task.code`;
+  const select = buildTaskSelect(overlay, query, {
+    columns: sql`
+      task.rowid as task_rowid, phase_index, closed_at, due_date, priority_index, code,
+      ${buildTaskGroup(query.today)} as task_group`,
+    indexName: 'tasks_list',
+  });
   const { rows } = await sql<{
     id: string;
     record: string;
     name: string | null;
     task_group: TaskGroup;
   }>`
-    with page as (
-      select * from (${buildTaskSelect(overlay, query, columns)}) as task
-      order by ${sortKeys}
-      limit ${limit} offset ${offset}
-    )
-    select task.id, task_group, tasks.record, assets.name
-    from page as task
-    join tasks on tasks.id = task.id
+    select page.*, tasks.id, tasks.record, assets.name
+    from (${select} order by ${TASK_SORT_KEYS} limit ${limit} offset ${offset}) as page
+    join tasks on tasks.rowid = task_rowid
     left join assets on assets.id = tasks.asset_id
-    order by ${sortKeys}
+    order by ${TASK_SORT_KEYS}
   `.execute(database);
   return rows.map(row => ({
     ...(overlay[row.id] ?? (JSON.parse(row.record) as Task)),
@@ -109,9 +111,14 @@ export async function countTasksByGroup(
   query: TaskQuery,
 ): Promise<TaskGroupCounts> {
   const overlay = await getTaskOverlay(database);
+  const select = buildTaskSelect(overlay, query, {
+    columns: sql`status, due_date, count(*) as row_count`,
+    indexName: query.filter.searchText ? 'tasks_list' : 'tasks_status',
+    groupByClause: sql`group by status, due_date`,
+  });
   const { rows } = await sql<{ task_group: TaskGroup; task_count: number }>`
-    select task_group, count(*) as task_count
-    from (${buildTaskSelect(overlay, query, sql`${buildTaskGroup(query.today)} as task_group`)})
+    select ${buildTaskGroup(query.today)} as task_group, sum(row_count) as task_count
+    from (${select}) as task
     group by task_group
   `.execute(database);
   return Object.fromEntries(rows.map(row => [row.task_group, row.task_count]));
@@ -121,11 +128,8 @@ export async function countTasks(
   database: LocalDatabase,
   query: TaskQuery,
 ): Promise<number> {
-  const overlay = await getTaskOverlay(database);
-  const { rows } = await sql<{ task_count: number }>`
-    select count(*) as task_count from (${buildTaskSelect(overlay, query, sql`1`)})
-  `.execute(database);
-  return rows[0]?.task_count ?? 0;
+  const counts = await countTasksByGroup(database, query);
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
 
 /** By asset id. An asset with no open task has no entry. */
@@ -163,10 +167,13 @@ export async function getWorkloads(
 ): Promise<Workloads> {
   const overlay = await getTaskOverlay(database);
   const query = { filter: { statuses: OPEN_TASK_STATUSES }, today };
-  const columns = sql`${sql.ref(`task.${column}`)} as id, ${buildTaskGroup(today)} as task_group`;
+  const select = buildTaskSelect(overlay, query, {
+    columns: sql`${sql.id(column)} as id, ${buildOverdueCondition(today)} as is_overdue`,
+    indexName: 'tasks_status',
+  });
   const { rows } = await sql<Workload & { id: string }>`
-    select id, count(*) as openCount, sum(task_group = 'overdue') as overdueCount
-    from (${buildTaskSelect(overlay, query, columns)})
+    select id, count(*) as openCount, sum(is_overdue) as overdueCount
+    from (${select})
     where id is not null
     group by id
   `.execute(database);

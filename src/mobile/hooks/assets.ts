@@ -20,10 +20,10 @@ import {
   findAsset,
   listAssetPins,
   listAssets,
+  listWorkEventIds,
   type AssetPin,
   type RatedAsset,
 } from '../database/assets';
-import { listWorkEventIds } from '../database/event-work';
 import { useEvent } from './account';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
@@ -106,7 +106,6 @@ export function useAssetCount(criteria: AssetCriteria): number {
 export interface DisplayedAsset extends Asset {
   /** Present on an asset from a filtered list. */
   rating?: DisplayRating;
-  /** Present on an asset from `useAsset`. */
   workEventIds?: string[];
 }
 

@@ -2,6 +2,9 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
   `create table users (
     id text primary key,
     change_sequence integer not null,
+    role text as (record ->> '$.role') stored,
+    active integer as (record ->> '$.active') stored,
+    contractor_id text as (record ->> '$.contractorId') stored,
     record text not null
   )`,
 
@@ -34,12 +37,21 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
       (record ->> '$.name') || ' ' || (record ->> '$.code') || ' ' ||
       coalesce(record ->> '$.externalId', '') || ' ' || (record ->> '$.addressText'),
       '-', ''), '''', ''), '’', ''))) stored,
+    work_event_ids text not null default '[]',
+    has_open_repair integer not null default 0,
+    has_open_event_task integer not null default 0,
+    repair_verified_at text,
     record text not null
   )`,
   // The wide indexes hold every column that a list filters or sorts by, so that
   // scanning one does not read the JSON records.
   `create index assets_list on assets (
-    archived, name, id, latest_rating, rated_at, lat, lng, criticality, category, search_text
+    archived, name, id, latest_rating, rated_at, lat, lng, criticality, category,
+    work_event_ids, has_open_repair, has_open_event_task, repair_verified_at, search_text
+  )`,
+  `create index assets_rating on assets (
+    archived, latest_rating, rated_at, lat, lng, work_event_ids, criticality, category,
+    has_open_repair, has_open_event_task, repair_verified_at
   )`,
 
   `create table assessments (
@@ -51,6 +63,8 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
     assessor_id text as (record ->> '$.assessorId') stored,
     rating text as (record ->> '$.rating') stored,
     captured_at text as (record ->> '$.capturedAt') stored,
+    is_time_uncertain integer as (record ->> '$.isTimeUncertain') stored,
+    est_cost real as (record ->> '$.estCost') stored,
     voided_at text as (record ->> '$.voidedAt') stored,
     reviewed_at text as (record ->> '$.reviewedAt') stored,
     recommendation_count integer as (json_array_length(record, '$.recommendedActions')) stored,
@@ -58,7 +72,8 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
   )`,
   'create index assessments_asset on assessments (asset_id, event_id, voided_at, captured_at)',
   `create index assessments_list on assessments (
-    captured_at desc, id, event_id, voided_at, rating, type, assessor_id
+    event_id, captured_at desc, id, voided_at, rating, type, assessor_id,
+    asset_id, is_time_uncertain, est_cost
   )`,
   `create index assessments_unreviewed on assessments (recommendation_count, id, rating, captured_at)
     where type = 'detailed' and voided_at is null and reviewed_at is null`,

@@ -14,16 +14,19 @@ export const TASK_STATEMENTS = [
     status_changed_at text as (record ->> '$.statusChangedAt') stored,
     contractor_id text as (record ->> '$.contractorId') stored,
     assignee_id text as (record ->> '$.assigneeId') stored,
-    search_text text as (lower(replace(replace(replace(
-      (record ->> '$.title') || ' ' || (record ->> '$.code'),
-      '-', ''), '''', ''), '’', ''))) stored,
+    search_text text,
+    phase_index integer,
+    priority_index integer,
+    closed_at text,
     record text not null
   )`,
   'create index tasks_asset on tasks (asset_id, status_changed_at, status, event_id, schedule_id)',
   'create index tasks_source on tasks (source_assessment_id, source_action_index)',
+  'create index tasks_schedule on tasks (schedule_id, closed_at) where schedule_id is not null',
+  'create index tasks_status on tasks (status, due_date, event_id, priority, contractor_id, assignee_id)',
   `create index tasks_list on tasks (
-    status, due_date, id, event_id, priority, code, status_changed_at,
-    asset_id, contractor_id, assignee_id, search_text
+    phase_index, closed_at desc, due_date, priority_index, code,
+    search_text, status, event_id, priority, contractor_id, assignee_id
   )`,
 
   `create table task_updates (

@@ -1,5 +1,9 @@
 import { changePageSchema, type ChangePage } from '@standfast/domain';
-import { getFeedState, storeChangePage } from '../../database/feed-state';
+import {
+  getFeedState,
+  storeChangePage,
+  type FeedState,
+} from '../../database/feed-state';
 import { listQueueItems } from '../../database/queue';
 import {
   markItemsReplicated,
@@ -31,19 +35,20 @@ function requestPage(
   );
 }
 
-/**
- * Continues from the stored cursor, or starts a full download that replaces the replica.
- * A cursor is never discarded before its replacement is stored, and is sent even after
- * the replica was deleted: only its rejection reveals that the server was restored.
- */
-async function requestNextPage(session: SessionResources): Promise<ChangePage> {
-  const { cursor, territory } = await getFeedState(session.database);
-  const isReplicaDeleted = cursor !== null && territory === null;
+/** A full download, which replaces the replica. */
+async function requestFeedStart(
+  session: SessionResources,
+): Promise<ChangePage> {
+  return { ...(await requestPage(session, null)), isSnapshot: true };
+}
+
+/** Starts again when the server rejects `cursor`, which stays stored until its replacement is. */
+async function requestNextPage(
+  session: SessionResources,
+  cursor: string | null,
+): Promise<ChangePage> {
   try {
-    const page = await requestPage(session, cursor);
-    if (!isReplicaDeleted) {
-      return page;
-    }
+    return await requestPage(session, cursor);
   } catch (error) {
     if (!(error instanceof ServerError && 'since' in error.fields)) {
       throw error;
@@ -51,8 +56,20 @@ async function requestNextPage(session: SessionResources): Promise<ChangePage> {
     if (error.code !== 'cursor_scope_changed') {
       await markItemsUnverified(session.database);
     }
+    return requestFeedStart(session);
   }
-  return { ...(await requestPage(session, null)), isSnapshot: true };
+}
+
+/** Sends the cursor even after the replica was deleted: only its rejection reveals a restore. */
+async function requestFirstPage(
+  session: SessionResources,
+  { cursor, territory }: FeedState,
+): Promise<ChangePage> {
+  const page = await requestNextPage(session, cursor);
+  const isReplicaDeleted = cursor !== null && territory === null;
+  return isReplicaDeleted && !page.isSnapshot
+    ? requestFeedStart(session)
+    : page;
 }
 
 /**
@@ -72,8 +89,14 @@ export async function pullChanges(
 
   let receivedCount = 0;
   let page: ChangePage;
+  let pageRequest = requestFirstPage(session, initialState);
   do {
-    page = await requestNextPage(session);
+    page = await pageRequest;
+    if (page.hasMore) {
+      // The next page downloads while this one is stored. The next iteration throws its error.
+      pageRequest = requestNextPage(session, page.nextCursor);
+      pageRequest.catch(() => undefined);
+    }
     await storeChangePage(database, page, device.clock.now());
     const recordCount = Object.values(page.changes).reduce(
       (sum, records) => sum + records.length,
