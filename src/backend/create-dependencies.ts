@@ -5,7 +5,7 @@ import type { Dependencies } from './dependencies';
 import { createLogger } from './logger';
 import type { PushGateway } from './push/push-gateway';
 import { createSocketPushGateway } from './push/socket-push-gateway';
-import { importAccessTokenKey } from './security/access-token';
+import { createAccessTokenCodec } from './security/access-token';
 import { createAttemptLimiters } from './security/attempt-limits';
 import { createDiskPhotoStore } from './storage/disk-photo-store';
 
@@ -37,7 +37,7 @@ export async function createDependencies(
       logger,
       config,
       attemptLimiters: createAttemptLimiters(pool),
-      accessTokenKey: await importAccessTokenKey(config.tokenSecret),
+      accessTokenCodec: await createAccessTokenCodec(config.tokenSecret),
     };
   } catch (error) {
     await database.destroy();

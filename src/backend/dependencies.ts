@@ -1,9 +1,9 @@
 import type { Clock } from '@standfast/domain';
-import type { CryptoKey } from 'jose';
 import type { Logger } from 'pino';
 import type { AppConfig } from './config/config';
 import type { Database } from './database/database';
 import type { PushGateway } from './push/push-gateway';
+import type { AccessTokenCodec } from './security/access-token';
 import type { AttemptLimiters } from './security/attempt-limits';
 import type { PhotoStore } from './storage/photo-store';
 
@@ -15,6 +15,5 @@ export interface Dependencies {
   logger: Logger;
   config: AppConfig;
   attemptLimiters: AttemptLimiters;
-  /** `config.tokenSecret`, imported once instead of on every request. */
-  accessTokenKey: CryptoKey;
+  accessTokenCodec: AccessTokenCodec;
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import type { Database } from '../../src/backend/database/database';
+import { updateGeneration } from '../../src/backend/models/generation.model';
 import type { TestServer } from './test-server';
 
 /** Returns the path of every file in the server's photo directory, relative to it. */
@@ -38,7 +40,9 @@ export async function resetServer(server: TestServer): Promise<void> {
   await sql`
     select setval('asset_code_sequence', 1, false);
     select setval('task_code_sequence', 1, false);
+    select setval('change_sequence', 1, false);
   `.execute(database);
+  await updateGeneration(database, randomUUID());
   for (const relativePath of await listPhotoFiles(server)) {
     await rm(path.join(config.photoDirectory, relativePath));
   }

@@ -1,8 +1,9 @@
 import type { Timestamp } from '@standfast/domain';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { ColumnNamePlugin } from './column-name-plugin';
+import { createPostgresDialect } from './postgres-dialect';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
@@ -36,7 +37,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'standfast',
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    // JIT compilation takes longer than the analysis and export queries that trigger it.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types: createTypeParsers(),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Detects a host that restarted without closing its connections.
@@ -61,7 +63,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 /** `destroy()` on the result also ends `pool`. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: createPostgresDialect(pool),
     plugins: [new ColumnNamePlugin()],
   });
 }

@@ -15,6 +15,7 @@ import * as detailedAssessments from './migrations/012-detailed-assessments';
 import * as maintenance from './migrations/013-maintenance';
 import * as lessons from './migrations/014-lessons';
 import * as assetRegisters from './migrations/015-asset-registers';
+import * as analysisIndex from './migrations/016-analysis-index';
 
 /** Imported statically so that the server bundle contains them. They run in key order. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-maintenance': maintenance,
   '014-lessons': lessons,
   '015-asset-registers': assetRegisters,
+  '016-analysis-index': analysisIndex,
 };
 
 /** Safe to call from several processes at once: the migrator holds an advisory lock. */

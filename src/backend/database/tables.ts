@@ -96,7 +96,7 @@ export interface Tables {
     TaskUpdateRow,
     'text' | 'isTimeUncertain' | 'isGovernmentOnly'
   >;
-  photos: SyncedTable<PhotoRow, 'isGovernmentOnly'>;
+  photos: SyncedTable<PhotoRow>;
   maintenanceSchedules: SyncedTable<ScheduleRow>;
   lessons: SyncedTable<Lesson>;
   notifications: SyncedTable<NotificationRow, 'id'>;

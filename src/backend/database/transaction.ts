@@ -1,4 +1,4 @@
-import { sql, type Transaction as KyselyTransaction } from 'kysely';
+import type { Transaction as KyselyTransaction } from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -13,10 +13,7 @@ export function runInTransaction<Result>(
   database: Database,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async transaction => {
-    await sql`select acquire_shared_feed_lock()`.execute(transaction);
-    return callback(transaction);
-  });
+  return database.transaction().setAccessMode('read write').execute(callback);
 }
 
 /** Runs several reads against one snapshot of the database. */

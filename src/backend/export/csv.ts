@@ -9,7 +9,7 @@ type CellValue = string | number | null;
 
 export interface CsvFile {
   name: string;
-  text: string;
+  content: Buffer;
 }
 
 export type CsvColumn<Row> =
@@ -17,17 +17,20 @@ export type CsvColumn<Row> =
   | { header: string; getTime: (row: Row) => Timestamp | null };
 
 /** papaparse escapes only strings, so a negative number stays a number. */
-export function formatCsvRows(rows: CellValue[][]): string {
-  const text = Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+function formatLine(cells: CellValue[]): string {
+  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+export function formatCsvRows(rows: CellValue[][]): Buffer {
+  return Buffer.from(BYTE_ORDER_MARK + rows.map(formatLine).join(''));
 }
 
 /** Times are in `timeZone`, which their headers name. */
-export function formatCsv<Row>(
+export async function formatCsv<Row>(
   columns: CsvColumn<Row>[],
-  rows: Row[],
+  rows: AsyncIterable<Row>,
   timeZone: string,
-): string {
+): Promise<Buffer> {
   // This locale's short format is YYYY-MM-DD HH:mm, which Excel parses in every region.
   const timeFormat = new Intl.DateTimeFormat('sv-SE', {
     timeZone,
@@ -43,10 +46,13 @@ export function formatCsv<Row>(
     return time === null ? null : timeFormat.format(new Date(time));
   }
 
-  return formatCsvRows([
-    columns.map(column =>
-      'getTime' in column ? `${column.header} (${timeZone})` : column.header,
-    ),
-    ...rows.map(row => columns.map(column => getCellValue(column, row))),
-  ]);
+  const headers = columns.map(column =>
+    'getTime' in column ? `${column.header} (${timeZone})` : column.header,
+  );
+  const lines = [formatCsvRows([headers])];
+  for await (const row of rows) {
+    const cells = columns.map(column => getCellValue(column, row));
+    lines.push(Buffer.from(formatLine(cells)));
+  }
+  return Buffer.concat(lines);
 }

@@ -14,6 +14,9 @@ export function createImportTemplate(bounds: Bounds): CsvFile {
   };
   return {
     name: 'standfast-asset-template.csv',
-    text: formatCsvRows([Object.keys(exampleRow), Object.values(exampleRow)]),
+    content: formatCsvRows([
+      Object.keys(exampleRow),
+      Object.values(exampleRow),
+    ]),
   };
 }

@@ -12,6 +12,17 @@ describe('an access token', () => {
     expectError(await admin.get('/events'), 401, 'invalid_token');
   });
 
+  it('expires although it has been verified before', async ({
+    server,
+    admin,
+  }) => {
+    await admin.get('/events').expect(200);
+
+    server.clock.advanceTime(15 * MINUTE_MS);
+
+    expectError(await admin.get('/events'), 401, 'invalid_token');
+  });
+
   it('is rejected when signed with another secret', async ({
     anonymous,
     admin,

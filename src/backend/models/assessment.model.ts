@@ -7,12 +7,16 @@ import type {
 } from '@standfast/domain';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database';
+import {
+  prepareInsert,
+  prepareQuery,
+  selectRecord,
+} from '../database/prepared-query';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 
-export const ASSESSMENT_COLUMNS = [
+const INSERTED_COLUMNS = [
   'id',
-  'changeSequence',
   'assetId',
   'eventId',
   'type',
@@ -34,6 +38,11 @@ export const ASSESSMENT_COLUMNS = [
   'isTimeUncertain',
   'arrivedAfterClosing',
   'syncedAt',
+] as const;
+
+export const ASSESSMENT_COLUMNS = [
+  ...INSERTED_COLUMNS,
+  'changeSequence',
   'reviewedAt',
   'voidedAt',
   'voidedBy',
@@ -51,70 +60,56 @@ export function findAssessment(
     .executeTakeFirst();
 }
 
-export function listRatingEvidence(
-  database: Database,
-  assetId: string,
-): Promise<RatingEvidence[]> {
-  return database
-    .selectFrom('assessments')
-    .select([
-      'id',
-      'rating',
-      'hazards',
-      'restrictions',
-      'knownWarnings',
-      'capturedAt',
-      'isTimeUncertain',
-    ])
-    .where('assetId', '=', assetId)
-    .where('voidedAt', 'is', null)
-    .execute();
-}
+const EVIDENCE_COLUMNS = [
+  'id',
+  'rating',
+  'hazards',
+  'restrictions',
+  'knownWarnings',
+  'capturedAt',
+  'isTimeUncertain',
+];
+
+export const listRatingEvidence = prepareQuery<
+  [assetId: string],
+  RatingEvidence
+>(
+  'listRatingEvidence',
+  sql`
+    select ${selectRecord(EVIDENCE_COLUMNS)} from assessments
+    where asset_id = $1 and voided_at is null`,
+);
 
 export type AssessmentTarget = Pick<Asset, 'name' | 'criticality'> &
   Pick<DisasterEvent, 'closedAt'>;
 
 /**
  * Locks the asset as `lockAsset` does, and prevents the event from closing or reopening.
- * Returns undefined when either is missing.
+ * Returns no row when either is missing.
  */
-export async function lockAssessmentTarget(
-  transaction: Transaction,
-  { assetId, eventId }: Pick<Assessment, 'assetId' | 'eventId'>,
-): Promise<AssessmentTarget | undefined> {
-  const { rows } = await sql<AssessmentTarget>`
-    select assets.name, assets.criticality, events.closed_at from assets, events
-    where assets.id = ${assetId} and events.id = ${eventId}
-    for no key update of assets for share of events
-  `.execute(transaction);
-  return rows[0];
-}
+export const lockAssessmentTarget = prepareQuery<
+  [assetId: string, eventId: string],
+  AssessmentTarget
+>(
+  'lockAssessmentTarget',
+  sql`
+    select ${selectRecord(['name', 'criticality', 'closedAt'])} from (
+      select assets.name, assets.criticality, events.closed_at from assets, events
+      where assets.id = $1 and events.id = $2
+      for no key update of assets for share of events
+    ) as target`,
+);
 
 /** Serialises the photo uploads and the review of one assessment. */
-export function lockAssessment(
-  transaction: Transaction,
-  id: string,
-): Promise<Assessment | undefined> {
-  return transaction
-    .selectFrom('assessments')
-    .select(ASSESSMENT_COLUMNS)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+export const lockAssessment = prepareQuery<[id: string], Assessment>(
+  'lockAssessment',
+  sql`select ${selectRecord(ASSESSMENT_COLUMNS)} from assessments where id = $1 for no key update`,
+);
 
-/** Returns undefined when the id exists. */
-export function insertAssessment(
-  database: Database,
-  assessment: Insertable<Tables['assessments']>,
-): Promise<Assessment | undefined> {
-  return database
-    .insertInto('assessments')
-    .values(assessment)
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
-}
+export const insertAssessment = prepareInsert<
+  Insertable<Tables['assessments']>,
+  Assessment
+>('assessments', INSERTED_COLUMNS, ASSESSMENT_COLUMNS);
 
 /** The findings are immutable, so `changes` can only record a review or a void. */
 export function updateAssessment(

@@ -5,7 +5,9 @@ import type {
 } from '@standfast/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
+import { formatTimestamp } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
+import { WORK_EVENT_IDS_SELECT } from './event-work';
 
 function selectCountedAssessments(
   database: Database,
@@ -17,10 +19,7 @@ function selectCountedAssessments(
     .where('voidedAt', 'is', null);
 }
 
-/**
- * PostgreSQL formats the names and timestamps, which is slow in Node for 50,000 rows.
- * `to_char` uses the session's time zone, which `createPool` sets to UTC.
- */
+/** PostgreSQL formats the names and timestamps, which is slow in Node for 50,000 rows. */
 export async function listServiceEvidence(
   database: Database,
   eventId: string,
@@ -30,11 +29,12 @@ export async function listServiceEvidence(
     select
       asset_id as "assetId",
       rating,
-      to_char(captured_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "capturedAt",
+      ${formatTimestamp('captured_at')} as "capturedAt",
       is_time_uncertain as "isTimeUncertain",
       (captured_at at time zone ${timeZone})::date as date
     from assessments
     where event_id = ${eventId} and voided_at is null
+    order by asset_id, captured_at
   `.execute(database.withoutPlugins());
   return rows;
 }
@@ -43,12 +43,7 @@ export function listUnassessedAssets(
   database: Database,
   eventId: string,
 ): Promise<UnassessedAsset[]> {
-  const hasEventWork = sql<boolean>`id in (
-    select asset_id from tasks where event_id = ${eventId}
-    union all
-    select asset_id from assessment_assignments
-    where event_id = ${eventId} and assessor_id is not null
-  )`;
+  const hasEventWork = sql<boolean>`${eventId} in (${WORK_EVENT_IDS_SELECT})`;
   const assetAssessments = selectCountedAssessments(database, eventId)
     .select('assetId')
     .where('assetId', '=', sql.ref<string>('assets.id'));

@@ -5,8 +5,14 @@ import type {
   SafetyStatus,
   Timestamp,
 } from '@standfast/domain';
-import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
 import type { Database } from '../database/database';
+import { prepareQuery } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { readListPage } from './list-page';
@@ -124,16 +130,27 @@ export function updateAsset(
     .executeTakeFirstOrThrow();
 }
 
-/** Unlike `updateAsset`, reads nothing back: it runs for every assessment. */
+const updateSafetyColumns = prepareQuery<unknown[]>(
+  'updateSafetyStatus',
+  sql`
+    update assets
+    set latest_rating = $2, rated_at = $3, hazards = $4, restrictions = $5, updated_at = $6
+    where id = $1`,
+);
+
 export async function updateSafetyStatus(
   transaction: Transaction,
   id: string,
-  status: SafetyStatus,
+  { latestRating, ratedAt, hazards, restrictions }: SafetyStatus,
   updatedAt: Timestamp,
 ): Promise<void> {
-  await transaction
-    .updateTable('assets')
-    .set({ ...status, updatedAt })
-    .where('id', '=', id)
-    .execute();
+  await updateSafetyColumns(
+    transaction,
+    id,
+    latestRating,
+    ratedAt,
+    hazards,
+    restrictions,
+    updatedAt,
+  );
 }

@@ -34,26 +34,32 @@ export async function getMaxCommittedSequence(
   return maxSequence;
 }
 
+interface SequenceRow {
+  name: CollectionName;
+  changeSequence: number;
+}
+
 function selectAllSequences(
   reader: Reader,
-): AliasedRawBuilder<{ changeSequence: number }, 'changes'> {
-  const selects = COLLECTION_NAMES.map(name =>
-    name === 'notifications'
-      ? sql`select change_sequence from notifications where ${matchVisibleNotifications(reader)}`
-      : sql`select change_sequence from ${sql.table(name)}`,
-  );
+): AliasedRawBuilder<SequenceRow, 'changes'> {
+  const selects = COLLECTION_NAMES.map(name => {
+    const select = sql`select ${sql.lit(name)}::text as name, change_sequence from ${sql.table(name)}`;
+    return name === 'notifications'
+      ? sql`${select} where ${matchVisibleNotifications(reader)}`
+      : select;
+  });
   const union = sql.join(selects, sql` union all `);
-  return sql<{ changeSequence: number }>`(${union})`.as('changes');
+  return sql<SequenceRow>`(${union})`.as('changes');
 }
 
 /** Returns the sequence of the first change that does not fit in the page after `afterSequence`. */
 export async function findNextPageStart(
-  snapshot: Transaction,
+  database: Database,
   reader: Reader,
   afterSequence: number,
   pageSize: number,
 ): Promise<number | undefined> {
-  const row = await snapshot
+  const row = await database
     .selectFrom(selectAllSequences(reader))
     .select('changeSequence')
     .where('changeSequence', '>', afterSequence)
@@ -64,34 +70,22 @@ export async function findNextPageStart(
   return row?.changeSequence;
 }
 
-export async function countChanges(
-  snapshot: Transaction,
+/** Counts a government user's rows with `afterSequence < changeSequence <= endSequence`. */
+export async function countChangesByCollection(
+  database: Database,
   reader: Reader,
   afterSequence: number,
-): Promise<number> {
-  const { changeCount } = await snapshot
+  endSequence = Number.MAX_SAFE_INTEGER,
+): Promise<Partial<Record<CollectionName, number>>> {
+  const rows = await database
     .selectFrom(selectAllSequences(reader))
-    .select(snapshot.fn.countAll<number>().as('changeCount'))
+    .select(['name', database.fn.countAll<number>().as('changeCount')])
     .where('changeSequence', '>', afterSequence)
-    .executeTakeFirstOrThrow();
-  return changeCount;
-}
-
-async function listChangedCollections(
-  snapshot: Transaction,
-  afterSequence: number,
-  endSequence: number,
-): Promise<CollectionName[]> {
-  const selects = COLLECTION_NAMES.map(
-    name => sql`
-      select ${sql.lit(name)} as name from ${sql.table(name)}
-      where change_sequence > ${afterSequence} having min(change_sequence) <= ${endSequence}`,
-  );
-  const union = sql.join(selects, sql` union all `);
-  const { rows } = await sql<{ name: CollectionName }>`${union}`.execute(
-    snapshot,
-  );
-  return rows.map(row => row.name);
+    .where('changeSequence', '<=', endSequence)
+    .groupBy('name')
+    .orderBy('name')
+    .execute();
+  return Object.fromEntries(rows.map(row => [row.name, row.changeCount]));
 }
 
 /** Lists a government user's rows with `afterSequence < changeSequence <= endSequence`. */
@@ -103,8 +97,9 @@ export async function listChanges(
 ): Promise<Changes> {
   const sequence = sql.ref<number>('changeSequence');
   // Most pages concern a few tables, and skipping the others saves a round trip each.
-  const changedNames = await listChangedCollections(
+  const changeCounts = await countChangesByCollection(
     snapshot,
+    reader,
     afterSequence,
     endSequence,
   );
@@ -113,7 +108,7 @@ export async function listChanges(
     name: Name,
     query: SelectQueryBuilder<Tables, Name, Row>,
   ): Promise<Row[]> {
-    if (!changedNames.includes(name)) {
+    if (!changeCounts[name]) {
       return [];
     }
     return query

@@ -10,6 +10,10 @@ import type {
 } from '@standfast/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { WORK_EVENT_IDS_SELECT } from './event-work';
+
+/** Other requests are served between batches, and only one batch is in memory. */
+const BATCH_SIZE = 500;
 
 export interface ExportedAsset extends Asset {
   registerName: string | null;
@@ -49,23 +53,14 @@ const ASSET_REFERENCE_COLUMNS = [
   'assets.addressText',
 ] as const;
 
-export function listExportedAssets(
+export function streamExportedAssets(
   database: Database,
   filter: AssetExportFilter,
-): Promise<ExportedAsset[]> {
+): AsyncIterable<ExportedAsset> {
   return database
     .selectFrom('assets')
     .selectAll()
-    .select(
-      sql<string[]>`array(
-        select event_id from tasks where asset_id = assets.id and event_id is not null
-        union all
-        select event_id from assessments where asset_id = assets.id and voided_at is null
-        union all
-        select event_id from assessment_assignments
-        where asset_id = assets.id and assessor_id is not null
-      )`.as('workEventIds'),
-    )
+    .select(sql<string[]>`array(${WORK_EVENT_IDS_SELECT})`.as('workEventIds'))
     .where('category', 'in', filter.category)
     .where('criticality', 'in', filter.criticality)
     .where(
@@ -74,14 +69,14 @@ export function listExportedAssets(
       filter.rating,
     )
     .orderBy(sql`length(code), code`)
-    .execute();
+    .stream(BATCH_SIZE);
 }
 
-export function listExportedAssessments(
+export function streamExportedAssessments(
   database: Database,
   eventId: string,
   filter: AssessmentExportFilter,
-): Promise<ExportedAssessment[]> {
+): AsyncIterable<ExportedAssessment> {
   return database
     .selectFrom('assessments')
     .innerJoin('assets', 'assets.id', 'assessments.assetId')
@@ -98,14 +93,14 @@ export function listExportedAssessments(
     .where('assessments.rating', 'in', filter.rating)
     .orderBy('assessments.capturedAt')
     .orderBy('assessments.id')
-    .execute();
+    .stream(BATCH_SIZE);
 }
 
-export function listExportedTasks(
+export function streamExportedTasks(
   database: Database,
   eventId: string,
   filter: TaskExportFilter,
-): Promise<ExportedTask[]> {
+): AsyncIterable<ExportedTask> {
   return database
     .selectFrom('tasks')
     .innerJoin('assets', 'assets.id', 'tasks.assetId')
@@ -139,13 +134,13 @@ export function listExportedTasks(
     .where('tasks.status', 'in', filter.status)
     .where('tasks.priority', 'in', filter.priority)
     .orderBy(sql`length(tasks.code), tasks.code`)
-    .execute();
+    .stream(BATCH_SIZE);
 }
 
-export function listExportedLessons(
+export function streamExportedLessons(
   database: Database,
   eventId: string,
-): Promise<ExportedLesson[]> {
+): AsyncIterable<ExportedLesson> {
   return database
     .selectFrom('lessons')
     .innerJoin('users', 'users.id', 'lessons.authorId')
@@ -154,5 +149,5 @@ export function listExportedLessons(
     .where('lessons.eventId', '=', eventId)
     .orderBy('lessons.createdAt')
     .orderBy('lessons.id')
-    .execute();
+    .stream(BATCH_SIZE);
 }

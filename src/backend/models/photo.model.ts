@@ -1,14 +1,14 @@
 import type { Photo } from '@standfast/domain';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database';
+import { prepareInsert, prepareQuery } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
 import { matchVisiblePhotos, type Reader } from './visibility';
 
 export type NewPhoto = Insertable<Tables['photos']>;
 
-export const PHOTO_COLUMNS = [
+const PUBLIC_COLUMNS = [
   'id',
-  'changeSequence',
   'ownerType',
   'ownerId',
   'authorId',
@@ -22,6 +22,7 @@ export const PHOTO_COLUMNS = [
   'taskUpdateId',
   'authorContractorId',
 ] as const;
+export const PHOTO_COLUMNS = [...PUBLIC_COLUMNS, 'changeSequence'] as const;
 
 export function findPhoto(
   database: Database,
@@ -64,27 +65,23 @@ export async function listAssessmentPhotoIds(
   return photos.map(photo => photo.id);
 }
 
-export async function countPhotos(
-  database: Database,
-  { ownerType, ownerId }: Pick<Photo, 'ownerType' | 'ownerId'>,
-): Promise<number> {
-  const { photoCount } = await database
-    .selectFrom('photos')
-    .select(database.fn.countAll<number>().as('photoCount'))
-    .where(builder => builder.and({ ownerType, ownerId }))
-    .executeTakeFirstOrThrow();
-  return photoCount;
-}
+export const listOwnerPhotoIds = prepareQuery<
+  [ownerType: Photo['ownerType'], ownerId: string],
+  string
+>(
+  'listOwnerPhotoIds',
+  sql`select id as record from photos where owner_type = $1 and owner_id = $2`,
+);
 
-/** Returns undefined when the id exists. */
-export function insertPhoto(
-  database: Database,
-  photo: NewPhoto,
-): Promise<Photo | undefined> {
-  return database
-    .insertInto('photos')
-    .values(photo)
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning(PHOTO_COLUMNS)
-    .executeTakeFirst();
-}
+export const insertPhoto = prepareInsert<NewPhoto, Photo>(
+  'photos',
+  [
+    ...PUBLIC_COLUMNS,
+    'storageKey',
+    'contentType',
+    'deviceTakenAt',
+    'contractorId',
+    'isGovernmentOnly',
+  ],
+  PHOTO_COLUMNS,
+);

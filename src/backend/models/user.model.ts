@@ -1,10 +1,8 @@
 import type { ListPage, User } from '@standfast/domain';
 import {
   sql,
-  type ExpressionOrFactory,
   type Insertable,
   type SelectQueryBuilder,
-  type SqlBool,
   type Updateable,
 } from 'kysely';
 import pg from 'pg';
@@ -21,14 +19,6 @@ import {
 export type NewUser = Insertable<Tables['users']>;
 export type StoredUser = User & { email: string };
 
-/** A user with the fields that only authentication reads. */
-export interface Account {
-  user: StoredUser;
-  passwordHash: string | null;
-  /** False when the user or their firm is disabled. */
-  isEnabled: boolean;
-}
-
 const CONTACT_COLUMNS = [
   'id',
   'changeSequence',
@@ -41,52 +31,6 @@ const CONTACT_COLUMNS = [
   'createdAt',
 ] as const;
 export const USER_COLUMNS = [...CONTACT_COLUMNS, 'email'] as const;
-
-async function findAccount(
-  database: Database,
-  condition: ExpressionOrFactory<Tables, 'users', SqlBool>,
-): Promise<Account | undefined> {
-  const row = await database
-    .selectFrom('users')
-    .select([
-      ...USER_COLUMNS,
-      'passwordHash',
-      sql<boolean>`users.active and (
-        select contractors.active from contractors where contractors.id = users.contractor_id
-      ) is not false`.as('isEnabled'),
-    ])
-    .where(condition)
-    .executeTakeFirst();
-  if (row === undefined) {
-    return undefined;
-  }
-  const { passwordHash, isEnabled, ...user } = row;
-  return { user, passwordHash, isEnabled };
-}
-
-export function findAccountById(
-  database: Database,
-  id: string,
-): Promise<Account | undefined> {
-  return findAccount(database, builder => builder('id', '=', id));
-}
-
-export function findAccountByEmail(
-  database: Database,
-  email: string,
-): Promise<Account | undefined> {
-  return findAccount(database, builder => builder('email', '=', email));
-}
-
-export function findAccountBySignIn(
-  database: Database,
-  signInId: string,
-): Promise<Account | undefined> {
-  return findAccount(
-    database,
-    sql<boolean>`id = (select user_id from sign_ins where sign_ins.id = ${signInId})`,
-  );
-}
 
 export function selectVisibleUsers(
   database: Database,

@@ -56,6 +56,7 @@ describe('POST /photos', () => {
     ['text', () => Buffer.from('not an image')],
     ['an empty file', () => Buffer.alloc(0)],
     ['a truncated JPEG', () => JPEG.subarray(0, JPEG.length - 100)],
+    ['JPEG markers around no image', () => Buffer.from('ffd8ffd9', 'hex')],
     ['a GIF', () => createImage('gif')],
     ['64 megapixels', () => createJpeg({ width: 8000, height: 8000 })],
   ] as const)(

@@ -2,5 +2,5 @@ import type { Response } from 'express';
 import type { CsvFile } from '../export/csv';
 
 export function sendCsvFile(response: Response, file: CsvFile): void {
-  response.attachment(file.name).send(file.text);
+  response.attachment(file.name).send(file.content);
 }

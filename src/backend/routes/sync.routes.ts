@@ -3,7 +3,8 @@ import { Semaphore } from 'async-mutex';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication.middleware';
-import { getChangePage } from '../services/change-feed.service';
+import { planChangePage } from '../services/change-feed.service';
+import { createPageCache } from '../services/change-page-cache';
 
 /** Fewer than the pool's connections, so that writes never queue behind hundreds of downloads. */
 const MAX_CONCURRENT_PAGE_READS = 3;
@@ -11,15 +12,25 @@ const MAX_CONCURRENT_PAGE_READS = 3;
 export function createSyncRouter(dependencies: Dependencies): Router {
   const router = Router();
   const pageSemaphore = new Semaphore(MAX_CONCURRENT_PAGE_READS);
+  const pageCache = createPageCache();
 
   router.get('/changes', async (request, response) => {
     const { since } = changeQuerySchema.parse(request.query);
     await pageSemaphore.runExclusive(async () => {
       // The phone may have timed out while the request waited.
-      if (!request.socket.destroyed) {
-        response.json(
-          await getChangePage(dependencies, getActor(response), since),
-        );
+      if (request.socket.destroyed) {
+        return;
+      }
+      const { cacheKey, readPage } = await planChangePage(
+        dependencies,
+        getActor(response),
+        since,
+      );
+      if (cacheKey !== null && request.acceptsEncodings('gzip')) {
+        const content = await pageCache.getGzippedPage(cacheKey, readPage);
+        response.type('json').set('Content-Encoding', 'gzip').send(content);
+      } else {
+        response.json(await readPage());
       }
     });
   });

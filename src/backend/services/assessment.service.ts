@@ -44,11 +44,11 @@ export async function getAssessment(
 
 async function requireTarget(
   transaction: Transaction,
-  references: Pick<Assessment, 'assetId' | 'eventId'>,
+  { assetId, eventId }: Pick<Assessment, 'assetId' | 'eventId'>,
 ): Promise<AssessmentTarget> {
-  const target = await lockAssessmentTarget(transaction, references);
+  const [target] = await lockAssessmentTarget(transaction, assetId, eventId);
   if (!target) {
-    requireRecord(await findEvent(transaction, references.eventId), 'eventId');
+    requireRecord(await findEvent(transaction, eventId), 'eventId');
   }
   return requireRecord(target, 'assetId');
 }

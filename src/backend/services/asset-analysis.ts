@@ -2,12 +2,10 @@ import {
   computeServiceHistories,
   createRatingCounts,
   getReturnToServiceDays,
-  isAwaitingAssessment,
   type AssetAnalysis,
   type CalendarDate,
   type DisasterEvent,
   type ServiceEvidence,
-  type UnassessedAsset,
 } from '@standfast/domain';
 import {
   countAssessmentsPerDay,
@@ -24,19 +22,15 @@ function computeMedian(values: number[]): number | null {
     : (lower + upper) / 2;
 }
 
-export function analyseAssets(
+/** `ratingDistribution` leaves out the assets that have no assessment. */
+export function analyseAssessments(
   event: DisasterEvent,
   assessments: ServiceEvidence[],
-  unassessedAssets: UnassessedAsset[],
   today: CalendarDate,
 ): AssetAnalysis {
   const histories = computeServiceHistories(assessments);
 
-  const ratingDistribution = createRatingCounts({
-    unassessed: unassessedAssets.filter(asset =>
-      isAwaitingAssessment(asset, event),
-    ).length,
-  });
+  const ratingDistribution = createRatingCounts();
   for (const { rating } of histories) {
     ratingDistribution[rating] += 1;
   }

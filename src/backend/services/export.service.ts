@@ -1,5 +1,4 @@
 import {
-  findEventSinceGreen,
   type AssessmentExportFilter,
   type AssetExportFilter,
   type CalendarDate,
@@ -7,7 +6,7 @@ import {
   type TaskExportFilter,
 } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
-import { ASSET_CSV_COLUMNS } from '../export/asset-columns';
+import { listAssetCsvColumns } from '../export/asset-columns';
 import { formatCsv, type CsvFile } from '../export/csv';
 import {
   ASSESSMENT_CSV_COLUMNS,
@@ -16,10 +15,10 @@ import {
 } from '../export/event-columns';
 import { selectEvents } from '../models/event.model';
 import {
-  listExportedAssessments,
-  listExportedAssets,
-  listExportedLessons,
-  listExportedTasks,
+  streamExportedAssessments,
+  streamExportedAssets,
+  streamExportedLessons,
+  streamExportedTasks,
 } from '../models/export.model';
 import { getEvent } from './event.service';
 import { getTerritory, getToday } from './territory.service';
@@ -52,14 +51,14 @@ export async function exportAssets(
   const { today, timeZone } = getCalendar(dependencies);
   const { utcOffsetMinutes } = getTerritory(dependencies);
   const events = await selectEvents(dependencies.database).execute();
-  const assets = await listExportedAssets(dependencies.database, filter);
-  const rows = assets.map(asset => ({
-    ...asset,
-    newerEvent: findEventSinceGreen(asset, events, utcOffsetMinutes),
-  }));
+  const rows = streamExportedAssets(dependencies.database, filter);
   return {
     name: formatFileName('assets', today),
-    text: formatCsv(ASSET_CSV_COLUMNS, rows, timeZone),
+    content: await formatCsv(
+      listAssetCsvColumns(events, utcOffsetMinutes),
+      rows,
+      timeZone,
+    ),
   };
 }
 
@@ -70,14 +69,14 @@ export async function exportAssessments(
 ): Promise<CsvFile> {
   const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = await listExportedAssessments(
+  const rows = streamExportedAssessments(
     dependencies.database,
     eventId,
     filter,
   );
   return {
     name: formatFileName('assessments', today, event.name),
-    text: formatCsv(ASSESSMENT_CSV_COLUMNS, rows, timeZone),
+    content: await formatCsv(ASSESSMENT_CSV_COLUMNS, rows, timeZone),
   };
 }
 
@@ -88,10 +87,10 @@ export async function exportTasks(
 ): Promise<CsvFile> {
   const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = await listExportedTasks(dependencies.database, eventId, filter);
+  const rows = streamExportedTasks(dependencies.database, eventId, filter);
   return {
     name: formatFileName('tasks', today, event.name),
-    text: formatCsv(listTaskCsvColumns(today), rows, timeZone),
+    content: await formatCsv(listTaskCsvColumns(today), rows, timeZone),
   };
 }
 
@@ -101,9 +100,9 @@ export async function exportLessons(
 ): Promise<CsvFile> {
   const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = await listExportedLessons(dependencies.database, eventId);
+  const rows = streamExportedLessons(dependencies.database, eventId);
   return {
     name: formatFileName('lessons', today, event.name),
-    text: formatCsv(LESSON_CSV_COLUMNS, rows, timeZone),
+    content: await formatCsv(LESSON_CSV_COLUMNS, rows, timeZone),
   };
 }

@@ -8,14 +8,10 @@ import { ApiError } from '../api-error';
 import type { Database } from '../database/database';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { findAccountByEmail, findAccountById } from '../models/account.model';
 import { deleteUnexpiredInvite, upsertInvite } from '../models/invite.model';
 import { deleteUserSignIns } from '../models/sign-in.model';
-import {
-  findAccountByEmail,
-  findAccountById,
-  insertUser,
-  updateUser,
-} from '../models/user.model';
+import { insertUser, updateUser } from '../models/user.model';
 import { limitFailures } from '../security/attempt-limits';
 import { generateInviteCode, hashInviteCode } from '../security/invite-code';
 import { hashPassword } from '../security/password';

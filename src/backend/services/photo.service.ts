@@ -13,10 +13,10 @@ import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { lockAssessment } from '../models/assessment.model';
 import {
-  countPhotos,
   findPhoto,
   findVisiblePhotoFile,
   insertPhoto,
+  listOwnerPhotoIds,
   type NewPhoto,
 } from '../models/photo.model';
 import { lockTask } from '../models/task.model';
@@ -68,9 +68,10 @@ async function lockPhotoOwner(
     };
   }
 
+  const [assessment] = await lockAssessment(transaction, ownerId);
   const { assessorId, type } = requireVisibleAssessment(
     actor,
-    await lockAssessment(transaction, ownerId),
+    assessment,
     'ownerId',
   );
   if (assessorId !== actor.id) {
@@ -104,7 +105,12 @@ async function attachPhoto(
     return resolveRepeat(stored?.authorId === actor.id ? stored : undefined);
   }
   // Checked after the insert so that a repeat is never rejected; throwing rolls it back.
-  if ((await countPhotos(transaction, photo)) > maxPhotoCount) {
+  const photoIds = await listOwnerPhotoIds(
+    transaction,
+    photo.ownerType,
+    photo.ownerId,
+  );
+  if (photoIds.length > maxPhotoCount) {
     throw ApiError.fromFields('photo_limit_reached', {
       ownerId: `the ${photo.ownerType} already has ${maxPhotoCount} photos`,
     });
@@ -128,6 +134,7 @@ export async function createPhoto(
     contentType: `image/${format}`,
     takenAt: correctDeviceTimestamp(input.takenAt, requestTimes).timestamp,
     deviceTakenAt: input.takenAt,
+    isGovernmentOnly: false,
   };
 
   let result: CreateResult<Photo> | undefined;

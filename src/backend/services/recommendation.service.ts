@@ -67,7 +67,8 @@ export function markAssessmentReviewed(
   id: string,
 ): Promise<Assessment> {
   return runInTransaction(database, async transaction => {
-    const assessment = requireRecord(await lockAssessment(transaction, id));
+    const [storedAssessment] = await lockAssessment(transaction, id);
+    const assessment = requireRecord(storedAssessment);
     if (assessment.reviewedAt !== null) {
       return assessment;
     }

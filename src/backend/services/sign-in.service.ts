@@ -9,6 +9,12 @@ import { ApiError } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
+  findAccountByEmail,
+  findAccountById,
+  findAccountBySignIn,
+  type Account,
+} from '../models/account.model';
+import {
   deleteSupersededTokens,
   hasRefreshToken,
   insertRefreshToken,
@@ -19,13 +25,6 @@ import {
   extendSignIn,
   insertSignIn,
 } from '../models/sign-in.model';
-import {
-  findAccountByEmail,
-  findAccountById,
-  findAccountBySignIn,
-  type Account,
-} from '../models/user.model';
-import { signAccessToken, verifyAccessToken } from '../security/access-token';
 import { limitFailures } from '../security/attempt-limits';
 import { computeDigest } from '../security/digest';
 import { verifyPassword } from '../security/password';
@@ -90,7 +89,7 @@ export async function createSignIn(
 
 /** Runs `createGrant` in a transaction and adds an access token to its result. */
 export async function issueCredentials(
-  { database, accessTokenKey, clock, logger }: Dependencies,
+  { database, accessTokenCodec, clock, logger }: Dependencies,
   createGrant: (transaction: Transaction, now: Date) => Promise<Grant>,
 ): Promise<Credentials> {
   const now = clock.now();
@@ -98,8 +97,7 @@ export async function issueCredentials(
     database,
     transaction => createGrant(transaction, now),
   );
-  const accessToken = await signAccessToken(
-    accessTokenKey,
+  const accessToken = await accessTokenCodec.signToken(
     { id: signInId, userId: user.id },
     now,
   );
@@ -175,11 +173,10 @@ export function revokeSignIn(
 
 /** Reads the user on every call, so that a change of role or status applies at once. */
 export async function getSessionByAccessToken(
-  { database, accessTokenKey, clock }: Dependencies,
+  { database, accessTokenCodec, clock }: Dependencies,
   accessToken: string,
 ): Promise<Session> {
-  const { signInId } = await verifyAccessToken(
-    accessTokenKey,
+  const { signInId } = await accessTokenCodec.verifyToken(
     accessToken,
     clock.now(),
   );

@@ -1,17 +1,22 @@
 import type { Assessment } from '../contracts/assessment';
-import { RATINGS, type Rating, type SafetyStatus } from '../contracts/safety';
+import {
+  RATINGS,
+  type Rating,
+  type SafetyStatus,
+  type Warnings,
+} from '../contracts/safety';
 import { combineWarnings, subtractWarnings } from './warnings';
 
-export type RatingEvidence = Pick<
+export type TimedRating = Pick<
   Assessment,
-  | 'id'
-  | 'rating'
-  | 'hazards'
-  | 'restrictions'
-  | 'capturedAt'
-  | 'isTimeUncertain'
-> &
+  'rating' | 'capturedAt' | 'isTimeUncertain'
+>;
+
+export type RatingEvidence = TimedRating &
+  Pick<Assessment, 'id' | 'hazards' | 'restrictions'> &
   Partial<Pick<Assessment, 'knownWarnings'>>;
+
+export type RatingStatus = Pick<SafetyStatus, 'latestRating' | 'ratedAt'>;
 
 const UNASSESSED_STATUS: SafetyStatus = {
   latestRating: null,
@@ -32,18 +37,40 @@ export function isSaferRating(
   return getSeverity(rating) < getSeverity(currentRating);
 }
 
-/** Keeps the more severe rating, and the hazards and restrictions of both. */
-function mergeAssessment(
-  status: SafetyStatus,
-  assessment: RatingEvidence,
-): SafetyStatus {
+function isCertainlyLater(
+  assessment: TimedRating,
+  status: RatingStatus,
+): boolean {
+  return (
+    !assessment.isTimeUncertain && assessment.capturedAt !== status.ratedAt
+  );
+}
+
+/** The rating part of `applyAssessment`. */
+export function applyRating(
+  status: RatingStatus,
+  assessment: TimedRating,
+): RatingStatus {
   const isMoreSevere =
     getSeverity(assessment.rating) > getSeverity(status.latestRating);
-  return {
-    latestRating: isMoreSevere ? assessment.rating : status.latestRating,
-    ratedAt: isMoreSevere ? assessment.capturedAt : status.ratedAt,
-    ...combineWarnings(status, assessment),
-  };
+  return isMoreSevere || isCertainlyLater(assessment, status)
+    ? { latestRating: assessment.rating, ratedAt: assessment.capturedAt }
+    : status;
+}
+
+function applyWarnings(
+  status: SafetyStatus,
+  assessment: RatingEvidence,
+): Warnings {
+  if (!isCertainlyLater(assessment, status)) {
+    return combineWarnings(status, assessment);
+  }
+  return assessment.knownWarnings
+    ? combineWarnings(
+        assessment,
+        subtractWarnings(status, assessment.knownWarnings),
+      )
+    : assessment;
 }
 
 /**
@@ -56,33 +83,28 @@ export function applyAssessment(
   status: SafetyStatus,
   assessment: RatingEvidence,
 ): SafetyStatus {
-  if (assessment.isTimeUncertain || assessment.capturedAt === status.ratedAt) {
-    return mergeAssessment(status, assessment);
-  }
-  const { hazards, restrictions } = assessment.knownWarnings
-    ? combineWarnings(
-        assessment,
-        subtractWarnings(status, assessment.knownWarnings),
-      )
-    : assessment;
-  return {
-    latestRating: assessment.rating,
-    ratedAt: assessment.capturedAt,
-    hazards,
-    restrictions,
-  };
+  const { latestRating, ratedAt } = applyRating(status, assessment);
+  const { hazards, restrictions } = applyWarnings(status, assessment);
+  return { latestRating, ratedAt, hazards, restrictions };
 }
 
-export function compareAssessments(
-  first: RatingEvidence,
-  second: RatingEvidence,
+/** At one `capturedAt`, a trusted time sorts first. */
+export function compareCaptureTimes(
+  first: TimedRating,
+  second: TimedRating,
 ): number {
   if (first.capturedAt !== second.capturedAt) {
     return first.capturedAt < second.capturedAt ? -1 : 1;
   }
+  return Number(first.isTimeUncertain) - Number(second.isTimeUncertain);
+}
+
+function compareAssessments(
+  first: RatingEvidence,
+  second: RatingEvidence,
+): number {
   return (
-    Number(first.isTimeUncertain) - Number(second.isTimeUncertain) ||
-    first.id.localeCompare(second.id)
+    compareCaptureTimes(first, second) || first.id.localeCompare(second.id)
   );
 }
 

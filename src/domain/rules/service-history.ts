@@ -1,24 +1,21 @@
-import type { Assessment } from '../contracts/assessment';
 import type { Asset } from '../contracts/asset';
 import type { DisasterEvent } from '../contracts/event';
 import type { CalendarDate } from '../contracts/fields';
 import { isInEventArea } from './event-coverage';
 import type { DisplayRating } from './rating-counts';
 import {
-  applyAssessment,
-  compareAssessments,
-  computeSafetyStatus,
+  applyRating,
+  compareCaptureTimes,
   isSaferRating,
-  type RatingEvidence,
+  type RatingStatus,
+  type TimedRating,
 } from './safety-status';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** An assessment that has not been voided. */
-export interface ServiceEvidence extends Pick<
-  Assessment,
-  'assetId' | 'rating' | 'capturedAt' | 'isTimeUncertain'
-> {
+export interface ServiceEvidence extends TimedRating {
+  assetId: string;
   /** The territory's date at `capturedAt`. */
   date: CalendarDate;
 }
@@ -53,37 +50,15 @@ export function isAwaitingAssessment(
   return asset.hasEventWork || (!asset.archived && isInEventArea(asset, event));
 }
 
-type CompleteEvidence = ServiceEvidence & RatingEvidence;
-
-/** The empty fields do not affect the rating, so no caller has to load them. */
-function convertToRatingEvidence({
-  assetId,
-  rating,
-  capturedAt,
-  isTimeUncertain,
-  date,
-}: ServiceEvidence): CompleteEvidence {
-  return {
-    assetId,
-    rating,
-    capturedAt,
-    isTimeUncertain,
-    date,
-    id: '',
-    hazards: [],
-    restrictions: '',
-  };
-}
-
 function computeServiceHistory(
   assetId: string,
-  sortedAssessments: CompleteEvidence[],
+  sortedAssessments: ServiceEvidence[],
 ): ServiceHistory {
   const outages: Outage[] = [];
-  let status = computeSafetyStatus([]);
+  let status: RatingStatus = { latestRating: null, ratedAt: null };
 
   for (const [index, assessment] of sortedAssessments.entries()) {
-    status = applyAssessment(status, assessment);
+    status = applyRating(status, assessment);
     // The rating is final only after the last assessment with this `capturedAt`.
     if (sortedAssessments[index + 1]?.capturedAt === assessment.capturedAt) {
       continue;
@@ -103,14 +78,17 @@ function computeServiceHistory(
 export function computeServiceHistories(
   assessments: ServiceEvidence[],
 ): ServiceHistory[] {
-  const assessmentsByAssetId = new Map<string, CompleteEvidence[]>();
+  const assessmentsByAssetId = new Map<string, ServiceEvidence[]>();
   for (const assessment of assessments) {
-    const group = assessmentsByAssetId.get(assessment.assetId) ?? [];
-    group.push(convertToRatingEvidence(assessment));
-    assessmentsByAssetId.set(assessment.assetId, group);
+    const group = assessmentsByAssetId.get(assessment.assetId);
+    if (group) {
+      group.push(assessment);
+    } else {
+      assessmentsByAssetId.set(assessment.assetId, [assessment]);
+    }
   }
   return Array.from(assessmentsByAssetId, ([assetId, group]) =>
-    computeServiceHistory(assetId, group.sort(compareAssessments)),
+    computeServiceHistory(assetId, group.sort(compareCaptureTimes)),
   );
 }
 

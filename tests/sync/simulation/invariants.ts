@@ -7,7 +7,7 @@ import {
   type User,
 } from '@standfast/domain';
 import { expect } from 'vitest';
-import { getChangePage } from '../../../src/backend/services/change-feed.service';
+import { planChangePage } from '../../../src/backend/services/change-feed.service';
 import { listQueueItems } from '../../../src/mobile/database/queue';
 import { listRecords } from '../../../src/mobile/database/replica';
 import type { QueueEntry } from '../../../src/mobile/services/sync/queue-entries';
@@ -24,7 +24,8 @@ export async function downloadRecords(
   { server }: Simulation,
   user: User,
 ): Promise<Changes> {
-  const page = await getChangePage(server.dependencies, user, undefined);
+  const plan = await planChangePage(server.dependencies, user, undefined);
+  const page = await plan.readPage();
   return changesSchema.parse(page.changes);
 }
 
