@@ -7,6 +7,7 @@ import type { TestPhone } from '../support/phone/test-phone';
 import { recordConflictNotices, replaceUser } from './simulation/fault-steps';
 import {
   downloadRecords,
+  expectCurrentDerivedColumns,
   expectOneFilePerPhoto,
   expectReplicaEqualsDownload,
   expectSideEffectsOnce,
@@ -83,6 +84,7 @@ it.for(parseSeeds(process.env.SIMULATION_SEEDS ?? '1-12'))(
     await expectOneFilePerPhoto(simulation);
     for (const phone of phones) {
       await expectReplicaEqualsDownload(simulation, phone);
+      await expectCurrentDerivedColumns(phone);
     }
     expect(logLines.filter(line => line.includes('"statusCode":500'))).toEqual(
       [],

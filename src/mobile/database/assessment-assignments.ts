@@ -34,7 +34,7 @@ function buildAssignmentSelect(
       )`;
 }
 
-/** Selects `asset_id` from the assignments that are not done. */
+/** Selects `asset_id` from the assignments that are not done. Without `assessorId`, from every assessor's. */
 export function buildOpenAssignmentSelect(
   eventId: string | undefined,
   assessorId?: string,
@@ -71,7 +71,7 @@ export interface AssessorProgress {
   remainingCount: number;
 }
 
-/** Those with the most left first. */
+/** By descending `remainingCount`. */
 export async function listAssessorProgress(
   database: LocalDatabase,
   eventId: string,

@@ -46,7 +46,10 @@ export interface AssessmentDraft {
   type: AssessmentType;
   eventId: string;
   rating: Rating | null;
-  /** Dates the assessment, so that an old draft cannot replace a rating made since. */
+  /**
+   * Dates the assessment, so that an old draft cannot replace a rating made since.
+   * When it is null, the assessment is dated at submission.
+   */
   observation: Observation | null;
   damageLevel: DamageLevel | null;
   hazards: Hazard[];

@@ -20,7 +20,7 @@ export interface AssessmentFilter {
   date?: CalendarDate;
 }
 
-/** Refers to `assessment`, which has the replica's columns and `sync_status`. */
+/** Reads the table alias `assessment`, which has the replica's columns and `sync_status`. */
 export function buildAssessmentCondition(
   { eventId, assetId, ratings, types, assessorIds, date }: AssessmentFilter,
   utcOffsetMinutes: number,

@@ -4,6 +4,7 @@ import {
   buildAssessmentCondition,
   type AssessmentFilter,
 } from './assessment-filter';
+import { buildIndexHint } from './index-hint';
 import { listPhotos, type PhotoEntry } from './photos';
 import {
   OVERLAID_STATUSES,
@@ -50,12 +51,11 @@ function buildReplicaSelect(
   { filter, utcOffsetMinutes = 0 }: AssessmentQuery,
   columns: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
-  // SQLite's planner never counts an index of generated columns as covering.
   const indexName = filter.assetId ? 'assessments_asset' : 'assessments_list';
   return sql`
     select ${columns} from (
       select *, 'replicated' as sync_status, null as queue_sequence
-      from assessments indexed by ${sql.id(indexName)}
+      from assessments ${buildIndexHint(indexName)}
     ) as assessment
     where ${buildAssessmentCondition(filter, utcOffsetMinutes)}`;
 }

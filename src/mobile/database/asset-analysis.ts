@@ -4,12 +4,16 @@ import type {
   UnassessedAsset,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildIndexHint } from './index-hint';
 import type { LocalDatabase } from './tables';
 
 // These queries ignore the queue, so that they read the same records as the server's analysis.
 
-function buildAssessmentSource(eventId: string): RawBuilder<unknown> {
-  return sql`assessments indexed by assessments_list where event_id = ${eventId} and voided_at is null`;
+/** The FROM and WHERE clauses for the event's assessments that are not voided. */
+function buildAssessmentClauses(eventId: string): RawBuilder<unknown> {
+  return sql`
+    from assessments ${buildIndexHint('assessments_list')}
+    where event_id = ${eventId} and voided_at is null`;
 }
 
 export async function listServiceEvidence(
@@ -23,7 +27,7 @@ export async function listServiceEvidence(
     select
       asset_id as assetId, rating, captured_at as capturedAt, is_time_uncertain as isTimeUncertain,
       date(captured_at, ${`${utcOffsetMinutes} minutes`}) as date
-    from ${buildAssessmentSource(eventId)}
+    ${buildAssessmentClauses(eventId)}
   `.execute(database);
   return rows.map(row => ({
     ...row,
@@ -38,8 +42,8 @@ export async function listUnassessedAssets(
   const { rows } = await sql<
     Position & { id: string; archived: number; work_event_ids: string }
   >`
-    select id, lat, lng, archived, work_event_ids from assets indexed by assets_list
-    where id not in (select asset_id from ${buildAssessmentSource(eventId)})
+    select id, lat, lng, archived, work_event_ids from assets ${buildIndexHint('assets_list')}
+    where id not in (select asset_id ${buildAssessmentClauses(eventId)})
   `.execute(database);
   return rows.map(({ archived, work_event_ids, ...row }) => ({
     ...row,
@@ -53,7 +57,7 @@ export async function listEstimatedAssetIds(
   eventId: string,
 ): Promise<string[]> {
   const { rows } = await sql<{ asset_id: string }>`
-    select distinct asset_id from ${buildAssessmentSource(eventId)} and est_cost is not null
+    select distinct asset_id ${buildAssessmentClauses(eventId)} and est_cost is not null
   `.execute(database);
   return rows.map(row => row.asset_id);
 }

@@ -11,6 +11,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { buildOpenAssignmentSelect } from './assessment-assignments';
 import { joinConditions } from './conditions';
+import { OVERLAID_STATUSES } from './queue-item';
 import { buildRecoveryCondition, type RecoveryStage } from './recovery-stage';
 import { buildSearchConditions } from './search-terms';
 
@@ -37,7 +38,7 @@ export interface AssetFilter {
   isArchived?: boolean;
 }
 
-// These expressions refer to `asset`.
+// These expressions read the table alias `asset`.
 
 /** The SQL form of `getDistanceMetres`, in degrees and squared. */
 export function buildSquaredDistance(origin: Position): RawBuilder<number> {
@@ -61,6 +62,7 @@ export function buildDisplayRating(
   return sql`iif(${buildOutdatedCondition(event)}, 'unassessed', coalesce(asset.latest_rating, 'unassessed'))`;
 }
 
+/** Matches an asset in `areaCircle`, or one with replicated or queued work under the event. */
 function buildEventCondition(
   eventId: string,
   areaCircle: AreaCircle,
@@ -71,7 +73,7 @@ function buildEventCondition(
     or ${buildSquaredDistance(areaCircle)} <= ${radiusDegrees ** 2}
     or asset.rowid in (
       select assets.rowid from queue_items cross join assets on assets.id = asset_id
-      where payload ->> '$.eventId' = ${eventId}
+      where status in (${sql.join(OVERLAID_STATUSES)}) and payload ->> '$.eventId' = ${eventId}
     )
   )`;
 }

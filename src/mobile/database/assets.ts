@@ -14,6 +14,7 @@ import {
   buildSquaredDistance,
   type AssetFilter,
 } from './asset-filter';
+import { buildIndexHint, type AssetIndexName } from './index-hint';
 import { findRecord } from './replica';
 import { getSafetyOverlay, type SafetyOverlay } from './safety-overlay';
 import type { LocalDatabase, PageRange } from './tables';
@@ -21,25 +22,21 @@ import { countOpenTasksByAsset } from './tasks';
 
 interface AssetSelection {
   columns: RawBuilder<unknown>;
-  /** True when `columns` has the name. */
-  isNameRequired?: boolean;
+  /** The narrowest index that holds `columns`. */
+  indexName: AssetIndexName;
   groupByClause?: RawBuilder<unknown>;
 }
 
-/**
- * SQLite's planner never counts an index of generated columns as covering.
- * `assets_rating` is the faster to scan, but lacks the name, the id and the search text.
- */
-function buildIndexClause(
+function buildAssetIndexHint(
   { assetIds, assessorId, searchText, isUnassigned }: AssetFilter,
-  isNameRequired: boolean,
+  indexName: AssetIndexName,
 ): RawBuilder<unknown> {
+  // These filters look assets up by their primary key.
   if (assetIds || assessorId) {
     return sql``;
   }
-  return isNameRequired || searchText || isUnassigned
-    ? sql`indexed by assets_list`
-    : sql`indexed by assets_rating`;
+  // Only `assets_list` holds `search_text`, and the `id` that `isUnassigned` reads.
+  return buildIndexHint(searchText || isUnassigned ? 'assets_list' : indexName);
 }
 
 /**
@@ -49,12 +46,12 @@ function buildIndexClause(
 function buildAssetSelect(
   overlay: SafetyOverlay,
   filter: AssetFilter,
-  { columns, isNameRequired = false, groupByClause = sql`` }: AssetSelection,
+  { columns, indexName, groupByClause = sql`` }: AssetSelection,
 ): RawBuilder<unknown> {
   const overlaidAssets = sql`json_each(${JSON.stringify(overlay)}) cross join assets on assets.id = key`;
   const condition = buildAssetCondition(filter);
   return sql`
-    select ${columns} from assets as asset ${buildIndexClause(filter, isNameRequired)}
+    select ${columns} from assets as asset ${buildAssetIndexHint(filter, indexName)}
     where ${condition} and asset.rowid not in (select assets.rowid from ${overlaidAssets})
     ${groupByClause}
     union all
@@ -117,7 +114,7 @@ export async function listAssets(
       asset.criticality = 'critical' as is_critical,
       ${origin ? buildSquaredDistance(origin) : sql`asset.name`} as sort_key,
       ${buildDisplayRating(filter.event)} as rating`,
-    isNameRequired: origin === null,
+    indexName: origin ? 'assets_rating' : 'assets_list',
   });
   const sortKeys = filter.assessorId
     ? sql`is_critical desc, sort_key, asset_rowid`
@@ -158,7 +155,7 @@ export async function listAssetPins(
   const overlay = await getSafetyOverlay(database);
   const select = buildAssetSelect(overlay, filter, {
     columns: sql`id, name, lat, lng, ${buildDisplayRating(filter.event)} as rating`,
-    isNameRequired: true,
+    indexName: 'assets_list',
   });
   const { rows } = await select.$castTo<AssetPin>().execute(database);
   return rows;
@@ -173,6 +170,8 @@ export async function countAssetsByRating(
     columns: sql`
       latest_rating as rating, count(*) as assetCount,
       count(*) filter (where ${buildOutdatedCondition(filter.event)}) as outdatedCount`,
+    indexName: 'assets_rating',
+    // Grouping by the display rating would need a sort, which the index's order avoids.
     groupByClause: sql`group by latest_rating`,
   });
   const { rows } = await select

@@ -1,19 +1,26 @@
 import { OPEN_TASK_STATUSES, TASK_PRIORITIES } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildIndexHint } from './index-hint';
 import { buildSearchText } from './search-terms';
-import type { LocalDatabase } from './tables';
+import type {
+  DerivedAssetColumns,
+  DerivedAssignmentColumns,
+  DerivedTaskColumns,
+  LocalDatabase,
+  Tables,
+} from './tables';
 import { buildClosedAt, buildPhaseIndex } from './task-order';
 import { buildValueIndex } from './value-index';
 
-// Lists and counts filter thousands of rows by these values, and cannot afford a
-// subquery for each row. The values reflect the replica only, without the queue.
+// Lists and counts filter thousands of rows by these columns, where a subquery for
+// each row is too slow. They reflect the replica only, without the queue.
 
-type ColumnValues = Record<string, RawBuilder<unknown>>;
+type ColumnValues<Columns> = Record<keyof Columns, RawBuilder<unknown>>;
 
 const IS_OPEN = sql`status in (${sql.join(OPEN_TASK_STATUSES)})`;
+const FROM_ASSET_TASKS = sql`from tasks ${buildIndexHint('tasks_asset')} where asset_id = assets.id`;
 
-const ASSET_VALUES: ColumnValues = {
-  // The events under which the asset has been assigned, assessed or given a task.
+const ASSET_VALUES: ColumnValues<DerivedAssetColumns> = {
   work_event_ids: sql`(
     select json_group_array(event_id) from (
       select event_id from tasks where asset_id = assets.id and event_id is not null
@@ -23,20 +30,17 @@ const ASSET_VALUES: ColumnValues = {
     )
   )`,
   has_open_repair: sql`exists (
-    select 1 from tasks indexed by tasks_asset
-    where asset_id = assets.id and schedule_id is null and ${IS_OPEN}
+    select 1 ${FROM_ASSET_TASKS} and schedule_id is null and ${IS_OPEN}
   )`,
   has_open_event_task: sql`exists (
-    select 1 from tasks indexed by tasks_asset
-    where asset_id = assets.id and event_id is not null and ${IS_OPEN}
+    select 1 ${FROM_ASSET_TASKS} and event_id is not null and ${IS_OPEN}
   )`,
   repair_verified_at: sql`(
-    select max(status_changed_at) from tasks indexed by tasks_asset
-    where asset_id = assets.id and schedule_id is null and status = 'verified'
+    select max(status_changed_at) ${FROM_ASSET_TASKS} and schedule_id is null and status = 'verified'
   )`,
 };
 
-const ASSIGNMENT_VALUES: ColumnValues = {
+const ASSIGNMENT_VALUES: ColumnValues<DerivedAssignmentColumns> = {
   is_assessed: sql`exists (
     select 1 from assessments
     where asset_id = assessment_assignments.asset_id and event_id = assessment_assignments.event_id
@@ -44,7 +48,7 @@ const ASSIGNMENT_VALUES: ColumnValues = {
   )`,
 };
 
-const TASK_VALUES: ColumnValues = {
+const TASK_VALUES: ColumnValues<DerivedTaskColumns> = {
   search_text: buildSearchText([
     sql`record ->> '$.title'`,
     sql`code`,
@@ -57,8 +61,8 @@ const TASK_VALUES: ColumnValues = {
 
 /** Writes only the rows in which a value changes. */
 function buildUpdate(
-  tableName: string,
-  values: ColumnValues,
+  tableName: keyof Tables,
+  values: Record<string, RawBuilder<unknown>>,
   condition: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
   const columns = sql.join(Object.keys(values).map(name => sql.id(name)));

@@ -6,6 +6,7 @@ import type {
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { joinConditions } from './conditions';
+import { buildIndexHint } from './index-hint';
 import type { LocalDatabase } from './tables';
 
 export type ExportFilterName =
@@ -20,11 +21,11 @@ export type ExportSelection = { filter: ExportFilter } & (
   { kind: 'assets' } | { kind: Exclude<ExportKind, 'assets'>; eventId: string }
 );
 
-/** Each index holds every column that the export's filter names. */
+/** Each source has a column for every `ExportFilterName` of its kind. */
 const ROW_SOURCES: Record<ExportKind, RawBuilder<unknown>> = {
-  assets: sql`(select *, coalesce(latest_rating, 'unassessed') as rating from assets indexed by assets_rating)`,
-  assessments: sql`assessments indexed by assessments_list`,
-  tasks: sql`tasks indexed by tasks_status`,
+  assets: sql`(select *, coalesce(latest_rating, 'unassessed') as rating from assets ${buildIndexHint('assets_rating')})`,
+  assessments: sql`assessments ${buildIndexHint('assessments_list')}`,
+  tasks: sql`tasks ${buildIndexHint('tasks_status')}`,
   lessons: sql`lessons`,
 };
 

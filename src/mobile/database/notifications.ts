@@ -1,20 +1,20 @@
 import type { Timestamp, UserNotification } from '@standfast/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { LocalDatabase, Tables } from './tables';
+import type { LocalDatabase, PageRange, Tables } from './tables';
 
 /** `isRead` includes a read mark that has not reached the server. */
 export type InboxEntry = UserNotification & { isRead: boolean };
 
 type StateFlag = 'is_displayed' | 'is_read';
 
-function lacksFlag(flag: StateFlag): RawBuilder<boolean> {
+function buildFlagUnsetCondition(flag: StateFlag): RawBuilder<boolean> {
   return sql`not exists (
     select 1 from notification_states as state
     where state.id = notifications.id and ${sql.ref(flag)} = 1
   )`;
 }
 
-const IS_UNREAD = sql<boolean>`(read_at is null and ${lacksFlag('is_read')})`;
+const IS_UNREAD = sql<boolean>`(read_at is null and ${buildFlagUnsetCondition('is_read')})`;
 
 function selectUnreadNotifications(
   database: LocalDatabase,
@@ -29,7 +29,7 @@ function parseNotification(row: { record: string }): UserNotification {
 /** Newest first. */
 export async function listInboxEntries(
   database: LocalDatabase,
-  { offset, limit }: { offset: number; limit: number },
+  { offset, limit }: PageRange,
 ): Promise<InboxEntry[]> {
   const rows = await database
     .selectFrom('notifications')
@@ -58,7 +58,7 @@ export async function listUndisplayedNotifications(
 ): Promise<UserNotification[]> {
   const rows = await selectUnreadNotifications(database)
     .select('record')
-    .where(lacksFlag('is_displayed'))
+    .where(buildFlagUnsetCondition('is_displayed'))
     .orderBy('created_at')
     .execute();
   return rows.map(parseNotification);
@@ -75,7 +75,7 @@ export async function findUnopenedNotification(
       union all
       select id, record from overdue_reminders
     ) as notifications
-    where id = ${id} and ${lacksFlag('is_read')}
+    where id = ${id} and ${buildFlagUnsetCondition('is_read')}
   `.execute(database);
   return rows[0] ? parseNotification(rows[0]) : null;
 }

@@ -6,9 +6,9 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createFakeSqlDriver } from '../../../tests/support/device/fake-sql-driver';
 import { createUserRecord } from '../../../tests/support/phone/replica-records';
 import { openUserDatabase } from './open-database';
+import { searchContractors, searchUsers, type UserFilter } from './people';
 import { upsertRecords } from './replica';
 import type { LocalDatabase } from './tables';
-import { searchContractors, searchUsers, type UserFilter } from './people';
 
 const ROOFER: Contractor = {
   id: 'roofer',

@@ -13,31 +13,29 @@ export interface UserFilter {
   statuses?: UserStatus[];
 }
 
+const USER_SEARCH_TEXT = buildSearchText([
+  sql`users.record ->> '$.displayName'`,
+  sql`users.record ->> '$.email'`,
+  sql`replace(users.record ->> '$.phone', ' ', '')`,
+  sql`(select record ->> '$.name' from contractors where id = users.contractor_id)`,
+]);
+
+/** The SQL form of `getUserStatus`. */
+const USER_STATUS = sql<UserStatus>`case
+  when not users.active then 'disabled'
+  when users.record ->> '$.hasJoined' then 'active'
+  else 'invited' end`;
+
 function buildUserCondition({
   searchText,
   roles,
   statuses,
 }: UserFilter): RawBuilder<boolean> {
-  const conditions = buildSearchConditions(
-    buildSearchText([
-      sql`users.record ->> '$.displayName'`,
-      sql`users.record ->> '$.email'`,
-      sql`replace(users.record ->> '$.phone', ' ', '')`,
-      sql`(select record ->> '$.name' from contractors where id = users.contractor_id)`,
-    ]),
-    searchText,
-  );
-  if (roles?.length) {
-    conditions.push(sql`users.role in (${sql.join(roles)})`);
-  }
-  if (statuses?.length) {
-    // The SQL form of `getUserStatus`.
-    conditions.push(sql`case
-      when not users.active then 'disabled'
-      when users.record ->> '$.hasJoined' then 'active'
-      else 'invited' end in (${sql.join(statuses)})`);
-  }
-  return joinConditions(conditions);
+  return joinConditions([
+    ...buildSearchConditions(USER_SEARCH_TEXT, searchText),
+    roles?.length && sql`users.role in (${sql.join(roles)})`,
+    statuses?.length && sql`${USER_STATUS} in (${sql.join(statuses)})`,
+  ]);
 }
 
 /** In name order. Searches the name, email, phone and firm. */

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 /** The points at which a yellow or red asset waits for a coordinator. */
 export type RecoveryStage = 'needsTask' | 'readyToReassess';
 
-/** Refers to `asset`. */
+/** Reads the table alias `asset`. */
 export function buildRecoveryCondition(
   stage: RecoveryStage,
 ): RawBuilder<boolean> {

@@ -1,4 +1,4 @@
-import { type Changes, type CollectionName } from '@standfast/domain';
+import type { Changes, CollectionName } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { updateDerivedColumns } from './derived-columns';
 import type { LocalDatabase, Tables } from './tables';
@@ -31,7 +31,7 @@ const ASSET_ID_COLUMNS: Partial<Record<keyof Tables, string>> = {
   tasks: 'asset_id',
 };
 
-/** Runs an insert or delete on `tableName`, and updates the derived columns with it. */
+/** Runs an insert or delete on `tableName`, in one transaction with the update of its derived columns. */
 async function executeWrite(
   database: LocalDatabase,
   tableName: keyof Tables,
@@ -40,19 +40,20 @@ async function executeWrite(
   const assetIdColumn = ASSET_ID_COLUMNS[tableName];
   if (assetIdColumn === undefined) {
     await statement.execute(database);
-  } else if (database.isTransaction) {
-    const { rows } = await sql<{ assetId: string }>`
-      ${statement} returning ${sql.id(assetIdColumn)} as assetId
-    `.execute(database);
-    await updateDerivedColumns(
-      database,
-      rows.map(row => row.assetId),
-    );
-  } else {
-    await database
+    return;
+  }
+  if (!database.isTransaction) {
+    return database
       .transaction()
       .execute(transaction => executeWrite(transaction, tableName, statement));
   }
+  const { rows } = await sql<{ assetId: string }>`
+    ${statement} returning ${sql.id(assetIdColumn)} as assetId
+  `.execute(database);
+  await updateDerivedColumns(
+    database,
+    rows.map(row => row.assetId),
+  );
 }
 
 /**

@@ -3,16 +3,13 @@ import type { LocalDatabase } from './tables';
 
 // A confirmed item is retained, because a restore from a backup can remove it from the server.
 
-/** The `error_code` of a confirmed item that an earlier database generation stored. */
-const UNVERIFIED_CODE = 'cursor_generation_changed';
-
 /** Overlays every retained item again, until a complete pull shows whether the server has it. */
 export async function markItemsUnverified(
   database: LocalDatabase,
 ): Promise<void> {
   await database
     .updateTable('queue_items')
-    .set({ status: 'confirmed', error_code: UNVERIFIED_CODE })
+    .set({ status: 'confirmed', is_unverified: 1 })
     .where('status', 'in', ['confirmed', 'replicated'])
     .execute();
 }
@@ -23,9 +20,9 @@ export async function requeueLostItems(
 ): Promise<number> {
   const rows = await database
     .updateTable('queue_items')
-    .set(UNATTEMPTED_COLUMNS)
+    .set({ ...UNATTEMPTED_COLUMNS, is_unverified: 0 })
     .where('status', '=', 'confirmed')
-    .where('error_code', '=', UNVERIFIED_CODE)
+    .where('is_unverified', '=', 1)
     .where('id', 'not in', database.selectFrom('assessments').select('id'))
     .where('id', 'not in', database.selectFrom('task_updates').select('id'))
     .where('id', 'not in', database.selectFrom('photos').select('id'))
@@ -41,9 +38,9 @@ export async function markItemsReplicated(
 ): Promise<number> {
   const rows = await database
     .updateTable('queue_items')
-    .set({ status: 'replicated', error_code: null })
+    .set({ status: 'replicated', is_unverified: 0 })
     .where('status', '=', 'confirmed')
-    .where(eb => eb('id', 'in', itemIds).or('error_code', '=', UNVERIFIED_CODE))
+    .where(eb => eb('id', 'in', itemIds).or('is_unverified', '=', 1))
     .returning('id')
     .execute();
   return rows.length;

@@ -1,4 +1,9 @@
-import type { CalendarDate, TaskPriority, TaskStatus } from '@standfast/domain';
+import type {
+  CalendarDate,
+  TaskPriority,
+  TaskStatus,
+  User,
+} from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { joinConditions } from './conditions';
 import { buildSearchConditions } from './search-terms';
@@ -19,7 +24,18 @@ export interface TaskFilter {
   isOverdue?: boolean;
 }
 
-/** Refers to `task`. */
+/**
+ * Omits a task whose decline is queued, which is still in its firm's replica.
+ * Returns `filter` unchanged for a user who has no firm.
+ */
+export function restrictToOwnContractor(
+  filter: TaskFilter,
+  { contractorId }: User,
+): TaskFilter {
+  return contractorId ? { ...filter, contractorIds: [contractorId] } : filter;
+}
+
+/** Reads the table alias `task`. */
 export function buildTaskCondition(
   filter: TaskFilter,
   today: CalendarDate,

@@ -12,7 +12,10 @@ const DUE_SOON_DAY_COUNT = 7;
 export type TaskGroup =
   'overdue' | 'dueSoon' | 'later' | 'completed' | 'closed';
 
-/** By group on any date. Closed tasks are then most recent first; others are by due date and priority. */
+/**
+ * Gives the order of `TaskGroup` without reference to today's date, so an index can hold it.
+ * Closed tasks are most recent first; the others are by due date and priority.
+ */
 export const TASK_SORT_KEYS = sql`phase_index, closed_at desc, due_date, priority_index, code`;
 
 /** 0 while work remains, 1 while the task waits for verification, and 2 once it is closed. */
@@ -25,6 +28,7 @@ export function buildPhaseIndex(
     else 2 end`;
 }
 
+/** Null while the task is open. */
 export function buildClosedAt(
   status: RawBuilder<unknown>,
   statusChangedAt: RawBuilder<unknown>,
@@ -32,14 +36,14 @@ export function buildClosedAt(
   return sql`iif(${status} in (${sql.join(OPEN_TASK_STATUSES)}), null, ${statusChangedAt})`;
 }
 
-/** The SQL form of `isTaskOverdue`. Refers to `task`. */
+/** The SQL form of `isTaskOverdue`. Reads the table alias `task`. */
 export function buildOverdueCondition(
   today: CalendarDate,
 ): RawBuilder<boolean> {
   return sql`task.status in (${sql.join(UNFINISHED_TASK_STATUSES)}) and task.due_date < ${today}`;
 }
 
-/** Refers to `task`. */
+/** Reads the table alias `task`. */
 export function buildTaskGroup(today: CalendarDate): RawBuilder<TaskGroup> {
   return sql`case
     when ${buildOverdueCondition(today)} then 'overdue'

@@ -4,14 +4,15 @@ import {
   type Task,
 } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { buildIndexHint, type TaskIndexName } from './index-hint';
 import { findRecord } from './replica';
 import type { LocalDatabase, PageRange } from './tables';
 import { buildTaskCondition, type TaskFilter } from './task-filter';
 import {
   buildClosedAt,
+  buildOverdueCondition,
   buildPhaseIndex,
   buildTaskGroup,
-  buildOverdueCondition,
   TASK_SORT_KEYS,
   type TaskGroup,
 } from './task-order';
@@ -24,9 +25,20 @@ export interface TaskQuery {
 
 interface TaskSelection {
   columns: RawBuilder<unknown>;
-  /** SQLite's planner never counts an index of generated columns as covering. */
-  indexName: 'tasks_list' | 'tasks_status';
+  /** The narrowest index that holds `columns`. */
+  indexName: TaskIndexName;
   groupByClause?: RawBuilder<unknown>;
+}
+
+function buildTaskIndexHint(
+  { assetId, searchText }: TaskFilter,
+  indexName: TaskIndexName,
+): RawBuilder<unknown> {
+  if (assetId) {
+    return buildIndexHint('tasks_asset');
+  }
+  // Only `tasks_list` holds `search_text`.
+  return buildIndexHint(searchText ? 'tasks_list' : indexName);
 }
 
 /**
@@ -42,7 +54,7 @@ function buildTaskSelect(
   const status = sql`value ->> '$.status'`;
   const condition = buildTaskCondition(filter, today);
   return sql`
-    select ${columns} from tasks as task indexed by ${sql.id(filter.assetId ? 'tasks_asset' : indexName)}
+    select ${columns} from tasks as task ${buildTaskIndexHint(filter, indexName)}
     where ${condition} and task.rowid not in (select tasks.rowid from ${overlaidTasks})
     ${groupByClause}
     union all
@@ -113,7 +125,7 @@ export async function countTasksByGroup(
   const overlay = await getTaskOverlay(database);
   const select = buildTaskSelect(overlay, query, {
     columns: sql`status, due_date, count(*) as row_count`,
-    indexName: query.filter.searchText ? 'tasks_list' : 'tasks_status',
+    indexName: 'tasks_status',
     groupByClause: sql`group by status, due_date`,
   });
   const { rows } = await sql<{ task_group: TaskGroup; task_count: number }>`

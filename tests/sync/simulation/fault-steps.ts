@@ -1,4 +1,4 @@
-import type { User } from '@standfast/domain';
+import { isContractorRole, type User } from '@standfast/domain';
 import { sql } from 'kysely';
 import {
   closeEvent,
@@ -131,7 +131,7 @@ export async function reorderCommits(simulation: Simulation): Promise<void> {
   const [slowPhone, fastPhone] = helpers.shuffle(
     simulation.phones.filter(
       phone =>
-        hasReplica(phone) && getUser(simulation, phone).contractorId === null,
+        hasReplica(phone) && !isContractorRole(getUser(simulation, phone).role),
     ),
   );
   if (!slowPhone || !fastPhone) {

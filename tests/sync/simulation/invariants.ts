@@ -6,8 +6,10 @@ import {
   type Changes,
   type User,
 } from '@standfast/domain';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { planChangePage } from '../../../src/backend/services/change-feed.service';
+import { updateDerivedColumns } from '../../../src/mobile/database/derived-columns';
 import { listQueueItems } from '../../../src/mobile/database/queue';
 import { listRecords } from '../../../src/mobile/database/replica';
 import type { QueueEntry } from '../../../src/mobile/services/sync/queue-entries';
@@ -165,4 +167,22 @@ export async function expectReplicaEqualsDownload(
     await listQueueItems(database, { statuses: ['confirmed'] }),
     'items still overlaid on the replica',
   ).toEqual([]);
+}
+
+/** `updateDerivedColumns` writes only the rows whose values are outdated. */
+export async function expectCurrentDerivedColumns({
+  session,
+}: TestPhone): Promise<void> {
+  await session.database.transaction().execute(async transaction => {
+    const countChanges = () => sql`select total_changes()`.execute(transaction);
+    const assets = await listRecords(transaction, 'assets');
+    const expectedChanges = await countChanges();
+    await updateDerivedColumns(
+      transaction,
+      assets.map(({ id }) => id),
+    );
+    expect(await countChanges(), 'outdated derived columns').toEqual(
+      expectedChanges,
+    );
+  });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canAssignTask,
   hasPermission,
+  isContractorRole,
   listAvailableActions,
   RATINGS,
   TASK_TRANSITIONS,
@@ -164,7 +165,7 @@ export async function saveWork(
     if (!task) {
       continue;
     }
-    const purpose = user.contractorId === null ? 'comment' : 'progress';
+    const purpose = isContractorRole(user.role) ? 'progress' : 'comment';
     addOption(2, () => saveNote(simulation, phone, task, purpose));
     for (const action of listAvailableActions(user, task)) {
       addOption(action === 'cancel' ? 1 : 10, () =>

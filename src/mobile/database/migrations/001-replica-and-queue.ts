@@ -105,7 +105,8 @@ export const REPLICA_AND_QUEUE_STATEMENTS = [
       check (status in ('pending', 'failed', 'confirmed', 'replicated')),
     attempt_count integer not null default 0,
     last_attempt_at text,
-    error_code text
+    error_code text,
+    is_unverified integer not null default 0
   )`,
   'create index queue_items_status on queue_items (status)',
   'create index queue_items_asset on queue_items (asset_id)',
