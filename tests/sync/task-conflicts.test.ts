@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listTaskConflicts } from '../../src/mobile/database/task-conflicts';
+import { respondWithError } from '../support/device/network-faults';
 import { it } from '../support/fixtures/task-sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
 import {
@@ -25,7 +26,7 @@ describe('a completion queued for a task that was cancelled meanwhile', () => {
     await leadPhone.reconnect();
   });
 
-  it('gives way to the server’s status', async ({
+  it('is superseded by the server’s status', async ({
     phones: { leadPhone, taskId },
   }) => {
     expect((await getPhoneTask(leadPhone, taskId)).status).toBe('cancelled');
@@ -128,3 +129,21 @@ describe('after a recall', () => {
     });
   });
 });
+
+it.for([
+  ['POST /task-updates', { text: 'Gate is locked' }],
+  ['POST /photos', { photoCount: 1 }],
+] as const)(
+  'keeps the item as failed when %s returns task_conflict',
+  async ([route, content], { phones: { leadPhone, taskId } }) => {
+    leadPhone.network.injectFault(respondWithError(409, 'task_conflict'), {
+      route,
+    });
+
+    await saveTaskNote(leadPhone, taskId, { purpose: 'comment', ...content });
+
+    expect(await leadPhone.listQueue()).toMatchObject([
+      { status: 'failed', errorCode: 'task_conflict' },
+    ]);
+  },
+);

@@ -13,7 +13,9 @@ import {
 } from '../../../tests/support/phone/replica-records';
 import type { AssetFilter } from './asset-filter';
 import { listAssetPins } from './assets';
+import { recordConfirmation } from './queue';
 import { upsertRecords } from './replica';
+import { markItemsReplicated } from './retained-items';
 
 const it = offlineIt.extend('listNames', ({ database }) => {
   return async (filter: AssetFilter) => {
@@ -166,6 +168,29 @@ describe('an event filter', () => {
     await phone.saveAssessment({ assetId: id, eventId: event.id });
 
     expect(await listNames({ event })).toEqual([name]);
+  });
+
+  it('omits an asset outside the circle whose retained assessment was voided', async ({
+    phone,
+    database,
+    storeAsset,
+    listNames,
+  }) => {
+    const { id: assetId } = await storeAsset(outsidePosition);
+    const target = { assetId, eventId: event.id };
+    const { id } = await phone.saveAssessment(target);
+    await recordConfirmation(database, id, new Date());
+    await markItemsReplicated(database, [id]);
+
+    await upsertRecords(database, 'assessments', [
+      createAssessmentRecord({
+        ...target,
+        id,
+        voidedAt: '2025-03-05T00:00:00.000Z',
+      }),
+    ]);
+
+    expect(await listNames({ event })).toEqual([]);
   });
 
   // The event starts at 2025-02-28T14:30Z, which is midnight in the territory.

@@ -67,3 +67,9 @@ export type QueueItem = NewQueueItem & {
   lastAttemptAt: Timestamp | null;
   errorCode: string | null;
 };
+
+/** An item that changes a task's status or assignee, and so can lose a conflict. */
+export type TaskChangeItem = Extract<
+  QueueItem,
+  { kind: 'transition' | 'assignment' }
+>;

@@ -1,5 +1,5 @@
 import type { Timestamp } from '@standfast/domain';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import {
   UNSENT_STATUSES,
   type NewQueueItem,
@@ -154,30 +154,49 @@ async function requeueFailedDependants(
     .execute();
 }
 
-export interface AttemptResult {
-  status: QueueItemStatus;
-  errorCode: string | null;
+export interface AttemptFailure {
+  /** `pending` when the item is to be retried. */
+  status: 'pending' | 'failed';
+  errorCode: string;
 }
 
-export async function recordAttempt(
+async function recordAttempt(
   database: LocalDatabase,
   itemId: string,
-  result: AttemptResult,
-  now: Date,
+  columns: Updateable<Tables['queue_items']>,
 ): Promise<void> {
-  if (result.status === 'confirmed') {
-    await requeueFailedDependants(database, itemId);
-  }
   await database
     .updateTable('queue_items')
-    .set(eb => ({
-      status: result.status,
-      error_code: result.errorCode,
-      attempt_count: eb('attempt_count', '+', 1),
-      last_attempt_at: now.toISOString(),
-    }))
+    .set(eb => ({ ...columns, attempt_count: eb('attempt_count', '+', 1) }))
     .where('id', '=', itemId)
     .execute();
+}
+
+export function recordFailure(
+  database: LocalDatabase,
+  itemId: string,
+  { status, errorCode }: AttemptFailure,
+  deviceTime: Date,
+): Promise<void> {
+  return recordAttempt(database, itemId, {
+    status,
+    error_code: errorCode,
+    last_attempt_at: deviceTime.toISOString(),
+  });
+}
+
+export async function recordConfirmation(
+  database: LocalDatabase,
+  itemId: string,
+  serverTime: Date,
+): Promise<void> {
+  await requeueFailedDependants(database, itemId);
+  await recordAttempt(database, itemId, {
+    status: 'confirmed',
+    error_code: null,
+    is_unverified: 0,
+    last_attempt_at: serverTime.toISOString(),
+  });
 }
 
 /** Makes every pending item due now. */

@@ -2,7 +2,7 @@ import type { Assessment } from '@standfast/domain';
 import { sql } from 'kysely';
 import type { LocalDatabase } from './tables';
 
-/** Files an assessment and its photos under the asset that its payload names. */
+/** Sets `asset_id` on the queue items of an assessment and of its photos. */
 export async function updateAssessmentAsset(
   database: LocalDatabase,
   { id, assetId }: Pick<Assessment, 'id' | 'assetId'>,
@@ -14,7 +14,10 @@ export async function updateAssessmentAsset(
     .execute();
 }
 
-/** Orders the asset's assessments that were queued after `assessment` after its corrected time. */
+/**
+ * Raises `previousRatedAt` of the asset's later queued assessments to the `capturedAt` that
+ * the server gave this one, so that a clock change between sends cannot reverse their order.
+ */
 export async function advancePreviousRatedAt(
   database: LocalDatabase,
   { id, assetId, capturedAt }: Assessment,

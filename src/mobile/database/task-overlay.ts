@@ -5,7 +5,7 @@ import {
   type Task,
 } from '@standfast/domain';
 import { listQueueItems } from './queue';
-import type { QueueItem } from './queue-item';
+import type { TaskChangeItem } from './queue-item';
 import { getRecordsById } from './replica';
 import type { LocalDatabase } from './tables';
 
@@ -13,10 +13,7 @@ import type { LocalDatabase } from './tables';
 export type TaskOverlay = Partial<Record<string, Task>>;
 
 /** A change that the replica already has, or has superseded, has no effect. */
-function applyQueuedChange(
-  task: Task,
-  item: Extract<QueueItem, { kind: 'transition' | 'assignment' }>,
-): Task {
+function applyQueuedChange(task: Task, item: TaskChangeItem): Task {
   if (item.kind === 'assignment') {
     return item.payload.revision === task.revision
       ? { ...task, assigneeId: item.payload.assigneeId }

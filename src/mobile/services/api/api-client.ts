@@ -8,18 +8,14 @@ import { parseResponse, sendRequest, type RequestConfig } from './send-request';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-type ApiRequest = Omit<RequestConfig, 'headers'> & {
-  headers?: Record<string, string>;
-};
-
 /** Sends requests as one user. */
 export interface ApiClient {
   requestJson: <Body>(
-    request: ApiRequest,
+    request: RequestConfig,
     schema: z.ZodType<Body>,
   ) => Promise<Body>;
   downloadImage: (url: string) => Promise<Uint8Array>;
-  downloadCsv: (request: ApiRequest) => Promise<CsvDocument>;
+  downloadCsv: (request: RequestConfig) => Promise<CsvDocument>;
 }
 
 interface ApiClientOptions {
@@ -46,22 +42,22 @@ export function createApiClient({
   signal,
 }: ApiClientOptions): ApiClient {
   function sendWithToken(
-    request: ApiRequest,
+    request: RequestConfig,
     accessToken: string,
   ): Promise<AxiosResponse<unknown>> {
     return sendRequest(httpClient, {
       ...request,
       signal,
       headers: {
-        ...request.headers,
         Authorization: `Bearer ${accessToken}`,
         [DEVICE_TIME_HEADER]: clock.now().toISOString(),
+        ...request.headers,
       },
     });
   }
 
   async function sendAuthenticated(
-    request: ApiRequest,
+    request: RequestConfig,
   ): Promise<AxiosResponse<unknown>> {
     const accessToken = await tokenProvider.getAccessToken();
     const response = await sendWithToken(request, accessToken);

@@ -7,21 +7,19 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 
 export interface RequestConfig extends AxiosRequestConfig {
   url: string;
-  headers?: Record<string, string>;
-  /** Takes precedence over `headers`, including those that `ApiClient` adds. Null omits a header. */
-  headerOverrides?: Record<string, string | null>;
+  /** A null value omits that header. */
+  headers?: Record<string, string | null>;
 }
 
 /** Resolves with the response whatever its status. Throws `NetworkError` when there is none. */
 export async function sendRequest(
   httpClient: AxiosInstance,
-  { headerOverrides, ...config }: RequestConfig,
+  config: RequestConfig,
 ): Promise<AxiosResponse<unknown>> {
   try {
     return await httpClient.request({
       timeout: DEFAULT_TIMEOUT_MS,
       ...config,
-      headers: { ...config.headers, ...headerOverrides },
       validateStatus: null,
     });
   } catch (error) {

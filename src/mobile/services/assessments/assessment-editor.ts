@@ -7,8 +7,8 @@ import {
   type DraftTarget,
 } from '../../database/assessment-drafts';
 import { findAsset } from '../../database/assets';
-import type { UserSession } from '../session/user-session';
 import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
+import type { UserSession } from '../session/user-session';
 import { createDraft } from './drafts';
 import { createObservation } from './observation';
 import { submitAssessment } from './submit-assessment';
@@ -48,7 +48,8 @@ export async function openAssessmentEditor(
       if (!changes.rating) {
         return editor.updateDraft(changes);
       }
-      // The form shows the rating at once. Until the read succeeds, a save dates it itself.
+      // The rating must show before the database read that creates its observation.
+      // If that read fails or is unfinished, `submitAssessment` creates the observation.
       void editor.updateDraft({ ...changes, observation: null });
       const observation = await createObservation(session, assetId).catch(
         () => null,

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@standfast/domain';
+import type { Position, Timestamp } from '@standfast/domain';
 import {
   deleteDraft,
   type AssessmentDraft,
@@ -7,6 +7,7 @@ import { insertQueueItems, listQueueItems } from '../../database/queue';
 import type { NewQueueItem } from '../../database/queue-item';
 import type { LocalDatabase } from '../../database/tables';
 import type { UserSession } from '../session/user-session';
+import { commitQueueChange } from '../sync/commit-queue-change';
 import { createObservation } from './observation';
 import { parseDraft } from './parse-draft';
 
@@ -29,6 +30,28 @@ async function getCaptureTime(
   ).toISOString();
 }
 
+function createPhotoItems(
+  { id, assetId, photos }: AssessmentDraft,
+  { lat, lng }: Position,
+): NewQueueItem[] {
+  return photos.map(photo => ({
+    kind: 'photo',
+    payload: {
+      ...photo,
+      ownerType: 'assessment',
+      ownerId: id,
+      lat,
+      lng,
+      element: photo.element ?? null,
+      revision: null,
+      taskUpdateId: null,
+      authorContractorId: null,
+    },
+    assetId,
+    dependencyIds: [id],
+  }));
+}
+
 /** Replaces the draft with queue items for the assessment and its photos, in one transaction. */
 export async function submitAssessment(
   session: UserSession,
@@ -43,24 +66,7 @@ export async function submitAssessment(
   const observation =
     draft.observation ?? (await createObservation(session, assetId));
 
-  const photoItems = draft.photos.map((photo): NewQueueItem => ({
-    kind: 'photo',
-    payload: {
-      ...photo,
-      ownerType: 'assessment',
-      ownerId: id,
-      lat: position.lat,
-      lng: position.lng,
-      element: photo.element ?? null,
-      revision: null,
-      taskUpdateId: null,
-      authorContractorId: null,
-    },
-    assetId,
-    dependencyIds: [id],
-  }));
-
-  await session.database.transaction().execute(async transaction => {
+  await commitQueueChange(session, async transaction => {
     const payload = {
       id,
       assetId,
@@ -79,11 +85,8 @@ export async function submitAssessment(
     };
     await insertQueueItems(transaction, [
       { kind: 'assessment', payload, assetId, dependencyIds: [] },
-      ...photoItems,
+      ...createPhotoItems(draft, position),
     ]);
     await deleteDraft(transaction, id);
   });
-
-  session.notifyDataChange();
-  void session.syncEngine.requestSync();
 }

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalPhoto } from '../../database/assessment-drafts';
 import type { LocalDatabase } from '../../database/tables';
-import type { UserSession } from '../session/user-session';
 import { deleteLocalPhotos } from '../photos/photo-files';
+import type { UserSession } from '../session/user-session';
 
 export interface BaseDraft {
   id: string;

@@ -1,6 +1,7 @@
 import {
   findNextSendableItem,
-  recordAttempt,
+  recordConfirmation,
+  recordFailure,
   type QueueChannel,
 } from '../../database/queue';
 import type { QueueItem } from '../../database/queue-item';
@@ -9,14 +10,15 @@ import {
   storeConfirmedCapturedAt,
 } from '../../database/queued-assessments';
 import type { SessionResources } from '../session/session-resources';
+import { resolveTaskConflict } from '../tasks/task-conflicts';
 import { getRemainingRetryDelayMs, getRetryDelayMs } from './retry-schedule';
-import { sendItem, type SendResult } from './send-item';
+import { sendItem, type Confirmation, type SendResult } from './send-item';
 
 interface ProcessQueueOptions {
   channel: QueueChannel;
   signal: AbortSignal;
   /** By item id, the confirmations that a full disk kept out of the database. They prevent a resend. */
-  unrecordedResults: Map<string, SendResult>;
+  unrecordedConfirmations: Map<string, Confirmation>;
   onSend?: (itemId: string) => void;
 }
 
@@ -26,27 +28,45 @@ export interface ProcessQueueResult {
   retryDelayMs: number;
 }
 
+async function confirmItem(
+  { database, serverClock }: SessionResources,
+  itemId: string,
+  { assessment }: Confirmation,
+): Promise<void> {
+  if (assessment) {
+    await storeConfirmedCapturedAt(database, assessment);
+    await advancePreviousRatedAt(database, assessment);
+  }
+  await recordConfirmation(database, itemId, serverClock.now());
+}
+
+/** Sends `item`, records the result in the queue, and returns the item's new status. */
 async function attemptItem(
   session: SessionResources,
   item: QueueItem,
-  unrecordedResults: Map<string, SendResult>,
-): Promise<SendResult> {
-  const { database, device, serverClock } = session;
+  unrecordedConfirmations: Map<string, Confirmation>,
+): Promise<SendResult['status'] | 'deleted'> {
+  const { database, device } = session;
   const result =
-    unrecordedResults.get(item.id) ?? (await sendItem(session, item));
-  if (result.status !== 'confirmed') {
-    await recordAttempt(database, item.id, result, device.clock.now());
-    return result;
-  }
+    unrecordedConfirmations.get(item.id) ?? (await sendItem(session, item));
 
-  unrecordedResults.set(item.id, result);
-  if (result.assessment) {
-    await storeConfirmedCapturedAt(database, result.assessment);
-    await advancePreviousRatedAt(database, result.assessment);
+  if (result.status === 'confirmed') {
+    unrecordedConfirmations.set(item.id, result);
+    await confirmItem(session, item.id, result);
+    unrecordedConfirmations.delete(item.id);
+    return 'confirmed';
   }
-  await recordAttempt(database, item.id, result, serverClock.now());
-  unrecordedResults.delete(item.id);
-  return result;
+  if (
+    result.errorCode === 'task_conflict' &&
+    (item.kind === 'transition' || item.kind === 'assignment')
+  ) {
+    const comment = await resolveTaskConflict(session, item);
+    return comment
+      ? attemptItem(session, comment, unrecordedConfirmations)
+      : 'deleted';
+  }
+  await recordFailure(database, item.id, result, device.clock.now());
+  return result.status;
 }
 
 /**
@@ -55,7 +75,7 @@ async function attemptItem(
  */
 export async function processQueue(
   session: SessionResources,
-  { channel, signal, unrecordedResults, onSend }: ProcessQueueOptions,
+  { channel, signal, unrecordedConfirmations, onSend }: ProcessQueueOptions,
 ): Promise<ProcessQueueResult> {
   const { database, device } = session;
   const storageErrors: unknown[] = [];
@@ -75,7 +95,7 @@ export async function processQueue(
 
     onSend?.(item.id);
     try {
-      const { status } = await attemptItem(session, item, unrecordedResults);
+      const status = await attemptItem(session, item, unrecordedConfirmations);
       if (status === 'pending') {
         retryDelayMs = Math.min(
           retryDelayMs,

@@ -9,9 +9,10 @@ import {
   type QueueItem,
 } from '../../database/queue-item';
 import { updateAssessmentAsset } from '../../database/queued-assessments';
+import { deleteLocalPhotos } from '../photos/photo-files';
 import type { SessionResources } from '../session/session-resources';
 import type { UserSession } from '../session/user-session';
-import { deleteLocalPhotos } from '../photos/photo-files';
+import { commitQueueChange } from './commit-queue-change';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -34,14 +35,12 @@ export async function retryFailedItem(
   session: UserSession,
   write: QueuedWrite,
 ): Promise<void> {
-  await session.database.transaction().execute(async transaction => {
+  await commitQueueChange(session, async transaction => {
     await replaceQueuedWrite(transaction, write);
     if (write.kind === 'assessment') {
       await updateAssessmentAsset(transaction, write.payload);
     }
   });
-  session.notifyDataChange();
-  void session.syncEngine.requestSync();
 }
 
 /** Deletes a failed item, and the photos that belong to it. */

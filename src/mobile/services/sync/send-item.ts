@@ -7,32 +7,27 @@ import {
   taskUpdateSchema,
   type Assessment,
 } from '@standfast/domain';
-import type { z } from 'zod';
-import type { AttemptResult } from '../../database/queue';
+import type { AttemptFailure } from '../../database/queue';
 import type {
   AssessmentPayload,
   PhotoPayload,
   QueuedWrite,
-  QueueItem,
 } from '../../database/queue-item';
 import { getErrorCode, isRejection } from '../api/request-errors';
 import type { RequestConfig } from '../api/send-request';
-import type { SessionResources } from '../session/session-resources';
 import { getLocalPhotoPath } from '../photos/photo-files';
-import { resolveTaskConflict } from '../tasks/task-conflicts';
+import type { SessionResources } from '../session/session-resources';
 
 /** Enough for a 400 KB photo at 6 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 600_000;
 
-export interface SendResult extends AttemptResult {
-  /** The server's record of a confirmed assessment. */
+export interface Confirmation {
+  status: 'confirmed';
+  /** The server's record, when the item is an assessment. */
   assessment?: Assessment;
 }
 
-const CONFIRMED: AttemptResult = {
-  status: 'confirmed',
-  errorCode: null,
-};
+export type SendResult = Confirmation | AttemptFailure;
 
 async function uploadPhoto(
   { userId, device, apiClient }: SessionResources,
@@ -61,7 +56,7 @@ async function uploadPhoto(
     },
     photoSchema,
   );
-  return CONFIRMED;
+  return { status: 'confirmed' };
 }
 
 /**
@@ -71,20 +66,20 @@ async function uploadPhoto(
 function createAssessmentRequest({
   confirmedCapturedAt,
   ...input
-}: AssessmentPayload): Pick<RequestConfig, 'data' | 'headerOverrides'> {
+}: AssessmentPayload): Pick<RequestConfig, 'data' | 'headers'> {
   if (confirmedCapturedAt === undefined) {
     return { data: input };
   }
   return {
     data: { ...input, capturedAt: confirmedCapturedAt },
-    headerOverrides: { [DEVICE_TIME_HEADER]: null },
+    headers: { [DEVICE_TIME_HEADER]: null },
   };
 }
 
 async function postAssessment(
   { apiClient }: SessionResources,
   payload: AssessmentPayload,
-): Promise<SendResult> {
+): Promise<Confirmation> {
   const assessment = await apiClient.requestJson(
     {
       method: 'POST',
@@ -93,66 +88,45 @@ async function postAssessment(
     },
     assessmentSchema,
   );
-  return { ...CONFIRMED, assessment };
+  return { status: 'confirmed', assessment };
 }
 
-function sendWrite(
-  session: SessionResources,
-  write: QueuedWrite,
-): Promise<SendResult> {
-  async function postPayload(
-    url: string,
-    responseSchema: z.ZodType,
-  ): Promise<SendResult> {
-    await session.apiClient.requestJson(
-      { method: 'POST', url, data: write.payload },
-      responseSchema,
-    );
-    return CONFIRMED;
-  }
-
-  switch (write.kind) {
-    case 'assessment':
-      return postAssessment(session, write.payload);
-    case 'transition':
-      return postPayload(
-        `/tasks/${write.payload.taskId}/transition`,
-        taskReceiptSchema,
-      );
-    case 'assignment':
-      return postPayload(
-        `/tasks/${write.payload.taskId}/assignee`,
-        taskReceiptSchema,
-      );
-    case 'taskUpdate':
-      return postPayload('/task-updates', taskUpdateSchema);
-    case 'photo':
-      return uploadPhoto(session, write.payload);
-  }
+async function postTaskWrite(
+  { apiClient }: SessionResources,
+  { kind, payload }: Exclude<QueuedWrite, { kind: 'assessment' | 'photo' }>,
+): Promise<Confirmation> {
+  const url = {
+    transition: `/tasks/${payload.taskId}/transition`,
+    assignment: `/tasks/${payload.taskId}/assignee`,
+    taskUpdate: '/task-updates',
+  }[kind];
+  await apiClient.requestJson<unknown>(
+    { method: 'POST', url, data: payload },
+    kind === 'taskUpdate' ? taskUpdateSchema : taskReceiptSchema,
+  );
+  return { status: 'confirmed' };
 }
 
-async function sendOrResolveConflict(
+/** Makes the item's request, and does not change the queue. Never rejects. */
+export async function sendItem(
   session: SessionResources,
-  item: QueueItem,
+  item: QueuedWrite,
 ): Promise<SendResult> {
   try {
-    return await sendWrite(session, item);
-  } catch (error) {
-    if (getErrorCode(error) !== 'task_conflict') {
-      throw error;
+    switch (item.kind) {
+      case 'assessment':
+        return await postAssessment(session, item.payload);
+      case 'photo':
+        return await uploadPhoto(session, item.payload);
+      case 'transition':
+      case 'assignment':
+      case 'taskUpdate':
+        return await postTaskWrite(session, item);
     }
-    const comment = await resolveTaskConflict(session, item);
-    return comment ? sendWrite(session, comment) : CONFIRMED;
+  } catch (error) {
+    return {
+      status: isRejection(error) ? 'failed' : 'pending',
+      errorCode: getErrorCode(error),
+    };
   }
-}
-
-/** Never rejects: every outcome is the item's next status. */
-export function sendItem(
-  session: SessionResources,
-  item: QueueItem,
-): Promise<SendResult> {
-  return sendOrResolveConflict(session, item).catch((error: unknown) => ({
-    status: isRejection(error) ? 'failed' : 'pending',
-    errorCode: getErrorCode(error),
-  }));
 }

@@ -3,15 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getFeedState } from '../../database/feed-state';
 import { resetRetryDelays } from '../../database/queue';
 import { getErrorCode, NETWORK_ERROR_CODE } from '../api/request-errors';
-import type { SessionResources } from '../session/session-resources';
 import { displayNewNotifications } from '../notifications/display-notifications';
 import { sendReadMarks } from '../notifications/read-marks';
 import { createThumbnailPrefetch } from '../photos/thumbnail-prefetch';
+import type { SessionResources } from '../session/session-resources';
 import { createCoalescingRunner } from './coalescing-runner';
 import { processQueue } from './process-queue';
 import { pullChanges, type DownloadProgress } from './pull-changes';
 import { deleteExpiredItems } from './queue-actions';
-import type { SendResult } from './send-item';
+import type { Confirmation } from './send-item';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -60,7 +60,7 @@ export async function createSyncEngine(
   const thumbnailRunner = createCoalescingRunner(signal =>
     prefetchThumbnails(signal).catch(storeError),
   );
-  const unrecordedResults = new Map<string, SendResult>();
+  const unrecordedConfirmations = new Map<string, Confirmation>();
   let unsubscribeFromConnectivity: (() => void) | undefined;
 
   function storeError(error: unknown): void {
@@ -72,7 +72,7 @@ export async function createSyncEngine(
     const { retryDelayMs } = await processQueue(session, {
       channel: 'records',
       signal,
-      unrecordedResults,
+      unrecordedConfirmations,
     }).finally(() => void photoRunner.requestRun());
     recordRunner.scheduleRun(Math.min(retryDelayMs, POLL_INTERVAL_MS));
 
@@ -97,7 +97,7 @@ export async function createSyncEngine(
     const { confirmedCount, retryDelayMs } = await processQueue(session, {
       channel: 'photos',
       signal,
-      unrecordedResults,
+      unrecordedConfirmations,
       onSend: uploadingPhotoId => store.setState({ uploadingPhotoId }),
     }).finally(() => store.setState({ uploadingPhotoId: null }));
 

@@ -5,10 +5,11 @@ import {
   type Task,
 } from '@standfast/domain';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { insertQueueItems, recordAttempt } from '../../database/queue';
+import { insertQueueItems, recordConfirmation } from '../../database/queue';
 import { upsertRecords } from '../../database/replica';
 import type { LocalDatabase } from '../../database/tables';
 import type { UserSession } from '../session/user-session';
+import { commitQueueChange } from '../sync/commit-queue-change';
 import { getTaskReference } from './queue-task-writes';
 
 export interface BulkAllocationRequest {
@@ -41,10 +42,9 @@ async function retainAllocations(
         dependencyIds: [],
       },
     ]);
-    await recordAttempt(
+    await recordConfirmation(
       transaction,
       transition.id,
-      { status: 'confirmed', errorCode: null },
       new Date(task.updatedAt),
     );
   }
@@ -73,14 +73,12 @@ export async function allocateTasks(
     { method: 'POST', url: '/tasks/allocations', data },
     bulkAllocationResultSchema,
   );
-  await session.database.transaction().execute(async transaction => {
+  await commitQueueChange(session, async transaction => {
     await upsertRecords(transaction, 'tasks', [
       ...result.allocatedTasks,
       ...result.conflictingTasks,
     ]);
     await retainAllocations(transaction, data, result.allocatedTasks);
   });
-  session.notifyDataChange();
-  void session.syncEngine.requestSync();
   return result;
 }

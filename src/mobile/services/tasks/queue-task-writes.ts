@@ -9,6 +9,7 @@ import { insertQueueItems, listQueueItems } from '../../database/queue';
 import type { QueuedWrite, TaskReference } from '../../database/queue-item';
 import { deleteTaskDraft } from '../../database/task-drafts';
 import type { UserSession } from '../session/user-session';
+import { commitQueueChange } from '../sync/commit-queue-change';
 
 export function getTaskReference({
   id,
@@ -24,8 +25,14 @@ function isCompletion(write: QueuedWrite): boolean {
   return write.kind === 'transition' && write.payload.toStatus === 'completed';
 }
 
-/** A completion waits for photos, so a photo that a rejected completion lacks must not wait for it. */
-function mustWaitFor(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
+/**
+ * A task's writes keep their order, with two exceptions. Only a completion depends on a photo.
+ * A photo never depends on a completion, which may have been rejected for the lack of one.
+ */
+function dependsOnWrite(
+  write: QueuedWrite,
+  earlierWrite: QueuedWrite,
+): boolean {
   if (earlierWrite.kind === 'photo') {
     return isCompletion(write);
   }
@@ -39,13 +46,13 @@ export async function queueTaskWrites(
   writes: QueuedWrite[],
   draftId?: string,
 ): Promise<void> {
-  await session.database.transaction().execute(async transaction => {
+  await commitQueueChange(session, async transaction => {
     for (const write of writes) {
       const earlierItems = await listQueueItems(transaction, {
         taskId: task.id,
       });
       const dependencyIds = earlierItems
-        .filter(item => mustWaitFor(write, item))
+        .filter(item => dependsOnWrite(write, item))
         .map(item => item.id);
       await insertQueueItems(transaction, [
         {
@@ -60,8 +67,6 @@ export async function queueTaskWrites(
       await deleteTaskDraft(transaction, draftId);
     }
   });
-  session.notifyDataChange();
-  void session.syncEngine.requestSync();
 }
 
 export interface TransitionRequest extends Partial<

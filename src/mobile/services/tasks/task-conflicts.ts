@@ -1,5 +1,5 @@
 import { deleteQueueItems, replaceQueuedWrite } from '../../database/queue';
-import type { QueuedWrite, QueueItem } from '../../database/queue-item';
+import type { QueueItem, TaskChangeItem } from '../../database/queue-item';
 import {
   deleteTaskConflict,
   insertTaskConflict,
@@ -7,16 +7,20 @@ import {
 import type { SessionResources } from '../session/session-resources';
 
 /**
- * Lets the server's version of a task win, and records a notice for the user.
- * A transition becomes a comment, which is returned; an assignment is dropped.
+ * Keeps the server's version of the task, and records a notice for the user. A transition
+ * is replaced in the queue by a comment, which is returned. An assignment is deleted.
  */
 export async function resolveTaskConflict(
   session: SessionResources,
-  item: QueueItem,
-): Promise<QueuedWrite | null> {
-  const comment: QueuedWrite | null =
+  item: TaskChangeItem,
+): Promise<QueueItem | null> {
+  const comment: QueueItem | null =
     item.kind === 'transition'
-      ? { kind: 'taskUpdate', payload: { ...item.payload, kind: 'comment' } }
+      ? {
+          ...item,
+          kind: 'taskUpdate',
+          payload: { ...item.payload, kind: 'comment' },
+        }
       : null;
 
   await session.database.transaction().execute(async transaction => {

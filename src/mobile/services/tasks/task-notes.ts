@@ -16,9 +16,9 @@ import {
   type TaskNotePurpose,
 } from '../../database/task-drafts';
 import { findTask } from '../../database/tasks';
+import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
 import { getAccount } from '../session/account';
 import type { UserSession } from '../session/user-session';
-import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
 import {
   createTransitionWrite,
   getTaskReference,
@@ -45,53 +45,75 @@ export function resolveNotePurpose(
   return isAvailable ? purpose : 'comment';
 }
 
+function createPhotoWrites(
+  { id, task, photos }: TaskDraft,
+  user: User,
+): QueuedWrite[] {
+  return photos.map(photo => ({
+    kind: 'photo',
+    payload: {
+      ...photo,
+      ownerType: 'task',
+      ownerId: task.id,
+      lat: null,
+      lng: null,
+      element: null,
+      revision: task.revision,
+      taskUpdateId: id,
+      authorContractorId: user.contractorId,
+    },
+  }));
+}
+
+/** Null for a comment or a progress update that has no text. */
+function createNoteWrite(
+  draft: TaskDraft,
+  user: User,
+  task: Task | null,
+  now: Date,
+): QueuedWrite | null {
+  const { id } = draft;
+  const purpose = resolveNotePurpose(draft, user, task);
+  // A rejected note would block the task's later items, and could not be edited.
+  const text = removeInvalidCharacters(draft.text).trim();
+  if (purpose !== 'comment' && purpose !== 'progress') {
+    return (
+      task && createTransitionWrite({ task, action: purpose, id, text }, now)
+    );
+  }
+  if (text === '') {
+    return null;
+  }
+  return {
+    kind: 'taskUpdate',
+    payload: {
+      id,
+      taskId: draft.task.id,
+      kind: purpose,
+      text,
+      revision: draft.task.revision,
+      fromStatus: null,
+      toStatus: null,
+      createdAt: now.toISOString(),
+    },
+  };
+}
+
 async function submitTaskNote(
   session: UserSession,
   draft: TaskDraft,
 ): Promise<void> {
   const { user } = await getAccount(session);
   const task = await findTask(session.database, draft.task.id);
-  const purpose = resolveNotePurpose(draft, user, task);
-  const { id: taskId, revision } = draft.task;
-  const { id } = draft;
-  // A rejected note would block the task's later items, and could not be edited.
-  const text = removeInvalidCharacters(draft.text).trim();
-  const now = session.device.clock.now();
-
-  const writes = draft.photos.map((photo): QueuedWrite => ({
-    kind: 'photo',
-    payload: {
-      ...photo,
-      ownerType: 'task',
-      ownerId: taskId,
-      lat: null,
-      lng: null,
-      element: null,
-      revision,
-      taskUpdateId: id,
-      authorContractorId: user.contractorId,
-    },
-  }));
-  if (purpose === 'comment' || purpose === 'progress') {
-    if (text !== '') {
-      writes.push({
-        kind: 'taskUpdate',
-        payload: {
-          id,
-          taskId,
-          kind: purpose,
-          text,
-          revision,
-          fromStatus: null,
-          toStatus: null,
-          createdAt: now.toISOString(),
-        },
-      });
-    }
-  } else if (task) {
-    writes.push(
-      createTransitionWrite({ task, action: purpose, id, text }, now),
-    );
+  const writes = createPhotoWrites(draft, user);
+  const noteWrite = createNoteWrite(
+    draft,
+    user,
+    task,
+    session.device.clock.now(),
+  );
+  if (noteWrite) {
+    writes.push(noteWrite);
   }
   await queueTaskWrites(session, draft.task, writes, draft.id);
 }
