@@ -3,11 +3,16 @@ import { describe, expect } from 'vitest';
 import { updateGeneration } from '../../src/backend/models/generation.model';
 import { listDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listAssetPins } from '../../src/mobile/database/assets';
+import { backUpDatabase } from '../support/database-backup';
 import {
+  createHold,
   dropRequest,
   respondAsCaptivePortal,
+  type Hold,
 } from '../support/device/network-faults';
 import { it } from '../support/fixtures/sync-fixtures';
+import { listServerAssessments } from '../support/phone/server-records';
+import { injectSqlFault } from '../support/phone/sql-faults';
 import type { TestPhone } from '../support/phone/test-phone';
 import {
   insertAsset,
@@ -19,6 +24,7 @@ import {
 const FEED_ROUTE = 'GET /sync/changes';
 /** A page holds 2,500 records. */
 const TWO_PAGE_ASSET_COUNT = 2600;
+const SECOND_PAGE = { route: FEED_ROUTE, skipCount: 1, count: 1 };
 
 async function countAssets(phone: TestPhone): Promise<number> {
   return (await listAssetPins(phone.session.database, {})).length;
@@ -28,12 +34,10 @@ function getSyncState(phone: TestPhone) {
   return phone.session.syncEngine.store.getState();
 }
 
-function dropSecondPage(phone: TestPhone): void {
-  phone.network.injectFault(dropRequest, {
-    route: FEED_ROUTE,
-    skipCount: 1,
-    count: 1,
-  });
+function holdSecondPage(phone: TestPhone): Hold {
+  const hold = createHold('request');
+  phone.network.injectFault(hold.fault, SECOND_PAGE);
+  return hold;
 }
 
 describe('the first download', () => {
@@ -51,7 +55,7 @@ describe('the first download', () => {
 
   it('is incomplete after an interruption', async ({ openPhone, assessor }) => {
     const phone = await openPhone(null);
-    dropSecondPage(phone);
+    phone.network.injectFault(dropRequest, SECOND_PAGE);
 
     await phone.signIn(assessor.user);
 
@@ -67,13 +71,95 @@ describe('the first download', () => {
     assessor,
   }) => {
     const phone = await openPhone(null);
-    dropSecondPage(phone);
+    phone.network.injectFault(dropRequest, SECOND_PAGE);
     await phone.signIn(assessor.user);
 
     await phone.restartApp();
 
     expect(phone.network.countRequests(FEED_ROUTE)).toBe(3);
     expect(await countAssets(phone)).toBe(TWO_PAGE_ASSET_COUNT);
+  });
+});
+
+describe('a first page that cannot be stored', () => {
+  it('is downloaded again, although the second had arrived', async ({
+    phone,
+    database,
+  }) => {
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+    const removeFault = await injectSqlFault(
+      phone.session.database,
+      'insert',
+      'assets',
+    );
+    await phone.syncFully();
+    await removeFault();
+
+    await phone.syncFully();
+
+    expect(await countAssets(phone)).toBe(TWO_PAGE_ASSET_COUNT + 1);
+  });
+
+  it('starts no download when the cursor of the second is rejected later', async ({
+    phone,
+    database,
+  }) => {
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+    await injectSqlFault(phone.session.database, 'insert', 'assets');
+    const secondRequest = holdSecondPage(phone);
+    await phone.syncFully();
+    await secondRequest.waitUntilHeld();
+    await updateGeneration(database, randomUUID());
+    const requestCount = phone.network.countRequests(FEED_ROUTE);
+
+    secondRequest.release();
+    await phone.network.waitUntilIdle();
+
+    expect(phone.network.countRequests(FEED_ROUTE)).toBe(requestCount);
+  });
+});
+
+describe('an assessment that a restore lost is sent again', () => {
+  it('when the restore comes between two pages', async ({
+    phone,
+    saveAssessment,
+    database,
+  }) => {
+    const restoreBackup = await backUpDatabase(database);
+    const { id } = await saveAssessment();
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+    const secondRequest = holdSecondPage(phone);
+    const sync = phone.syncFully();
+    await secondRequest.waitUntilHeld();
+
+    await restoreBackup();
+    secondRequest.release();
+    await sync;
+
+    expect(await listServerAssessments(database)).toMatchObject([{ id }]);
+  });
+
+  it('when the app restarts between two pages of the new download', async ({
+    phone,
+    saveAssessment,
+    database,
+  }) => {
+    const restoreBackup = await backUpDatabase(database);
+    const { id } = await saveAssessment();
+    await restoreBackup();
+    await insertAssets(database, TWO_PAGE_ASSET_COUNT);
+    // The 410 response and the first page arrive.
+    phone.network.injectFault(dropRequest, {
+      route: FEED_ROUTE,
+      skipCount: 2,
+      count: 1,
+    });
+    await phone.syncFully();
+    expect(await listServerAssessments(database)).toEqual([]);
+
+    await phone.restartApp();
+
+    expect(await listServerAssessments(database)).toMatchObject([{ id }]);
   });
 });
 

@@ -35,41 +35,69 @@ function requestPage(
   );
 }
 
-/** A full download, which replaces the replica. */
+/** The first page of a download that replaces the replica. */
 async function requestFeedStart(
   session: SessionResources,
 ): Promise<ChangePage> {
   return { ...(await requestPage(session, null)), isSnapshot: true };
 }
 
-/** Starts again when the server rejects `cursor`, which stays stored until its replacement is. */
-async function requestNextPage(
+/**
+ * Restarts the feed when `error` is a rejection of the cursor, and throws any other.
+ * The rejected cursor stays stored, so an interrupted restart is repeated by the next pull.
+ */
+async function recoverFromRejectedCursor(
   session: SessionResources,
-  cursor: string | null,
+  error: unknown,
 ): Promise<ChangePage> {
-  try {
-    return await requestPage(session, cursor);
-  } catch (error) {
-    if (!(error instanceof ServerError && 'since' in error.fields)) {
-      throw error;
-    }
-    if (error.code !== 'cursor_scope_changed') {
-      await markItemsUnverified(session.database);
-    }
-    return requestFeedStart(session);
+  if (!(error instanceof ServerError && 'since' in error.fields)) {
+    throw error;
   }
+  // Every other cause may be a restore from a backup.
+  if (error.code !== 'cursor_scope_changed') {
+    await markItemsUnverified(session.database);
+  }
+  return requestFeedStart(session);
 }
 
-/** Sends the cursor even after the replica was deleted: only its rejection reveals a restore. */
+/** Sends `cursor` even after signing out deleted the replica: only its rejection reveals a restore. */
 async function requestFirstPage(
   session: SessionResources,
   { cursor, territory }: FeedState,
 ): Promise<ChangePage> {
-  const page = await requestNextPage(session, cursor);
+  const page = await requestPage(session, cursor).catch((error: unknown) =>
+    recoverFromRejectedCursor(session, error),
+  );
   const isReplicaDeleted = cursor !== null && territory === null;
   return isReplicaDeleted && !page.isSnapshot
     ? requestFeedStart(session)
     : page;
+}
+
+/** Calls `storePage` with each page in order, while the next one downloads. */
+async function downloadPages(
+  session: SessionResources,
+  feedState: FeedState,
+  storePage: (page: ChangePage) => Promise<void>,
+): Promise<void> {
+  let page = await requestFirstPage(session, feedState);
+  while (page.hasMore) {
+    const nextPageRequest = requestPage(session, page.nextCursor);
+    // Prevents an unhandled rejection while `storePage` runs, or after it throws.
+    nextPageRequest.catch(() => undefined);
+    await storePage(page);
+    page = await nextPageRequest.catch((error: unknown) =>
+      recoverFromRejectedCursor(session, error),
+    );
+  }
+  await storePage(page);
+}
+
+function countRecords({ changes }: ChangePage): number {
+  return Object.values(changes).reduce(
+    (sum, records) => sum + records.length,
+    0,
+  );
 }
 
 /**
@@ -88,38 +116,27 @@ export async function pullChanges(
   const initialState = await getFeedState(database);
 
   let receivedCount = 0;
-  let page: ChangePage;
-  let pageRequest = requestFirstPage(session, initialState);
-  do {
-    page = await pageRequest;
-    if (page.hasMore) {
-      // The next page downloads while this one is stored. The next iteration throws its error.
-      pageRequest = requestNextPage(session, page.nextCursor);
-      pageRequest.catch(() => undefined);
-    }
+  await downloadPages(session, initialState, async page => {
     await storeChangePage(database, page, device.clock.now());
-    const recordCount = Object.values(page.changes).reduce(
-      (sum, records) => sum + records.length,
-      0,
-    );
+    const recordCount = countRecords(page);
     receivedCount += recordCount;
     onProgress({
       receivedCount,
       totalCount: receivedCount + page.remainingCount,
     });
-    if (recordCount > 0) {
+    const hasTerritoryChanged =
+      JSON.stringify(page.territory) !== JSON.stringify(initialState.territory);
+    if (recordCount > 0 || hasTerritoryChanged) {
       session.notifyDataChange();
     }
-  } while (page.hasMore);
+  });
 
   const requeuedCount = await requeueLostItems(database);
   const replicatedCount = await markItemsReplicated(
     database,
     confirmedItems.map(item => item.id),
   );
-  const hasTerritoryChanged =
-    JSON.stringify(page.territory) !== JSON.stringify(initialState.territory);
-  if (requeuedCount + replicatedCount > 0 || hasTerritoryChanged) {
+  if (requeuedCount + replicatedCount > 0) {
     session.notifyDataChange();
   }
   return { requeuedCount };
