@@ -5,6 +5,14 @@ import { useSession } from '../contexts/SessionContext';
 import { describeError } from '../locales/error-text';
 import type { UserSession } from '../services/session/user-session';
 
+/** A mutation whose failure is shown by the form that runs it. */
+export function useFormAction<Result, Input = void>(
+  runAction: (session: UserSession, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const session = useSession();
+  return useMutation({ mutationFn: input => runAction(session, input) });
+}
+
 /** A mutation that has no form to show its failure in, and so reports it in a toast. */
 export function useAction<Result, Input = void>(
   runAction: (session: UserSession, input: Input) => Promise<Result>,

@@ -6,12 +6,10 @@ import type {
 } from '@standfast/domain';
 import {
   keepPreviousData,
-  useMutation,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSession } from '../contexts/SessionContext';
 import { listDrafts, type DraftSummary } from '../database/assessment-drafts';
 import type { AssessmentFilter } from '../database/assessment-filter';
 import {
@@ -29,6 +27,7 @@ import {
   type VoidPreview,
 } from '../services/assessments/void-assessment';
 import { useTerritoryCalendar } from './account';
+import { useFormAction } from './actions';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 export function useAssetAssessments(
@@ -99,10 +98,9 @@ export function useVoidPreview(
 export function useVoidAssessment(
   assessmentId: string,
 ): UseMutationResult<VoidResult, Error, VoidInput> {
-  const session = useSession();
-  return useMutation({
-    mutationFn: input => voidAssessment(session, assessmentId, input),
-  });
+  return useFormAction((session, input) =>
+    voidAssessment(session, assessmentId, input),
+  );
 }
 
 export function useDrafts(): UseQueryResult<DraftSummary[]> {

@@ -12,6 +12,7 @@ import {
   type ImportFile,
   type ImportInput,
 } from '../services/spreadsheets/asset-import';
+import { useFormAction } from './actions';
 
 export type ImportMutation = UseMutationResult<
   ImportResult,
@@ -24,13 +25,11 @@ export function useOpenImportFile(): UseMutationResult<
   Error,
   void
 > {
-  const session = useSession();
-  return useMutation({ mutationFn: () => openImportFile(session) });
+  return useFormAction(openImportFile);
 }
 
 export function usePreviewImport(): ImportMutation {
-  const session = useSession();
-  return useMutation({ mutationFn: input => previewImport(session, input) });
+  return useFormAction(previewImport);
 }
 
 /** The import continues when the user leaves the screen, and then reports its outcome in a toast. */

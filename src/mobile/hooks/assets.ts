@@ -78,9 +78,7 @@ export function useAssetPins(
   return useLocalQuery(
     ['assetPins', filter],
     ({ database }) => listAssetPins(database, filter),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }
 
@@ -91,9 +89,7 @@ export function useRatingCounts(
   return useLocalQuery(
     ['ratingCounts', filter],
     ({ database }) => countAssetsByRating(database, filter),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }
 

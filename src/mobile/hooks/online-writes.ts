@@ -6,58 +6,48 @@ import type {
   User,
   UserFields,
 } from '@standfast/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useSession } from '../contexts/SessionContext';
 import type { ReplicaRecord } from '../database/replica';
 import {
+  performRecordAction,
   saveRecord,
-  sendOnlineWrite,
+  updateRecord,
   type OnlineCollectionName,
+  type RecordActions,
 } from '../services/api/online-writes';
 import { changePassword } from '../services/people/change-password';
 import { inviteUser, renewInvite } from '../services/people/invitations';
-import { useAction } from './actions';
+import { useAction, useFormAction } from './actions';
 
 /** Edits `record`, or creates one when it is null. Every attempt uses the same id. */
 export function useSaveRecord<Name extends OnlineCollectionName>(
   collectionName: Name,
   record: ReplicaRecord<Name> | null,
 ): UseMutationResult<ReplicaRecord<Name>, Error, Partial<ReplicaRecord<Name>>> {
-  const session = useSession();
   const [target] = useState(() => ({
     id: record?.id ?? createUuid(),
     original: record,
   }));
-  return useMutation({
-    mutationFn: fields =>
-      saveRecord(session, collectionName, { ...target, fields }),
-  });
+  return useFormAction((session, fields) =>
+    saveRecord(session, collectionName, { ...target, fields }),
+  );
 }
 
 export function useSetAssetArchived(
   assetId: string,
 ): UseMutationResult<Asset, Error, boolean> {
   return useAction((session, archived: boolean) =>
-    sendOnlineWrite(session, 'assets', {
-      method: 'PATCH',
-      path: `/${assetId}`,
-      data: { archived },
-    }),
+    updateRecord(session, 'assets', assetId, { archived }),
   );
 }
 
-type EventAction = 'close' | 'reopen';
-
 export function useChangeEventStatus(
   eventId: string,
-): UseMutationResult<DisasterEvent, Error, EventAction> {
-  return useAction((session, action: EventAction) =>
-    sendOnlineWrite(session, 'events', {
-      method: 'POST',
-      path: `/${eventId}/${action}`,
-    }),
+): UseMutationResult<DisasterEvent, Error, RecordActions['events']> {
+  return useAction((session, action) =>
+    performRecordAction(session, 'events', eventId, action),
   );
 }
 
@@ -68,11 +58,7 @@ export function useSetActive<
   id: string,
 ): UseMutationResult<ReplicaRecord<Name>, Error, boolean> {
   return useAction((session, active: boolean) =>
-    sendOnlineWrite(session, collectionName, {
-      method: 'PATCH',
-      path: `/${id}`,
-      data: { active },
-    }),
+    updateRecord(session, collectionName, id, { active }),
   );
 }
 
@@ -82,9 +68,8 @@ export function useInviteUser(): UseMutationResult<
   Error,
   UserFields
 > {
-  const session = useSession();
   const [id] = useState(() => createUuid());
-  return useMutation({ mutationFn: fields => inviteUser(session, id, fields) });
+  return useFormAction((session, fields) => inviteUser(session, id, fields));
 }
 
 export function useRenewInvite(): UseMutationResult<Invitation, Error, string> {
@@ -96,6 +81,5 @@ export function useChangePassword(): UseMutationResult<
   Error,
   PasswordChangeInput
 > {
-  const session = useSession();
-  return useMutation({ mutationFn: input => changePassword(session, input) });
+  return useFormAction(changePassword);
 }

@@ -59,7 +59,7 @@ export async function storeResponseRecord<Name extends OnlineCollectionName>(
   session.notifyDataChange();
 }
 
-export async function sendOnlineWrite<Name extends OnlineCollectionName>(
+async function sendOnlineWrite<Name extends OnlineCollectionName>(
   session: SessionResources,
   collectionName: Name,
   { method, path, data }: WriteRequest,
@@ -71,6 +71,49 @@ export async function sendOnlineWrite<Name extends OnlineCollectionName>(
   );
   await storeResponseRecord(session, collectionName, record);
   return record;
+}
+
+export function createRecord<Name extends OnlineCollectionName>(
+  session: SessionResources,
+  collectionName: Name,
+  input: { id: string },
+): Promise<ReplicaRecord<Name>> {
+  return sendOnlineWrite(session, collectionName, {
+    method: 'POST',
+    path: '',
+    data: input,
+  });
+}
+
+export function updateRecord<Name extends OnlineCollectionName>(
+  session: SessionResources,
+  collectionName: Name,
+  id: string,
+  changes: object,
+): Promise<ReplicaRecord<Name>> {
+  return sendOnlineWrite(session, collectionName, {
+    method: 'PATCH',
+    path: `/${id}`,
+    data: changes,
+  });
+}
+
+/** By collection, the state changes that have a route of their own and no input. */
+export interface RecordActions {
+  events: 'close' | 'reopen';
+  assessments: 'review';
+}
+
+export function performRecordAction<Name extends keyof RecordActions>(
+  session: SessionResources,
+  collectionName: Name,
+  id: string,
+  action: RecordActions[Name],
+): Promise<ReplicaRecord<Name>> {
+  return sendOnlineWrite(session, collectionName, {
+    method: 'POST',
+    path: `/${id}/${action}`,
+  });
 }
 
 export interface RecordEdit<Name extends OnlineCollectionName> {
@@ -90,11 +133,7 @@ export async function saveRecord<Name extends OnlineCollectionName>(
   // Whatever the user has changed in the form since then follows as an edit.
   const stored =
     original ??
-    (await sendOnlineWrite(session, collectionName, {
-      method: 'POST',
-      path: '',
-      data: { ...fields, id },
-    }));
+    (await createRecord(session, collectionName, { ...fields, id }));
 
   const changedEntries = Object.entries(fields).filter(
     ([name, value]) =>
@@ -104,9 +143,10 @@ export async function saveRecord<Name extends OnlineCollectionName>(
   if (changedEntries.length === 0) {
     return stored;
   }
-  return sendOnlineWrite(session, collectionName, {
-    method: 'PATCH',
-    path: `/${id}`,
-    data: Object.fromEntries(changedEntries),
-  });
+  return updateRecord(
+    session,
+    collectionName,
+    id,
+    Object.fromEntries(changedEntries),
+  );
 }

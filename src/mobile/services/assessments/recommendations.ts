@@ -1,5 +1,5 @@
 import type { Assessment, Task, TaskInput } from '@standfast/domain';
-import { sendOnlineWrite } from '../api/online-writes';
+import { createRecord, performRecordAction } from '../api/online-writes';
 import { isRejection } from '../api/request-errors';
 import type { UserSession } from '../session/user-session';
 
@@ -22,14 +22,7 @@ export function createActionTask(
   session: UserSession,
   input: TaskInput,
 ): Promise<Task> {
-  return syncOnRejection(
-    session,
-    sendOnlineWrite(session, 'tasks', {
-      method: 'POST',
-      path: '',
-      data: input,
-    }),
-  );
+  return syncOnRejection(session, createRecord(session, 'tasks', input));
 }
 
 export function markAssessmentReviewed(
@@ -38,9 +31,6 @@ export function markAssessmentReviewed(
 ): Promise<Assessment> {
   return syncOnRejection(
     session,
-    sendOnlineWrite(session, 'assessments', {
-      method: 'POST',
-      path: `/${assessmentId}/review`,
-    }),
+    performRecordAction(session, 'assessments', assessmentId, 'review'),
   );
 }
