@@ -1,22 +1,17 @@
-import {
-  countDaysBetween,
-  getTerritoryDate,
-  isTaskOpen,
-  TASK_HISTORY_RETENTION_DAYS,
-  type Task,
-} from '@standfast/domain';
+import type { Task } from '@standfast/domain';
 import {
   keepPreviousData,
-  useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '../contexts/AccountContext';
-import { useSession } from '../contexts/SessionContext';
 import type { TaskReference } from '../database/queue-item';
 import { listTaskConflicts } from '../database/task-conflicts';
 import { listTaskDrafts, type TaskDraftSummary } from '../database/task-drafts';
-import type { TaskFilter } from '../database/task-filter';
+import {
+  restrictToOwnContractor,
+  type TaskFilter,
+} from '../database/task-filter';
 import {
   countTasks,
   countTasksByGroup,
@@ -31,22 +26,16 @@ import {
 import {
   downloadTaskActivity,
   getTaskActivity,
+  isHistoryOmitted,
   type TaskActivity,
 } from '../services/tasks/task-activity';
 import { useTerritoryCalendar } from './account';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 function useTaskQuery(filter: TaskFilter): TaskQuery {
-  const { contractorId } = useAccount().user;
+  const { user } = useAccount();
   const { today } = useTerritoryCalendar();
-  // A firm's replica still holds a task whose decline is in the queue.
-  return {
-    filter:
-      contractorId === null
-        ? filter
-        : { ...filter, contractorIds: [contractorId] },
-    today,
-  };
+  return { filter: restrictToOwnContractor(filter, user), today };
 }
 
 export function useTask(taskId: string): UseQueryResult<Task | null> {
@@ -101,29 +90,14 @@ export function useContractorWorkloads(): UseQueryResult<Workloads> {
 }
 
 export function useTaskActivity(task: Task): UseQueryResult<TaskActivity> {
-  const session = useSession();
-  const { contractorId } = useAccount().user;
-  const { today, utcOffsetMinutes } = useTerritoryCalendar();
-  const daysSinceChange = countDaysBetween(
-    getTerritoryDate(task.statusChangedAt, utcOffsetMinutes),
-    today,
-  );
-  const isOmittedFromReplica =
-    contractorId !== null &&
-    !isTaskOpen(task) &&
-    daysSinceChange >= TASK_HISTORY_RETENTION_DAYS;
-
-  const localQuery = useLocalQuery(
-    ['taskActivity', task],
-    () => getTaskActivity(session, task),
+  const { user } = useAccount();
+  const isOmitted = isHistoryOmitted(task, user, useTerritoryCalendar());
+  const readActivity = isOmitted ? downloadTaskActivity : getTaskActivity;
+  return useLocalQuery(
+    ['taskActivity', task, isOmitted],
+    session => readActivity(session, task),
     { placeholderData: keepPreviousData },
   );
-  const remoteQuery = useQuery({
-    queryKey: ['downloadedTaskActivity', task.id],
-    queryFn: () => downloadTaskActivity(session, task),
-    enabled: isOmittedFromReplica,
-  });
-  return isOmittedFromReplica ? remoteQuery : localQuery;
 }
 
 export function useTaskDrafts(): UseQueryResult<TaskDraftSummary[]> {

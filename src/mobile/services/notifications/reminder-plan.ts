@@ -10,6 +10,7 @@ import type { TFunction } from 'i18next';
 import { hasOverdueDigestSince } from '../../database/notifications';
 import type { OverdueReminder } from '../../database/overdue-reminders';
 import { findRecord } from '../../database/replica';
+import { restrictToOwnContractor } from '../../database/task-filter';
 import { listTasks, type ListedTask } from '../../database/tasks';
 import { formatDate, type TerritoryCalendar } from '../../locales/formatters';
 import { createI18n } from '../../locales/i18n';
@@ -35,11 +36,10 @@ async function listOverdueTasks(
   if (!user || !OVERDUE_RECIPIENT_ROLES.includes(user.role)) {
     return [];
   }
-  // A firm's replica still holds a task whose decline is in the queue.
-  const contractorIds = user.contractorId === null ? [] : [user.contractorId];
+  const filter = restrictToOwnContractor({ isOverdue: true }, user);
   return listTasks(
     database,
-    { filter: { isOverdue: true, contractorIds }, today: date },
+    { filter, today: date },
     { offset: 0, limit: MAX_TASK_COUNT },
   );
 }

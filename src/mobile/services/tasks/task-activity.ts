@@ -1,18 +1,26 @@
 import {
+  countDaysBetween,
+  getTerritoryDate,
   isCompletionPhoto,
+  isContractorRole,
+  isTaskOpen,
+  TASK_HISTORY_RETENTION_DAYS,
   taskHistorySchema,
   type Task,
+  type User,
 } from '@standfast/domain';
 import {
   listPhotos,
   type PhotoEntry,
   type PhotoSummary,
 } from '../../database/photos';
+import { UNSENT_STATUSES } from '../../database/queue-item';
 import { getRecordsById } from '../../database/replica';
 import {
   listTaskUpdates,
   type TaskUpdateEntry,
 } from '../../database/task-updates';
+import type { TerritoryCalendar } from '../../locales/formatters';
 import type { SessionResources } from '../session/session-resources';
 
 export interface ActivityEntry extends Omit<TaskUpdateEntry, 'kind'> {
@@ -86,8 +94,7 @@ function buildActivity(
     const entry =
       entriesById.get(photo.taskUpdateId ?? photo.id) ??
       createPhotoEntry(photo, userId);
-    const isUnsent =
-      photo.syncStatus === 'pending' || photo.syncStatus === 'failed';
+    const isUnsent = UNSENT_STATUSES.includes(photo.syncStatus);
     entriesById.set(entry.id, {
       ...entry,
       syncStatus:
@@ -131,23 +138,53 @@ export async function getTaskActivity(
   });
 }
 
-/** For an old task, whose history a contractor's replica omits. */
+/** A contractor user's replica omits the updates and photos of a task that closed long ago. */
+export function isHistoryOmitted(
+  task: Task,
+  { role }: User,
+  { today, utcOffsetMinutes }: TerritoryCalendar,
+): boolean {
+  const changeDate = getTerritoryDate(task.statusChangedAt, utcOffsetMinutes);
+  return (
+    isContractorRole(role) &&
+    !isTaskOpen(task) &&
+    countDaysBetween(changeDate, today) >= TASK_HISTORY_RETENTION_DAYS
+  );
+}
+
+/** The server's records, then the entries that only the phone has. */
+function mergeEntries<Entry extends { id: string }>(
+  serverEntries: Entry[],
+  localEntries: Entry[],
+): Entry[] {
+  const serverIds = new Set(serverEntries.map(({ id }) => id));
+  return [
+    ...serverEntries,
+    ...localEntries.filter(({ id }) => !serverIds.has(id)),
+  ];
+}
+
+/** Replaces `getTaskActivity` when `isHistoryOmitted` is true. */
 export async function downloadTaskActivity(
-  { apiClient, userId }: SessionResources,
+  { apiClient, database, userId }: SessionResources,
   task: Task,
 ): Promise<TaskActivity> {
+  const localUpdates = await listTaskUpdates(database, task.id, userId);
+  const localPhotos = await listPhotos(database, [task.id]);
   const { taskUpdates, photos } = await apiClient.requestJson(
     { url: `/tasks/${task.id}/history` },
     taskHistorySchema,
   );
+  const serverUpdates = taskUpdates.map((update): TaskUpdateEntry => ({
+    ...update,
+    syncStatus: 'replicated',
+  }));
+  const serverPhotos = photos
+    .filter(photo => photo.ownerId === task.id)
+    .map((photo): PhotoEntry => ({ ...photo, syncStatus: 'replicated' }));
   return buildActivity(task, userId, {
-    updates: taskUpdates.map(update => ({
-      ...update,
-      syncStatus: 'replicated',
-    })),
-    photos: photos
-      .filter(photo => photo.ownerId === task.id)
-      .map(photo => ({ ...photo, syncStatus: 'replicated' })),
+    updates: mergeEntries(serverUpdates, localUpdates),
+    photos: mergeEntries(serverPhotos, localPhotos),
     attachedPhotos: photos.filter(photo => photo.ownerId !== task.id),
   });
 }
