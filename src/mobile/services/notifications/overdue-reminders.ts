@@ -3,7 +3,6 @@ import {
   getTerritoryDate,
   type UserNotification,
 } from '@standfast/domain';
-import { Mutex } from 'async-mutex';
 import { getFeedState } from '../../database/feed-state';
 import {
   deleteReminder,
@@ -11,13 +10,9 @@ import {
   listRemindersSince,
   upsertReminder,
 } from '../../database/overdue-reminders';
-import type { LocalDatabase } from '../../database/tables';
 import type { TerritoryCalendar } from '../../locales/formatters';
 import type { SessionResources } from '../session/session-resources';
 import { getReminderId, planReminders } from './reminder-plan';
-
-/** Sync and the mounted app both update a user's reminders, and must not interleave. */
-const mutexesByDatabase = new WeakMap<LocalDatabase, Mutex>();
 
 /** Null until the first page of the change feed has arrived. */
 async function findCalendar({
@@ -86,10 +81,8 @@ async function reconcileReminders(session: SessionResources): Promise<void> {
 export async function updateOverdueReminders(
   session: SessionResources,
 ): Promise<void> {
-  const mutex = mutexesByDatabase.get(session.database) ?? new Mutex();
-  mutexesByDatabase.set(session.database, mutex);
   await Promise.allSettled([
-    mutex.runExclusive(() => reconcileReminders(session)),
+    session.reminderMutex.runExclusive(() => reconcileReminders(session)),
   ]);
 }
 

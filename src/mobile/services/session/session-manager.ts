@@ -3,7 +3,6 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../../device/device-services';
 import { requestCredentials, revokeRefreshToken } from '../auth/auth-requests';
-import { pruneLocalData } from './local-data';
 import {
   deleteStoredSignIn,
   findStoredSignIn,
@@ -11,6 +10,7 @@ import {
   type StoredSignIn,
 } from '../auth/stored-sign-in';
 import type { RevocationCode } from '../auth/token-provider';
+import { pruneLocalData } from './local-data';
 import { openUserSession, type UserSession } from './user-session';
 
 /** The server's reason for ending a sign-in, and whose it was. */

@@ -1,4 +1,5 @@
 import type { Clock } from '@standfast/domain';
+import type { Mutex } from 'async-mutex';
 import type { LocalDatabase } from '../../database/tables';
 import type { DeviceServices } from '../../device/device-services';
 import type { ApiClient } from '../api/api-client';
@@ -14,6 +15,8 @@ export interface SessionResources {
   apiClient: ApiClient;
   /** Unaffected by the phone's clock. After a successful request, it is at most 15 minutes behind. */
   serverClock: Clock;
+  /** Serialises updates of the overdue reminders, which both sync and the mounted app make. */
+  reminderMutex: Mutex;
   /** Makes the screens read `database` again. */
   notifyDataChange: () => void;
 }

@@ -1,6 +1,12 @@
+import { Mutex } from 'async-mutex';
 import { openUserDatabase } from '../../database/open-database';
 import type { DeviceServices } from '../../device/device-services';
 import { createApiClient } from '../api/api-client';
+import type { StoredSignIn } from '../auth/stored-sign-in';
+import {
+  createTokenProvider,
+  type RevocationCode,
+} from '../auth/token-provider';
 import { registerDeviceToken } from '../notifications/device-token';
 import {
   createPushConnection,
@@ -8,11 +14,6 @@ import {
 } from '../notifications/push-connection';
 import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import type { SessionResources } from './session-resources';
-import type { StoredSignIn } from '../auth/stored-sign-in';
-import {
-  createTokenProvider,
-  type RevocationCode,
-} from '../auth/token-provider';
 
 export interface UserSession extends SessionResources {
   syncEngine: SyncEngine;
@@ -52,6 +53,7 @@ export async function openUserSession(
     serverClock: {
       now: () => tokenProvider.findLastIssueTime() ?? device.clock.now(),
     },
+    reminderMutex: new Mutex(),
     notifyDataChange: () => listeners.forEach(listener => listener()),
   };
   const syncEngine = await createSyncEngine(resources).catch(
