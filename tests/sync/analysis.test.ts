@@ -67,7 +67,6 @@ async function insertMixedEvent(database: Database): Promise<DisasterEvent> {
 }
 
 const it = syncIt
-
   .extend('mixedEvent', ({ database }) => insertMixedEvent(database))
   .extend('analysis', async ({ coordinatorPhone, mixedEvent }) => {
     await coordinatorPhone.syncFully();

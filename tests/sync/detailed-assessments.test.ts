@@ -42,7 +42,6 @@ const it = syncIt
     await editor.addPhoto({ ...(await phone.takePhoto()), element: 'roof' });
     return editor;
   })
-
   .extend('session', ({ coordinatorPhone }) => coordinatorPhone.session)
   /** Posts an assessment with two actions, and downloads it to `coordinatorPhone`. */
   .extend('receiveAssessment', ({ postAssessment, coordinatorPhone }) => {
@@ -58,7 +57,7 @@ const it = syncIt
   });
 
 describe('a detailed draft', () => {
-  it('survives a kill', async ({ phone, target, editor }) => {
+  it('is restored after a restart', async ({ phone, target, editor }) => {
     const expectedDraft = editor.store.getState().draft;
 
     await phone.restartApp();

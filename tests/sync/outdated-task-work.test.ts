@@ -3,10 +3,8 @@ import {
   discardFailedItem,
   retryFailedItem,
 } from '../../src/mobile/services/sync/queue-actions';
-import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
 import { createSignedInClient } from '../support/api/requests';
 import { changeStatus, postTaskPhoto } from '../support/api/task-requests';
-import { backUpDatabase } from '../support/database-backup';
 import { respondWithError } from '../support/device/network-faults';
 import { it as taskIt } from '../support/fixtures/task-sync-fixtures';
 import { listServerPhotos } from '../support/phone/server-records';
@@ -16,7 +14,6 @@ import {
   performTaskAction,
   saveTaskNote,
 } from '../support/phone/task-steps';
-import { insertTask } from '../support/records';
 
 const it = taskIt.extend(
   'startedTask',
@@ -93,26 +90,4 @@ it('accepts a rejected completion once a new photo is added', async ({
 
   expect(await phone.listQueue()).toEqual([]);
   expect((await getPhoneTask(phone, taskId)).status).toBe('completed');
-});
-
-it('repeats a bulk allocation after a restore', async ({
-  openPhone,
-  coordinator,
-  lead,
-  database,
-}) => {
-  const task = await insertTask(database);
-  const phone = await openPhone(coordinator.user);
-  const restoreDatabase = await backUpDatabase(database);
-  await allocateTasks(phone.session, {
-    tasks: [task],
-    contractorId: lead.contractorId,
-  });
-  await phone.syncFully();
-
-  await restoreDatabase();
-  await phone.syncFully();
-
-  const { body } = await coordinator.get(`/tasks/${task.id}`);
-  expect(body.status).toBe('allocated');
 });

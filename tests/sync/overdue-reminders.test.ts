@@ -102,6 +102,31 @@ describe('overdue reminders', () => {
     ]);
   });
 
+  it('count no more than 100 tasks', async ({
+    database,
+    lead,
+    asset,
+    leadPhone,
+    advanceClock,
+  }) => {
+    for (let index = 0; index < 100; index++) {
+      await insertTask(database, {
+        assetId: asset.id,
+        createdBy: lead.id,
+        status: 'accepted',
+        contractorId: lead.contractorId,
+        dueDate: '2025-08-22',
+      });
+    }
+    await leadPhone.syncFully();
+
+    await advanceClock('2025-08-23', '08:00');
+
+    expect(leadPhone.device.systemNotifications.displayLog).toMatchObject([
+      { title: '100 or more tasks overdue' },
+    ]);
+  });
+
   it('follow a changed due date', async ({ database, leadPhone }) => {
     await database
       .updateTable('tasks')

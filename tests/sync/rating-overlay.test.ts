@@ -171,7 +171,7 @@ describe('a confirmed item', () => {
     expect(await listPhotos(phone.session.database, [id])).toHaveLength(1);
   });
 
-  it('gives way to a later, safer rating once it is pulled', async ({
+  it('is superseded by a later, safer rating once it is pulled', async ({
     phone,
     saveAssessment,
     postAssessment,

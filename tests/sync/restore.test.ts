@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
 import { backUpDatabase } from '../support/database-backup';
 import { dropRequest } from '../support/device/network-faults';
 import { it } from '../support/fixtures/task-sync-fixtures';
@@ -8,7 +9,7 @@ import {
   listServerPhotos,
 } from '../support/phone/server-records';
 import { performTaskAction } from '../support/phone/task-steps';
-import { updateUser } from '../support/records';
+import { insertTask, updateUser } from '../support/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 describe('after a restore from a backup, a phone', () => {
@@ -109,6 +110,28 @@ describe('after a restore from a backup, a phone', () => {
     await phone.syncFully();
 
     expect(await listServerAssessments(database)).toMatchObject([{ id }]);
+  });
+
+  it('repeats a bulk allocation', async ({
+    openPhone,
+    coordinator,
+    lead,
+    database,
+  }) => {
+    const task = await insertTask(database);
+    const phone = await openPhone(coordinator.user);
+    const restoreBackup = await backUpDatabase(database);
+    await allocateTasks(phone.session, {
+      tasks: [task],
+      contractorId: lead.contractorId,
+    });
+    await phone.syncFully();
+
+    await restoreBackup();
+    await phone.syncFully();
+
+    const { body } = await coordinator.get(`/tasks/${task.id}`);
+    expect(body.status).toBe('allocated');
   });
 
   it('repeats a task’s transitions in order', async ({

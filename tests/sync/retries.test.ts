@@ -53,7 +53,7 @@ describe('an assessment that is waiting for a retry', () => {
     await saveAssessment({ photoCount: 1 });
   });
 
-  it('holds back its photo', ({ phone }) => {
+  it('blocks its photo', ({ phone }) => {
     expect(phone.network.countRequests('POST /photos')).toBe(0);
   });
 

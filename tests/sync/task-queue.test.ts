@@ -36,7 +36,7 @@ describe('a task accepted, started and completed offline', () => {
     expect((await getPhoneTask(leadPhone, taskId)).status).toBe('completed');
   });
 
-  it('lists each step as waiting, with the photo under the completion', async ({
+  it('lists each step as pending, with the photo under the completion', async ({
     phones: { leadPhone, taskId },
   }) => {
     await completeTaskOffline(leadPhone, taskId);
@@ -74,7 +74,7 @@ describe('a task accepted, started and completed offline', () => {
     expect(await leadPhone.listQueue()).toEqual([]);
   });
 
-  it('holds the completion until its photo is uploaded', async ({
+  it('blocks the completion until its photo is uploaded', async ({
     phones: { leadPhone, taskId },
   }) => {
     await completeTaskOffline(leadPhone, taskId);
@@ -108,7 +108,7 @@ describe('a lost response', () => {
     expect(await leadPhone.listQueue()).toEqual([]);
   });
 
-  it('does not turn a second try at a bulk allocation into a conflict', async ({
+  it('does not turn a retry of a bulk allocation into a conflict', async ({
     phones: { coordinatorPhone, taskId },
     allocatedTask,
   }) => {
@@ -225,7 +225,7 @@ describe('a contractor’s replica', () => {
   });
 });
 
-it('shows an item as on hold when it waits for another that is on hold', async ({
+it('marks an item as blocked when its dependency is blocked', async ({
   phones: { leadPhone, taskId },
 }) => {
   await performTaskAction(leadPhone, taskId, 'accept');

@@ -8,6 +8,7 @@ import {
   insertEvent,
   insertTask,
 } from '../../../tests/support/records';
+import { listWorkEventIds } from './assets';
 import {
   countOpenTasksByAsset,
   countTasks,
@@ -250,4 +251,18 @@ describe('getWorkloads', () => {
       [contractorId]: { openCount: 2, overdueCount: 1 },
     });
   });
+});
+
+it("adds a task's event to the work events of its asset", async ({
+  phone,
+  target,
+  database,
+}) => {
+  await insertTask(database, target);
+
+  await phone.syncFully();
+
+  expect(
+    await listWorkEventIds(phone.session.database, target.assetId),
+  ).toEqual([target.eventId]);
 });

@@ -133,6 +133,20 @@ describe('submitDraft', () => {
     },
   );
 
+  it('rejects a draft that changed after it was submitted', async ({
+    phone,
+    target,
+  }) => {
+    const editor = await phone.fillDraft({ ...target, rating: 'green' });
+    await editor.submitDraft();
+
+    await editor.updateDraft({ rating: 'red' });
+
+    await expect(editor.submitDraft()).rejects.toThrow(
+      'changed after it was closed',
+    );
+  });
+
   it('omits the restrictions from a green assessment', async ({
     phone,
     target,

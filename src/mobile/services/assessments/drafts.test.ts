@@ -1,14 +1,10 @@
+import type { Warnings } from '@standfast/domain';
 import { describe, expect, it } from 'vitest';
 import {
   createAssetRecord,
   createEventRecord,
 } from '../../../../tests/support/phone/replica-records';
-import {
-  createDraft,
-  findNewWarnings,
-  mergeWarnings,
-  type Warnings,
-} from './drafts';
+import { createDraft, findNewWarnings, mergeWarnings } from './drafts';
 
 const asset = createAssetRecord({
   latestRating: 'yellow',

@@ -79,7 +79,7 @@ describe('capturePhotos', () => {
     [MAX_PHOTO_BYTES + 1, 'tooLarge', 0],
   ] as const)(
     'for %i bytes after compression, returns %s and keeps %i files',
-    async ([byteCount, expectedProblem, expectedFileCount], { phone }) => {
+    async ([byteCount, expectedFailure, expectedFileCount], { phone }) => {
       const { imagePicker, imageResizer, documentFiles } = phone.device;
       const resizedImage = await imagePicker.createImage({
         content: new Uint8Array(byteCount),
@@ -88,7 +88,7 @@ describe('capturePhotos', () => {
 
       const { failure } = await phone.capturePhotos('camera');
 
-      expect(failure).toBe(expectedProblem);
+      expect(failure).toBe(expectedFailure);
       expect(documentFiles.listFiles()).toHaveLength(expectedFileCount);
     },
   );
