@@ -17,7 +17,6 @@ import {
   useAssessmentEditor,
   useDraftState,
 } from '../../hooks/assessment-editor';
-import { useLocationRequest } from '../../hooks/location';
 import { usePhotoCapture } from '../../hooks/photos';
 import type { MainStackParams } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/assessment-editor';
@@ -27,6 +26,7 @@ import { OrphanedDraftScreen } from './OrphanedDraftScreen';
 import { PositionField } from './PositionField';
 import { PositionStatus } from './PositionStatus';
 import { SaveAssessmentButton } from './SaveAssessmentButton';
+import { useDraftLocationRequest } from './useDraftLocationRequest';
 
 interface AssessmentFormProps {
   asset: Asset;
@@ -48,7 +48,7 @@ function AssessmentForm({
     MAX_ASSESSMENT_PHOTO_COUNTS[draft.type] - draft.photos.length,
     editor.addPhoto,
   );
-  const { requestFix, status: locationStatus } = useLocationRequest(
+  const { requestFix, status: locationStatus } = useDraftLocationRequest(
     fix => void editor.setInitialPosition(fix),
   );
   const [submitCount, setSubmitCount] = useState(0);

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { LocationNotice } from '../../components/LocationNotice';
 import type { CapturedPosition } from '../../database/assessment-drafts';
-import { useLocationRequest } from '../../hooks/location';
 import { formatCoordinates } from '../../locales/formatters';
+import { useDraftLocationRequest } from './useDraftLocationRequest';
 
 interface PositionFieldProps {
   position: CapturedPosition | null;
@@ -18,7 +18,7 @@ export function PositionField({
   onChange,
 }: PositionFieldProps): ReactNode {
   const { t } = useTranslation();
-  const locationRequest = useLocationRequest(onChange);
+  const locationRequest = useDraftLocationRequest(onChange);
   return (
     <FormField
       label={t('position.label')}
