@@ -1,0 +1,48 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { Button } from '../Button';
+import { Sheet } from './Sheet';
+import { useSheetState } from './useSheetState';
+
+// The real modal animates only after a native layout, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
+const closeModal = jest.spyOn(BottomSheetModal.prototype, 'close');
+
+function ScreenWithSheet(): ReactNode {
+  const sheet = useSheetState();
+  return (
+    <>
+      <Button label="Open" onPress={sheet.openSheet} />
+      <Sheet state={sheet} title="Options">
+        <Button label="Close" onPress={sheet.closeSheet} />
+      </Sheet>
+    </>
+  );
+}
+
+/** Calls the modal's `onChange` with the index of its open position. */
+function finishOpeningAnimation(): void {
+  fireEvent(screen.getByLabelText('Options'), 'change', 0);
+}
+
+beforeEach(() => {
+  closeModal.mockClear();
+  render(<ScreenWithSheet />);
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+});
+
+it('stays open after its opening animation', () => {
+  finishOpeningAnimation();
+
+  expect(closeModal).not.toHaveBeenCalled();
+});
+
+it('closes after its opening animation if it was dismissed before then', () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  finishOpeningAnimation();
+
+  expect(closeModal).toHaveBeenCalledTimes(1);
+});
