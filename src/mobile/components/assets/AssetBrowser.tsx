@@ -8,7 +8,6 @@ import {
   type AssetCriteria,
 } from '../../hooks/assets';
 import { useLocationRequest, useRecentFix } from '../../hooks/location';
-import { formatCount } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { Chip } from '../Chip';
 import { SearchField } from '../forms/SearchField';
@@ -88,8 +87,8 @@ export function AssetBrowser({
         title={title ?? t(onPick ? 'assets.choose' : 'tabs.Assets')}
         subtitle={
           counts
-            ? t(isFiltered ? 'assets.foundCount' : 'assets.registerCount', {
-                total: formatCount(sumRatingCounts(counts)),
+            ? t(isFiltered ? 'common.foundCount' : 'assets.registerCount', {
+                count: sumRatingCounts(counts),
               })
             : t('common.loading')
         }

@@ -10,6 +10,8 @@ import {
 const CIRCLE_MARGIN_FACTOR = 1.15;
 const OVERLAY_PADDING_FACTORS = { north: 0.55, south: 0.55 };
 const NOTICE_PADDING_FACTORS = { north: 1.6, south: 1 };
+/** Also leaves room for a marker that is centred on the edge of the bounds. */
+const MARKER_PADDING_FACTORS = { north: 0.6, south: 1 };
 const SITE_RADIUS_METRES = 250;
 const DISTRICT_RADIUS_METRES = 5000;
 
@@ -55,6 +57,7 @@ export function padForLocationNotice(bounds: Bounds): Bounds {
   return padLatitudes(bounds, NOTICE_PADDING_FACTORS);
 }
 
+/** The closest view in which no marker at `positions` touches the filters or the legend. */
 export function getPaddedBounds(positions: Position[]): Bounds {
   const extent = { north: -90, south: 90, east: -180, west: 180 };
   for (const { lat, lng } of positions) {
@@ -64,11 +67,14 @@ export function getPaddedBounds(positions: Position[]): Bounds {
     extent.west = Math.min(extent.west, lng);
   }
   const longitudePadding = (extent.east - extent.west) / 6;
-  return padForOverlays({
-    ...extent,
-    east: extent.east + longitudePadding,
-    west: extent.west - longitudePadding,
-  });
+  return padLatitudes(
+    {
+      ...extent,
+      east: extent.east + longitudePadding,
+      west: extent.west - longitudePadding,
+    },
+    MARKER_PADDING_FACTORS,
+  );
 }
 
 /** Like `getPaddedBounds`, but never closer than a site view. */

@@ -49,6 +49,7 @@ export function AssessmentListScreen({
   const { t } = useTranslation();
   const [filter, setFilter] = useState(route.params.filter);
   const { eventId, ...criteria } = filter;
+  const isFiltered = hasCriteria(criteria);
   const event = useEvent(eventId);
   const pagesQuery = useAssessmentPages(filter);
   const { data: counts } = useAssessmentCounts(filter);
@@ -68,7 +69,9 @@ export function AssessmentListScreen({
         subtitle={joinDetails(
           event?.name,
           counts &&
-            t('assessmentList.count', { count: counts.assessmentCount }),
+            t(isFiltered ? 'common.foundCount' : 'assessmentList.count', {
+              count: counts.assessmentCount,
+            }),
           counts &&
             counts.voidedCount > 0 &&
             t('assessmentList.voidedCount', {
@@ -91,7 +94,7 @@ export function AssessmentListScreen({
         notices={<SyncNotice concern="lastSync" />}
         emptyState={
           <NoAssessments
-            isFiltered={hasCriteria(criteria)}
+            isFiltered={isFiltered}
             onClear={() => setFilter({ eventId })}
           />
         }

@@ -43,7 +43,9 @@ export function ScheduleListScreen({
         subtitle={
           scheduleCount === undefined
             ? t('common.loading')
-            : t('schedules.count', { count: scheduleCount })
+            : t(isFiltered ? 'common.foundCount' : 'schedules.count', {
+                count: scheduleCount,
+              })
         }
         trailing={
           <IconButton

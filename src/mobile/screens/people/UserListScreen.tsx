@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
+import { hasCriteria } from '../../components/has-criteria';
 import { IconButton } from '../../components/IconButton';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { PagedList } from '../../components/layout/PagedList';
@@ -41,7 +42,9 @@ export function UserListScreen({
         subtitle={
           userCount === undefined
             ? t('common.loading')
-            : t('users.userCount', { count: userCount })
+            : t(hasCriteria(filter) ? 'common.foundCount' : 'users.userCount', {
+                count: userCount,
+              })
         }
         trailing={
           <IconButton

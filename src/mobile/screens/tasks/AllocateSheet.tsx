@@ -43,11 +43,11 @@ export function AllocateSheet({
             >
               <Pill
                 tone="grey"
-                label={t('tasks.openCount', { taskCount: openCount })}
+                label={t('tasks.openCount', { count: openCount })}
               />
               <Pill
                 tone={overdueCount > 0 ? 'red' : 'grey'}
-                label={t('tasks.overdueCount', { taskCount: overdueCount })}
+                label={t('tasks.overdueCount', { count: overdueCount })}
               />
               {!hasActiveLead(id, users) && (
                 <Pill

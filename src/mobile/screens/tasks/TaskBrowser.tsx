@@ -37,6 +37,10 @@ export function TaskBrowser({
   const event = useEvent(filter.eventId);
   const assigneeName = useUserName(filter.assigneeId ?? null);
   const { data: taskCount } = useTaskCount(filter);
+  const countKey =
+    isOpenFilter(filter) && !filter.searchText
+      ? 'tasks.openCount'
+      : 'common.foundCount';
 
   function updateFilter(changes: TaskFilter): void {
     setFilter({ ...filter, ...changes });
@@ -52,14 +56,7 @@ export function TaskBrowser({
           event?.name,
           taskCount === undefined
             ? t('common.loading')
-            : t(
-                isOpenFilter(filter) && !filter.searchText
-                  ? 'tasks.openCount'
-                  : 'tasks.foundCount',
-                {
-                  taskCount,
-                },
-              ),
+            : t(countKey, { count: taskCount }),
         )}
         trailing={
           canManageTasks && (
