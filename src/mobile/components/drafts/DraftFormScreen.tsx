@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { joinDetails } from '../../locales/formatters';
 import type { DraftEditor } from '../../services/drafts/draft-editor';
+import { ErrorNotice } from '../ErrorNotice';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormScreen } from '../forms/FormScreen';
-import { Notice } from '../Notice';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { useRemoveCoveredForm } from './useRemoveCoveredForm';
 
@@ -45,8 +45,7 @@ export function DraftFormScreen<Draft>({
       footer={
         <>
           {hasFailed && (
-            <Notice
-              tone="red"
+            <ErrorNotice
               icon="harddisk-remove"
               title={t('drafts.notSaved')}
               message={t('errors.device_error')}

@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../locales/error-text';
 import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { ErrorNotice } from '../ErrorNotice';
 import { SyncNotice } from '../sync/SyncNotice';
 import { DiscardGuard } from './DiscardGuard';
 import { FormScreen } from './FormScreen';
@@ -62,9 +62,7 @@ export function OnlineFormScreen<Result>({
       footer={
         <>
           {error && error !== fieldError && (
-            <Notice
-              tone="red"
-              icon="alert-circle-outline"
+            <ErrorNotice
               title={t('common.notSaved')}
               message={describeError(t, error)}
             />

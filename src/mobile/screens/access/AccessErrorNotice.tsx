@@ -1,7 +1,37 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import {
+  ErrorNotice,
+  type ErrorNoticeProps,
+} from '../../components/ErrorNotice';
 import { describeErrorCode } from '../../locales/error-text';
+
+function getNoticeProps(
+  t: TFunction,
+  errorCode: string,
+): Omit<ErrorNoticeProps, 'message'> {
+  switch (errorCode) {
+    case 'account_disabled':
+      return { title: t('signIn.disabled'), icon: 'account-cancel-outline' };
+    case 'invalid_token':
+      return { title: t('signIn.expired'), icon: 'lock-clock', tone: 'blue' };
+    case 'too_many_attempts':
+      return {
+        title: t('signIn.tooManyAttempts'),
+        icon: 'timer-sand',
+        tone: 'yellow',
+      };
+    case 'network_error':
+      return {
+        title: t('signIn.unreachable'),
+        icon: 'cloud-off-outline',
+        tone: 'yellow',
+      };
+    default:
+      return { title: t('signIn.failed') };
+  }
+}
 
 /** For a failure that does not belong to one field. */
 export function AccessErrorNotice({
@@ -10,52 +40,10 @@ export function AccessErrorNotice({
   errorCode: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const message = describeErrorCode(t, errorCode);
-  switch (errorCode) {
-    case 'account_disabled':
-      return (
-        <Notice
-          tone="red"
-          icon="account-cancel-outline"
-          title={t('signIn.disabled')}
-          message={message}
-        />
-      );
-    case 'invalid_token':
-      return (
-        <Notice
-          tone="blue"
-          icon="lock-clock"
-          title={t('signIn.expired')}
-          message={message}
-        />
-      );
-    case 'too_many_attempts':
-      return (
-        <Notice
-          tone="yellow"
-          icon="timer-sand"
-          title={t('signIn.tooManyAttempts')}
-          message={message}
-        />
-      );
-    case 'network_error':
-      return (
-        <Notice
-          tone="yellow"
-          icon="cloud-off-outline"
-          title={t('signIn.unreachable')}
-          message={message}
-        />
-      );
-    default:
-      return (
-        <Notice
-          tone="red"
-          icon="alert-circle-outline"
-          title={t('signIn.failed')}
-          message={message}
-        />
-      );
-  }
+  return (
+    <ErrorNotice
+      {...getNoticeProps(t, errorCode)}
+      message={describeErrorCode(t, errorCode)}
+    />
+  );
 }

@@ -17,13 +17,21 @@ async function submitCredentials(): Promise<void> {
   await pressElement('button', 'Sign in');
 }
 
-it('shows an error for each empty field, and sends no request', async () => {
-  const { network } = await renderApp();
+it('shows an error for each empty field', async () => {
+  await renderApp();
 
   await pressElement('button', 'Sign in');
 
   expect(await screen.findByText('Enter your email.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a password.')).toBeOnTheScreen();
+});
+
+it('sends no request while a field is empty', async () => {
+  const { network } = await renderApp();
+
+  await pressElement('button', 'Sign in');
+
+  await screen.findByText('Enter your email.');
   expect(network.requestLog).toEqual([]);
 });
 
@@ -40,15 +48,21 @@ it.each([
     'Your account is disabled',
     respondWithError(403, 'account_disabled'),
   ],
-])(
-  'after %s, shows "%s" and keeps the email',
-  async (_cause, expectedText, fault) => {
-    const { network } = await renderApp();
-    network.injectFault(fault);
+])('after %s, shows "%s"', async (_cause, expectedText, fault) => {
+  const { network } = await renderApp();
+  network.injectFault(fault);
 
-    await submitCredentials();
+  await submitCredentials();
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
-  },
-);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('keeps the email after a failed sign-in', async () => {
+  const { network } = await renderApp();
+  network.injectFault(dropRequest);
+
+  await submitCredentials();
+
+  await screen.findByText('No connection');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});

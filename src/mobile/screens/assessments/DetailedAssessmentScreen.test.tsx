@@ -27,22 +27,31 @@ async function expandElement(elementName: string): Promise<void> {
   await userEvent.press(within(section).getByText('Add note or photos'));
 }
 
+async function submitCost(costText: string): Promise<void> {
+  await fillRequiredFields();
+  await userEvent.paste(screen.getByLabelText(COST_LABEL), costText);
+  await pressElement('button', 'Save assessment');
+}
+
 it.each([
   ['12,5', 'Enter dollars like 12,500 or 12500.50.'],
   ['-500', 'The cost can’t be less than $0.'],
-])(
-  'keeps the cost %j and shows why it is refused',
-  async (text, expectedMessage) => {
-    await openForm();
-    await fillRequiredFields();
-    await userEvent.paste(screen.getByLabelText(COST_LABEL), text);
+])('rejects the cost %j with %j', async (costText, expectedMessage) => {
+  await openForm();
 
-    await pressElement('button', 'Save assessment');
+  await submitCost(costText);
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByLabelText(COST_LABEL)).toHaveDisplayValue(text);
-  },
-);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps an invalid cost in its field', async () => {
+  await openForm();
+
+  await submitCost('12,5');
+
+  await screen.findByRole('alert');
+  expect(screen.getByLabelText(COST_LABEL)).toHaveDisplayValue('12,5');
+});
 
 it('asks for the condition of an element that has a note', async () => {
   await openForm();

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { ControlledChipField } from '../../components/forms/ControlledChipField';
 import { ControlledPickerField } from '../../components/forms/ControlledPickerField';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { Notice } from '../../components/Notice';
 import {
   listCategoryOptions,
   listCriticalityOptions,
@@ -54,9 +54,7 @@ export function ColumnsStep({
       footer={
         <>
           {previewImport.error && (
-            <Notice
-              tone="red"
-              icon="alert-circle-outline"
+            <ErrorNotice
               title={t('assetImport.preview.failed')}
               message={describeImportError(t, previewImport.error)}
             />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/layout/Screen';
@@ -8,7 +9,6 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import { useSaveImportTemplate } from '../../hooks/csv-exports';
 import { describeImportError } from '../../locales/import-text';
@@ -65,8 +65,7 @@ export function FileStep({
       </ScrollBody>
       <ScreenFooter>
         {error && (
-          <Notice
-            tone="red"
+          <ErrorNotice
             icon="file-alert-outline"
             title={t('assetImport.file.failed')}
             message={describeImportError(t, error)}

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Notice } from '../../components/Notice';
 import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import { describeImportError } from '../../locales/import-text';
 import { ImportReport } from './ImportReport';
@@ -46,9 +46,7 @@ export function PreviewStep({
       </ScrollBody>
       <ScreenFooter>
         {importError && (
-          <Notice
-            tone="red"
-            icon="alert-circle-outline"
+          <ErrorNotice
             title={t('assetImport.interrupted.title')}
             message={`${describeImportError(t, importError)} ${t('assetImport.interrupted.message')}`}
           />

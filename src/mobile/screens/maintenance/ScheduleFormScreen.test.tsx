@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MaintenanceSchedule, Role } from '@standfast/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   openAsset,
   pressElement,
@@ -50,8 +51,8 @@ describe('the schedule form', () => {
     ['6', '61', 'Enter a whole number from 1 to 60.'],
     ['28/02/2095', '30/02/2095', 'Enter a real date, like 31/08/2027.'],
   ])(
-    'keeps "%s" changed to "%s", with "%s"',
-    async (storedText, invalidText, message) => {
+    'rejects a change from "%s" to "%s" with "%s"',
+    async (storedText, invalidText, expectedMessage) => {
       fireEvent.changeText(
         await screen.findByDisplayValue(storedText),
         invalidText,
@@ -59,18 +60,40 @@ describe('the schedule form', () => {
 
       await pressElement('button', 'Save changes');
 
-      expect(await screen.findByText(message)).toBeOnTheScreen();
-      expect(screen.getByDisplayValue(invalidText)).toBeOnTheScreen();
+      expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     },
   );
+
+  it('keeps invalid text in its field', async () => {
+    fireEvent.changeText(await screen.findByDisplayValue('6'), '61');
+
+    await pressElement('button', 'Save changes');
+
+    await screen.findByRole('alert');
+    expect(screen.getByDisplayValue('61')).toBeOnTheScreen();
+  });
 
   it('keeps its input when the server is unreachable', async () => {
     await pressElement('radio', 'Yearly');
 
     await pressElement('button', 'Save changes');
 
-    expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+    await screen.findByText('Not saved');
     expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
+  });
+
+  it('announces a failed save to screen readers', async () => {
+    const announceText = jest
+      .mocked(AccessibilityInfo.announceForAccessibility)
+      .mockClear();
+    await pressElement('radio', 'Yearly');
+
+    await pressElement('button', 'Save changes');
+
+    await screen.findByText('Not saved');
+    expect(announceText).toHaveBeenCalledWith(
+      'Not saved\nCan’t reach the server. Check your signal and try again.',
+    );
   });
 });
 
