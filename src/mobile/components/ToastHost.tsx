@@ -37,13 +37,13 @@ function ToastCard({
       <Icon name={icon} color={colors.textOnDark} />
       <View style={styles.text}>
         <AppText variant="label" color={colors.textOnDark}>
-          {toast.text1}
+          {text1}
         </AppText>
-        {toast.text2 ? (
+        {text2 !== '' && (
           <AppText variant="caption" color={colors.textOnDarkSecondary}>
-            {toast.text2}
+            {text2}
           </AppText>
-        ) : null}
+        )}
       </View>
       <IconButton
         icon="close"

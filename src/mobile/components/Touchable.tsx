@@ -23,6 +23,7 @@ export function Touchable({
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      // Omits the press event, which a handler such as `mutate` would take as its argument.
       onPress={() => onPress()}
       {...pressableProps}
     />

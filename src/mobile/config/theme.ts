@@ -148,8 +148,8 @@ export const PRESSED_OPACITY = 0.65;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Limits enlarged text in headers and the tab bar, which do not scroll out of the way. */
-export const FIXED_BAR_FONT_SCALE = 1.3;
+/** Limits enlarged text in bars that do not scroll, and in controls of a fixed width. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const RATING_TONES: Record<DisplayRating, Tone> = {
   green: 'green',

@@ -52,38 +52,38 @@ export function MainNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AssetList" component={AssetListScreen} />
-      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
-      <Stack.Screen name="AssetLocation" component={AssetLocationScreen} />
+      <Stack.Screen name="Analysis" component={AnalysisScreen} />
+      <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
       <Stack.Screen
         name="AssessmentDetail"
         component={AssessmentDetailScreen}
       />
-      <Stack.Screen name="EventList" component={EventListScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="AssessmentList" component={AssessmentListScreen} />
+      <Stack.Screen name="AssetAssignment" component={AssetAssignmentScreen} />
+      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+      <Stack.Screen name="AssetList" component={AssetListScreen} />
+      <Stack.Screen name="AssetLocation" component={AssetLocationScreen} />
       <Stack.Screen name="AssetPicker" component={AssetPickerScreen} />
-      <Stack.Screen name="TaskList" component={TaskListScreen} />
       <Stack.Screen name="BulkAllocation" component={BulkAllocationScreen} />
-      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-      <Stack.Screen name="ContractorList" component={ContractorListScreen} />
       <Stack.Screen
         name="ContractorDetail"
         component={ContractorDetailScreen}
       />
-      <Stack.Screen name="UserList" component={UserListScreen} />
-      <Stack.Screen name="UserDetail" component={UserDetailScreen} />
-      <Stack.Screen name="UserInvite" component={UserInviteScreen} />
-      <Stack.Screen name="AssetAssignment" component={AssetAssignmentScreen} />
+      <Stack.Screen name="ContractorList" component={ContractorListScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventList" component={EventListScreen} />
+      <Stack.Screen name="Exports" component={ExportsScreen} />
+      <Stack.Screen name="FailedItem" component={FailedItemScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="PinPicker" component={PinPickerScreen} />
       <Stack.Screen name="Reassessment" component={ReassessmentScreen} />
-      <Stack.Screen name="AssessmentList" component={AssessmentListScreen} />
       <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
       <Stack.Screen name="ScheduleList" component={ScheduleListScreen} />
-      <Stack.Screen name="Analysis" component={AnalysisScreen} />
-      <Stack.Screen name="Exports" component={ExportsScreen} />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
-      <Stack.Screen name="FailedItem" component={FailedItemScreen} />
-      <Stack.Screen name="PinPicker" component={PinPickerScreen} />
-      <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="TaskList" component={TaskListScreen} />
+      <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+      <Stack.Screen name="UserInvite" component={UserInviteScreen} />
+      <Stack.Screen name="UserList" component={UserListScreen} />
 
       {/* Not native modals: on iOS those would cover the bottom sheets and toasts. */}
       <Stack.Group
@@ -93,26 +93,26 @@ export function MainNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="AssetForm" component={AssetFormScreen} />
-        <Stack.Screen name="EventForm" component={EventFormScreen} />
-        <Stack.Screen
-          name="RapidAssessment"
-          component={RapidAssessmentScreen}
-        />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-        <Stack.Screen name="TaskNote" component={TaskNoteScreen} />
+        <Stack.Screen name="AssetImport" component={AssetImportScreen} />
         <Stack.Screen name="ContractorForm" component={ContractorFormScreen} />
-        <Stack.Screen name="UserForm" component={UserFormScreen} />
         <Stack.Screen
           name="DetailedAssessment"
           component={DetailedAssessmentScreen}
         />
-        <Stack.Screen name="VoidAssessment" component={VoidAssessmentScreen} />
-        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+        <Stack.Screen name="EventForm" component={EventFormScreen} />
         <Stack.Screen name="LessonForm" component={LessonFormScreen} />
-        <Stack.Screen name="AssetImport" component={AssetImportScreen} />
-        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
         <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+        <Stack.Screen
+          name="RapidAssessment"
+          component={RapidAssessmentScreen}
+        />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+        <Stack.Screen name="TaskNote" component={TaskNoteScreen} />
+        <Stack.Screen name="UserForm" component={UserFormScreen} />
+        <Stack.Screen name="VoidAssessment" component={VoidAssessmentScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { colors, FIXED_BAR_FONT_SCALE, radii, spacing } from '../config/theme';
+import {
+  colors,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+} from '../config/theme';
 import type { TabParams } from './routes';
 import { TAB_ICONS } from './tab-icons';
 
@@ -49,7 +54,7 @@ export function TabBar({
             <AppText
               variant="badge"
               color={color}
-              maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {t(`tabs.${tabName}`)}
             </AppText>

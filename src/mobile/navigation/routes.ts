@@ -86,7 +86,7 @@ export type MainStackParams = {
   ScheduleForm: { assetId: string; scheduleId?: string };
   Analysis: { eventId: string };
   LessonForm: { eventId: string; lessonId?: string };
-  /** Without `eventId`, the picked event is exported. */
+  /** Without `eventId`, the selected event is exported. */
   Exports: { eventId?: string };
   Inbox: undefined;
   ProfileForm: undefined;

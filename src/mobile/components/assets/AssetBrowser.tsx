@@ -51,7 +51,7 @@ export function AssetBrowser({
   const origin = isNearestFirst ? recentFix : null;
   const assetsQuery = useAssetPages(criteria, origin);
   const { data: counts } = useRatingCounts(criteria);
-  // These two define the list, so no chip shows them and clearing the filters keeps them.
+  // `assetIds` and `recoveryStage` define the list: they have no chip, and clearing the filters keeps them.
   const { assetIds, recoveryStage, ...filters } = criteria;
   const isFiltered = hasCriteria(criteria);
   const nearestLabel = t(

@@ -39,7 +39,7 @@ export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
       />
     );
   }
-  // A green keeps the restrictions that its author was not shown.
+  // A green asset can have restrictions: those that had not synced to its assessor's phone.
   const advice =
     latestRating === 'green' && asset.restrictions !== ''
       ? t('assets.earlierRestrictions')

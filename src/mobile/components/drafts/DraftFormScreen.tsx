@@ -18,7 +18,7 @@ interface DraftFormScreenProps<Draft> {
   footer: ReactNode;
 }
 
-/** A form that saves a draft as it is filled in, and so can be closed without a question. */
+/** A form that saves a draft as it is filled in, and so can be closed without confirmation. */
 export function DraftFormScreen<Draft>({
   subject,
   editor,

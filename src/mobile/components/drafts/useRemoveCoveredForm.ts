@@ -5,17 +5,20 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-/** A notification can lead to a second form on the same editor. Closing that one removes this one. */
-export function useRemoveCoveredForm(isClosed: boolean): void {
+/**
+ * Removes this screen from the stack when a form above it submits or discards the same draft.
+ * That happens when a notification is opened over a form, and the user then reopens the draft.
+ */
+export function useRemoveCoveredForm(isDraftClosed: boolean): void {
   const navigation = useNavigation();
   const { key } = useRoute();
   useEffect(() => {
-    if (isClosed && !navigation.isFocused()) {
+    if (isDraftClosed && !navigation.isFocused()) {
       navigation.dispatch(state => ({
         ...StackActions.pop(),
         source: key,
         target: state.key,
       }));
     }
-  }, [isClosed, navigation, key]);
+  }, [isDraftClosed, navigation, key]);
 }

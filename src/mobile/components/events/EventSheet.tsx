@@ -17,7 +17,6 @@ interface EventSheetProps extends SheetProps {
 export function EventSheet({
   events,
   selectedEventId,
-
   ...sheetProps
 }: PropsWithChildren<EventSheetProps>): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   sizes,
   spacing,
 } from '../../config/theme';
@@ -50,7 +50,7 @@ export function NumberChoice<Value extends number>({
             <AppText
               variant="row"
               color={color}
-              maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {option}
             </AppText>
@@ -59,7 +59,7 @@ export function NumberChoice<Value extends number>({
                 variant="axis"
                 color={color}
                 isCentred
-                maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {getCaption(option)}
               </AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -37,7 +37,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         style={styles.input}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   sizes,
   spacing,
 } from '../../config/theme';
@@ -20,7 +20,7 @@ const MAX_INLINE_TEXT_LENGTH = 52;
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** `close` for a form, and `none` for a tab, which also gets a larger title. */
+  /** The leading button: `close` for a form, and `none` for a tab, which also gets a larger title. */
   exit?: 'back' | 'close' | 'none';
   trailing?: ReactNode;
   backgroundColor?: string;
@@ -44,7 +44,7 @@ export function ScreenHeader({
     <AppText
       variant="caption"
       color={colors.textOnDarkSecondary}
-      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {subtitle}
     </AppText>
@@ -69,7 +69,7 @@ export function ScreenHeader({
             role="heading"
             variant={exit === 'none' ? 'title' : titleVariant}
             color={colors.textOnDark}
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   spacing,
 } from '../../config/theme';
@@ -91,7 +91,7 @@ export function PhotoField({
               <AppText
                 variant="badge"
                 color={colors.primaryDark}
-                maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {t(`photos.${source}`)}
               </AppText>

@@ -4,7 +4,7 @@ export interface SheetState {
   isOpen: boolean;
   openSheet: () => void;
   closeSheet: () => void;
-  /** Does nothing once the sheet is closing: its controls stay on screen until it has closed. */
+  /** Ignores calls during the closing animation, so that a double tap runs the action once. */
   closeAndRun: (runAction: () => void) => void;
 }
 

@@ -1,4 +1,4 @@
-import { isTaskOpen, isTaskOverdue } from '@standfast/domain';
+import { isContractorRole, isTaskOpen, isTaskOverdue } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +62,7 @@ export function TaskCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { today } = useTerritoryCalendar();
-  const isContractorUser = useAccount().contractor !== null;
+  const isContractorUser = isContractorRole(useAccount().user.role);
   const contractorName = useRecord('contractors', task.contractorId).data?.name;
   const assigneeName = useUserName(task.assigneeId);
 

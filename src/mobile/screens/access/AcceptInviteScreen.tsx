@@ -26,7 +26,7 @@ export function AcceptInviteScreen({
   );
   const { sendRequest, isPending, errorCode } = useAcceptInvite();
   const submitForm = handleSubmit(sendRequest);
-  const isCodeWrong = errorCode === 'invalid_invite';
+  const isInviteInvalid = errorCode === 'invalid_invite';
 
   return (
     <AccessLayout
@@ -37,7 +37,7 @@ export function AcceptInviteScreen({
         control={control}
         name="token"
         label={t('invite.code')}
-        error={isCodeWrong ? t('errors.invalid_invite') : undefined}
+        error={isInviteInvalid ? t('errors.invalid_invite') : undefined}
         autoCapitalize="characters"
         autoComplete="one-time-code"
         autoCorrect={false}
@@ -55,7 +55,7 @@ export function AcceptInviteScreen({
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      {errorCode !== null && !isCodeWrong && (
+      {errorCode !== null && !isInviteInvalid && (
         <AccessErrorNotice errorCode={errorCode} />
       )}
       <Button

@@ -25,7 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const signIn = useSignIn();
   const submitForm = handleSubmit(signIn.sendRequest);
   const errorCode = signIn.errorCode ?? revocation?.code;
-  const isPasswordWrong = errorCode === 'invalid_credentials';
+  const areCredentialsInvalid = errorCode === 'invalid_credentials';
 
   return (
     <AccessLayout
@@ -55,13 +55,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         control={control}
         name="password"
         label={t('signIn.password')}
-        error={isPasswordWrong ? t('errors.invalid_credentials') : undefined}
+        error={
+          areCredentialsInvalid ? t('errors.invalid_credentials') : undefined
+        }
         isPassword
         autoComplete="current-password"
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      {errorCode !== undefined && !isPasswordWrong && (
+      {errorCode !== undefined && !areCredentialsInvalid && (
         <AccessErrorNotice errorCode={errorCode} />
       )}
       <Button

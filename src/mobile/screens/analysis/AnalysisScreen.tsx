@@ -69,7 +69,7 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
   const lessonCount = useLessons([event.id]).data?.length ?? 0;
   // On a narrow screen, the three chips fit only without the count.
   const isLessonCountShown = !useIsNarrowScreen() && lessonCount > 0;
-  const Figures =
+  const SectionContent =
     sectionName === 'overview' ? EventOverview : ContractorAnalysis;
   return (
     <>
@@ -94,7 +94,7 @@ function AnalysisSections({ event }: { event: DisasterEvent }): ReactNode {
       ) : (
         // Remounting scrolls back to the top, and resets the visible days of each chart.
         <AnalysisLoader key={`${event.id}:${sectionName}`} eventId={event.id}>
-          {analysis => <Figures event={event} analysis={analysis} />}
+          {analysis => <SectionContent event={event} analysis={analysis} />}
         </AnalysisLoader>
       )}
     </>

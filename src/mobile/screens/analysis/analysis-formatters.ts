@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 
 /** In ascending order. Hermes has no compact notation in `Intl.NumberFormat` on iOS. */
 const COST_UNITS = [
-  { divisor: 1, suffix: '', decimalCount: 0 },
-  { divisor: 1e3, suffix: 'k', decimalCount: 1 },
-  { divisor: 1e6, suffix: 'm', decimalCount: 1 },
+  { divisor: 1, suffix: '', fractionDigits: 0 },
+  { divisor: 1e3, suffix: 'k', fractionDigits: 1 },
+  { divisor: 1e6, suffix: 'm', fractionDigits: 1 },
 ];
 
-function roundNumber(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
+function roundNumber(value: number, fractionDigits: number): number {
+  return Number(value.toFixed(fractionDigits));
 }
 
 /** For example, "4 days" or "2.5 days". */
@@ -18,8 +18,8 @@ export function formatDays(t: TFunction, days: number): string {
 
 /** For example, "$950", "$86.5k" or "$2.4m". */
 export function formatCompactCost(dollars: number): string {
-  for (const { divisor, suffix, decimalCount } of COST_UNITS) {
-    const amount = roundNumber(dollars / divisor, decimalCount);
+  for (const { divisor, suffix, fractionDigits } of COST_UNITS) {
+    const amount = roundNumber(dollars / divisor, fractionDigits);
     if (amount < 1000) {
       return `$${amount}${suffix}`;
     }

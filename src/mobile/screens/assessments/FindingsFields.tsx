@@ -1,12 +1,10 @@
 import { DAMAGE_LEVELS, HAZARDS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
+import { CheckboxChips } from '../../components/CheckboxChips';
 import { FormField } from '../../components/forms/FormField';
 import { NumberChoice } from '../../components/forms/NumberChoice';
 import { TextField } from '../../components/forms/TextField';
-import { WrappingRow } from '../../components/layout/WrappingRow';
-import { toggleValue } from '../../components/toggle-value';
 import type { DraftFieldProps } from './field-props';
 import { RatingField } from './RatingField';
 
@@ -17,7 +15,7 @@ export function FindingsFields({
   onChange,
 }: DraftFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { rating, damageLevel, hazards } = draft;
+  const { rating, damageLevel } = draft;
   return (
     <>
       <RatingField
@@ -54,24 +52,14 @@ export function FindingsFields({
         />
       )}
       <FormField label={t('assessment.hazards')}>
-        <WrappingRow>
-          {HAZARDS.map(hazard => (
-            <Chip
-              key={hazard}
-              role="checkbox"
-              icon={
-                hazards.includes(hazard)
-                  ? 'checkbox-marked'
-                  : 'checkbox-blank-outline'
-              }
-              label={t(`hazards.${hazard}`)}
-              isSelected={hazards.includes(hazard)}
-              onPress={() =>
-                onChange({ hazards: toggleValue(hazards, hazard) })
-              }
-            />
-          ))}
-        </WrappingRow>
+        <CheckboxChips
+          options={HAZARDS.map(value => ({
+            value,
+            label: t(`hazards.${value}`),
+          }))}
+          selectedValues={draft.hazards}
+          onChange={hazards => onChange({ hazards })}
+        />
       </FormField>
     </>
   );

@@ -10,7 +10,7 @@ import { useOrphanedDraft } from '../../hooks/orphaned-drafts';
 import { useAppNavigation } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/assessment-editor';
 
-/** For a draft whose asset has left the replica. Once it is queued and rejected, it can be moved. */
+/** For a draft whose asset has left the replica. Once submitted and rejected, it can be moved to another asset. */
 export function OrphanedDraftScreen({
   editor,
 }: {

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { RATING_ICONS } from '../../config/icons';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   RATING_TONES,
   spacing,
   tones,
@@ -56,7 +56,7 @@ export function RatingField({
                 variant="link"
                 color={isSelected ? onSolid : colors.text}
                 isCentred
-                maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {t(`ratings.${rating}.label`)}
               </AppText>

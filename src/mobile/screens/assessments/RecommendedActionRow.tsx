@@ -9,7 +9,7 @@ import { TaskStatusPill } from '../../components/tasks/TaskStatusPill';
 import { Touchable } from '../../components/Touchable';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -94,7 +94,7 @@ export function RecommendedActionRow({
           <AppText
             variant="link"
             color={isBusy ? 'transparent' : colors.primaryDark}
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {t('tasks.create')}
           </AppText>

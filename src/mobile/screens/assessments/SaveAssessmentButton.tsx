@@ -47,7 +47,7 @@ export function SaveAssessmentButton({
     navigation.popTo('AssetDetail', { assetId: asset.id });
   });
 
-  /** Confirming is a new choice of the rating, made with the current one in view. */
+  /** Clearing `observation` timestamps the assessment now, so that it supersedes the rating on the sheet. */
   function confirmSaferRating(): void {
     void editor.updateDraft({ observation: null });
     submitDraft.mutate();

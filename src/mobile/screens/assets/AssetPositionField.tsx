@@ -1,15 +1,15 @@
-import type { Position } from '@standfast/domain';
+import { isAccuracyPoor, type Position } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { SelectBox } from '../../components/forms/SelectBox';
 import { LocationNotice } from '../../components/LocationNotice';
+import { Notice } from '../../components/Notice';
 import type { GpsFix } from '../../device/geolocation';
 import { useLocationRequest } from '../../hooks/location';
-import { formatCoordinates } from '../../locales/formatters';
+import { formatCoordinates, formatDistance } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { PoorAccuracyNotice } from './PoorAccuracyNotice';
 
 interface AssetPositionFieldProps {
   position: Position | undefined;
@@ -58,8 +58,15 @@ export function AssetPositionField({
         request={locationRequest}
         message={t('position.placeByHand')}
       />
-      {isPositionFromFix && (
-        <PoorAccuracyNotice accuracyMetres={fix.accuracyMetres} />
+      {isPositionFromFix && isAccuracyPoor(fix.accuracyMetres) && (
+        <Notice
+          tone="yellow"
+          icon="crosshairs-question"
+          title={t('position.poorAccuracy.title')}
+          message={t('position.poorAccuracy.message', {
+            distance: formatDistance(fix.accuracyMetres),
+          })}
+        />
       )}
     </FormField>
   );

@@ -2,8 +2,7 @@ import type { User } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { OptionList } from '../../components/sheets/OptionList';
-import { Sheet } from '../../components/sheets/Sheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import type { SheetState } from '../../components/sheets/useSheetState';
 import { useAssessorProgress, useAssessors } from '../../hooks/assignments';
 import { joinDetails } from '../../locales/formatters';
@@ -35,23 +34,28 @@ export function AssessorSheet({
     );
   }
 
-  function selectAssessor(assessorId: string | null): void {
-    state.closeAndRun(() =>
-      onSelect(assessors.find(({ id }) => id === assessorId) ?? null),
-    );
-  }
-
   return (
-    <Sheet
+    <OptionSheet
       state={state}
       title={t('assignments.chooseAssessor')}
       action={
         canWithdraw
           ? {
               label: t('assignments.withdraw'),
-              onPress: () => selectAssessor(null),
+              onPress: () => state.closeAndRun(() => onSelect(null)),
             }
           : undefined
+      }
+      options={assessors.map(assessor => ({
+        value: assessor.id,
+        label: assessor.displayName,
+        description: describeAssessor(assessor),
+        icon: 'clipboard-account-outline',
+        tone: 'blue',
+      }))}
+      selectedValue={undefined}
+      onSelect={assessorId =>
+        onSelect(assessors.find(({ id }) => id === assessorId) ?? null)
       }
     >
       {assessors.length === 0 && (
@@ -62,18 +66,6 @@ export function AssessorSheet({
           message={t('assignments.noAssessors.message')}
         />
       )}
-      <OptionList
-        role="radio"
-        options={assessors.map(assessor => ({
-          value: assessor.id,
-          label: assessor.displayName,
-          description: describeAssessor(assessor),
-          icon: 'clipboard-account-outline',
-          tone: 'blue',
-        }))}
-        selectedValues={[]}
-        onPress={selectAssessor}
-      />
-    </Sheet>
+    </OptionSheet>
   );
 }

@@ -30,7 +30,7 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
   const { today } = useTerritoryCalendar();
   const creatorName = useUserName(event.createdBy);
   const changeStatus = useChangeEventStatus(event.id);
-  const closeEventSheet = useSheetState();
+  const confirmationSheet = useSheetState();
   const isActive = event.status === 'active';
 
   return (
@@ -98,13 +98,13 @@ function EventDetail({ event }: { event: DisasterEvent }): ReactNode {
           isBusy={changeStatus.isPending}
           onPress={
             isActive
-              ? closeEventSheet.openSheet
+              ? confirmationSheet.openSheet
               : () => changeStatus.mutate('reopen')
           }
         />
       </ScreenFooter>
       <ConfirmSheet
-        state={closeEventSheet}
+        state={confirmationSheet}
         title={t('events.close.title', { eventName: event.name })}
         message={t('events.close.message')}
         confirmLabel={t('events.close.action')}

@@ -14,15 +14,15 @@ import {
   useAssetPages,
   type AssetCriteria,
 } from '../../hooks/assets';
+import { usePendingReviewSummary } from '../../hooks/recommendations';
 import { useTaskCount, useTaskPages } from '../../hooks/tasks';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   REASSESSMENT_CRITERIA,
   UNASSIGNED_CRITICAL_CRITERIA,
 } from '../assignments/assignment-criteria';
-import { useRecommendationsShortcut } from './useRecommendationsShortcut';
 
-const TASK_DECISIONS = {
+const TASK_SHORTCUTS = {
   urgent: {
     filter: { statuses: ['draft'], priorities: ['urgent'] },
     icon: 'alert-octagon-outline',
@@ -45,10 +45,10 @@ const TASK_DECISIONS = {
   },
 } satisfies Record<string, { filter: TaskFilter; icon: IconName; tone: Tone }>;
 
-function useTaskDecision(name: keyof typeof TASK_DECISIONS): Shortcut {
+function useTaskShortcut(name: keyof typeof TASK_SHORTCUTS): Shortcut {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { filter, icon, tone } = TASK_DECISIONS[name];
+  const { filter, icon, tone } = TASK_SHORTCUTS[name];
   const { data: count = 0 } = useTaskCount(filter);
   const firstTask = useTaskPages(filter, 1).data?.[0];
   if (!firstTask) {
@@ -72,7 +72,7 @@ function useTaskDecision(name: keyof typeof TASK_DECISIONS): Shortcut {
 
 const NEEDS_TASK_CRITERIA: AssetCriteria = { recoveryStage: 'needsTask' };
 
-function useAssetDecision(criteria: AssetCriteria, item: MenuItem): Shortcut {
+function useAssetShortcut(criteria: AssetCriteria, item: MenuItem): Shortcut {
   const { t } = useTranslation();
   const count = useAssetCount(criteria);
   const firstAsset = useAssetPages(criteria, null, 1).data?.[0];
@@ -88,7 +88,7 @@ function useAssetDecision(criteria: AssetCriteria, item: MenuItem): Shortcut {
   );
 }
 
-function useUnassignedCriticalDecision(): Shortcut {
+function useUnassignedCriticalShortcut(): Shortcut {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { selectedEvent: event } = useAccount();
@@ -107,17 +107,32 @@ function useUnassignedCriticalDecision(): Shortcut {
   );
 }
 
-/** Covers every event, so that an urgent task is not hidden by the one that is picked. */
+function useRecommendationsShortcut(): Shortcut {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const summary = usePendingReviewSummary();
+  return (
+    summary !== undefined && {
+      icon: 'clipboard-list-outline',
+      tone: 'blue',
+      label: t('recommendations.shortcut'),
+      description: summary,
+      onPress: () => navigation.navigate('Recommendations'),
+    }
+  );
+}
+
+/** Covers every event, so that the selected event never hides an urgent task. */
 export function DecisionsSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shortcuts = [
-    useTaskDecision('urgent'),
-    useUnassignedCriticalDecision(),
-    useTaskDecision('declined'),
-    useTaskDecision('completed'),
-    useTaskDecision('draft'),
-    useAssetDecision(NEEDS_TASK_CRITERIA, {
+    useTaskShortcut('urgent'),
+    useUnassignedCriticalShortcut(),
+    useTaskShortcut('declined'),
+    useTaskShortcut('completed'),
+    useTaskShortcut('draft'),
+    useAssetShortcut(NEEDS_TASK_CRITERIA, {
       label: t('home.decisions.needsTask'),
       icon: 'home-alert-outline',
       tone: 'yellow',
@@ -128,7 +143,7 @@ export function DecisionsSection(): ReactNode {
         }),
     }),
     useRecommendationsShortcut(),
-    useAssetDecision(REASSESSMENT_CRITERIA, {
+    useAssetShortcut(REASSESSMENT_CRITERIA, {
       label: t('reassessment.title'),
       icon: 'home-search-outline',
       tone: 'violet',

@@ -1,4 +1,4 @@
-import { OPEN_TASK_STATUSES } from '@standfast/domain';
+import { isContractorRole, OPEN_TASK_STATUSES } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountCard } from '../../components/CountCard';
@@ -12,11 +12,11 @@ import { useAppNavigation } from '../../navigation/routes';
 export function HomeCounts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { user, contractor, selectedEvent } = useAccount();
-  // A firm's own work is never hidden by the event that happens to be picked.
+  const { user, selectedEvent } = useAccount();
+  // A contractor user's counts cover every event, whichever one is selected.
   const openFilter: TaskFilter = {
     statuses: OPEN_TASK_STATUSES,
-    eventId: contractor ? undefined : selectedEvent?.id,
+    eventId: isContractorRole(user.role) ? undefined : selectedEvent?.id,
     // An assessor can read every task, but is responsible for none of them.
     assigneeId: user.role === 'assessor' ? user.id : undefined,
   };

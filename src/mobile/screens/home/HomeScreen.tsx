@@ -1,3 +1,4 @@
+import { isContractorRole } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ import { colors, spacing } from '../../config/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { joinDetails } from '../../locales/formatters';
-import { AssignedWork, SuggestedWork } from './AssessorWork';
+import { AssignedWork } from './AssignedWork';
 import { ContractorWork } from './ContractorWork';
 import { CriticalAssetsSection } from './CriticalAssetsSection';
 import { DecisionsSection } from './DecisionsSection';
@@ -24,6 +25,7 @@ import { HomeTiles } from './HomeTiles';
 import { InboxButton } from './InboxButton';
 import { ManageSection } from './ManageSection';
 import { SetupSection } from './SetupSection';
+import { SuggestedWork } from './SuggestedWork';
 
 /** How far the header's colour extends behind the count card. */
 const HEADER_OVERLAP = 48;
@@ -63,7 +65,7 @@ export function HomeScreen(): ReactNode {
         )}
         {canManageTasks && <ManageSection />}
         {user.role === 'assessor' && <SuggestedWork />}
-        {contractor && <ContractorWork />}
+        {isContractorRole(user.role) && <ContractorWork />}
       </SyncingScrollBody>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import {
   colors,
-  FIXED_BAR_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   spacing,
 } from '../../config/theme';
@@ -35,7 +35,7 @@ export function InboxButton(): ReactNode {
           <AppText
             variant="badge"
             color={colors.primaryDark}
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {unreadCount > MAX_BADGE_COUNT
               ? `${MAX_BADGE_COUNT}+`

@@ -93,7 +93,7 @@ function ScheduleForm({
   );
 }
 
-function ScheduleEditor({
+function ExistingScheduleForm({
   asset,
   scheduleId,
 }: {
@@ -119,7 +119,7 @@ export function ScheduleFormScreen({
         scheduleId === undefined ? (
           <ScheduleForm asset={asset} schedule={null} />
         ) : (
-          <ScheduleEditor asset={asset} scheduleId={scheduleId} />
+          <ExistingScheduleForm asset={asset} scheduleId={scheduleId} />
         )
       }
     </AssetLoader>

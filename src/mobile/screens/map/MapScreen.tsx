@@ -51,7 +51,7 @@ function AssetMap({
   const circle = useEvent(criteria.eventId)?.areaCircle ?? null;
   const isLocatePressedRef = useRef(false);
   const locationRequest = useLocationRequest(fix => {
-    // The first fix can arrive after a filter has chosen the view.
+    // The initial fix must not move a map that a filter has already positioned.
     if (isLocatePressedRef.current || !(circle || assignedPins)) {
       mapRef.current?.showBounds(
         padForOverlays(getDistrictViewBounds(fix, territory)),

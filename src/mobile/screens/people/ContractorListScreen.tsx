@@ -23,7 +23,7 @@ export function ContractorListScreen({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const contractorsQuery = useContractorPages(searchText);
-  const firmCount = useContractors().data?.length;
+  const contractorCount = useContractors().data?.length;
   const { data: users } = useUsers();
   const { data: workloads } = useContractorWorkloads();
 
@@ -36,9 +36,9 @@ export function ContractorListScreen({
       <ScreenHeader
         title={t('contractors.title')}
         subtitle={
-          firmCount === undefined
+          contractorCount === undefined
             ? t('common.loading')
-            : t('contractors.firmCount', { count: firmCount })
+            : t('contractors.firmCount', { count: contractorCount })
         }
         trailing={
           <IconButton
@@ -69,7 +69,7 @@ export function ContractorListScreen({
         )}
         notices={<SyncNotice concern="lastSync" />}
         emptyState={
-          firmCount ? (
+          contractorCount ? (
             <EmptyState
               icon="magnify"
               title={t('contractors.noMatches.title')}

@@ -2,13 +2,11 @@ import { tradeSchema, type ContractorFields } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
+import { CheckboxChips } from '../../components/CheckboxChips';
 import { FormField } from '../../components/forms/FormField';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
 import { IconButton } from '../../components/IconButton';
-import { WrappingRow } from '../../components/layout/WrappingRow';
-import { toggleValue } from '../../components/toggle-value';
 import {
   appendTrade,
   findTrade,
@@ -23,7 +21,7 @@ export function TradeFields({
   const { t } = useTranslation();
   const trades = useControlledField({ control, name: 'trades' });
   const otherTrade = useControlledField({ control, name: 'otherTrade' });
-  // Kept in state, so that a chip stays in position when it is unticked.
+  // Kept in state, so that a chip stays in position when it is deselected.
   const [options, setOptions] = useState(() => [
     ...new Set([
       ...trades.value,
@@ -46,23 +44,11 @@ export function TradeFields({
         hint={t('common.optional')}
         error={trades.error}
       >
-        <WrappingRow>
-          {options.map(trade => {
-            const isSelected = trades.value.includes(trade);
-            return (
-              <Chip
-                key={trade}
-                role="checkbox"
-                icon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                label={trade}
-                isSelected={isSelected}
-                onPress={() =>
-                  trades.onChange(toggleValue(trades.value, trade))
-                }
-              />
-            );
-          })}
-        </WrappingRow>
+        <CheckboxChips
+          options={options.map(trade => ({ value: trade, label: trade }))}
+          selectedValues={trades.value}
+          onChange={trades.onChange}
+        />
       </FormField>
       <TextField
         label={t('contractors.trades.other')}

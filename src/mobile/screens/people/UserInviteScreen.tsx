@@ -33,7 +33,7 @@ export function UserInviteScreen({
         title={t('userInvite.title')}
         subtitle={user.displayName}
       />
-      {/* It contains no control, so a keyboard can scroll it only if it takes focus itself. */}
+      {/* The body has no focusable child, so a hardware keyboard needs `tabIndex` to scroll it. */}
       <ScrollBody tabIndex={0}>
         <Card style={styles.card}>
           <TitleRow variant="section" title={t('invite.code')}>

@@ -43,7 +43,7 @@ export function QueueEntryRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  // The pill's usual position replaces the chevron, which a rejected entry needs.
+  // A trailing pill would replace the chevron, which shows that a failed entry can be opened.
   const isPillBelowTitle = useIsNarrowScreen() || entry.status === 'failed';
   const isPhoto = entry.kind === 'photo';
   const statusPill = <EntryStatusPill entry={entry} />;

@@ -1,8 +1,7 @@
 import type { Task } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionList } from '../../components/sheets/OptionList';
-import { Sheet } from '../../components/sheets/Sheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import type { SheetState } from '../../components/sheets/useSheetState';
 import { useUsers } from '../../hooks/people';
 import { useQueueAssignment } from '../../hooks/task-actions';
@@ -22,44 +21,39 @@ export function AssignSheet({
   const queueAssignment = useQueueAssignment();
 
   function assignTask(assigneeId: string | null): void {
-    state.closeAndRun(() => {
-      if (assigneeId !== task.assigneeId) {
-        queueAssignment.mutate({ task, assigneeId });
-      }
-    });
+    if (assigneeId !== task.assigneeId) {
+      queueAssignment.mutate({ task, assigneeId });
+    }
   }
 
   return (
-    <Sheet
+    <OptionSheet
       state={state}
       title={t('taskActions.assign')}
       action={
         task.assigneeId === null
           ? undefined
-          : { label: t('tasks.unassign'), onPress: () => assignTask(null) }
+          : {
+              label: t('tasks.unassign'),
+              onPress: () => state.closeAndRun(() => assignTask(null)),
+            }
       }
-    >
-      <OptionList
-        role="radio"
-        options={users
-          .filter(
-            user => user.active && user.contractorId === task.contractorId,
-          )
-          .map(({ id, displayName, role }) => ({
-            value: id,
-            label: displayName,
-            description: joinDetails(
-              t(`roles.${role}`),
-              t('tasks.openTaskCount', {
-                count: workloads[id]?.openCount ?? 0,
-              }),
-            ),
-            icon: 'account-hard-hat-outline',
-            tone: 'blue',
-          }))}
-        selectedValues={[task.assigneeId]}
-        onPress={assignTask}
-      />
-    </Sheet>
+      options={users
+        .filter(user => user.active && user.contractorId === task.contractorId)
+        .map(({ id, displayName, role }) => ({
+          value: id,
+          label: displayName,
+          description: joinDetails(
+            t(`roles.${role}`),
+            t('tasks.openTaskCount', {
+              count: workloads[id]?.openCount ?? 0,
+            }),
+          ),
+          icon: 'account-hard-hat-outline',
+          tone: 'blue',
+        }))}
+      selectedValue={task.assigneeId}
+      onSelect={assignTask}
+    />
   );
 }

@@ -55,7 +55,6 @@ export function BulkAllocationFooter({
       />
       <AllocateSheet
         state={sheet}
-
         onSelect={contractorId =>
           allocateTasks.mutate(
             { tasks, contractorId },

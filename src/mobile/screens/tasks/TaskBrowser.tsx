@@ -15,11 +15,7 @@ import { useTaskCount } from '../../hooks/tasks';
 import { joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { GroupedTaskList } from './GroupedTaskList';
-import {
-  isOpenFilter,
-  StatusFilterChip,
-  TaskFilterChips,
-} from './TaskFilterChips';
+import { isOpenFilter, TaskFilterChips } from './TaskFilterChips';
 import { TaskListEmptyState } from './TaskListEmptyState';
 
 export function TaskBrowser({
@@ -84,7 +80,6 @@ export function TaskBrowser({
         />
       </ScreenHeader>
       <FilterBar>
-        <StatusFilterChip filter={filter} onChange={updateFilter} />
         <TaskFilterChips filter={filter} onChange={updateFilter} />
       </FilterBar>
       <GroupedTaskList

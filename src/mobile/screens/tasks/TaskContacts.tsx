@@ -1,4 +1,4 @@
-import type { Task } from '@standfast/domain';
+import { isContractorRole, type Task } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '../../components/CallButton';
@@ -36,7 +36,7 @@ function ContactRow({
 export function TaskContacts({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const isContractorUser = user.contractorId !== null;
+  const isContractorUser = isContractorRole(user.role);
   const allocation = useTaskActivity(task).data?.entries.find(
     entry => entry.kind === 'statusChange' && entry.toStatus === 'allocated',
   );

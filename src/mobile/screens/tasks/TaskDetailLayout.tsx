@@ -114,7 +114,6 @@ export function TaskDetailLayout({
       )}
       <AllocateSheet
         state={allocateSheet}
-
         onSelect={contractorId =>
           queueTransition.mutate({ task, action: 'allocate', contractorId })
         }

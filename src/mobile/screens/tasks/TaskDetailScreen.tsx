@@ -31,7 +31,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       <TaskConflictNotices taskId={task.id} />
       <StatusTimeline task={task} />
       {asset && <TaskSite asset={asset} />}
-      <Card style={styles.job}>
+      <Card style={styles.description}>
         <TitleRow variant="label" title={t('tasks.job')} />
         <AppText selectable>{task.description || task.title}</AppText>
         {event && <AppText variant="caption">{event.name}</AppText>}
@@ -82,5 +82,5 @@ export function TaskDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  job: { gap: spacing.sm },
+  description: { gap: spacing.sm },
 });

@@ -1,4 +1,8 @@
-import { OPEN_TASK_STATUSES, type TaskStatus } from '@standfast/domain';
+import {
+  isContractorRole,
+  OPEN_TASK_STATUSES,
+  type TaskStatus,
+} from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
@@ -10,6 +14,7 @@ import {
 import { FilterChip } from '../../components/sheets/FilterChip';
 import { useAccount } from '../../contexts/AccountContext';
 import type { TaskFilter } from '../../database/task-filter';
+import { useHasPermission } from '../../hooks/account';
 import { useContractors } from '../../hooks/people';
 
 interface TaskFilterChipsProps {
@@ -22,7 +27,7 @@ export function isOpenFilter({ statuses }: TaskFilter): boolean {
 }
 
 /** "Open" stands for all the open statuses, and excludes a choice of single ones. */
-export function StatusFilterChip({
+function StatusFilterChip({
   filter,
   onChange,
 }: TaskFilterChipsProps): ReactNode {
@@ -72,12 +77,15 @@ export function TaskFilterChips({
   onChange,
 }: TaskFilterChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { user, contractor } = useAccount();
+  const { user } = useAccount();
+  const isContractorUser = isContractorRole(user.role);
+  const canDispatchTasks = useHasPermission('dispatchTasks');
   const { data: contractors = [] } = useContractors();
   const isOwnSelected = filter.assigneeId === user.id;
   return (
     <>
-      {contractor && (
+      <StatusFilterChip filter={filter} onChange={onChange} />
+      {isContractorUser && (
         <Chip
           role="checkbox"
           label={t('tasks.assignedToMe')}
@@ -96,7 +104,7 @@ export function TaskFilterChips({
         isSelected={filter.isOverdue ?? false}
         onPress={() => onChange({ isOverdue: !filter.isOverdue })}
       />
-      {user.role === 'contractorLead' && (
+      {canDispatchTasks && (
         <Chip
           role="checkbox"
           label={t('tasks.unassigned')}
@@ -109,7 +117,7 @@ export function TaskFilterChips({
           }
         />
       )}
-      {!contractor && contractors.length > 0 && (
+      {!isContractorUser && contractors.length > 0 && (
         <FilterChip
           title={t('contractors.contractor')}
           options={contractors.map(({ id, name }) => ({

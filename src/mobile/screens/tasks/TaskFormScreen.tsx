@@ -121,7 +121,7 @@ function TaskForm({
   );
 }
 
-function TaskEditor({
+function ExistingTaskForm({
   asset,
   taskId,
 }: {
@@ -145,7 +145,7 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>): ReactNode {
         taskId === undefined ? (
           <TaskForm asset={asset} task={null} />
         ) : (
-          <TaskEditor asset={asset} taskId={taskId} />
+          <ExistingTaskForm asset={asset} taskId={taskId} />
         )
       }
     </AssetLoader>

@@ -1,10 +1,18 @@
+import {
+  isContractorRole,
+  type Role,
+  type TaskStatus,
+} from '@standfast/domain';
 import { getCommandLayout } from './task-commands';
 
-function getLayout(role, status) {
-  const isContractor = role === 'contractorLead' || role === 'tradeStaff';
+function getLayout(role: Role, status: TaskStatus) {
   return getCommandLayout(
-    { id: 'user', role, contractorId: isContractor ? 'firm' : null },
-    { status, contractorId: 'firm', assigneeId: 'user' },
+    {
+      id: 'user',
+      role,
+      contractorId: isContractorRole(role) ? 'contractor' : null,
+    },
+    { status, contractorId: 'contractor', assigneeId: 'user' },
   );
 }
 
@@ -26,7 +34,7 @@ describe('getCommandLayout', () => {
     ['tradeStaff', 'allocated', undefined, undefined, []],
     ['tradeStaff', 'inProgress', 'complete', 'progress', []],
     ['assessor', 'completed', undefined, undefined, []],
-  ])(
+  ] as const)(
     'arranges the commands of a %s for a task that is %s',
     (role, status, primary, secondary, menu) => {
       expect(getLayout(role, status)).toEqual({ primary, secondary, menu });
