@@ -111,8 +111,8 @@ export function PhotoField({
         <Notice
           tone="yellow"
           icon="camera-off-outline"
-          title={t(`photos.problems.${failure}.title`)}
-          message={t(`photos.problems.${failure}.message`)}
+          title={t(`photos.errors.${failure}.title`)}
+          message={t(`photos.errors.${failure}.message`)}
           action={
             failure === 'cameraDenied' || failure === 'galleryDenied'
               ? openSettingsAction

@@ -14,7 +14,7 @@ export function ConnectionNotice({ message }: { message: string }): ReactNode {
     <Notice
       tone="yellow"
       icon="cloud-off-outline"
-      title={t(`sync.problems.${failure}`)}
+      title={t(`sync.errors.${failure}`)}
       message={message}
     />
   );

@@ -25,7 +25,7 @@ export function SyncNotice({ concern }: SyncNoticeProps): ReactNode {
       <Notice
         tone="red"
         icon="harddisk-remove"
-        title={t('sync.problems.storage')}
+        title={t('sync.errors.storage')}
         message={t('errors.device_error')}
       />
     );
@@ -34,7 +34,7 @@ export function SyncNotice({ concern }: SyncNoticeProps): ReactNode {
     <Notice
       tone="yellow"
       icon="cloud-off-outline"
-      title={t(`sync.problems.${failure}`)}
+      title={t(`sync.errors.${failure}`)}
       message={t(`sync.concerns.${concern}`, {
         time: formatTimestamp(t, lastSyncedAt, calendar),
       })}

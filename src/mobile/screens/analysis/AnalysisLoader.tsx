@@ -70,9 +70,7 @@ function AnalysisTime({
     <Notice
       tone="yellow"
       icon="cloud-off-outline"
-      title={t(
-        failure ? `sync.problems.${failure}` : 'analysis.outdated.title',
-      )}
+      title={t(failure ? `sync.errors.${failure}` : 'analysis.outdated.title')}
       message={t('analysis.outdated.message', { time })}
     />
   );

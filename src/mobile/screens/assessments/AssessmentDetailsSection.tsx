@@ -51,7 +51,7 @@ export function AssessmentDetailsSection({
           })}
           subtitle={
             accuracyMetres === null
-              ? t('assessment.position.byHand')
+              ? t('assessment.position.manual')
               : t('assessment.gpsAccuracy', {
                   distance: formatDistance(accuracyMetres),
                 })

@@ -53,7 +53,7 @@ function DetailedFields(props: AssessmentFieldsProps): ReactNode {
       <TextField
         label={t('assessment.cost.label')}
         hint={t('common.optional')}
-        placeholder={t('assessment.cost.example')}
+        placeholder={t('assessment.cost.placeholder')}
         inputMode="decimal"
         value={draft.costText}
         error={errors.estCost}

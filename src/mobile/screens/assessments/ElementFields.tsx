@@ -89,7 +89,7 @@ export function ElementFields({
           <>
             <TextField
               label={t('assessment.elements.noteOf', { element: name })}
-              placeholder={t('assessment.noteHint')}
+              placeholder={t('assessment.notePlaceholder')}
               multiline
               value={note}
               error={errors[`elements.${index}.note`]}

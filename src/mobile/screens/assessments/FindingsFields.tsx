@@ -42,9 +42,9 @@ export function FindingsFields({
       </FormField>
       {(rating === 'yellow' || rating === 'red') && (
         <TextField
-          label={t('assessment.restrictionsQuestion')}
+          label={t('assessment.restrictionsLabel')}
           hint={t('common.optional')}
-          placeholder={t('assessment.restrictionsExample')}
+          placeholder={t('assessment.restrictionsPlaceholder')}
           multiline
           value={draft.restrictions}
           error={errors.restrictions}

@@ -13,7 +13,7 @@ export function NoteField({
     <TextField
       label={t('assessment.note')}
       hint={t('common.optional')}
-      placeholder={t('assessment.noteHint')}
+      placeholder={t('assessment.notePlaceholder')}
       multiline
       value={draft.note}
       error={errors.note}

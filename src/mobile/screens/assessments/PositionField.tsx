@@ -26,7 +26,7 @@ export function PositionField({
     >
       <LocationNotice
         request={locationRequest}
-        message={t('position.placeByHand')}
+        message={t('position.manualHint')}
       />
       <Button
         variant="secondary"

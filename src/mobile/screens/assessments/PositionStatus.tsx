@@ -51,7 +51,7 @@ function describePosition(
   return {
     text:
       accuracyMetres === null
-        ? t('assessment.position.byHand')
+        ? t('assessment.position.manual')
         : t('assessment.position.captured', { distance: accuracy }),
     isWarning: false,
   };

@@ -28,7 +28,7 @@ export function RatingField({
   onChange,
 }: RatingFieldProps): ReactNode {
   const { t } = useTranslation();
-  const label = t('assessment.ratingQuestion');
+  const label = t('assessment.ratingLabel');
   return (
     <FormField label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.row}>

@@ -61,7 +61,7 @@ export function RecommendationsScreen(): ReactNode {
             count: selectedReview.pendingActionCount,
             assetName: selectedReview.assetName,
           })}
-          confirmLabel={t('recommendations.review.confirm')}
+          confirmLabel={t('recommendations.review.action')}
           onConfirm={() => markReviewed.mutate(selectedReview.id)}
         />
       )}

@@ -50,7 +50,7 @@ export function RecommendedActionFields({
         <TextField
           key={index}
           label={t('assessment.actions.numbered', { number: index + 1 })}
-          placeholder={t('assessment.actions.example')}
+          placeholder={t('assessment.actions.placeholder')}
           autoFocus={index === addedIndex}
           multiline
           submitBehavior="blurAndSubmit"

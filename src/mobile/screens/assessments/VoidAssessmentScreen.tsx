@@ -102,7 +102,7 @@ function VoidForm({
         control={control}
         name="reason"
         label={t('voiding.reason')}
-        placeholder={t('voiding.reasonExample')}
+        placeholder={t('voiding.reasonPlaceholder')}
         multiline
       />
       <ConfirmSheet

@@ -93,7 +93,7 @@ function AssetForm({
         name="addressText"
         label={t('assets.address')}
         hint={t('common.optional')}
-        placeholder={t('assets.addressHint')}
+        placeholder={t('assets.addressPlaceholder')}
         autoCapitalize="words"
       />
       <Controller

@@ -56,7 +56,7 @@ export function AssetPositionField({
       />
       <LocationNotice
         request={locationRequest}
-        message={t('position.placeByHand')}
+        message={t('position.manualHint')}
       />
       {isPositionFromFix && isAccuracyPoor(fix.accuracyMetres) && (
         <Notice

@@ -75,7 +75,7 @@ export function EventFormScreen({
         control={control}
         name="name"
         label={t('common.name')}
-        placeholder={t('events.nameExample')}
+        placeholder={t('events.namePlaceholder')}
         autoCapitalize="words"
       />
       <ControlledChipField
@@ -100,7 +100,7 @@ export function EventFormScreen({
         control={control}
         name="areaName"
         label={t('events.areaName')}
-        placeholder={t('events.areaExample')}
+        placeholder={t('events.areaPlaceholder')}
         autoCapitalize="words"
       />
       <FormField label={t('events.extent')}>

@@ -23,7 +23,7 @@ export function ContractorWork(): ReactNode {
   if (!canDispatchTasks) {
     return (
       <TaskCardsSection
-        title={t('home.ownJobs')}
+        title={t('home.ownTasks')}
         filter={{ statuses: CONTRACTOR_HELD_STATUSES, assigneeId: user.id }}
       />
     );
@@ -31,19 +31,19 @@ export function ContractorWork(): ReactNode {
   return (
     <>
       <TaskCardsSection
-        title={t('home.offers')}
+        title={t('home.allocatedTasks')}
         filter={{ statuses: ['allocated'] }}
       />
       <TaskCardsSection
-        title={t('home.unassignedJobs')}
+        title={t('home.unassignedTasks')}
         filter={{ statuses: ACCEPTED_STATUSES, isUnassigned: true }}
       />
       <TaskCardsSection
-        title={t('home.ownJobs')}
+        title={t('home.ownTasks')}
         filter={{ statuses: ACCEPTED_STATUSES, assigneeId: user.id }}
       />
       <TaskCardsSection
-        title={t('home.firmJobs')}
+        title={t('home.tasksInProgress')}
         filter={{ statuses: ['inProgress'] }}
       />
     </>

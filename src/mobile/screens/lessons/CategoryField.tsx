@@ -23,7 +23,7 @@ export function CategoryField({
     <>
       <TextField
         label={t('lessons.category')}
-        placeholder={t('lessons.categoryExample')}
+        placeholder={t('lessons.categoryPlaceholder')}
         value={value}
         error={error}
         onChangeText={onChange}

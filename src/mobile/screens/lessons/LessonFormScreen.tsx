@@ -73,7 +73,7 @@ function LessonForm({
         control={control}
         name="text"
         label={t('lessons.text')}
-        placeholder={t('lessons.textExample')}
+        placeholder={t('lessons.textPlaceholder')}
         multiline
         numberOfLines={TEXT_LINE_COUNT}
       />

@@ -83,7 +83,7 @@ function ScheduleForm({
         control={control}
         name="title"
         label={t('tasks.title')}
-        placeholder={t('schedules.titleHint')}
+        placeholder={t('schedules.titlePlaceholder')}
       />
       <IntervalField control={control} />
       <NextDueField control={control} />

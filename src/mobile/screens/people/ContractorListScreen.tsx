@@ -38,7 +38,7 @@ export function ContractorListScreen({
         subtitle={
           contractorCount === undefined
             ? t('common.loading')
-            : t('contractors.firmCount', { count: contractorCount })
+            : t('contractors.count', { count: contractorCount })
         }
         trailing={
           <IconButton

@@ -47,7 +47,7 @@ export function ContractorRow({
         <Pill
           tone="red"
           icon="calendar-alert"
-          label={t('contractors.overdueCount', { total: overdueCount })}
+          label={t('tasks.overdueCount', { count: overdueCount })}
         />
       )}
       {active && isLeadMissing && (

@@ -33,20 +33,20 @@ function ContractorField({ control }: RoleFieldsProps): ReactNode {
       <ControlledPickerField
         control={control}
         name="contractorId"
-        label={t('users.firm')}
+        label={t('users.contractor')}
         options={options}
       />
     );
   }
   return (
-    <FormField label={t('users.firm')} error={error}>
+    <FormField label={t('users.contractor')} error={error}>
       <QueryView query={contractorsQuery}>
         {() => (
           <Notice
             tone="blue"
             icon="account-hard-hat-outline"
-            title={t('users.noFirms.title')}
-            message={t('users.noFirms.message')}
+            title={t('users.noContractors.title')}
+            message={t('users.noContractors.message')}
             action={{
               label: t('contractors.add'),
               onPress: () => navigation.navigate('ContractorForm', {}),

@@ -52,7 +52,7 @@ export function TradeFields({
       </FormField>
       <TextField
         label={t('contractors.trades.other')}
-        placeholder={t('contractors.trades.otherExample')}
+        placeholder={t('contractors.trades.otherPlaceholder')}
         value={otherTrade.value}
         error={otherTrade.error}
         maxLength={tradeSchema.maxLength ?? undefined}

@@ -27,8 +27,8 @@ export function UserAccessNotice({
       <Notice
         tone="yellow"
         icon="cancel"
-        title={t('users.firmDisabledNotice.title')}
-        message={t('users.firmDisabledNotice.message', {
+        title={t('users.contractorDisabledNotice.title')}
+        message={t('users.contractorDisabledNotice.message', {
           name: contractor.name,
         })}
       />

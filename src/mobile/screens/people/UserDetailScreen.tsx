@@ -66,7 +66,7 @@ function UserDetail({ user }: { user: User }): ReactNode {
           )}
           {contractor && (
             <ListRow
-              title={t('users.firm')}
+              title={t('users.contractor')}
               subtitle={contractor.name}
               leading={<IconTile icon="account-hard-hat-outline" />}
               onPress={() =>

@@ -42,7 +42,7 @@ export function UserListScreen({
         subtitle={
           userCount === undefined
             ? t('common.loading')
-            : t(hasCriteria(filter) ? 'common.foundCount' : 'users.userCount', {
+            : t(hasCriteria(filter) ? 'common.foundCount' : 'users.count', {
                 count: userCount,
               })
         }

@@ -50,7 +50,10 @@ export function UserRow({ user, contractor }: UserRowProps): ReactNode {
         />
       )}
       {contractor?.active === false && (
-        <Pill {...STATUS_STYLES.disabled} label={t('users.firmDisabled')} />
+        <Pill
+          {...STATUS_STYLES.disabled}
+          label={t('users.contractorDisabled')}
+        />
       )}
     </ListRow>
   );

@@ -46,7 +46,7 @@ export function ProfileScreen(): ReactNode {
             )}
             {contractor && (
               <ListRow
-                title={t('users.firm')}
+                title={t('users.contractor')}
                 subtitle={contractor.name}
                 leading={<IconTile icon="account-hard-hat-outline" />}
               />

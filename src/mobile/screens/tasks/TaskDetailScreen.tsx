@@ -32,7 +32,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       <StatusTimeline task={task} />
       {asset && <TaskSite asset={asset} />}
       <Card style={styles.description}>
-        <TitleRow variant="label" title={t('tasks.job')} />
+        <TitleRow variant="label" title={t('tasks.descriptionHeading')} />
         <AppText selectable>{task.description || task.title}</AppText>
         {event && <AppText variant="caption">{event.name}</AppText>}
       </Card>

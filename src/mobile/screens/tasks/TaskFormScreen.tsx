@@ -77,14 +77,14 @@ function TaskForm({
         control={control}
         name="title"
         label={t('tasks.title')}
-        placeholder={t('tasks.titleHint')}
+        placeholder={t('tasks.titlePlaceholder')}
       />
       <ControlledTextField
         control={control}
         name="description"
         label={t('tasks.description')}
         hint={t('common.optional')}
-        placeholder={t('tasks.descriptionHint')}
+        placeholder={t('tasks.descriptionPlaceholder')}
         multiline
       />
       <ControlledPickerField
