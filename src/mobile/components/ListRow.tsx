@@ -8,7 +8,7 @@ import {
   getSelectionProps,
   SelectionIndicator,
   type Selection,
-} from './SelectionIndicator';
+} from './selection/SelectionIndicator';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {

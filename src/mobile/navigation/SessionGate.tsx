@@ -9,9 +9,9 @@ import { useSyncState } from '../hooks/sync';
 import { FirstDownloadScreen } from '../screens/access/FirstDownloadScreen';
 import { LaunchErrorScreen } from '../screens/access/LaunchErrorScreen';
 import { LaunchScreen } from '../screens/access/LaunchScreen';
-import { NotificationListener } from '../screens/inbox/NotificationListener';
 import { AccessNavigator } from './AccessNavigator';
 import { MainNavigator } from './MainNavigator';
+import { NotificationListener } from './NotificationListener';
 
 function AccountGate(): ReactNode {
   const { data: account, isError, refetch } = useAccountQuery();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';
-import { Chip } from '../Chip';
+import { Chip } from '../selection/Chip';
 
 /** Toggles "Assigned to me". On a list that was opened for another assessor, it names them. */
 export function AssessorFilterChip({

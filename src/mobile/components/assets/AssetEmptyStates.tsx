@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { useHasPermission } from '../../hooks/account';
 import { useAppNavigation } from '../../navigation/routes';
+import { EmptyState } from '../EmptyState';
 
 export function NoMatchingAssets({
   onClear,

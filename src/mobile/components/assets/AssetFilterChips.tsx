@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetCriteria } from '../../hooks/assets';
 import { EventFilterChip } from '../events/EventFilterChip';
+import { FilterChip } from '../filters/FilterChip';
 import {
   listCategoryOptions,
   listCriticalityOptions,
   listRatingOptions,
-} from '../option-lists';
-import { FilterChip } from '../sheets/FilterChip';
+} from '../selection/option-lists';
 import { AssessorFilterChip } from './AssessorFilterChip';
 
 interface AssetFilterChipsProps {

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
-import type { Selection } from '../SelectionIndicator';
+import type { Selection } from '../selection/SelectionIndicator';
 import { AssetRatingPill } from './AssetRatingPill';
 import { AssetTile } from './AssetTile';
 

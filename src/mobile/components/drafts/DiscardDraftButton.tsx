@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../IconButton';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
-import { useSheetState } from '../sheets/useSheetState';
 import { useAction } from '../../hooks/actions';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DraftEditor } from '../../services/drafts/draft-editor';
+import { IconButton } from '../IconButton';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { useSheetState } from '../sheets/useSheetState';
 
 export function DiscardDraftButton({
   editor,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useEvent } from '../../hooks/account';
-import { Chip } from '../Chip';
+import { Chip } from '../selection/Chip';
 import { useSheetState } from '../sheets/useSheetState';
 import { EventSheet } from './EventSheet';
 

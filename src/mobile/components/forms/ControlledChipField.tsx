@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppText } from '../AppText';
-import { RadioChips } from '../RadioChips';
-import type { Option } from '../sheets/OptionList';
+import type { Option } from '../selection/OptionList';
+import { RadioChips } from '../selection/RadioChips';
 import { FormField } from './FormField';
 import { useControlledField, type ControlProps } from './useControlledField';
 

@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../config/theme';
-import type { Option } from '../sheets/OptionList';
+import type { Option } from '../selection/OptionList';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { useSheetState } from '../sheets/useSheetState';
 import type { ChoiceFieldProps } from './ControlledChipField';

@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config/theme';
-import { SelectionIndicator } from '../SelectionIndicator';
+import { SelectionIndicator } from '../selection/SelectionIndicator';
 import { Touchable } from '../Touchable';
 import { PhotoThumbnail } from './PhotoThumbnail';
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { OptionList, type Option } from './OptionList';
+import { OptionList, type Option } from '../selection/OptionList';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface OptionSheetProps<Value> extends SheetProps {

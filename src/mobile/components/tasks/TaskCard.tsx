@@ -23,7 +23,7 @@ import {
   getSelectionProps,
   SelectionIndicator,
   type Selection,
-} from '../SelectionIndicator';
+} from '../selection/SelectionIndicator';
 import { Touchable } from '../Touchable';
 import { TaskStatusPill } from './TaskStatusPill';
 

@@ -1,12 +1,12 @@
 import { RATINGS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
+import { FilterChip } from '../../components/filters/FilterChip';
+import { Chip } from '../../components/selection/Chip';
 import {
   listAssessmentTypeOptions,
   listRatingOptions,
-} from '../../components/option-lists';
-import { FilterChip } from '../../components/sheets/FilterChip';
+} from '../../components/selection/option-lists';
 import type { AssessmentFilter } from '../../database/assessment-filter';
 import { useAssessorIds } from '../../hooks/assessments';
 import { useUsers } from '../../hooks/people';

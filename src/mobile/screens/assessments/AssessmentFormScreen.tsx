@@ -12,11 +12,11 @@ import { FieldError } from '../../components/forms/FieldError';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import type { AssessmentDraft } from '../../database/assessment-drafts';
 import { useEvent } from '../../hooks/account';
-import { useAsset } from '../../hooks/assets';
 import {
   useAssessmentEditor,
   useDraftState,
 } from '../../hooks/assessment-editor';
+import { useAsset } from '../../hooks/assets';
 import { usePhotoCapture } from '../../hooks/photos';
 import type { MainStackParams } from '../../navigation/routes';
 import type { AssessmentEditor } from '../../services/assessments/assessment-editor';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { hasCriteria } from '../../components/has-criteria';
-import { FilterBar } from '../../components/layout/FilterBar';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';

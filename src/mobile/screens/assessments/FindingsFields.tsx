@@ -1,10 +1,10 @@
 import { DAMAGE_LEVELS, HAZARDS } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckboxChips } from '../../components/CheckboxChips';
 import { FormField } from '../../components/forms/FormField';
 import { NumberChoice } from '../../components/forms/NumberChoice';
 import { TextField } from '../../components/forms/TextField';
+import { CheckboxChips } from '../../components/selection/CheckboxChips';
 import type { DraftFieldProps } from './field-props';
 import { RatingField } from './RatingField';
 

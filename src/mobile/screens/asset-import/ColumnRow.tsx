@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import type { Option } from '../../components/sheets/OptionList';
+import type { Option } from '../../components/selection/OptionList';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { Touchable } from '../../components/Touchable';

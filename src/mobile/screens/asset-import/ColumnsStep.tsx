@@ -11,7 +11,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import {
   listCategoryOptions,
   listCriticalityOptions,
-} from '../../components/option-lists';
+} from '../../components/selection/option-lists';
 import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import { usePreviewImport } from '../../hooks/asset-import';
 import { describeImportError } from '../../locales/import-text';

@@ -16,7 +16,7 @@ import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import {
   listCategoryOptions,
   listCriticalityOptions,
-} from '../../components/option-lists';
+} from '../../components/selection/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
 import { useValidatedForm } from '../../hooks/forms';
 import { useSaveRecord } from '../../hooks/online-writes';

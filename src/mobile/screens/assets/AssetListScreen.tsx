@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AssetBrowser } from '../../components/assets/AssetBrowser';
 import type { ScreenProps } from '../../navigation/routes';
+import { AssetBrowser } from './AssetBrowser';
 
 export function AssetsTabScreen(): ReactNode {
   return <AssetBrowser exit="none" />;

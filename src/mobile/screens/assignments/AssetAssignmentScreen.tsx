@@ -6,17 +6,17 @@ import {
 } from '../../components/assets/AssetEmptyStates';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
 import { AssetRow } from '../../components/assets/AssetRow';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/forms/SearchField';
-import { hasCriteria } from '../../components/has-criteria';
-import { FilterBar } from '../../components/layout/FilterBar';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { hasCriteria } from '../../components/filters/has-criteria';
+import { SearchField } from '../../components/filters/SearchField';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Pill } from '../../components/Pill';
+import { Chip } from '../../components/selection/Chip';
+import { toggleValue } from '../../components/selection/toggle-value';
 import { SyncNotice } from '../../components/sync/SyncNotice';
-import { toggleValue } from '../../components/toggle-value';
 import { useEvent } from '../../hooks/account';
 import {
   useAssetPages,

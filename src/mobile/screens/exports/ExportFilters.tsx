@@ -2,7 +2,8 @@ import { DISPLAY_RATINGS, RATINGS, type ExportKind } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { hasCriteria } from '../../components/has-criteria';
+import { FilterChip } from '../../components/filters/FilterChip';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { TitleRow } from '../../components/layout/TitleRow';
 import { WrappingRow } from '../../components/layout/WrappingRow';
 import {
@@ -12,9 +13,8 @@ import {
   listPriorityOptions,
   listRatingOptions,
   listTaskStatusOptions,
-} from '../../components/option-lists';
-import { FilterChip } from '../../components/sheets/FilterChip';
-import type { Option } from '../../components/sheets/OptionList';
+} from '../../components/selection/option-lists';
+import type { Option } from '../../components/selection/OptionList';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../config/theme';
 import type {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { hasCriteria } from '../../components/has-criteria';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import type { ExportSelection } from '../../database/export-counts';
 import { useExportRowCount, useSaveExport } from '../../hooks/csv-exports';

@@ -7,7 +7,7 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncingScrollBody } from '../../components/layout/SyncingScrollBody';
-import { OptionList } from '../../components/sheets/OptionList';
+import { OptionList } from '../../components/selection/OptionList';
 import { ConnectionNotice } from '../../components/sync/ConnectionNotice';
 import type { IconName } from '../../config/icons';
 import { spacing } from '../../config/theme';

@@ -12,9 +12,9 @@ import {
   useMarkRead,
   useUnreadIds,
 } from '../../hooks/notifications';
+import { useOpenNotification } from '../../navigation/useOpenNotification';
 import { InboxRow } from './InboxRow';
 import { PermissionNotice } from './PermissionNotice';
-import { useOpenNotification } from './useOpenNotification';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();

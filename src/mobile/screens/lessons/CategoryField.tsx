@@ -4,7 +4,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
-import { RadioChips } from '../../components/RadioChips';
+import { RadioChips } from '../../components/selection/RadioChips';
 import { isSameCategory } from './lesson-categories';
 
 export function CategoryField({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/forms/FormField';
 import { SelectBox } from '../../components/forms/SelectBox';
 import { useControlledField } from '../../components/forms/useControlledField';
-import type { Option } from '../../components/sheets/OptionList';
+import type { Option } from '../../components/selection/OptionList';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useContractors, useUsers } from '../../hooks/people';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
-import { RadioChips } from '../../components/RadioChips';
+import { RadioChips } from '../../components/selection/RadioChips';
 import { spacing } from '../../config/theme';
 import type { ScheduleFormControl } from './schedule-form-schema';
 

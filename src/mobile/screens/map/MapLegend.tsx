@@ -2,7 +2,7 @@ import { sumRatingCounts } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { hasCriteria } from '../../components/has-criteria';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { Card } from '../../components/layout/Card';
 import { TitleRow } from '../../components/layout/TitleRow';
 import { QueryView } from '../../components/QueryView';

@@ -9,10 +9,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AssetBrowser } from '../../components/assets/AssetBrowser';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { FilterBar } from '../../components/filters/FilterBar';
 import { IconButton } from '../../components/IconButton';
-import { FilterBar } from '../../components/layout/FilterBar';
 import { LocationNotice } from '../../components/LocationNotice';
 import {
   getCircleViewBounds,
@@ -30,6 +29,7 @@ import type { MapViewHandle, MapViewProps } from '../../device/map-view';
 import { useEvent } from '../../hooks/account';
 import { useAssetPins, type AssetCriteria } from '../../hooks/assets';
 import { useLocationRequest } from '../../hooks/location';
+import { AssetBrowser } from '../assets/AssetBrowser';
 import { ClusteredMap } from './ClusteredMap';
 import { MapLegend } from './MapLegend';
 

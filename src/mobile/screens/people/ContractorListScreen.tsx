@@ -2,7 +2,7 @@ import { hasActiveLead } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/forms/SearchField';
+import { SearchField } from '../../components/filters/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';

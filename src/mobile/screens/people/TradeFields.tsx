@@ -2,11 +2,11 @@ import { tradeSchema, type ContractorFields } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CheckboxChips } from '../../components/CheckboxChips';
 import { FormField } from '../../components/forms/FormField';
 import { TextField } from '../../components/forms/TextField';
 import { useControlledField } from '../../components/forms/useControlledField';
 import { IconButton } from '../../components/IconButton';
+import { CheckboxChips } from '../../components/selection/CheckboxChips';
 import {
   appendTrade,
   findTrade,

@@ -1,21 +1,21 @@
 import { ROLES } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/forms/SearchField';
-import { hasCriteria } from '../../components/has-criteria';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { FilterChip } from '../../components/filters/FilterChip';
+import { hasCriteria } from '../../components/filters/has-criteria';
+import { SearchField } from '../../components/filters/SearchField';
 import { IconButton } from '../../components/IconButton';
-import { FilterBar } from '../../components/layout/FilterBar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FilterChip } from '../../components/sheets/FilterChip';
+import { Chip } from '../../components/selection/Chip';
+import { toggleValue } from '../../components/selection/toggle-value';
 import { SyncNotice } from '../../components/sync/SyncNotice';
-import { toggleValue } from '../../components/toggle-value';
+import type { UserFilter } from '../../database/people';
 import { useContractors, useUserCount, useUserPages } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/routes';
-import type { UserFilter } from '../../database/people';
 import { ROLE_STYLES, STATUS_STYLES } from './user-styles';
 import { UserRow } from './UserRow';
 

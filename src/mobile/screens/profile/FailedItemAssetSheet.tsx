@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { OptionList } from '../../components/sheets/OptionList';
+import { OptionList } from '../../components/selection/OptionList';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { SheetState } from '../../components/sheets/useSheetState';
 import { CATEGORY_ICONS } from '../../config/icons';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FormField } from '../../components/forms/FormField';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
-import { toggleValue } from '../../components/toggle-value';
+import { toggleValue } from '../../components/selection/toggle-value';
 import { useAssetAssessments } from '../../hooks/assessments';
 
 interface AttachedPhotosFieldProps {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { PagedList } from '../../components/layout/PagedList';
-import type { Selection } from '../../components/SelectionIndicator';
+import type { Selection } from '../../components/selection/SelectionIndicator';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { colors } from '../../config/theme';
 import type { TaskFilter } from '../../database/task-filter';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../components/forms/SearchField';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { SearchField } from '../../components/filters/SearchField';
 import { IconButton } from '../../components/IconButton';
-import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncNotice } from '../../components/sync/SyncNotice';

@@ -5,13 +5,13 @@ import {
 } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { EventFilterChip } from '../../components/events/EventFilterChip';
+import { FilterChip } from '../../components/filters/FilterChip';
+import { Chip } from '../../components/selection/Chip';
 import {
   listPriorityOptions,
   listTaskStatusOptions,
-} from '../../components/option-lists';
-import { FilterChip } from '../../components/sheets/FilterChip';
+} from '../../components/selection/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
 import type { TaskFilter } from '../../database/task-filter';
 import { useHasPermission } from '../../hooks/account';

@@ -16,7 +16,7 @@ import { ControlledPickerField } from '../../components/forms/ControlledPickerFi
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { RecordLoader } from '../../components/layout/RecordLoader';
-import { listPriorityOptions } from '../../components/option-lists';
+import { listPriorityOptions } from '../../components/selection/option-lists';
 import { useAccount } from '../../contexts/AccountContext';
 import { useEvent, useTerritoryCalendar } from '../../hooks/account';
 import { useValidatedForm } from '../../hooks/forms';

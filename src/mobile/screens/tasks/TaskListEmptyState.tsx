@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { hasCriteria } from '../../components/has-criteria';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { NothingAssigned } from '../../components/tasks/NothingAssigned';
 import type { TaskFilter } from '../../database/task-filter';
 import { useHasPermission } from '../../hooks/account';

@@ -1,6 +1,23 @@
 import { sumRatingCounts } from '@standfast/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  NoAssets,
+  NoAssetsLeft,
+  NoMatchingAssets,
+} from '../../components/assets/AssetEmptyStates';
+import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { AssetRow } from '../../components/assets/AssetRow';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { hasCriteria } from '../../components/filters/has-criteria';
+import { SearchField } from '../../components/filters/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { LocationNotice } from '../../components/LocationNotice';
+import { Chip } from '../../components/selection/Chip';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { useHasPermission } from '../../hooks/account';
 import {
   useAssetPages,
@@ -9,19 +26,6 @@ import {
 } from '../../hooks/assets';
 import { useLocationRequest, useRecentFix } from '../../hooks/location';
 import { useAppNavigation } from '../../navigation/routes';
-import { Chip } from '../Chip';
-import { SearchField } from '../forms/SearchField';
-import { hasCriteria } from '../has-criteria';
-import { IconButton } from '../IconButton';
-import { FilterBar } from '../layout/FilterBar';
-import { PagedList } from '../layout/PagedList';
-import { Screen } from '../layout/Screen';
-import { ScreenHeader } from '../layout/ScreenHeader';
-import { LocationNotice } from '../LocationNotice';
-import { SyncNotice } from '../sync/SyncNotice';
-import { NoAssets, NoAssetsLeft, NoMatchingAssets } from './AssetEmptyStates';
-import { AssetFilterChips } from './AssetFilterChips';
-import { AssetRow } from './AssetRow';
 
 interface AssetBrowserProps {
   exit: 'back' | 'none';

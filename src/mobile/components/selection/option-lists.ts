@@ -16,9 +16,9 @@ import {
   CATEGORY_ICONS,
   CRITICALITY_ICONS,
   RATING_ICONS,
-} from '../config/icons';
-import { RATING_TONES } from '../config/theme';
-import type { Option } from './sheets/OptionList';
+} from '../../config/icons';
+import { RATING_TONES } from '../../config/theme';
+import type { Option } from './OptionList';
 
 export function listRatingOptions<Value extends DisplayRating>(
   t: TFunction,

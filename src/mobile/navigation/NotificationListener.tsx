@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import {
   useNotificationPermissionPrompt,
   useNotificationPresses,
-} from '../../hooks/notifications';
-import { useOverdueReminderUpdates } from '../../hooks/overdue-reminders';
+} from '../hooks/notifications';
+import { useOverdueReminderUpdates } from '../hooks/overdue-reminders';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Mounts with the main navigator: the user has signed in, and a press has a screen to open. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { colors } from '../config/theme';
-import { Icon } from './Icon';
+import { colors } from '../../config/theme';
+import { Icon } from '../Icon';
 
 const INDICATOR_ICONS = {
   radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { WrappingRow } from '../layout/WrappingRow';
 import { Chip } from './Chip';
-import { WrappingRow } from './layout/WrappingRow';
-import type { Option } from './sheets/OptionList';
+import type { Option } from './OptionList';
 
 interface RadioChipsProps<Value> {
   /** The group's accessibility label. */

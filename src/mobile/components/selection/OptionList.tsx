@@ -4,8 +4,8 @@ import type { IconName } from '../../config/icons';
 import { sizes, spacing, type Tone } from '../../config/theme';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
-import { SelectionIndicator, type SelectionRole } from '../SelectionIndicator';
 import { Touchable } from '../Touchable';
+import { SelectionIndicator, type SelectionRole } from './SelectionIndicator';
 
 export interface Option<Value> {
   value: Value;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../config/icons';
-import { colors, radii, sizes, spacing } from '../config/theme';
-import { AppText } from './AppText';
-import type { Action } from './Button';
-import { Icon } from './Icon';
-import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
-import { Touchable } from './Touchable';
+import type { IconName } from '../../config/icons';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { AppText } from '../AppText';
+import type { Action } from '../Button';
+import { Icon } from '../Icon';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+import { Touchable } from '../Touchable';
 
 const MAX_CHIP_WIDTH = 280;
 

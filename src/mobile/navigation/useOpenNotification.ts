@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UserNotification } from '@standfast/domain';
-import { useMarkRead } from '../../hooks/notifications';
-import type { MainStackParams } from '../../navigation/routes';
+import { useMarkRead } from '../hooks/notifications';
+import type { MainStackParams } from './routes';
 
 type Destination = {
   [Name in keyof MainStackParams]: {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { toggleValue } from '../toggle-value';
-import { OptionList, type Option } from './OptionList';
-import { Sheet } from './Sheet';
-import { useSheetState } from './useSheetState';
+import { Chip } from '../selection/Chip';
+import { OptionList, type Option } from '../selection/OptionList';
+import { toggleValue } from '../selection/toggle-value';
+import { Sheet } from '../sheets/Sheet';
+import { useSheetState } from '../sheets/useSheetState';
 
 interface FilterChipProps<Value> {
   title: string;
