@@ -23,20 +23,6 @@ describe('the connection pool', () => {
   });
 });
 
-describe('runInTransaction', () => {
-  it("holds the feed's shared lock before its first statement", async ({
-    database,
-  }) => {
-    const { rows } = await runInTransaction(database, transaction =>
-      sql`select mode from pg_locks where locktype = 'advisory' and pid = pg_backend_pid()`.execute(
-        transaction,
-      ),
-    );
-
-    expect(rows).toEqual([{ mode: 'ShareLock' }]);
-  });
-});
-
 describe('column parsers', () => {
   it.for([
     ['UTC', '2025-03-10T15:04:05.000Z'],

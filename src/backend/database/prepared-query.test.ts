@@ -23,6 +23,18 @@ describe('prepareQuery', () => {
     ]);
   });
 
+  it('returns UTC timestamps on a connection in another time zone', async ({
+    database,
+    assessment,
+  }) => {
+    const records = await runInSnapshot(database, async snapshot => {
+      await sql`set local time zone 'Australia/Darwin'`.execute(snapshot);
+      return listByNote(snapshot, assessment.note);
+    });
+
+    expect(records).toMatchObject([{ capturedAt: assessment.capturedAt }]);
+  });
+
   it('keeps its statement on the connection', async ({ database }) => {
     const { rows } = await runInSnapshot(database, async snapshot => {
       await listByNote(snapshot, '');
@@ -34,7 +46,9 @@ describe('prepareQuery', () => {
 });
 
 describe('selectRecord', () => {
-  it('can tell every timestamp column by its name', async ({ database }) => {
+  it('relies on a schema in which exactly the timestamp columns end in _at', async ({
+    database,
+  }) => {
     const { rows: misnamedColumns } = await sql`
       select table_name, column_name from information_schema.columns
       where table_schema = 'public' and (udt_name = 'timestamptz') <> (column_name ~ '_at$')

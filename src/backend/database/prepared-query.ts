@@ -2,9 +2,9 @@ import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
-/** The `Timestamp` format. `to_char` uses the session's time zone, which `createPool` sets to UTC. */
+/** An SQL expression that gives a `timestamptz` column in the `Timestamp` format. */
 export function formatTimestamp(columnName: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(columnName)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return sql`to_char(${sql.ref(columnName)} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 /**

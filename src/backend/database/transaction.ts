@@ -13,6 +13,7 @@ export function runInTransaction<Result>(
   database: Database,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
+  // For this access mode, the driver in postgres-dialect.ts takes the feed's lock.
   return database.transaction().setAccessMode('read write').execute(callback);
 }
 

@@ -1,14 +1,35 @@
+import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { createSignedInClient } from '../../../tests/support/api/requests';
 import { parseCsv } from '../../../tests/support/csv';
+import {
+  listBlockedConnections,
+  openTransaction,
+  runUntilBlocked,
+} from '../../../tests/support/database-locks';
 import { it } from '../../../tests/support/fixtures/import-fixtures';
-import { insertAsset, insertEvent } from '../../../tests/support/records';
+import {
+  insertAsset,
+  insertAssets,
+  insertEvent,
+} from '../../../tests/support/records';
 import type { NewAsset } from '../models/asset.model';
 
 const PATH = '/exports/assets.csv';
 
 describe('GET /exports/assets.csv', () => {
+  it('has every asset when they fill more than one batch of 500', async ({
+    coordinator,
+    database,
+  }) => {
+    await insertAssets(database, 501);
+
+    const { text } = await coordinator.get(PATH);
+
+    expect(parseCsv(text)).toHaveLength(501);
+  });
+
   it('starts with a byte-order mark', async ({ coordinator }) => {
     const { text } = await coordinator.get(PATH);
 
@@ -109,6 +130,20 @@ describe('GET /exports/assets.csv', () => {
     const response = await coordinator.get(`${PATH}?rating=purple`);
 
     expectError(response, 400, 'invalid_input', ['rating.0']);
+  });
+
+  it('returns 503 when its database connection is lost', async ({
+    coordinator,
+    database,
+  }) => {
+    const lockHolder = await openTransaction(database);
+    await sql`lock table assets`.execute(lockHolder);
+    const { result } = await runUntilBlocked(database, coordinator.get(PATH));
+    const [processId] = await listBlockedConnections(database);
+
+    await sql`select pg_terminate_backend(${processId})`.execute(database);
+
+    expectError(await result, 503, 'service_unavailable');
   });
 });
 
