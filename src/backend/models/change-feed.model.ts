@@ -34,6 +34,13 @@ export async function getMaxCommittedSequence(
   return maxSequence;
 }
 
+/** The rows with `afterSequence < changeSequence <= endSequence`. */
+interface SequenceRange {
+  afterSequence: number;
+  /** Omit it for no upper bound. */
+  endSequence?: number;
+}
+
 interface SequenceRow {
   name: CollectionName;
   changeSequence: number;
@@ -70,12 +77,11 @@ export async function findNextPageStart(
   return row?.changeSequence;
 }
 
-/** Counts a government user's rows with `afterSequence < changeSequence <= endSequence`. */
+/** Counts a government user's rows in the range. A collection without any has no entry. */
 export async function countChangesByCollection(
   database: Database,
   reader: Reader,
-  afterSequence: number,
-  endSequence = Number.MAX_SAFE_INTEGER,
+  { afterSequence, endSequence = Number.MAX_SAFE_INTEGER }: SequenceRange,
 ): Promise<Partial<Record<CollectionName, number>>> {
   const rows = await database
     .selectFrom(selectAllSequences(reader))
@@ -88,21 +94,18 @@ export async function countChangesByCollection(
   return Object.fromEntries(rows.map(row => [row.name, row.changeCount]));
 }
 
-/** Lists a government user's rows with `afterSequence < changeSequence <= endSequence`. */
+/** Lists a government user's rows in the range. */
 export async function listChanges(
   snapshot: Transaction,
   reader: Reader,
-  afterSequence: number,
-  endSequence = Number.MAX_SAFE_INTEGER,
+  { afterSequence, endSequence = Number.MAX_SAFE_INTEGER }: SequenceRange,
 ): Promise<Changes> {
   const sequence = sql.ref<number>('changeSequence');
   // Most pages concern a few tables, and skipping the others saves a round trip each.
-  const changeCounts = await countChangesByCollection(
-    snapshot,
-    reader,
+  const changeCounts = await countChangesByCollection(snapshot, reader, {
     afterSequence,
     endSequence,
-  );
+  });
 
   async function listRows<Name extends CollectionName, Row>(
     name: Name,

@@ -1,3 +1,4 @@
+import type { ChangePage } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import {
   createSignedInClient,
@@ -36,6 +37,27 @@ describe('the pages of GET /sync/changes', () => {
       hasMore: false,
       changes: { events: [event] },
     });
+  });
+
+  it('skip no record when rewrites have left gaps in the sequence', async ({
+    database,
+    assessor,
+  }) => {
+    const expectedIds = await insertAssets(database, 2 * PAGE_SIZE);
+    await database
+      .updateTable('assets')
+      .set({ name: 'Depot' })
+      .where('id', 'in', expectedIds.slice(100, 800))
+      .execute();
+
+    const receivedIds: string[] = [];
+    let page: ChangePage | undefined;
+    do {
+      page = await pullChangePage(assessor, page?.nextCursor);
+      receivedIds.push(...page.changes.assets.map(({ id }) => id));
+    } while (page.hasMore);
+
+    expect(receivedIds.toSorted()).toEqual(expectedIds.toSorted());
   });
 
   it('count the records that follow them', async ({ database, assessor }) => {

@@ -2,9 +2,9 @@ import { changeQuerySchema } from '@standfast/domain';
 import { Semaphore } from 'async-mutex';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
+import { createPageCache } from '../feed/page-cache';
 import { getActor } from '../middleware/authentication.middleware';
 import { planChangePage } from '../services/change-feed.service';
-import { createPageCache } from '../services/change-page-cache';
 
 /** Fewer than the pool's connections, so that writes never queue behind hundreds of downloads. */
 const MAX_CONCURRENT_PAGE_READS = 3;

@@ -15,7 +15,7 @@ export interface PageCache {
   getGzippedPage: (cacheKey: string, readPage: PageReader) => Promise<Buffer>;
 }
 
-/** When a tower comes back, hundreds of phones ask for the same pages of the change feed. */
+/** After a network outage, hundreds of phones ask for the same pages of the change feed. */
 export function createPageCache(): PageCache {
   const cache = new LRUCache<string, Buffer, PageReader>({
     maxSize: MAX_CACHE_BYTES,
