@@ -3,8 +3,8 @@ import {
   dequeuePendingNotifications,
   listPendingContractorIds,
 } from '../models/pending-allocation-notification.model';
-import { runWithNotifications } from '../services/notification-delivery';
-import { composeTaskNotification } from '../services/task-notification';
+import { runWithNotifications } from '../notifications/notification-delivery';
+import { composeTaskNotification } from '../notifications/task-notification';
 
 /**
  * Sends each lead one notification for all of their firm's new maintenance tasks,

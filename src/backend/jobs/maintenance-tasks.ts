@@ -10,6 +10,7 @@ import {
 } from '@standfast/domain';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { requireOwnRecord } from '../idempotency';
 import { lockAsset } from '../models/asset.model';
 import { lockContractorForShare } from '../models/contractor.model';
 import {
@@ -21,7 +22,6 @@ import { insertPendingNotification } from '../models/pending-allocation-notifica
 import { recordAllocation } from '../models/task-allocation.model';
 import { insertTaskUpdate } from '../models/task-update.model';
 import { insertDraftTask, updateTask } from '../models/task.model';
-import { requireOwnRecord } from '../services/idempotency';
 
 const DISABLED_CONTRACTOR_COMMENT =
   'The schedule’s default contractor is disabled, so this task needs another firm.';

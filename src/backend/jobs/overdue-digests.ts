@@ -13,7 +13,7 @@ import { findOldestOverdueTask } from '../models/task.model';
 import {
   runWithNotifications,
   type OutgoingNotification,
-} from '../services/notification-delivery';
+} from '../notifications/notification-delivery';
 import { formatOverdueDigest } from '../services/notification-text';
 
 /** Returns null when `recipient` can read no overdue task. */

@@ -1,4 +1,4 @@
-import type { AssessmentAssignment, Asset } from '@standfast/domain';
+import type { AssessmentAssignment } from '@standfast/domain';
 import type { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
 
@@ -23,21 +23,6 @@ export function listAssignments(
     .where('eventId', '=', eventId)
     .where('assetId', 'in', assetIds)
     .orderBy('assetId')
-    .execute();
-}
-
-export type AssignableAsset = Pick<Asset, 'id' | 'name' | 'archived'>;
-
-/** In id order, which prevents a deadlock between two requests that assign the same assets. */
-export function listAssignableAssets(
-  database: Database,
-  ids: string[],
-): Promise<AssignableAsset[]> {
-  return database
-    .selectFrom('assets')
-    .select(['id', 'name', 'archived'])
-    .where('id', 'in', ids)
-    .orderBy('id')
     .execute();
 }
 

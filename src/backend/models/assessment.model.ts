@@ -3,7 +3,6 @@ import type {
   Asset,
   DisasterEvent,
   RatingEvidence,
-  Task,
 } from '@standfast/domain';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database';
@@ -125,17 +124,4 @@ export function updateAssessment(
     .where('id', '=', id)
     .returning(ASSESSMENT_COLUMNS)
     .executeTakeFirstOrThrow();
-}
-
-/** Returns the task that was made from a recommended action. */
-export function findActionTask(
-  database: Database,
-  sourceAssessmentId: string,
-  sourceActionIndex: number,
-): Promise<Pick<Task, 'code'> | undefined> {
-  return database
-    .selectFrom('tasks')
-    .select('code')
-    .where(builder => builder.and({ sourceAssessmentId, sourceActionIndex }))
-    .executeTakeFirst();
 }

@@ -91,6 +91,21 @@ export function readAssetPage(
   return readListPage(selectVisibleAssets(database, reader), cursor);
 }
 
+export type AssignableAsset = Pick<Asset, 'id' | 'name' | 'archived'>;
+
+/** In id order, which prevents a deadlock between two requests that assign the same assets. */
+export function listAssignableAssets(
+  database: Database,
+  ids: string[],
+): Promise<AssignableAsset[]> {
+  return database
+    .selectFrom('assets')
+    .select(['id', 'name', 'archived'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
+}
+
 /** Serialises the writers of one asset. Foreign key checks proceed until the row is updated. */
 export function lockAsset(
   transaction: Transaction,

@@ -71,6 +71,19 @@ export function findTaskByAuthor(
     .executeTakeFirst();
 }
 
+/** Returns the task that was made from a recommended action. */
+export function findActionTask(
+  database: Database,
+  sourceAssessmentId: string,
+  sourceActionIndex: number,
+): Promise<Pick<Task, 'code'> | undefined> {
+  return database
+    .selectFrom('tasks')
+    .select('code')
+    .where(builder => builder.and({ sourceAssessmentId, sourceActionIndex }))
+    .executeTakeFirst();
+}
+
 export function readTaskPage(
   database: Database,
   reader: Reader,

@@ -1,5 +1,5 @@
 import type { Response } from 'express';
-import type { CreateResult } from '../services/idempotency';
+import type { CreateResult } from '../idempotency';
 
 export function sendCreateResult(
   response: Response,

@@ -8,21 +8,23 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import type { Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { requireOwnRecord, type CreateResult } from '../idempotency';
 import {
   findAssignmentRequest,
   insertAssignmentRequest,
-  listAssignableAssets,
   listAssignments,
   upsertAssignments,
-  type AssignableAsset,
 } from '../models/assessment-assignment.model';
+import {
+  listAssignableAssets,
+  type AssignableAsset,
+} from '../models/asset.model';
 import { findEvent } from '../models/event.model';
 import { lockUserForShare } from '../models/user.model';
-import { requireOwnRecord, type CreateResult } from './idempotency';
 import {
   runWithNotifications,
   type OutgoingNotification,
-} from './notification-delivery';
+} from '../notifications/notification-delivery';
 
 async function requireActiveEvent(
   transaction: Transaction,

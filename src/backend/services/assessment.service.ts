@@ -14,6 +14,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import {
   findAssessment,
   insertAssessment,
@@ -28,10 +29,8 @@ import {
   updateSafetyStatus,
 } from '../models/asset.model';
 import { findEvent } from '../models/event.model';
-import { resolveRepeat, type CreateResult } from './idempotency';
-import { runWithNotifications } from './notification-delivery';
-import { recordRedRating } from './red-rating.service';
-import { composeTaskNotification } from './task-notification';
+import { runWithNotifications } from '../notifications/notification-delivery';
+import { recordRedRating } from '../tasks/red-rating-task';
 import { requireVisibleAssessment } from './assessment-access';
 
 export async function getAssessment(
@@ -42,7 +41,8 @@ export async function getAssessment(
   return requireVisibleAssessment(actor, await findAssessment(database, id));
 }
 
-async function requireTarget(
+/** Locks the asset and the event. The 404 names the one that is missing. */
+async function requireLockedTarget(
   transaction: Transaction,
   { assetId, eventId }: Pick<Assessment, 'assetId' | 'eventId'>,
 ): Promise<AssessmentTarget> {
@@ -86,7 +86,7 @@ export function createAssessment(
   return runWithNotifications(
     dependencies,
     async (transaction, notifyUsers) => {
-      const target = await requireTarget(transaction, input);
+      const target = await requireLockedTarget(transaction, input);
       const record = await insertAssessment(transaction, {
         ...input,
         hazards: [...new Set(input.hazards)],
@@ -117,20 +117,10 @@ export function createAssessment(
         dependencies.clock.now().toISOString(),
       );
       if (record.rating === 'red' && target.criticality === 'critical') {
-        const task = await recordRedRating(
-          dependencies,
-          transaction,
-          record,
-          target.name,
-        );
         await notifyUsers(
-          await composeTaskNotification(transaction, {
-            kind: 'redRating',
-            task,
-            comment:
-              latestRating === 'red'
-                ? ''
-                : `A later assessment has since rated it ${latestRating}.`,
+          await recordRedRating(dependencies, transaction, record, {
+            name: target.name,
+            latestRating,
           }),
         );
       }

@@ -12,6 +12,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import {
   findAssetByAuthor,
   findVisibleAsset,
@@ -20,7 +21,6 @@ import {
   readAssetPage,
   updateAsset,
 } from '../models/asset.model';
-import { resolveRepeat, type CreateResult } from './idempotency';
 
 function assertWithinTerritory({ lat, lng }: Position, bounds: Bounds): void {
   const { south, north, west, east } = bounds;

@@ -8,13 +8,13 @@ import {
   type User,
 } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
-import { runWithNotifications } from './notification-delivery';
-import { composeTaskNotification } from './task-notification';
+import { runWithNotifications } from '../notifications/notification-delivery';
+import { composeTaskNotification } from '../notifications/task-notification';
+import { lockTaskForWrite, type TaskWrite } from '../tasks/task-write';
 import {
   applyTransition,
   requirePermittedAction,
 } from './task-transition.service';
-import { lockTaskForWrite, type TaskWrite } from './task-write';
 
 type Outcome = 'allocated' | 'repeated' | 'conflicting';
 

@@ -8,6 +8,7 @@ import type {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import {
   findContractorByAuthor,
   findVisibleContractor,
@@ -18,7 +19,6 @@ import {
   updateContractor,
 } from '../models/contractor.model';
 import { listOpenContractorTasks } from '../models/task.model';
-import { resolveRepeat, type CreateResult } from './idempotency';
 
 export function listContractors(
   { database }: Dependencies,

@@ -8,6 +8,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import {
   findEvent,
   insertEvent,
@@ -16,7 +17,6 @@ import {
   updateEvent,
   type EventChanges,
 } from '../models/event.model';
-import { resolveRepeat, type CreateResult } from './idempotency';
 import { getToday } from './territory.service';
 
 export function listEvents(

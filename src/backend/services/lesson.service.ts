@@ -9,6 +9,7 @@ import type {
 import { requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import { findEvent } from '../models/event.model';
 import {
   findLesson,
@@ -16,7 +17,6 @@ import {
   readLessonPage,
   updateLesson,
 } from '../models/lesson.model';
-import { resolveRepeat, type CreateResult } from './idempotency';
 
 export function listLessons(
   { database }: Dependencies,

@@ -10,6 +10,11 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import {
+  requireOwnRecord,
+  resolveRepeat,
+  type CreateResult,
+} from '../idempotency';
 import { findVisibleAsset, lockAsset } from '../models/asset.model';
 import {
   findSchedule,
@@ -20,11 +25,6 @@ import {
   updateSchedule,
 } from '../models/maintenance-schedule.model';
 import { lockActiveContractor } from './contractor.service';
-import {
-  requireOwnRecord,
-  resolveRepeat,
-  type CreateResult,
-} from './idempotency';
 
 export async function listSchedules(
   { database }: Dependencies,

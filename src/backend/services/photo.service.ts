@@ -11,6 +11,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import { lockAssessment } from '../models/assessment.model';
 import {
   findPhoto,
@@ -21,8 +22,7 @@ import {
 } from '../models/photo.model';
 import { lockTask } from '../models/task.model';
 import { validateImage } from '../storage/image';
-import { resolveRepeat, type CreateResult } from './idempotency';
-import { findAttribution } from './task-access';
+import { findAttribution } from '../tasks/task-access';
 import { requireVisibleAssessment } from './assessment-access';
 
 const MAX_TASK_PHOTO_COUNT = 200;

@@ -1,65 +1,9 @@
-import type { Assessment, TaskInput } from '@standfast/domain';
-import { ApiError, requireRecord } from '../api-error';
-import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Assessment } from '@standfast/domain';
+import { requireRecord } from '../api-error';
+import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
-import {
-  findActionTask,
-  findAssessment,
-  lockAssessment,
-  updateAssessment,
-} from '../models/assessment.model';
-
-function assertNotVoided({ voidedAt }: Assessment, fieldName: string): void {
-  if (voidedAt !== null) {
-    throw ApiError.fromFields('assessment_voided', {
-      [fieldName]: `the assessment was voided at ${voidedAt}`,
-    });
-  }
-}
-
-async function assertActionHasNoTask(
-  transaction: Transaction,
-  { id, recommendedActions }: Assessment,
-  actionIndex: number,
-): Promise<void> {
-  if (actionIndex >= recommendedActions.length) {
-    throw ApiError.fromFields('invalid_input', {
-      sourceActionIndex: `must be less than ${recommendedActions.length}, received ${actionIndex}`,
-    });
-  }
-  const task = await findActionTask(transaction, id, actionIndex);
-  if (task) {
-    throw ApiError.fromFields('action_has_task', {
-      sourceActionIndex: `action ${actionIndex} already has task ${task.code}`,
-    });
-  }
-}
-
-/** The caller holds the asset's lock, which excludes a parallel void or conversion. */
-export async function assertValidTaskSource(
-  transaction: Transaction,
-  { assetId, sourceAssessmentId, sourceActionIndex }: TaskInput,
-): Promise<void> {
-  if (sourceAssessmentId === null) {
-    if (sourceActionIndex !== null) {
-      throw ApiError.fromFields('invalid_input', {
-        sourceAssessmentId: 'is required when sourceActionIndex is set',
-      });
-    }
-    return;
-  }
-
-  const assessment = await findAssessment(transaction, sourceAssessmentId);
-  if (assessment?.assetId !== assetId) {
-    throw ApiError.fromFields('invalid_input', {
-      sourceAssessmentId: `must be an assessment of asset ${assetId}`,
-    });
-  }
-  assertNotVoided(assessment, 'sourceAssessmentId');
-  if (sourceActionIndex !== null) {
-    await assertActionHasNoTask(transaction, assessment, sourceActionIndex);
-  }
-}
+import { lockAssessment, updateAssessment } from '../models/assessment.model';
+import { assertNotVoided } from '../tasks/task-source';
 
 /** Records that the remaining recommended actions need no task. A repeat changes nothing. */
 export function markAssessmentReviewed(

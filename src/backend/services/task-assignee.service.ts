@@ -17,10 +17,10 @@ import { recordAllocation } from '../models/task-allocation.model';
 import { insertTaskUpdate } from '../models/task-update.model';
 import { lockOpenAssignedTasks, updateTask } from '../models/task.model';
 import { lockUserForShare } from '../models/user.model';
-import { runWithNotifications } from './notification-delivery';
-import { assertTaskVisible } from './task-access';
-import { composeTaskNotification } from './task-notification';
-import { lockTaskForWrite, storeTaskUpdate } from './task-write';
+import { runWithNotifications } from '../notifications/notification-delivery';
+import { composeTaskNotification } from '../notifications/task-notification';
+import { assertTaskVisible } from '../tasks/task-access';
+import { lockTaskForWrite, storeTaskUpdate } from '../tasks/task-write';
 
 function assertValidAssignee(assignee: User | undefined, task: Task): void {
   if (!assignee?.active || assignee.contractorId !== task.contractorId) {

@@ -21,16 +21,16 @@ import type { Dependencies } from '../dependencies';
 import { recordAllocation } from '../models/task-allocation.model';
 import { listTaskPhotos } from '../models/task-history.model';
 import { updateTask } from '../models/task.model';
+import { runWithNotifications } from '../notifications/notification-delivery';
+import { composeTaskNotification } from '../notifications/task-notification';
 import { assertPermission } from '../security/authorization';
-import { lockActiveContractor } from './contractor.service';
-import { runWithNotifications } from './notification-delivery';
-import { assertTaskVisible } from './task-access';
-import { composeTaskNotification } from './task-notification';
+import { assertTaskVisible } from '../tasks/task-access';
 import {
   lockTaskForWrite,
   storeTaskUpdate,
   type TaskWrite,
-} from './task-write';
+} from '../tasks/task-write';
+import { lockActiveContractor } from './contractor.service';
 
 type Requirement = NonNullable<TaskTransition['requirement']>;
 

@@ -7,10 +7,10 @@ import {
 import { requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import { assertPermission } from '../security/authorization';
-import { resolveRepeat, type CreateResult } from './idempotency';
-import { findAttribution } from './task-access';
-import { lockTaskForWrite, storeTaskUpdate } from './task-write';
+import { findAttribution } from '../tasks/task-access';
+import { lockTaskForWrite, storeTaskUpdate } from '../tasks/task-write';
 
 /** Stores a comment or progress note whatever the task's status: field work is never refused. */
 export function createTaskUpdate(

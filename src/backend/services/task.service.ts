@@ -14,6 +14,11 @@ import {
   type Transaction,
 } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import {
+  requireOwnRecord,
+  resolveRepeat,
+  type CreateResult,
+} from '../idempotency';
 import { lockAsset } from '../models/asset.model';
 import { findEvent } from '../models/event.model';
 import { listAssessmentPhotoIds } from '../models/photo.model';
@@ -26,12 +31,7 @@ import {
   readTaskPage,
   updateTask,
 } from '../models/task.model';
-import {
-  requireOwnRecord,
-  resolveRepeat,
-  type CreateResult,
-} from './idempotency';
-import { assertValidTaskSource } from './recommendation.service';
+import { assertValidTaskSource } from '../tasks/task-source';
 
 export function listTasks(
   { database }: Dependencies,

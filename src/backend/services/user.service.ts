@@ -8,6 +8,7 @@ import {
 import { ApiError, requireRecord } from '../api-error';
 import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { resolveRepeat, type CreateResult } from '../idempotency';
 import {
   findUserByAuthor,
   findVisibleUser,
@@ -16,7 +17,6 @@ import {
 } from '../models/user.model';
 import { deriveInviteCode } from '../security/invite-code';
 import { lockActiveContractor } from './contractor.service';
-import { resolveRepeat, type CreateResult } from './idempotency';
 import { createInvite, formatInviteUrl } from './invite.service';
 
 export function createEmailInUseError(): ApiError {

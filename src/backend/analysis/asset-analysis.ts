@@ -1,12 +1,19 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   computeServiceHistories,
   createRatingCounts,
   getReturnToServiceDays,
+  isAwaitingAssessment,
   type AssetAnalysis,
   type CalendarDate,
   type DisasterEvent,
   type ServiceEvidence,
 } from '@standfast/domain';
+import type { Transaction } from '../database/transaction';
+import {
+  listServiceEvidence,
+  listUnassessedAssets,
+} from '../models/asset-analysis.model';
 import {
   countAssessmentsPerDay,
   countOutOfServicePerDay,
@@ -23,7 +30,7 @@ function computeMedian(values: number[]): number | null {
 }
 
 /** `ratingDistribution` leaves out the assets that have no assessment. */
-export function analyseAssessments(
+function analyseAssessments(
   event: DisasterEvent,
   assessments: ServiceEvidence[],
   today: CalendarDate,
@@ -49,4 +56,23 @@ export function analyseAssessments(
     returnedAssetCount: returnDurations.length,
     medianReturnToServiceDays: computeMedian(returnDurations),
   };
+}
+
+export async function analyseAssets(
+  snapshot: Transaction,
+  event: DisasterEvent,
+  today: CalendarDate,
+  timeZone: string,
+): Promise<AssetAnalysis> {
+  const assessments = await listServiceEvidence(snapshot, event.id, timeZone);
+  // `setImmediate` lets the query start, so that it runs while Node computes.
+  const [unassessedAssets, analysis] = await Promise.all([
+    listUnassessedAssets(snapshot, event.id),
+    setImmediate().then(() => analyseAssessments(event, assessments, today)),
+  ]);
+  const awaitingAssets = unassessedAssets.filter(asset =>
+    isAwaitingAssessment(asset, event),
+  );
+  analysis.ratingDistribution.unassessed += awaitingAssets.length;
+  return analysis;
 }

@@ -7,6 +7,7 @@ import {
 } from '@standfast/domain';
 import { requireRecord } from '../api-error';
 import { type Transaction } from '../database/transaction';
+import { requireOwnRecord } from '../idempotency';
 import {
   findTaskUpdate,
   insertTaskUpdate,
@@ -14,7 +15,6 @@ import {
   type TaskUpdateKey,
 } from '../models/task-update.model';
 import { lockTask } from '../models/task.model';
-import { requireOwnRecord } from './idempotency';
 
 /** The context of a request that writes a `TaskUpdate`. */
 export interface TaskWrite {

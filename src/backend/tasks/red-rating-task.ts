@@ -3,14 +3,17 @@ import {
   addDays,
   MAX_NAME_LENGTH,
   type Assessment,
+  type Asset,
   type Task,
 } from '@standfast/domain';
 import type { Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import { requireOwnRecord } from '../idempotency';
 import { insertTaskUpdate } from '../models/task-update.model';
 import { insertDraftTask, lockRedRatingDraft } from '../models/task.model';
-import { requireOwnRecord } from './idempotency';
-import { getToday } from './territory.service';
+import type { OutgoingNotification } from '../notifications/notification-delivery';
+import { composeTaskNotification } from '../notifications/task-notification';
+import { getToday } from '../services/territory.service';
 import { truncateText } from '../truncate-text';
 
 // Firms read both texts, so neither quotes the assessment.
@@ -19,11 +22,7 @@ const DESCRIPTION =
 const FOLLOW_UP_COMMENT =
   'Another assessment has rated this asset red (unsafe). Check the current hazards and entry restrictions.';
 
-/**
- * Creates the urgent task for a red rating of a critical asset, or comments on it
- * while it is a draft. The caller holds the asset's lock, so parallel calls share one task.
- */
-export async function recordRedRating(
+async function createOrCommentOnDraft(
   dependencies: Dependencies,
   transaction: Transaction,
   assessment: Assessment,
@@ -55,4 +54,31 @@ export async function recordRedRating(
       createdAt,
     }),
   );
+}
+
+/**
+ * Creates the urgent task for a red rating of a critical asset, or comments on it while
+ * it is a draft, and returns the coordinators' notification. The caller holds the
+ * asset's lock, so parallel calls share one task.
+ */
+export async function recordRedRating(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  assessment: Assessment,
+  { name, latestRating }: Pick<Asset, 'name' | 'latestRating'>,
+): Promise<OutgoingNotification> {
+  const task = await createOrCommentOnDraft(
+    dependencies,
+    transaction,
+    assessment,
+    name,
+  );
+  return composeTaskNotification(transaction, {
+    kind: 'redRating',
+    task,
+    comment:
+      latestRating === 'red'
+        ? ''
+        : `A later assessment has since rated it ${latestRating}.`,
+  });
 }
