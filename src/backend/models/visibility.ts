@@ -1,4 +1,4 @@
-import { hasPermission, type TaskActor } from '@standfast/domain';
+import { isContractorRole, type TaskActor } from '@standfast/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 // The routes and the change feed share these conditions. Each refers to its table by name.
@@ -10,9 +10,7 @@ function restrictContractorUser(
   reader: Reader,
   condition: Condition,
 ): Condition {
-  return hasPermission(reader.role, 'readRegister')
-    ? sql`true`
-    : sql`(${condition})`;
+  return isContractorRole(reader.role) ? sql`(${condition})` : sql`true`;
 }
 
 /** The SQL form of `canReadTask`. */

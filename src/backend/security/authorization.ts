@@ -1,5 +1,10 @@
-import { hasPermission, type Permission, type User } from '@standfast/domain';
-import { ApiError } from '../api-error';
+import {
+  hasPermission,
+  isContractorRole,
+  type Permission,
+  type User,
+} from '@standfast/domain';
+import { ApiError, requireRecord } from '../api-error';
 
 export function assertPermission({ role }: User, permission: Permission): void {
   if (!hasPermission(role, permission)) {
@@ -8,4 +13,13 @@ export function assertPermission({ role }: User, permission: Permission): void {
       `role ${role} lacks the ${permission} permission`,
     );
   }
+}
+
+/** `requireRecord` for a record that no firm may read. A contractor user gets the 404 of a missing one. */
+export function requireGovernmentRecord<Row>(
+  { role }: User,
+  record: Row | undefined,
+  fieldName?: string,
+): Row {
+  return requireRecord(isContractorRole(role) ? undefined : record, fieldName);
 }

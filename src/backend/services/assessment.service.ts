@@ -30,15 +30,15 @@ import {
 } from '../models/asset.model';
 import { findEvent } from '../models/event.model';
 import { runWithNotifications } from '../notifications/notification-delivery';
+import { requireGovernmentRecord } from '../security/authorization';
 import { recordRedRating } from '../tasks/red-rating-task';
-import { requireVisibleAssessment } from './assessment-access';
 
 export async function getAssessment(
   { database }: Dependencies,
   actor: User,
   id: string,
 ): Promise<Assessment> {
-  return requireVisibleAssessment(actor, await findAssessment(database, id));
+  return requireGovernmentRecord(actor, await findAssessment(database, id));
 }
 
 /** Locks the asset and the event. The 404 names the one that is missing. */

@@ -1,6 +1,6 @@
 import {
   getAnchorDay,
-  hasPermission,
+  isContractorRole,
   type ListPage,
   type MaintenanceSchedule,
   type ScheduleInput,
@@ -24,6 +24,7 @@ import {
   readSchedulePage,
   updateSchedule,
 } from '../models/maintenance-schedule.model';
+import { requireGovernmentRecord } from '../security/authorization';
 import { lockActiveContractor } from './contractor.service';
 
 export async function listSchedules(
@@ -31,9 +32,9 @@ export async function listSchedules(
   actor: User,
   cursor: string | undefined,
 ): Promise<ListPage<MaintenanceSchedule>> {
-  return hasPermission(actor.role, 'readRegister')
-    ? readSchedulePage(database, cursor)
-    : { items: [], nextCursor: null };
+  return isContractorRole(actor.role)
+    ? { items: [], nextCursor: null }
+    : readSchedulePage(database, cursor);
 }
 
 export async function getSchedule(
@@ -41,11 +42,7 @@ export async function getSchedule(
   actor: User,
   id: string,
 ): Promise<MaintenanceSchedule> {
-  return requireRecord(
-    hasPermission(actor.role, 'readRegister')
-      ? await findSchedule(database, id)
-      : undefined,
-  );
+  return requireGovernmentRecord(actor, await findSchedule(database, id));
 }
 
 async function assertValidReferences(

@@ -21,9 +21,9 @@ import {
   type NewPhoto,
 } from '../models/photo.model';
 import { lockTask } from '../models/task.model';
+import { requireGovernmentRecord } from '../security/authorization';
 import { validateImage } from '../storage/image';
 import { findAttribution } from '../tasks/task-access';
-import { requireVisibleAssessment } from './assessment-access';
 
 const MAX_TASK_PHOTO_COUNT = 200;
 
@@ -69,7 +69,7 @@ async function lockPhotoOwner(
   }
 
   const [assessment] = await lockAssessment(transaction, ownerId);
-  const { assessorId, type } = requireVisibleAssessment(
+  const { assessorId, type } = requireGovernmentRecord(
     actor,
     assessment,
     'ownerId',

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../contracts/fields';
 import { TASK_STATUSES, type Task, type TaskStatus } from '../contracts/task';
 import type { User } from '../contracts/user';
-import { hasPermission } from './permissions';
+import { hasPermission, isContractorRole } from './permissions';
 
 export const OPEN_TASK_STATUSES: TaskStatus[] = TASK_STATUSES.filter(
   status => status !== 'verified' && status !== 'cancelled',
@@ -40,7 +40,7 @@ export function canReadTask(
   user: TaskActor,
   task: Pick<Task, 'contractorId' | 'assigneeId'>,
 ): boolean {
-  if (hasPermission(user.role, 'readRegister')) {
+  if (!isContractorRole(user.role)) {
     return true;
   }
   return (
