@@ -22,23 +22,38 @@ export function selectRecord(
 }
 
 /**
- * For the statements that run for every request, assessment or photo. Kysely compiles `query` once,
- * and each connection plans it once. Its `$1`, `$2`, … refer to the returned function's `values`.
+ * For the statements that run for every request, assessment or photo. Kysely compiles
+ * `query` once, and each connection plans it once, under the unique `name`.
+ *
+ * In `query`, `$1`, `$2`, … refer to the returned function's `values`. A `Row` is the
+ * value of the column `record`, which `selectRecord` provides.
  */
 export function prepareQuery<Values extends unknown[], Row = never>(
   name: string,
   query: RawBuilder<unknown>,
 ): (database: Database, ...values: Values) => Promise<Row[]> {
+  // The driver in postgres-dialect.ts reads the statement's name from this comment.
+  const namedQuery = sql<{ record: Row }>`/* ${sql.raw(name)} */ ${query}`;
   let compiledQuery: CompiledQuery<{ record: Row }> | undefined;
   return async (database, ...values) => {
-    compiledQuery ??= sql<{
-      record: Row;
-    }>`/* ${sql.raw(name)} */ ${query}`.compile(database);
+    compiledQuery ??= namedQuery.compile(database);
     const { rows } = await database.executeQuery<{ record: Row }>({
       ...compiledQuery,
       parameters: values,
     });
     return rows.map(row => row.record);
+  };
+}
+
+/** `prepareQuery` for a statement that returns at most one row. */
+export function prepareRowQuery<Values extends unknown[], Row>(
+  name: string,
+  query: RawBuilder<unknown>,
+): (database: Database, ...values: Values) => Promise<Row | undefined> {
+  const listRows = prepareQuery<Values, Row>(name, query);
+  return async (database, ...values) => {
+    const [row] = await listRows(database, ...values);
+    return row;
   };
 }
 
@@ -52,18 +67,13 @@ export function prepareInsert<NewRow, Row>(
   const parameters = insertedColumns.map((_, index) =>
     sql.raw(`$${index + 1}`),
   );
-  const insertValues = prepareQuery<unknown[], Row>(
+  const insertValues = prepareRowQuery<unknown[], Row>(
     `insert_${tableName}`,
     sql`
       insert into ${sql.table(tableName)} (${sql.join(columns)}) values (${sql.join(parameters)})
       on conflict (id) do nothing
       returning ${selectRecord(returnedColumns)}`,
   );
-  return async (database, row) => {
-    const [record] = await insertValues(
-      database,
-      ...insertedColumns.map(name => row[name]),
-    );
-    return record;
-  };
+  return (database, row) =>
+    insertValues(database, ...insertedColumns.map(name => row[name]));
 }

@@ -20,7 +20,7 @@ import type {
 } from '@standfast/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
-// CamelCasePlugin maps these names to the snake_case names of the migrations.
+// ColumnNamePlugin maps these names to the snake_case names of the migrations.
 
 /** The columns of `Row`, of which those in `DefaultedColumn` are optional in an insert. */
 type SyncedTable<

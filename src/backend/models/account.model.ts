@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import { prepareQuery, selectRecord } from '../database/prepared-query';
+import { prepareRowQuery, selectRecord } from '../database/prepared-query';
 import { USER_COLUMNS, type StoredUser } from './user.model';
 
 /** A user with the fields that only authentication reads. */
@@ -17,7 +17,7 @@ function prepareAccountLookup(
   name: string,
   condition: RawBuilder<unknown>,
 ): (database: Database, value: string) => Promise<Account | undefined> {
-  const listRows = prepareQuery<[value: string], AccountRow>(
+  const findRow = prepareRowQuery<[value: string], AccountRow>(
     name,
     sql`
       select ${selectRecord([...USER_COLUMNS, 'passwordHash', 'isEnabled'])} from (
@@ -27,7 +27,7 @@ function prepareAccountLookup(
       where ${condition}`,
   );
   return async (database, value) => {
-    const [row] = await listRows(database, value);
+    const row = await findRow(database, value);
     if (row === undefined) {
       return undefined;
     }

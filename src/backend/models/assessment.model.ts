@@ -9,6 +9,7 @@ import type { Database } from '../database/database';
 import {
   prepareInsert,
   prepareQuery,
+  prepareRowQuery,
   selectRecord,
 } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
@@ -84,9 +85,9 @@ export type AssessmentTarget = Pick<Asset, 'name' | 'criticality'> &
 
 /**
  * Locks the asset as `lockAsset` does, and prevents the event from closing or reopening.
- * Returns no row when either is missing.
+ * Returns undefined when either is missing.
  */
-export const lockAssessmentTarget = prepareQuery<
+export const lockAssessmentTarget = prepareRowQuery<
   [assetId: string, eventId: string],
   AssessmentTarget
 >(
@@ -100,7 +101,7 @@ export const lockAssessmentTarget = prepareQuery<
 );
 
 /** Serialises the photo uploads and the review of one assessment. */
-export const lockAssessment = prepareQuery<[id: string], Assessment>(
+export const lockAssessment = prepareRowQuery<[id: string], Assessment>(
   'lockAssessment',
   sql`select ${selectRecord(ASSESSMENT_COLUMNS)} from assessments where id = $1 for no key update`,
 );

@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { WORK_EVENT_IDS_SELECT } from './event-work';
 
-/** Other requests are served between batches, and only one batch is in memory. */
+/** Other requests are served between batches, and only one batch of rows is in memory. */
 const BATCH_SIZE = 500;
 
 export interface ExportedAsset extends Asset {

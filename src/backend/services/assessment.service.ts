@@ -46,7 +46,7 @@ async function requireLockedTarget(
   transaction: Transaction,
   { assetId, eventId }: Pick<Assessment, 'assetId' | 'eventId'>,
 ): Promise<AssessmentTarget> {
-  const [target] = await lockAssessmentTarget(transaction, assetId, eventId);
+  const target = await lockAssessmentTarget(transaction, assetId, eventId);
   if (!target) {
     requireRecord(await findEvent(transaction, eventId), 'eventId');
   }

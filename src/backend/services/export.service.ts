@@ -1,13 +1,12 @@
-import {
-  type AssessmentExportFilter,
-  type AssetExportFilter,
-  type CalendarDate,
-  type ExportKind,
-  type TaskExportFilter,
+import type {
+  AssessmentExportFilter,
+  AssetExportFilter,
+  ExportKind,
+  TaskExportFilter,
 } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
 import { listAssetCsvColumns } from '../export/asset-columns';
-import { formatCsv, type CsvFile } from '../export/csv';
+import { formatCsv, type CsvColumn, type CsvFile } from '../export/csv';
 import {
   ASSESSMENT_CSV_COLUMNS,
   LESSON_CSV_COLUMNS,
@@ -23,43 +22,39 @@ import {
 import { getEvent } from './event.service';
 import { getTerritory, getToday } from './territory.service';
 
-function getCalendar(dependencies: Dependencies): {
-  today: CalendarDate;
-  timeZone: string;
-} {
-  const { timeZone } = dependencies.config.territory;
-  const today = getToday(dependencies);
-  return { today, timeZone };
+interface CsvExport<Row> {
+  kind: ExportKind;
+  eventName?: string;
+  columns: CsvColumn<Row>[];
+  rows: AsyncIterable<Row>;
 }
 
-/** For example, `standfast-cyclone-ilka-tasks-2025-03-10.csv`. */
-function formatFileName(
-  kind: ExportKind,
-  date: CalendarDate,
-  eventName = '',
-): string {
-  const baseName = `standfast ${eventName} ${kind} ${date}`
+/** The file has a name such as `standfast-cyclone-ilka-tasks-2025-03-10.csv`. */
+async function createCsvFile<Row>(
+  dependencies: Dependencies,
+  { kind, eventName = '', columns, rows }: CsvExport<Row>,
+): Promise<CsvFile> {
+  const { timeZone } = dependencies.config.territory;
+  const baseName = `standfast ${eventName} ${kind} ${getToday(dependencies)}`
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '-');
-  return `${baseName}.csv`;
+  return {
+    name: `${baseName}.csv`,
+    content: await formatCsv(columns, rows, timeZone),
+  };
 }
 
 export async function exportAssets(
   dependencies: Dependencies,
   filter: AssetExportFilter,
 ): Promise<CsvFile> {
-  const { today, timeZone } = getCalendar(dependencies);
   const { utcOffsetMinutes } = getTerritory(dependencies);
   const events = await selectEvents(dependencies.database).execute();
-  const rows = streamExportedAssets(dependencies.database, filter);
-  return {
-    name: formatFileName('assets', today),
-    content: await formatCsv(
-      listAssetCsvColumns(events, utcOffsetMinutes),
-      rows,
-      timeZone,
-    ),
-  };
+  return createCsvFile(dependencies, {
+    kind: 'assets',
+    columns: listAssetCsvColumns(events, utcOffsetMinutes),
+    rows: streamExportedAssets(dependencies.database, filter),
+  });
 }
 
 export async function exportAssessments(
@@ -67,17 +62,13 @@ export async function exportAssessments(
   eventId: string,
   filter: AssessmentExportFilter,
 ): Promise<CsvFile> {
-  const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = streamExportedAssessments(
-    dependencies.database,
-    eventId,
-    filter,
-  );
-  return {
-    name: formatFileName('assessments', today, event.name),
-    content: await formatCsv(ASSESSMENT_CSV_COLUMNS, rows, timeZone),
-  };
+  return createCsvFile(dependencies, {
+    kind: 'assessments',
+    eventName: event.name,
+    columns: ASSESSMENT_CSV_COLUMNS,
+    rows: streamExportedAssessments(dependencies.database, eventId, filter),
+  });
 }
 
 export async function exportTasks(
@@ -85,24 +76,24 @@ export async function exportTasks(
   eventId: string,
   filter: TaskExportFilter,
 ): Promise<CsvFile> {
-  const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = streamExportedTasks(dependencies.database, eventId, filter);
-  return {
-    name: formatFileName('tasks', today, event.name),
-    content: await formatCsv(listTaskCsvColumns(today), rows, timeZone),
-  };
+  return createCsvFile(dependencies, {
+    kind: 'tasks',
+    eventName: event.name,
+    columns: listTaskCsvColumns(getToday(dependencies)),
+    rows: streamExportedTasks(dependencies.database, eventId, filter),
+  });
 }
 
 export async function exportLessons(
   dependencies: Dependencies,
   eventId: string,
 ): Promise<CsvFile> {
-  const { today, timeZone } = getCalendar(dependencies);
   const event = await getEvent(dependencies, eventId);
-  const rows = streamExportedLessons(dependencies.database, eventId);
-  return {
-    name: formatFileName('lessons', today, event.name),
-    content: await formatCsv(LESSON_CSV_COLUMNS, rows, timeZone),
-  };
+  return createCsvFile(dependencies, {
+    kind: 'lessons',
+    eventName: event.name,
+    columns: LESSON_CSV_COLUMNS,
+    rows: streamExportedLessons(dependencies.database, eventId),
+  });
 }

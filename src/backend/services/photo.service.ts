@@ -68,10 +68,9 @@ async function lockPhotoOwner(
     };
   }
 
-  const [assessment] = await lockAssessment(transaction, ownerId);
   const { assessorId, type } = requireGovernmentRecord(
     actor,
-    assessment,
+    await lockAssessment(transaction, ownerId),
     'ownerId',
   );
   if (assessorId !== actor.id) {

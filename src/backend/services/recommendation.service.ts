@@ -11,8 +11,7 @@ export function markAssessmentReviewed(
   id: string,
 ): Promise<Assessment> {
   return runInTransaction(database, async transaction => {
-    const [storedAssessment] = await lockAssessment(transaction, id);
-    const assessment = requireRecord(storedAssessment);
+    const assessment = requireRecord(await lockAssessment(transaction, id));
     if (assessment.reviewedAt !== null) {
       return assessment;
     }
