@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canAssignTask,
   canReadTask,
-  isTransitionStale,
+  isRevisionStale,
   type AssigneeInput,
   type RequestTimes,
   type Task,
@@ -45,7 +45,7 @@ export function assignTask(
     dependencies,
     async (transaction, notifyUsers) => {
       const write = { transaction, actor, requestTimes };
-      // `editUser` also locks a user before their tasks.
+      // The user is locked before the task, as in `editUser`, to prevent a deadlock.
       const assignee =
         assigneeId === null
           ? null
@@ -56,11 +56,7 @@ export function assignTask(
       }
 
       await assertTaskVisible(transaction, actor, task);
-      const isRevisionStale = isTransitionStale(task, {
-        fromStatus: task.status,
-        revision,
-      });
-      if (isRevisionStale || !canAssignTask(actor, task)) {
+      if (isRevisionStale(task, revision) || !canAssignTask(actor, task)) {
         throw new TaskConflictError(task);
       }
       if (assignee !== null) {

@@ -1,16 +1,6 @@
 import { z } from 'zod';
-import { DISPLAY_RATINGS } from '../rules/rating-counts';
-import { CONTRACTOR_HELD_STATUSES } from '../rules/task-status';
-import { TASK_STATUSES, type TaskStatus } from './task';
-
-/** The statuses of the tasks that the analysis counts as completed. */
-export const COMPLETED_TASK_STATUSES: TaskStatus[] = ['completed', 'verified'];
-
-/** The statuses of the tasks that the analysis attributes to their firm. */
-export const CONTRACTED_TASK_STATUSES: TaskStatus[] = [
-  ...CONTRACTOR_HELD_STATUSES,
-  ...COMPLETED_TASK_STATUSES,
-];
+import { DISPLAY_RATINGS } from './safety';
+import { TASK_STATUSES } from './task';
 
 const dailyCountSchema = z.object({ date: z.string(), count: z.number() });
 export type DailyCount = z.infer<typeof dailyCountSchema>;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { DISPLAY_RATINGS } from '../rules/rating-counts';
 import { ASSESSMENT_TYPES } from './assessment';
 import { ASSET_CATEGORIES, CRITICALITIES } from './asset';
-import { RATINGS } from './safety';
+import { DISPLAY_RATINGS, RATINGS } from './safety';
 import { TASK_PRIORITIES, TASK_STATUSES } from './task';
 
 export const EXPORT_KINDS = [

@@ -4,6 +4,9 @@ import { z } from 'zod';
 export const RATINGS = ['green', 'yellow', 'red'] as const;
 export type Rating = (typeof RATINGS)[number];
 
+export const DISPLAY_RATINGS = [...RATINGS, 'unassessed'] as const;
+export type DisplayRating = (typeof DISPLAY_RATINGS)[number];
+
 export const HAZARDS = [
   'collapse',
   'leaning',

@@ -1,17 +1,9 @@
 import type { CalendarDate } from '../contracts/fields';
 import type { MaintenanceSchedule } from '../contracts/maintenance-schedule';
-import type { Role } from '../contracts/user';
 import { addMonths, getDayOfMonth } from './calendar';
 
 /** A schedule's task is created this many days before it is due. */
 export const MAINTENANCE_LEAD_TIME_DAYS = 14;
-
-/** A user in one of these roles is told once a day about the overdue tasks that they can read. */
-export const OVERDUE_RECIPIENT_ROLES: Role[] = [
-  'coordinator',
-  'contractorLead',
-  'tradeStaff',
-];
 
 export type Recurrence = Pick<
   MaintenanceSchedule,

@@ -1,7 +1,4 @@
-import { RATINGS } from '../contracts/safety';
-
-export const DISPLAY_RATINGS = [...RATINGS, 'unassessed'] as const;
-export type DisplayRating = (typeof DISPLAY_RATINGS)[number];
+import { DISPLAY_RATINGS, type DisplayRating } from '../contracts/safety';
 
 export type RatingCounts = Record<DisplayRating, number>;
 

@@ -25,7 +25,7 @@ const UNASSESSED_STATUS: SafetyStatus = {
   restrictions: '',
 };
 
-/** No rating ranks with green, so only a trusted time can make an unassessed asset green. */
+/** A null rating has the severity of green, so only a trusted time can make an unassessed asset green. */
 function getSeverity(rating: Rating | null): number {
   return RATINGS.indexOf(rating ?? 'green');
 }
@@ -74,7 +74,7 @@ function applyWarnings(
 }
 
 /**
- * Applies an assessment that sorts after those behind `status`. It replaces the
+ * Applies an assessment that sorts after those that produced `status`. It replaces the
  * status only when it is certain to be the later one: with an untrusted or equal
  * `capturedAt`, it can only raise the severity and add warnings. It never removes
  * a warning that its author was not shown.

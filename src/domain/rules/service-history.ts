@@ -1,8 +1,8 @@
 import type { Asset } from '../contracts/asset';
 import type { DisasterEvent } from '../contracts/event';
 import type { CalendarDate } from '../contracts/fields';
+import type { DisplayRating } from '../contracts/safety';
 import { isInEventArea } from './event-coverage';
-import type { DisplayRating } from './rating-counts';
 import {
   applyRating,
   compareCaptureTimes,

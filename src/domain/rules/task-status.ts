@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../contracts/fields';
 import { TASK_STATUSES, type Task, type TaskStatus } from '../contracts/task';
-import type { User } from '../contracts/user';
+import type { Role, User } from '../contracts/user';
 import { hasPermission, isContractorRole } from './permissions';
 
 export const OPEN_TASK_STATUSES: TaskStatus[] = TASK_STATUSES.filter(
@@ -17,6 +17,22 @@ export const CONTRACTOR_HELD_STATUSES: TaskStatus[] = [
   'allocated',
   'accepted',
   'inProgress',
+];
+
+/** The statuses of the tasks that the analysis counts as completed. */
+export const COMPLETED_TASK_STATUSES: TaskStatus[] = ['completed', 'verified'];
+
+/** The statuses of the tasks that the analysis attributes to their firm. */
+export const CONTRACTED_TASK_STATUSES: TaskStatus[] = [
+  ...CONTRACTOR_HELD_STATUSES,
+  ...COMPLETED_TASK_STATUSES,
+];
+
+/** A user in one of these roles is told once a day about the overdue tasks that they can read. */
+export const OVERDUE_RECIPIENT_ROLES: Role[] = [
+  'coordinator',
+  'contractorLead',
+  'tradeStaff',
 ];
 
 /** A contractor's feed omits the updates and photos of tasks that closed longer ago than this. */

@@ -121,14 +121,17 @@ export function listAvailableActions(
   });
 }
 
+/** A null `revision` means the current one. */
+export function isRevisionStale(task: Task, revision: number | null): boolean {
+  return revision !== null && revision !== task.revision;
+}
+
 /** True when the task has changed since the user saw it. */
 export function isTransitionStale(
   task: Task,
   { fromStatus, revision }: Pick<TransitionInput, 'fromStatus' | 'revision'>,
 ): boolean {
-  return (
-    fromStatus !== task.status || (revision ?? task.revision) !== task.revision
-  );
+  return fromStatus !== task.status || isRevisionStale(task, revision);
 }
 
 /** True for a photo that the task's firm took for the current revision. */
