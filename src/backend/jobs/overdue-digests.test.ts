@@ -3,7 +3,7 @@ import { pullNotifications } from '../../../tests/support/api/requests';
 import { it } from '../../../tests/support/fixtures/job-fixtures';
 import { insertUser, updateUser } from '../../../tests/support/records';
 
-const DUE_DATE = { dueDate: '2025-08-19' };
+const DUE_ON_19_AUGUST = { dueDate: '2025-08-19' };
 
 describe('the overdue digest', () => {
   it("reaches the assignee, the firm's lead and coordinators", async ({
@@ -13,7 +13,7 @@ describe('the overdue digest', () => {
     contractorLead,
     coordinator,
   }) => {
-    const task = await insertFirmTask('inProgress', DUE_DATE);
+    const task = await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
 
     await runJobs('2025-08-20');
 
@@ -33,7 +33,7 @@ describe('the overdue digest', () => {
     'does not reach an unrelated %s',
     async (role, { server, database, insertFirmTask, runJobs }) => {
       const user = await insertUser(database, { role });
-      await insertFirmTask('inProgress', DUE_DATE);
+      await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
 
       await runJobs('2025-08-20');
 
@@ -47,7 +47,7 @@ describe('the overdue digest', () => {
     runJobs,
     tradeStaff,
   }) => {
-    await insertFirmTask('accepted', { ...DUE_DATE, assigneeId: null });
+    await insertFirmTask('accepted', { ...DUE_ON_19_AUGUST, assigneeId: null });
 
     await runJobs('2025-08-20');
 
@@ -62,7 +62,7 @@ describe('the overdue digest', () => {
     contractorLead,
     tradeStaff,
   }) => {
-    await insertFirmTask('inProgress', DUE_DATE);
+    await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
     await updateUser(database, contractorLead.user.id, { active: false });
 
     await runJobs('2025-08-20');
@@ -77,7 +77,7 @@ describe('the overdue digest', () => {
     runJobs,
     coordinator,
   }) => {
-    await insertFirmTask('inProgress', DUE_DATE);
+    await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
     await insertFirmTask('draft', { dueDate: '2025-08-15' });
 
     await runJobs('2025-08-20');
@@ -97,7 +97,7 @@ describe('the overdue digest', () => {
     contractorLead,
     otherLead,
   }) => {
-    const task = await insertFirmTask('inProgress', DUE_DATE);
+    const task = await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
     await insertFirmTask('allocated', {
       dueDate: '2025-08-01',
       contractorId: otherLead.user.contractorId,
@@ -120,7 +120,7 @@ describe('the overdue digest', () => {
   it.for(['completed', 'verified', 'cancelled'] as const)(
     'omits a %s task',
     async (status, { insertFirmTask, runJobs }) => {
-      await insertFirmTask(status, DUE_DATE);
+      await insertFirmTask(status, DUE_ON_19_AUGUST);
 
       expect(await runJobs('2025-08-20')).toMatchObject({ sentDigestCount: 0 });
     },
@@ -131,7 +131,7 @@ describe('the overdue digest', () => {
     runJobs,
     coordinator,
   }) => {
-    await insertFirmTask('inProgress', DUE_DATE);
+    await insertFirmTask('inProgress', DUE_ON_19_AUGUST);
 
     for (const today of ['2025-08-20', '2025-08-20', '2025-08-21']) {
       await runJobs(today);

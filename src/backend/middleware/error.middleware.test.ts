@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
 
@@ -37,29 +37,35 @@ describe('error responses', () => {
   it('returns 404 for an unknown route', async ({ anonymous }) => {
     expectError(await anonymous.get('/buildings'), 404, 'not_found');
   });
+});
 
-  it('logs an unexpected database error without the row, and returns 500', async ({
-    database,
-    admin,
-    asset,
-    logLines,
-  }) => {
+describe('an unexpected database error', () => {
+  it.beforeEach(async ({ database }) => {
     await sql`alter table assets add constraint never_archived check (not archived)`.execute(
       database,
     );
-    onTestFinished(() =>
-      database.schema
-        .alterTable('assets')
-        .dropConstraint('never_archived')
-        .execute(),
-    );
+  });
 
+  it.afterEach(async ({ database }) => {
+    await sql`alter table assets drop constraint never_archived`.execute(
+      database,
+    );
+  });
+
+  it('returns 500 without its cause', async ({ admin, asset }) => {
     const response = await admin
       .patch(`/assets/${asset.id}`)
       .send({ archived: true });
 
     expectError(response, 500, 'internal_error');
     expect(response.text).not.toContain('never_archived');
+  });
+
+  it('is logged without the row', async ({ admin, asset, logLines }) => {
+    logLines.length = 0;
+
+    await admin.patch(`/assets/${asset.id}`).send({ archived: true });
+
     await expect
       .poll(() => logLines.join())
       .toContain('violates check constraint');

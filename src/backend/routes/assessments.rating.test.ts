@@ -1,5 +1,5 @@
-import { request as requestHttp } from 'node:http';
 import { once } from 'node:events';
+import { request as requestHttp } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';

@@ -4,7 +4,7 @@ import {
   postLogin,
   type SignedInClient,
 } from '../../../tests/support/api/requests';
-import { it } from '../../../tests/support/fixtures/task-fixtures';
+import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { TEST_PASSWORD } from '../../../tests/support/records';
 
 const NEW_PASSWORD = 'new-test-password';

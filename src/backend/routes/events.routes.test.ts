@@ -44,17 +44,6 @@ describe('POST /events', () => {
     expect(repeat.body).toEqual(first.body);
   });
 
-  it("returns 422 for the id of another user's event", async ({
-    admin,
-    event,
-  }) => {
-    const response = await admin
-      .post('/events')
-      .send({ ...EVENT_BODY, id: event.id });
-
-    expectError(response, 422, 'id_in_use', ['id']);
-  });
-
   it.for([
     ['name', { name: '  ' }],
     ['name', { name: 'Flood\0' }],

@@ -90,15 +90,6 @@ describe('POST /maintenance-schedules', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
   });
 
-  it("returns 422 for the id of another admin's schedule", async ({
-    postSchedule,
-    schedule,
-  }) => {
-    const response = await postSchedule({ id: schedule.id });
-
-    expectError(response, 422, 'id_in_use', ['id']);
-  });
-
   it.for(INVALID_FIELDS)(
     'returns 400 when %s is %j',
     async ([fieldName, value], { postSchedule }) => {

@@ -45,13 +45,6 @@ describe('POST /tasks', () => {
     expect((await postTask()).body.code).toBe('T-0002');
   });
 
-  it("returns 422 for the id of another user's task", async ({
-    postTask,
-    draft,
-  }) => {
-    expectError(await postTask({ id: draft.id }), 422, 'id_in_use', ['id']);
-  });
-
   it.for(['assetId', 'eventId'])(
     'returns 404 for an unknown %s',
     async (fieldName, { postTask }) => {

@@ -13,27 +13,39 @@ import {
 } from '../../../tests/support/api/task-requests';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
 
-const MANAGERS: Role[] = ['admin', 'coordinator'];
-const LEAD: Role[] = ['contractorLead'];
-const FIRM: Role[] = ['contractorLead', 'tradeStaff'];
+const MANAGER_ROLES: Role[] = ['admin', 'coordinator'];
+const LEAD_ROLES: Role[] = ['contractorLead'];
+const CONTRACTOR_ROLES: Role[] = ['contractorLead', 'tradeStaff'];
 
 /** The permitted roles by `fromStatus` and `toStatus`, independent of TASK_TRANSITIONS. */
 const EXPECTED_ROLES: Record<
   TaskStatus,
   Partial<Record<TaskStatus, Role[]>>
 > = {
-  draft: { allocated: MANAGERS, cancelled: MANAGERS },
+  draft: { allocated: MANAGER_ROLES, cancelled: MANAGER_ROLES },
   allocated: {
-    accepted: LEAD,
-    declined: LEAD,
-    draft: MANAGERS,
-    cancelled: MANAGERS,
+    accepted: LEAD_ROLES,
+    declined: LEAD_ROLES,
+    draft: MANAGER_ROLES,
+    cancelled: MANAGER_ROLES,
   },
-  accepted: { inProgress: FIRM, draft: MANAGERS, cancelled: MANAGERS },
-  inProgress: { completed: FIRM, draft: MANAGERS, cancelled: MANAGERS },
-  completed: { verified: MANAGERS, inProgress: MANAGERS, cancelled: MANAGERS },
+  accepted: {
+    inProgress: CONTRACTOR_ROLES,
+    draft: MANAGER_ROLES,
+    cancelled: MANAGER_ROLES,
+  },
+  inProgress: {
+    completed: CONTRACTOR_ROLES,
+    draft: MANAGER_ROLES,
+    cancelled: MANAGER_ROLES,
+  },
+  completed: {
+    verified: MANAGER_ROLES,
+    inProgress: MANAGER_ROLES,
+    cancelled: MANAGER_ROLES,
+  },
   verified: {},
-  declined: { allocated: MANAGERS, cancelled: MANAGERS },
+  declined: { allocated: MANAGER_ROLES, cancelled: MANAGER_ROLES },
   cancelled: {},
 };
 
@@ -86,7 +98,8 @@ describe.for(ROLES)('POST /tasks/:id/transition as %s', role => {
 
         const response = await postTransition(client, task, toStatus, fields);
 
-        const isInvisible = FIRM.includes(role) && task.contractorId === null;
+        const isInvisible =
+          CONTRACTOR_ROLES.includes(role) && task.contractorId === null;
         expect(
           {
             httpStatus: response.status,

@@ -5,6 +5,8 @@ import {
   isInEventArea,
 } from './event-coverage';
 
+const DARWIN_OFFSET_MINUTES = 570;
+
 describe('isInEventArea', () => {
   it('includes every position when the event has no circle', () => {
     expect(isInEventArea({ lat: -23, lng: 133 }, { areaCircle: null })).toBe(
@@ -34,7 +36,7 @@ describe('isGreenOlderThanEvent for an event that starts on 11 March in Darwin',
         isGreenOlderThanEvent(
           { latestRating, ratedAt },
           { startDate: '2025-03-11' },
-          570,
+          DARWIN_OFFSET_MINUTES,
         ),
       ).toBe(expected);
     },

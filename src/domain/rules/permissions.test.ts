@@ -5,13 +5,17 @@ import { hasPermission, isContractorRole } from './permissions';
 describe('hasPermission', () => {
   it.for([
     ['manageUsers', ['admin']],
+    ['manageSchedules', ['admin']],
     ['manageContractors', ['admin', 'coordinator']],
     ['manageTasks', ['admin', 'coordinator']],
     ['dispatchTasks', ['contractorLead']],
     ['performTasks', ['contractorLead', 'tradeStaff']],
     ['manageEvents', ['admin', 'coordinator']],
     ['manageAssets', ['admin', 'coordinator']],
+    ['manageAssignments', ['admin', 'coordinator']],
     ['createAssessments', ['coordinator', 'assessor']],
+    ['voidAssessments', ['coordinator']],
+    ['analyseEvents', ['coordinator']],
     ['readRegister', ['admin', 'coordinator', 'assessor']],
   ] as const)('grants %s to %j', ([permission, expectedRoles]) => {
     expect(ROLES.filter(role => hasPermission(role, permission))).toEqual(

@@ -82,6 +82,23 @@ describe('computeSafetyStatus', () => {
     });
   });
 
+  it('removes only the warnings that the later assessor was shown', () => {
+    const status = computeSafetyStatus([
+      createEvidence('red', MORNING, {
+        hazards: ['collapse', 'liveWires'],
+        restrictions: 'No entry\nKeep off the lawn',
+      }),
+      createEvidence('yellow', NOON, {
+        knownWarnings: { hazards: ['collapse'], restrictions: 'No entry' },
+      }),
+    ]);
+
+    expect(status).toMatchObject({
+      hazards: ['liveWires'],
+      restrictions: 'Keep off the lawn',
+    });
+  });
+
   it('applies a more severe rating with an uncertain timestamp', () => {
     const status = computeSafetyStatus([
       createEvidence('green', MORNING),
