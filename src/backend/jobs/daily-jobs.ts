@@ -1,4 +1,4 @@
-import { type CalendarDate } from '@standfast/domain';
+import type { CalendarDate } from '@standfast/domain';
 import { runWithAdvisoryLock } from '../database/advisory-lock';
 import type { Dependencies } from '../dependencies';
 import { getToday } from '../services/territory.service';

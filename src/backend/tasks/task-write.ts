@@ -6,7 +6,7 @@ import {
   type User,
 } from '@standfast/domain';
 import { requireRecord } from '../api-error';
-import { type Transaction } from '../database/transaction';
+import type { Transaction } from '../database/transaction';
 import { requireOwnRecord } from '../idempotency';
 import {
   findTaskUpdate,
