@@ -10,7 +10,7 @@ export default defineConfig({
       'tests/sync/**/*.test.ts',
       'dev/**/*.test.ts',
     ],
-    globalSetup: 'tests/support/vitest-global-setup.ts',
+    globalSetup: 'tests/support/check-database-connection.ts',
     maxWorkers: WORKER_COUNT,
     // Isolation would import the backend again for each file. No module has mutable state.
     isolate: false,

@@ -10,7 +10,8 @@ import {
   METRO_PORT,
   PREVIEW_PORT,
 } from './addresses';
-import { createEnvironment, getDatabaseName } from './backend/environment';
+import { getDatabaseName } from './backend/database-url';
+import { createEnvironment } from './backend/environment';
 import { prepareDatabase } from './backend/prepare-database';
 import { assertPortFree, waitForPort } from './ports';
 import { seedDatabase } from './seed/seed-database';
@@ -35,7 +36,7 @@ ${loginLines.join('\n')}
 `);
 }
 
-/** Settles when all three have exited. The exit of one, or Ctrl-C, stops the others. */
+/** Runs the API, Metro and the preview until one of them exits or the user presses Ctrl-C. */
 async function runServers(apiEnvironment: Environment): Promise<void> {
   const { result } = concurrently(
     [
@@ -68,7 +69,7 @@ async function runServers(apiEnvironment: Environment): Promise<void> {
 await runCommand(async () => {
   const { values } = parseArgs({ options: { 'no-seed': { type: 'boolean' } } });
   const isSeeded = !values['no-seed'];
-  const environment = createEnvironment(isSeeded);
+  const environment = createEnvironment({ isSeeded });
   const config = loadConfig({ ...process.env, ...environment });
 
   await Promise.all(PORTS.map(assertPortFree));

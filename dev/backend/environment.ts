@@ -1,16 +1,18 @@
 import path from 'node:path';
 import type { Environment } from '../../src/backend/config/config';
 import { API_PORT, getLoopbackUrl, LOOPBACK_HOST } from '../addresses';
-import { getDatabaseUrl, replaceDatabaseName } from './database-url';
+import {
+  getDatabaseName,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from './database-url';
 
-/** Like PostgreSQL, defaults to the name of the role. */
-export function getDatabaseName(databaseUrl: string): string {
-  const { pathname, username } = new URL(databaseUrl);
-  return decodeURIComponent(pathname.slice(1) || username);
-}
-
-/** The API's settings. The unseeded database is separate, so that each keeps its data. */
-export function createEnvironment(isSeeded: boolean): Environment {
+/** The API's settings. `--no-seed` gets a separate database, so switching modes deletes nothing. */
+export function createEnvironment({
+  isSeeded,
+}: {
+  isSeeded: boolean;
+}): Environment {
   const seededUrl = getDatabaseUrl();
   const databaseName = getDatabaseName(seededUrl) + (isSeeded ? '' : '_empty');
   return {

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { AppConfig } from '../../src/backend/config/config';
+import { createDependencies } from '../../src/backend/create-dependencies';
 import type { Database } from '../../src/backend/database/database';
 import type { Dependencies } from '../../src/backend/dependencies';
-import { startServer } from '../../src/backend/start-server';
-import { connectToDatabaseServer } from './database-url';
-import { getDatabaseName } from './environment';
+import { queryDatabaseServer } from './database-server';
+import { getDatabaseName } from './database-url';
 
 type InsertData = (dependencies: Dependencies) => Promise<unknown>;
 
@@ -14,19 +14,16 @@ const MARKER_TABLE = 'seed_in_progress';
 
 async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
-  const client = await connectToDatabaseServer(databaseUrl);
-  try {
-    const { rowCount } = await client.query(
-      'select from pg_database where datname = $1',
-      [databaseName],
+  const { rowCount } = await queryDatabaseServer(
+    databaseUrl,
+    'select from pg_database where datname = $1',
+    [databaseName],
+  );
+  if (rowCount === 0) {
+    await queryDatabaseServer(
+      databaseUrl,
+      `create database ${pg.escapeIdentifier(databaseName)}`,
     );
-    if (rowCount === 0) {
-      await client.query(
-        `create database ${pg.escapeIdentifier(databaseName)}`,
-      );
-    }
-  } finally {
-    await client.end();
   }
 }
 
@@ -66,16 +63,16 @@ export async function seedIfEmpty(
   await database.schema.dropTable(MARKER_TABLE).execute();
 }
 
+/** Creates, migrates and seeds the database, skipping the steps that are already done. */
 export async function prepareDatabase(
   config: AppConfig,
   insertData: InsertData,
 ): Promise<void> {
   await createDatabaseIfMissing(config.databaseUrl);
-  // Starting the server migrates. On a random port, no phone syncs a partial seed.
-  const server = await startServer({ ...config, port: 0 });
+  const dependencies = await createDependencies(config);
   try {
-    await seedIfEmpty(server.dependencies, insertData);
+    await seedIfEmpty(dependencies, insertData);
   } finally {
-    await server.close();
+    await dependencies.database.destroy();
   }
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { queryDatabaseServer } from '../../dev/backend/database-server';
 import {
-  connectToDatabaseServer,
   getDatabaseUrl,
   replaceDatabaseName,
 } from '../../dev/backend/database-url';
@@ -11,12 +11,7 @@ export interface TestDatabase {
 }
 
 async function executeOnServer(statement: string): Promise<void> {
-  const client = await connectToDatabaseServer(getDatabaseUrl());
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+  await queryDatabaseServer(getDatabaseUrl(), statement);
 }
 
 /** `with (force)` fails while an autovacuum worker is connected, unless the role is a superuser. */

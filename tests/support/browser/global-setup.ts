@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'vite';
-import { setup as checkDatabaseConnection } from '../vitest-global-setup';
+import checkDatabaseConnection from '../check-database-connection';
 
 /** Builds the preview into a directory of this run, and returns the teardown function. */
 export default async function buildPreview(): Promise<() => Promise<void>> {
