@@ -51,7 +51,7 @@ export default defineConfig(({ mode }) => ({
     strictPort: true,
     proxy: {
       [`${PREVIEW_API_PATH}/`]: {
-        target: process.env.PREVIEW_API_URL ?? getLoopbackUrl(API_PORT),
+        target: getLoopbackUrl(API_PORT),
         rewrite: path => path.slice(PREVIEW_API_PATH.length),
         ws: true,
       },

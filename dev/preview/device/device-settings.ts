@@ -13,7 +13,7 @@ export interface DeviceSettings {
   isLocationGranted: boolean;
   isCameraGranted: boolean;
   isNotificationGranted: boolean;
-  /** A property of the build on a phone, so it takes effect at the next page load. */
+  /** False simulates a build without a maps key. A change takes effect at the next page load. */
   isMapAvailable: boolean;
 }
 

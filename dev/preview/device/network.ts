@@ -37,14 +37,14 @@ export function createWebSocket(
     window.location.origin.replace(/^http/, 'ws') + PREVIEW_API_PATH + path,
   );
 
-  function closeWithoutSignal(): void {
+  function closeSocketIfOffline(): void {
     if (socket.readyState === socket.OPEN && !settings.getState().hasSignal) {
       socket.close();
     }
   }
 
-  const unsubscribeFromSettings = settings.subscribe(closeWithoutSignal);
-  socket.addEventListener('open', closeWithoutSignal);
+  const unsubscribeFromSettings = settings.subscribe(closeSocketIfOffline);
+  socket.addEventListener('open', closeSocketIfOffline);
   socket.addEventListener('close', unsubscribeFromSettings);
   return socket;
 }

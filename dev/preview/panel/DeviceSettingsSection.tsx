@@ -14,6 +14,24 @@ const GPS_QUALITY_LABELS: Record<GpsQuality, string> = {
   none: 'No fix',
 };
 
+const PERMISSIONS = [
+  {
+    settingName: 'isLocationGranted',
+    icon: 'navigation-variant-outline',
+    label: 'Location permission',
+  },
+  {
+    settingName: 'isCameraGranted',
+    icon: 'camera-outline',
+    label: 'Camera permission',
+  },
+  {
+    settingName: 'isNotificationGranted',
+    icon: 'bell-outline',
+    label: 'Notification permission',
+  },
+] as const;
+
 interface ControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
@@ -77,10 +95,6 @@ function LocalitySelect({
   );
 }
 
-function describePermission(isGranted: boolean): string {
-  return isGranted ? 'Granted' : 'Denied';
-}
-
 export function DeviceSettingsSection({
   store,
 }: {
@@ -129,40 +143,21 @@ export function DeviceSettingsSection({
             onChange={position => store.setState({ position })}
           />
         </SettingRow>
-        <SettingRow
-          icon="navigation-variant-outline"
-          label="Location permission"
-          description={describePermission(settings.isLocationGranted)}
-        >
-          <Switch
-            value={settings.isLocationGranted}
-            onChange={isLocationGranted =>
-              store.setState({ isLocationGranted })
-            }
-          />
-        </SettingRow>
-        <SettingRow
-          icon="camera-outline"
-          label="Camera permission"
-          description={describePermission(settings.isCameraGranted)}
-        >
-          <Switch
-            value={settings.isCameraGranted}
-            onChange={isCameraGranted => store.setState({ isCameraGranted })}
-          />
-        </SettingRow>
-        <SettingRow
-          icon="bell-outline"
-          label="Notification permission"
-          description={describePermission(settings.isNotificationGranted)}
-        >
-          <Switch
-            value={settings.isNotificationGranted}
-            onChange={isNotificationGranted =>
-              store.setState({ isNotificationGranted })
-            }
-          />
-        </SettingRow>
+        {PERMISSIONS.map(({ settingName, icon, label }) => (
+          <SettingRow
+            key={settingName}
+            icon={icon}
+            label={label}
+            description={settings[settingName] ? 'Granted' : 'Denied'}
+          >
+            <Switch
+              value={settings[settingName]}
+              onChange={isGranted =>
+                store.setState({ [settingName]: isGranted })
+              }
+            />
+          </SettingRow>
+        ))}
         <SettingRow
           icon="map-outline"
           label="Map available"
