@@ -33,6 +33,11 @@ export interface PlannedAssessment {
 export type SubmittedAssessment = Assessment &
   Pick<IllustratedFindings, 'sceneNames'>;
 
+export interface AssessedEvent {
+  event: DisasterEvent;
+  assessments: SubmittedAssessment[];
+}
+
 /** `dayIndex` counts from the event's start. A time in the future moves to the day before. */
 export function pickDaylightTime(
   context: SeedContext,

@@ -5,14 +5,17 @@ import {
   type Position,
 } from '@standfast/domain';
 import { DEFAULT_PHONE_POSITION } from '../data/localities';
-import { ESSENTIAL_ASSETS } from './asset-templates';
+import {
+  ESSENTIAL_ASSETS,
+  formatAssetName,
+} from './catalogues/asset-templates';
+import { getLocalityProfile } from './catalogues/locality-profiles';
 import {
   isOnLand,
   pickPositionNear,
   readCoastline,
   readLocalities,
 } from './geography';
-import { getLocalityProfile } from './locality-profiles';
 
 /** The asset nearest to DEFAULT_PHONE_POSITION. The seed never assesses it. */
 export const NEARBY_ASSET_NAME = 'Malak Primary School';
@@ -28,14 +31,17 @@ export function generateAssetRegister(random: SimpleFaker): AssetInput[] {
   const coastline = readCoastline();
   const assets: AssetInput[] = [];
 
-  function pickSite(centre: Position, extentMetres: number): Position {
-    const site = pickPositionNear(random, centre, extentMetres);
+  function pickVacantPosition(
+    centre: Position,
+    extentMetres: number,
+  ): Position {
+    const position = pickPositionNear(random, centre, extentMetres);
     const isVacant = [NEARBY_ASSET_POSITION, ...assets].every(
-      position => getDistanceMetres(site, position) >= MIN_SPACING_METRES,
+      other => getDistanceMetres(position, other) >= MIN_SPACING_METRES,
     );
-    return isVacant && isOnLand(site, coastline)
-      ? site
-      : pickSite(centre, extentMetres);
+    return isVacant && isOnLand(position, coastline)
+      ? position
+      : pickVacantPosition(centre, extentMetres);
   }
 
   for (const locality of readLocalities()) {
@@ -50,13 +56,14 @@ export function generateAssetRegister(random: SimpleFaker): AssetInput[] {
     for (const [namePattern, category, criticality] of templates) {
       const street = random.helpers.arrayElement(profile.streets);
       const streetNumber = random.number.int({ min: 1, max: 90 });
-      const name = namePattern
-        .replace('{locality}', locality.name)
-        .replace('{street}', street);
+      const name = formatAssetName(namePattern, {
+        localityName: locality.name,
+        street,
+      });
       const position =
         name === NEARBY_ASSET_NAME
           ? NEARBY_ASSET_POSITION
-          : pickSite(locality, profile.extentMetres);
+          : pickVacantPosition(locality, profile.extentMetres);
       assets.push({
         id: random.string.uuid(),
         externalId: null,

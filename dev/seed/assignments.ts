@@ -6,13 +6,13 @@ import {
   type User,
 } from '@standfast/domain';
 import { assignAssets } from '../../src/backend/services/assessment-assignment.service';
+import type { AssessedEvent } from './assessments';
 import { NEARBY_ASSET_NAME } from './asset-register';
 import {
   getDependenciesAt,
   getTimestamp,
   type SeedContext,
 } from './seed-context';
-import type { AssessedEvent } from './task-plans';
 
 const DONE_COUNT_RANGE = { min: 8, max: 24 };
 const REMAINING_COUNT_RANGE = { min: 5, max: 12 };

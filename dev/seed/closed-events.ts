@@ -7,14 +7,14 @@ import {
 import {
   pickDaylightTime,
   submitAssessments,
+  type AssessedEvent,
   type PlannedAssessment,
 } from './assessments';
+import { FLOOD_DAMAGE } from './catalogues/flood-damage';
+import { WIND_DAMAGE } from './catalogues/wind-damage';
 import { closeEventOnDate, declareEvent } from './events';
 import { createRepairedFindings, pickFindings } from './findings';
-import { FLOOD_DAMAGE } from './flood-damage';
 import type { SeedContext } from './seed-context';
-import type { AssessedEvent } from './task-plans';
-import { WIND_DAMAGE } from './wind-damage';
 
 const FLOOD_DURATION_DAYS = 32;
 const STORM_DURATION_DAYS = 4;

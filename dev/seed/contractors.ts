@@ -9,15 +9,13 @@ import {
   CONTRACTOR_PROFILES,
   OTHER_ROOFERS,
   type ContractorProfile,
+  type Trade,
   type UserProfile,
-} from './contractor-profiles';
+} from './catalogues/contractor-profiles';
 import type { SeedContext } from './seed-context';
 
-export type Trade =
-  'roofing' | 'building' | 'electrical' | 'plumbing' | 'civil';
-
 /** The users of one firm who can sign in. */
-export interface Crew {
+export interface ContractorUsers {
   lead: User;
   staff: User[];
 }
@@ -63,7 +61,7 @@ async function addStaff(
 async function addContractor(
   context: SeedContext,
   { lead, staff, ...fields }: ContractorProfile,
-): Promise<Crew> {
+): Promise<ContractorUsers> {
   const { dependencies, admin, random } = context;
   const { record } = await createContractor(dependencies, admin, {
     ...fields,
@@ -77,7 +75,7 @@ async function addContractor(
 export async function seedContractors(
   context: SeedContext,
   { contractorLead, tradeStaff }: Record<Role, User>,
-): Promise<Record<Trade, Crew>> {
+): Promise<Record<Trade, ContractorUsers>> {
   await addContractor(context, CONTRACTOR_PROFILES.trees);
   const otherRoofers = await addStaff(context, contractorLead, OTHER_ROOFERS);
   return {

@@ -7,13 +7,13 @@ import {
 import {
   pickDaylightTime,
   submitAssessments,
+  type AssessedEvent,
   type PlannedAssessment,
 } from './assessments';
+import { WIND_DAMAGE } from './catalogues/wind-damage';
 import { declareEvent } from './events';
 import { createRepairedFindings, pickFindings } from './findings';
 import type { SeedContext } from './seed-context';
-import type { AssessedEvent } from './task-plans';
-import { WIND_DAMAGE } from './wind-damage';
 
 const DAYS_SINCE_START = 5;
 const ASSESSED_FRACTION = 0.7;

@@ -16,11 +16,14 @@ import {
   pickDaylightTime,
   submitAssessment,
   submitAssessments,
+  type AssessedEvent,
   type PlannedAssessment,
 } from './assessments';
-import { INSPECTIONS, type Inspection } from './inspections';
+import {
+  DETAILED_FINDINGS,
+  type DetailedFindingsTemplate,
+} from './catalogues/detailed-findings';
 import { getDependenciesAt, type SeedContext } from './seed-context';
-import type { AssessedEvent } from './task-plans';
 
 const CYCLONE_ASSESSMENT_COUNT = 14;
 const FLOOD_ASSESSMENT_COUNT = 6;
@@ -39,7 +42,7 @@ function addMinutes(time: Timestamp, minuteCount: number): Timestamp {
 
 function planDetails(
   { random }: SeedContext,
-  { elements, typicalCost, recommendedActions }: Inspection,
+  { elements, typicalCost, recommendedActions }: DetailedFindingsTemplate,
 ): Details {
   return {
     findings: {
@@ -67,7 +70,7 @@ function planDetails(
  * Plans a visit on the day after a damaged asset's only assessment, with the same rating.
  * Red critical assets are skipped, because another red would create another urgent task.
  */
-async function planVisits(
+async function planDetailedAssessments(
   context: SeedContext,
   { event, assessments }: AssessedEvent,
 ): Promise<DetailedPlan[]> {
@@ -88,7 +91,7 @@ async function planVisits(
       restrictions,
       sceneNames,
     } = assessment;
-    const inspection = sceneNames[0] && INSPECTIONS[sceneNames[0]];
+    const template = sceneNames[0] && DETAILED_FINDINGS[sceneNames[0]];
     const date = getTerritoryDate(
       assessment.capturedAt,
       context.utcOffsetMinutes,
@@ -99,7 +102,7 @@ async function planVisits(
     );
     const isRedCritical =
       rating === 'red' && criticalAssets.some(({ id }) => id === assetId);
-    if (!inspection || isRecent || isReassessed || isRedCritical) {
+    if (!template || isRecent || isReassessed || isRedCritical) {
       return [];
     }
     return {
@@ -112,7 +115,7 @@ async function planVisits(
         sceneNames,
         note: 'Inspected with the site contact. The rapid rating stands until the repairs are done.',
       },
-      details: planDetails(context, inspection),
+      details: planDetails(context, template),
       capturedAt: pickDaylightTime(
         context,
         event,
@@ -174,11 +177,11 @@ async function seedVoidedAssessment(
   );
 }
 
-async function seedCycloneVisits(
+async function seedCycloneAssessments(
   context: SeedContext,
   cyclone: AssessedEvent,
 ): Promise<void> {
-  const plans = (await planVisits(context, cyclone)).slice(
+  const plans = (await planDetailedAssessments(context, cyclone)).slice(
     0,
     CYCLONE_ASSESSMENT_COUNT,
   );
@@ -196,12 +199,12 @@ async function seedCycloneVisits(
 }
 
 /** The event is reopened meanwhile, or each assessment would be stored as arriving after closing. */
-async function seedFloodVisits(
+async function seedFloodAssessments(
   context: SeedContext,
   flood: AssessedEvent,
 ): Promise<void> {
   const { event } = flood;
-  const plans = (await planVisits(context, flood)).slice(
+  const plans = (await planDetailedAssessments(context, flood)).slice(
     0,
     FLOOD_ASSESSMENT_COUNT,
   );
@@ -221,6 +224,6 @@ export async function seedDetailedAssessments(
   cyclone: AssessedEvent,
   flood: AssessedEvent,
 ): Promise<void> {
-  await seedFloodVisits(context, flood);
-  await seedCycloneVisits(context, cyclone);
+  await seedFloodAssessments(context, flood);
+  await seedCycloneAssessments(context, cyclone);
 }

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays, type Asset } from '@standfast/domain';
 import { processDailyJobs } from '../../src/backend/jobs/daily-jobs';
 import { createSchedule } from '../../src/backend/services/maintenance-schedule.service';
-import type { Crew, Trade } from './contractors';
+import type { Trade } from './catalogues/contractor-profiles';
+import type { ContractorUsers } from './contractors';
 import { getDependenciesAt, type SeedContext } from './seed-context';
 
 type SchedulePlan = [
@@ -52,7 +53,7 @@ const SCHEDULE_PLANS: SchedulePlan[] = [
 function getAssetId(assets: Asset[], assetName: string): string {
   const asset = assets.find(({ name }) => name === assetName);
   if (!asset) {
-    throw new Error(`assets has no element named "${assetName}"`);
+    throw new Error(`No seeded asset has the name "${assetName}"`);
   }
   return asset.id;
 }
@@ -60,7 +61,7 @@ function getAssetId(assets: Asset[], assetName: string): string {
 export async function seedMaintenance(
   context: SeedContext,
   assets: Asset[],
-  crews: Record<Trade, Crew>,
+  usersByTrade: Record<Trade, ContractorUsers>,
 ): Promise<void> {
   const dependencies = getDependenciesAt(context, context.now);
   for (const plan of SCHEDULE_PLANS) {
@@ -71,7 +72,7 @@ export async function seedMaintenance(
       title,
       intervalMonths,
       nextDue: addDays(context.today, daysUntilDue),
-      contractorId: trade && crews[trade].lead.contractorId,
+      contractorId: trade && usersByTrade[trade].lead.contractorId,
       active: plan !== PAUSED_PLAN,
     });
   }

@@ -56,15 +56,15 @@ export async function seedDatabase(
   const storm = await seedStorm(context, assessableAssets);
   const cyclone = await seedCyclone(context, assessableAssets);
 
-  const crews = await seedContractors(context, users);
+  const usersByTrade = await seedContractors(context, users);
   await seedTasks(context, [
-    ...planTasks(context, crews, flood),
-    ...planTasks(context, crews, cyclone),
+    ...planTasks(context, usersByTrade, flood),
+    ...planTasks(context, usersByTrade, cyclone),
   ]);
   const events = { cyclone: cyclone.event, flood: flood.event, storm };
   await seedDetailedAssessments(context, cyclone, flood);
   await seedAssignments(context, cyclone, assets);
-  await seedMaintenance(context, assets, crews);
+  await seedMaintenance(context, assets, usersByTrade);
   await seedLessons(context, events);
   for (const user of Object.values(users)) {
     await markOlderNotificationsRead(context, user);

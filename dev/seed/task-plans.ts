@@ -2,12 +2,12 @@ import {
   addDays,
   getTerritoryDate,
   type Assessment,
-  type DisasterEvent,
   type Timestamp,
 } from '@standfast/domain';
-import type { SubmittedAssessment } from './assessments';
-import type { Crew, Trade } from './contractors';
-import { REPAIRS, type Repair } from './repairs';
+import type { AssessedEvent, SubmittedAssessment } from './assessments';
+import type { Trade } from './catalogues/contractor-profiles';
+import { REPAIRS, type Repair } from './catalogues/repairs';
+import type { ContractorUsers } from './contractors';
 import { getTimestamp, type SeedContext } from './seed-context';
 import { getScenario, VERIFIED, type Scenario } from './task-scenarios';
 import type { TaskDetails } from './task-steps';
@@ -16,13 +16,8 @@ const MAX_TASKS_PER_EVENT = 70;
 const MAX_REPAIR_DAYS = 12;
 /** Every 10 minutes from 07:00 to 18:00. */
 const WORKING_HOURS = Array.from({ length: 67 }, (_, index) => 7 + index / 6);
-/** A firm's first worker gets its tasks, except for one in this many. */
-const OTHER_WORKER_INTERVAL = 6;
-
-export interface AssessedEvent {
-  event: DisasterEvent;
-  assessments: SubmittedAssessment[];
-}
+/** One in this many of a firm's tasks is assigned to its last staff member, and the rest to its first. */
+const OTHER_ASSIGNEE_INTERVAL = 6;
 
 export interface TaskPlan extends TaskDetails {
   assessment: Assessment;
@@ -77,7 +72,7 @@ function pickWorkingTimes(
 
 export function planTasks(
   context: SeedContext,
-  crews: Record<Trade, Crew>,
+  usersByTrade: Record<Trade, ContractorUsers>,
   { event, assessments }: AssessedEvent,
 ): TaskPlan[] {
   const damageList = listDamage(assessments).slice(0, MAX_TASKS_PER_EVENT);
@@ -87,20 +82,20 @@ export function planTasks(
 
   return damageList.map(damage => {
     const { assessment, repair } = damage;
-    const { lead, staff } = crews[repair.trade];
+    const { lead, staff } = usersByTrade[repair.trade];
     const taskIndex = unrepairedDamage
       .filter(other => other.repair.trade === repair.trade)
       .indexOf(damage);
     const scenario =
       taskIndex === -1 ? VERIFIED : getScenario(repair.trade, taskIndex);
-    const isOtherWorker =
-      taskIndex > 0 && taskIndex % OTHER_WORKER_INTERVAL === 0;
+    const hasOtherAssignee =
+      taskIndex > 0 && taskIndex % OTHER_ASSIGNEE_INTERVAL === 0;
     return {
       assessment,
       repair,
       position: { lat: assessment.lat, lng: assessment.lng },
       lead,
-      worker: staff.at(isOtherWorker ? -1 : 0) ?? lead,
+      assignee: staff.at(hasOtherAssignee ? -1 : 0) ?? lead,
       scenario,
       times: pickWorkingTimes(context, damage, scenario.length + 1),
     };

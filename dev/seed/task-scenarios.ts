@@ -1,4 +1,4 @@
-import type { Trade } from './contractors';
+import type { Trade } from './catalogues/contractor-profiles';
 import type { StepName } from './task-steps';
 
 export type Scenario = StepName[];

@@ -12,8 +12,8 @@ import {
 import { assignTask } from '../../src/backend/services/task-assignee.service';
 import { transitionTask } from '../../src/backend/services/task-transition.service';
 import { createTaskUpdate } from '../../src/backend/services/task-update.service';
+import type { Repair } from './catalogues/repairs';
 import { uploadIllustration } from './photos';
-import type { Repair } from './repairs';
 import { getDependenciesAt, type SeedContext } from './seed-context';
 
 export type StepName = TaskAction | TaskUpdateInput['kind'] | 'assign';
@@ -22,7 +22,7 @@ export interface TaskDetails {
   repair: Repair;
   position: Position;
   lead: User;
-  worker: User;
+  assignee: User;
 }
 
 const STEP_TEXTS: Partial<Record<StepName, string>> = {
@@ -37,21 +37,21 @@ const STEP_TEXTS: Partial<Record<StepName, string>> = {
 
 function getStepActor(
   { coordinator }: SeedContext,
-  { lead, worker }: TaskDetails,
+  { lead, assignee }: TaskDetails,
   stepName: StepName,
 ): User {
   const contractorActors: Partial<Record<StepName, User>> = {
     accept: lead,
     decline: lead,
     assign: lead,
-    start: worker,
-    progress: worker,
-    complete: worker,
+    start: assignee,
+    progress: assignee,
+    complete: assignee,
   };
   return contractorActors[stepName] ?? coordinator;
 }
 
-/** `task` is the current version. */
+/** Performs one step of a scenario at `time`. The task's `status` and `revision` must be current. */
 export async function performStep(
   context: SeedContext,
   details: TaskDetails,
@@ -69,7 +69,7 @@ export async function performStep(
       : (STEP_TEXTS[stepName] ?? '');
 
   if (stepName === 'assign') {
-    const input = { ...write, assigneeId: details.worker.id };
+    const input = { ...write, assigneeId: details.assignee.id };
     return assignTask(dependencies, actor, taskId, input, times);
   }
   if (stepName === 'comment' || stepName === 'progress') {

@@ -49,13 +49,13 @@ export function drawGroup(transform: string, ...fragments: string[]): string {
   return `<g transform="${transform}">${fragments.join('')}</g>`;
 }
 
-/** Draws `count` copies of `fragment`, each `stepX` to the right of the last. */
+/** Draws `copyCount` copies of `fragment`, each `stepX` to the right of the last. */
 export function drawRow(
-  count: number,
+  copyCount: number,
   stepX: number,
   fragment: string,
 ): string {
-  return Array.from({ length: count }, (_, index) =>
+  return Array.from({ length: copyCount }, (_, index) =>
     drawGroup(`translate(${index * stepX})`, fragment),
   ).join('');
 }

@@ -1,4 +1,4 @@
-import type { DamageCatalogue } from './findings';
+import type { DamageCatalogue } from '../findings';
 
 export const FLOOD_DAMAGE: DamageCatalogue = {
   building: [

@@ -1,5 +1,9 @@
 import type { ContractorFields, ProfileFields } from '@standfast/domain';
 
+/** Identifies one of the seeded firms that receive tasks. */
+export type Trade =
+  'roofing' | 'building' | 'electrical' | 'plumbing' | 'civil';
+
 export interface UserProfile extends ProfileFields {
   /** Omitted for a user who has joined and is active. */
   state?: 'invited' | 'disabled';

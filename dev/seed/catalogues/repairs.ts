@@ -1,5 +1,5 @@
-import type { Trade } from './contractors';
-import type { SceneName } from './illustrations/renderer';
+import type { SceneName } from '../illustrations/renderer';
+import type { Trade } from './contractor-profiles';
 
 export interface Repair {
   trade: Trade;

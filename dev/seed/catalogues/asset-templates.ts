@@ -6,6 +6,15 @@ export type AssetTemplate = [
   criticality: Criticality,
 ];
 
+export function formatAssetName(
+  namePattern: string,
+  { localityName, street }: { localityName: string; street: string },
+): string {
+  return namePattern
+    .replace('{locality}', localityName)
+    .replace('{street}', street);
+}
+
 /** Every locality has one of each. */
 export const ESSENTIAL_ASSETS: AssetTemplate[] = [
   ['{locality} Primary School', 'school', 'high'],

@@ -1,7 +1,7 @@
 import type { BuildingElement, Condition } from '@standfast/domain';
-import type { SceneName } from './illustrations/renderer';
+import type { SceneName } from '../illustrations/renderer';
 
-export interface Inspection {
+export interface DetailedFindingsTemplate {
   elements: [
     element: BuildingElement,
     condition: Condition,
@@ -14,7 +14,9 @@ export interface Inspection {
 }
 
 /** What a detailed assessment finds, keyed by the main scene of the rapid assessment before it. */
-export const INSPECTIONS: Partial<Record<SceneName, Inspection>> = {
+export const DETAILED_FINDINGS: Partial<
+  Record<SceneName, DetailedFindingsTemplate>
+> = {
   liftedRoof: {
     elements: [
       ['structure', 2, 'Trusses and tie-downs are sound.'],

@@ -1,4 +1,4 @@
-import type { Locality } from '../data/localities';
+import type { Locality } from '../../data/localities';
 import {
   COMMUNITY_ASSETS,
   SUBURB_ASSETS,
