@@ -50,6 +50,7 @@ function createLayerPattern(...directoryNames) {
   };
 }
 
+/** The last block that matches a file replaces the earlier ones, so each lists all its patterns. */
 function restrictImports(files, ...patterns) {
   return {
     files: [files],
@@ -145,6 +146,8 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
+      // A Vitest fixture's first parameter must be a destructuring pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // Metro, Babel and Jest load their configuration and mocks as CommonJS.
       '@typescript-eslint/no-require-imports': 'off',
     },

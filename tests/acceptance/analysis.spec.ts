@@ -3,8 +3,8 @@ import {
   createCompletionSteps,
   insertTaskWithHistory,
 } from '../support/analysis-records';
-import { insertAssessedEvent } from '../support/browser/analysis-scenarios';
 import { expect, test } from '../support/browser/fixtures';
+import { insertAssessedEvent } from '../support/browser/records';
 import {
   getButton,
   getVisibleText,

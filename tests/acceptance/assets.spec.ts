@@ -1,13 +1,12 @@
 import type { Locator } from '@playwright/test';
 import { getDistanceMetres } from '@standfast/domain';
+import { expectPin, openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
-  expectPin,
   getButton,
   getHeading,
   getTextbox,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,

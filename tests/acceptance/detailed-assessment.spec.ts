@@ -3,20 +3,21 @@ import {
   addElementDetails,
   chooseCondition,
   getElementSection,
-  insertAssessment,
   openAssessmentList,
+  saveAssessment,
 } from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
+import { insertAssessment } from '../support/browser/records';
 import {
   chooseOption,
   getButton,
   getHeading,
   getTextbox,
   getVisibleText,
-  openAsset,
   pressButton,
+  pressFirstButton,
   pressSheetButton,
-  saveAssessment,
 } from '../support/browser/steps';
 import {
   getServerRating,
@@ -79,7 +80,7 @@ test('voiding a red from the list warns of the safer rating, then restores the e
 
   await openAssessmentList(page, event.name);
   await expect(getButton(page, /Safe to use.*Now: Unsafe/)).toBeVisible();
-  await getButton(page, `More actions for ${asset.name}`).first().click();
+  await pressFirstButton(page, `More actions for ${asset.name}`);
   await pressSheetButton(page, /^Void assessment/);
   await expect(
     getVisibleText(page, 'This asset will look safer'),

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
   getButton,
   getTextbox,
   getVisibleText,
-  openAsset,
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';

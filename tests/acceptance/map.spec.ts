@@ -1,8 +1,8 @@
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import { expectPin } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
-  expectPin,
   getButton,
   getVisibleText,
   openTab,

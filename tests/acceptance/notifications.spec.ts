@@ -1,18 +1,20 @@
-import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
 import { assignAssets } from '../../src/backend/services/assessment-assignment.service';
+import {
+  fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import type { PreviewServer } from '../support/browser/preview-server';
 import {
-  fillRapidAssessment,
   getButton,
   getHeading,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
-  saveAssessment,
 } from '../support/browser/steps';
 import { insertNotification } from '../support/notification-records';
 import { insertAsset, insertEvent, insertUser } from '../support/records';

@@ -2,18 +2,19 @@ import type { Page } from '@playwright/test';
 import { MAX_PHOTO_BYTES } from '@standfast/domain';
 import sharp from 'sharp';
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import {
+  fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { expectPin, openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addPhoto,
-  expectPin,
-  fillRapidAssessment,
   getButton,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
-  saveAssessment,
 } from '../support/browser/steps';
 import { createJpeg } from '../support/images';
 import { listServerPhotos } from '../support/phone/server-records';

@@ -1,4 +1,5 @@
 import type { TaskStatus } from '@standfast/domain';
+import { openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import type { PreviewServer } from '../support/browser/preview-server';
 import {
@@ -7,7 +8,6 @@ import {
   getButton,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 import { inviteAdmin } from '../../src/backend/services/invite.service';
+import {
+  fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
 import { expect, test } from '../support/browser/fixtures';
 import {
   acceptInvite,
@@ -9,16 +14,13 @@ import {
 import {
   addPhoto,
   chooseOption,
-  fillRapidAssessment,
   getButton,
   getHeading,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,
-  saveAssessment,
 } from '../support/browser/steps';
 import { getStatusStep } from '../support/browser/task-steps';
 

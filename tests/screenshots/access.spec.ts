@@ -1,13 +1,13 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   getTextbox,
   getVisibleText,
   pressButton,
+  resumeApp,
 } from '../support/browser/steps';
 import { insertAssets, updateUser } from '../support/records';
-import { resumeApp } from './app-state';
-import { captureScreen } from './capture-screen';
 
 test('sign in', async ({ server, openPhone }) => {
   const users = await server.insertTestLogins();

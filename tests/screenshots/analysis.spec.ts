@@ -3,18 +3,19 @@ import {
   createCompletionSteps,
   insertTaskWithHistory,
 } from '../support/analysis-records';
-import { insertAssessedEvent } from '../support/browser/analysis-scenarios';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
+import { insertAssessedEvent } from '../support/browser/records';
 import {
   chooseOption,
   getHeading,
   getTextbox,
   getVisibleText,
   pressButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertContractor, insertEvent, insertTask } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 const ANALYSIS_URL = '**/events/*/analysis';
 

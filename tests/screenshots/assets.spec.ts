@@ -1,17 +1,18 @@
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
 import {
   chooseOption,
-  getButton,
   getHeading,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
+  pressFirstButton,
   pressSheetButton,
+  scrollToEnd,
 } from '../support/browser/steps';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 test('asset list', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -43,17 +44,13 @@ test('asset detail, assessment and photos', async ({ server, openPhoneAs }) => {
   ]) {
     await page.goto('/');
     await pressButton(page, new RegExp(`^\\d+ ${label}$`));
-    await getButton(page, /A-\d{4}/)
-      .first()
-      .click();
+    await pressFirstButton(page, /A-\d{4}/);
     await captureScreen(page, `asset-detail-${rating}`);
   }
   await scrollToEnd(page);
   await captureScreen(page, 'asset-detail-red-end');
 
-  await getButton(page, /^Rapid ·/)
-    .first()
-    .click();
+  await pressFirstButton(page, /^Rapid ·/);
   await captureScreen(page, 'assessment-detail');
 
   await pressButton(page, /^Photo 1 of/);
@@ -70,14 +67,10 @@ test('photos that are not downloaded', async ({ server, openPhoneAs }) => {
   const { page, setDeviceSettings } = await openPhoneAs('coordinator');
   await setDeviceSettings({ hasSignal: false });
   await pressButton(page, /^\d+ Unsafe$/);
-  await getButton(page, /A-\d{4}/)
-    .first()
-    .click();
+  await pressFirstButton(page, /A-\d{4}/);
   await captureScreen(page, 'asset-detail-offline');
 
-  await getButton(page, /^Rapid ·/)
-    .first()
-    .click();
+  await pressFirstButton(page, /^Rapid ·/);
   await pressButton(page, /^Photo 1 of/);
   await expect(
     getVisibleText(page, /isn’t on this phone yet/).first(),

@@ -1,14 +1,15 @@
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
   getButton,
   getHeading,
   getTextbox,
-  openAsset,
   openTab,
   pressButton,
+  pressFirstButton,
 } from '../support/browser/steps';
-import { captureScreen } from './capture-screen';
 
 test('assigning assets', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -61,9 +62,7 @@ test('return to service', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Ready to reassess/);
   await captureScreen(page, 'return-to-service-reassessment');
-  await getButton(page, /A-\d{4}/)
-    .first()
-    .click();
+  await pressFirstButton(page, /A-\d{4}/);
   await captureScreen(page, 'return-to-service-asset');
 });
 

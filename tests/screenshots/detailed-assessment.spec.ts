@@ -5,23 +5,25 @@ import {
   chooseCondition,
   getElementSection,
   openAssessmentList,
+  saveAssessment,
 } from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
 import {
   chooseOption,
   getButton,
   getHeading,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
+  pressFirstButton,
   pressSheetButton,
-  saveAssessment,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertAsset, insertEvent } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());
@@ -125,9 +127,7 @@ test('assessment list and read view', async ({ server, openPhoneAs }) => {
   await pressButton(page, /^Recommendations to review/);
   await captureScreen(page, 'recommendations');
 
-  await getButton(page, /estimated/)
-    .first()
-    .click();
+  await pressFirstButton(page, /estimated/);
   await captureScreen(page, 'detailed-view');
 
   await scrollToTop(getElementSection(page, 'Structure'));
@@ -142,9 +142,7 @@ test('assessment list and read view', async ({ server, openPhoneAs }) => {
 
   await page.goto('/');
   await pressButton(page, /^Analysis/);
-  await getButton(page, /\d+ assessments$/)
-    .first()
-    .click();
+  await pressFirstButton(page, /\d+ assessments$/);
   await captureScreen(page, 'assessment-list-date');
 
   await page.getByRole('checkbox', { checked: true }).click();

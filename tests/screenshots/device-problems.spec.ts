@@ -1,14 +1,15 @@
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertAsset, insertEvent } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 const ASSET_NAME = 'Malak Primary School';
 

@@ -1,3 +1,4 @@
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
@@ -7,7 +8,6 @@ import {
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import { captureScreen } from './capture-screen';
 
 test('event list and detail', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

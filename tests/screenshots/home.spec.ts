@@ -1,11 +1,12 @@
 import { ROLES } from '@standfast/domain';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   getButton,
   getVisibleText,
   pressButton,
+  scrollToEnd,
 } from '../support/browser/steps';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 test('home for each role', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

@@ -1,13 +1,14 @@
 import { TASK_NOTIFICATION_KINDS } from '@standfast/domain';
 import { formatNotification } from '../../src/backend/services/notification-text';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   getHeading,
   getVisibleText,
   pressButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertNotification } from '../support/notification-records';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 const NOTIFICATION_INTERVAL_MS = 9 * 60 * 60 * 1000;
 

@@ -1,6 +1,6 @@
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import { getHeading } from '../support/browser/steps';
-import { captureScreen } from './capture-screen';
 
 test('the page that an invite link opens', async ({ server, openPhone }) => {
   const { page } = await openPhone();

@@ -1,3 +1,4 @@
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   getButton,
@@ -5,10 +6,9 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  resumeApp,
 } from '../support/browser/steps';
 import { insertAsset, insertEvent } from '../support/records';
-import { resumeApp } from './app-state';
-import { captureScreen } from './capture-screen';
 
 const READ_ERROR_TITLE = 'Can’t read this phone’s data';
 

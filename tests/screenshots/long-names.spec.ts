@@ -1,19 +1,22 @@
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
-import { insertAssessment } from '../support/browser/assessment-steps';
-import { test } from '../support/browser/fixtures';
 import {
   fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
+import { test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
+import { insertAssessment } from '../support/browser/records';
+import {
   getButton,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,
-  saveAssessment,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
 import { insertAsset, insertEvent, insertTask } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 test.beforeEach(async ({ server }) => {
   const { database } = server.dependencies;

@@ -1,18 +1,19 @@
 import { processDailyJobs } from '../../src/backend/jobs/daily-jobs';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
 import {
   chooseOption,
   getTextbox,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
 import { insertSchedule } from '../support/maintenance-records';
 import { insertAsset, insertContractor } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 test('schedules and their tasks', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

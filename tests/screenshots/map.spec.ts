@@ -1,3 +1,4 @@
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
@@ -7,7 +8,6 @@ import {
   pressButton,
 } from '../support/browser/steps';
 import { insertAsset } from '../support/records';
-import { captureScreen } from './capture-screen';
 
 test('map', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

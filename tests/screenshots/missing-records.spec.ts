@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
+import { fillRapidAssessment } from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseOption,
-  fillRapidAssessment,
   getButton,
   getHeading,
   getTextbox,
-  openAsset,
   pressButton,
+  resumeApp,
 } from '../support/browser/steps';
 import { backUpDatabase } from '../support/database-backup';
 import { insertAsset, insertEvent } from '../support/records';
-import { resumeApp } from './app-state';
-import { captureScreen } from './capture-screen';
 
 async function syncUntilRecordIsMissing(page: Page): Promise<void> {
   await resumeApp(page);

@@ -1,6 +1,8 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { MAX_FAILURES_PER_ACCOUNT } from '../../src/backend/security/attempt-limits';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
 import {
   fillUserForm,
   openUser,
@@ -15,10 +17,9 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertUser, TEST_PASSWORD } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 test('contractor list and detail', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

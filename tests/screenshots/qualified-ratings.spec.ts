@@ -1,7 +1,8 @@
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { test } from '../support/browser/fixtures';
-import { getButton, openAsset, pressButton } from '../support/browser/steps';
+import { getButton, pressButton, scrollToEnd } from '../support/browser/steps';
 import { insertAsset } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 test("an earlier event's green assessments", async ({
   server,

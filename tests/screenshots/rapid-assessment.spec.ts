@@ -1,20 +1,23 @@
 import { NEARBY_ASSET_NAME } from '../../dev/seed/asset-register';
 import { closeEvent } from '../../src/backend/services/event.service';
+import {
+  fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addPhoto,
   chooseOption,
-  fillRapidAssessment,
   getTextbox,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
   pressSheetButton,
-  saveAssessment,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertEvent } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 test('rapid assessment offline, and the queue', async ({
   server,

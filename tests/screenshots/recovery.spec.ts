@@ -1,21 +1,23 @@
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
+import {
+  fillRapidAssessment,
+  saveAssessment,
+} from '../support/browser/assessment-steps';
+import { openAsset } from '../support/browser/asset-steps';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addPhoto,
   chooseOption,
-  fillRapidAssessment,
   getHeading,
   getVisibleText,
-  openAsset,
   openTab,
   pressButton,
-  saveAssessment,
+  resumeApp,
 } from '../support/browser/steps';
 import { backUpDatabase } from '../support/database-backup';
 import { getServerRating } from '../support/phone/server-records';
 import { insertAsset, insertEvent } from '../support/records';
-import { resumeApp } from './app-state';
-import { captureScreen } from './capture-screen';
 
 test('a render error', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();

@@ -1,5 +1,7 @@
 import type { Route } from '@playwright/test';
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
+import { LONG_NAMES } from '../support/browser/long-names';
 import {
   chooseImportFile,
   mapColumn,
@@ -12,11 +14,10 @@ import {
   getVisibleText,
   pressButton,
   pressSheetButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { insertAsset } from '../support/records';
 import { createWorkbook } from '../support/workbooks';
-import { captureScreen, scrollToEnd } from './capture-screen';
-import { LONG_NAMES } from './long-names';
 
 const FILE_NAME = 'Top End public buildings 2025.xlsx';
 const WORKBOOK = createWorkbook({

@@ -1,3 +1,4 @@
+import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addPhoto,
@@ -7,11 +8,12 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  pressFirstButton,
   pressSheetButton,
+  scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
 import { insertTask } from '../support/records';
-import { captureScreen, scrollToEnd } from './capture-screen';
 
 test('task list', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
@@ -65,9 +67,7 @@ test('task detail for a coordinator', async ({ server, openPhoneAs }) => {
     await pressButton(page, 'Open');
     await chooseOption(page, status);
     await pressSheetButton(page, 'Done');
-    await getButton(page, new RegExp(`^${status} .*T-`))
-      .first()
-      .click();
+    await pressFirstButton(page, new RegExp(`^${status} .*T-`));
     await captureScreen(
       page,
       `task-detail-${status.toLowerCase().replace(' ', '-')}`,
@@ -91,9 +91,7 @@ test('task form', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'New task');
   await captureScreen(page, 'task-form-asset-picker');
 
-  await getButton(page, /Restricted use/)
-    .first()
-    .click();
+  await pressFirstButton(page, /Restricted use/);
   await chooseOption(page, /^Photo 1 of/);
   await pressButton(page, 'Create task');
   await captureScreen(page, 'task-form');
@@ -102,9 +100,7 @@ test('task form', async ({ server, openPhoneAs }) => {
 test('a lead’s offer', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
   const { page } = await openPhoneAs('contractorLead');
-  await getButton(page, /^Allocated/)
-    .first()
-    .click();
+  await pressFirstButton(page, /^Allocated/);
   await captureScreen(page, 'task-detail-offer');
 
   await pressButton(page, 'More actions');
@@ -125,9 +121,7 @@ test('a lead’s offer', async ({ server, openPhoneAs }) => {
 test('a job done offline', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
   const { page, setDeviceSettings } = await openPhoneAs('tradeStaff');
-  await getButton(page, /^In progress/)
-    .first()
-    .click();
+  await pressFirstButton(page, /^In progress/);
   await captureScreen(page, 'task-detail-staff');
 
   await setDeviceSettings({ hasSignal: false });

@@ -8,6 +8,7 @@ import type {
 import type { Insertable } from 'kysely';
 import type { Database } from '../../src/backend/database/database';
 import type { Tables } from '../../src/backend/database/tables';
+import { TEST_POSITION } from './position';
 import { insertTask } from './records';
 import { DAY_MS } from './time';
 
@@ -50,8 +51,7 @@ export async function insertEventAssessments(
       hazards: [],
       restrictions: '',
       note: '',
-      lat: -12.383,
-      lng: 130.852,
+      ...TEST_POSITION,
       capturedAt,
       deviceCapturedAt: capturedAt,
       syncedAt: capturedAt,

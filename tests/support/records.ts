@@ -15,6 +15,7 @@ import * as eventModel from '../../src/backend/models/event.model';
 import { recordAllocation } from '../../src/backend/models/task-allocation.model';
 import * as taskModel from '../../src/backend/models/task.model';
 import * as userModel from '../../src/backend/models/user.model';
+import { TEST_POSITION } from './position';
 
 export { updateUser } from '../../src/backend/models/user.model';
 
@@ -89,8 +90,7 @@ function createAssetRow(createdBy: string): assetModel.NewAsset {
     category: 'school',
     criticality: 'normal',
     addressText: 'Pandanus Street, Nightcliff',
-    lat: -12.383,
-    lng: 130.852,
+    ...TEST_POSITION,
     updatedAt: new Date().toISOString(),
     createdBy,
   };

@@ -9,6 +9,7 @@ import {
 import supertest from 'supertest';
 import type { NewUser } from '../../../src/backend/models/user.model';
 import { createJpeg } from '../images';
+import { TEST_POSITION } from '../position';
 import { insertUser, TEST_PASSWORD } from '../records';
 import type { TestServer } from '../test-server';
 
@@ -47,8 +48,7 @@ export function createAssessmentBody(
     type: 'rapid',
     rating: 'yellow',
     damageLevel: 2,
-    lat: -12.383,
-    lng: 130.852,
+    ...TEST_POSITION,
     capturedAt: new Date().toISOString(),
     ...fields,
   };

@@ -5,7 +5,7 @@ import { postPhoto, SMALL_JPEG, type SignedInClient } from './requests';
 
 type Fields = Record<string, unknown>;
 
-function createWriteBody(fields: Fields): Fields {
+export function createTaskWriteBody(fields: Fields): Fields {
   return { id: randomUUID(), createdAt: new Date().toISOString(), ...fields };
 }
 
@@ -19,7 +19,12 @@ export function postTransition(
   return client
     .post(`/tasks/${id}/transition`)
     .send(
-      createWriteBody({ fromStatus: status, toStatus, revision, ...fields }),
+      createTaskWriteBody({
+        fromStatus: status,
+        toStatus,
+        revision,
+        ...fields,
+      }),
     );
 }
 
@@ -39,7 +44,7 @@ export function postAssignee(
 ): supertest.Test {
   return client
     .post(`/tasks/${id}/assignee`)
-    .send(createWriteBody({ assigneeId, revision, ...fields }));
+    .send(createTaskWriteBody({ assigneeId, revision, ...fields }));
 }
 
 export function postTaskUpdate(
@@ -50,7 +55,7 @@ export function postTaskUpdate(
   const comment = { taskId, revision, kind: 'comment', text: 'Gate is locked' };
   return client
     .post('/task-updates')
-    .send(createWriteBody({ ...comment, ...fields }));
+    .send(createTaskWriteBody({ ...comment, ...fields }));
 }
 
 export function postTaskPhoto(

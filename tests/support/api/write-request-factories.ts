@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createInvite } from '../../../src/backend/services/invite.service';
+import { TEST_POSITION } from '../position';
 import {
   insertAsset,
   insertContractor,
@@ -9,17 +10,13 @@ import {
   TEST_PASSWORD,
 } from '../records';
 import { createAssessmentBody, postPhoto, SMALL_JPEG } from './requests';
+import { createTaskWriteBody } from './task-requests';
 import type { RequestFactory } from './write-requests';
 
-const POSITION = { lat: -12.383, lng: 130.852 };
-const PHONE = '0491 570 006';
+const PHONE_NUMBER = '0491 570 006';
 
 async function getId(record: Promise<{ id: string }>): Promise<string> {
   return (await record).id;
-}
-
-function createTaskWriteFields() {
-  return { id: randomUUID(), createdAt: new Date().toISOString() };
 }
 
 export const createUserRequest: RequestFactory = async database => ({
@@ -27,7 +24,7 @@ export const createUserRequest: RequestFactory = async database => ({
     id: randomUUID(),
     displayName: 'Sam Lee',
     email: `sam.${randomUUID()}@standfast.test`,
-    phone: PHONE,
+    phone: PHONE_NUMBER,
     role: 'tradeStaff',
     contractorId: await getId(insertContractor(database)),
   },
@@ -38,7 +35,7 @@ export const createContractorRequest: RequestFactory = async () => ({
     id: randomUUID(),
     name: 'Arafura Glass',
     trades: ['Glazing'],
-    contactPhone: PHONE,
+    contactPhone: PHONE_NUMBER,
   },
 });
 
@@ -49,7 +46,7 @@ export const createEventRequest: RequestFactory = async () => ({
     type: 'flood',
     startDate: '2025-03-01',
     areaName: 'Darwin',
-    areaCircle: { ...POSITION, radiusKm: 20 },
+    areaCircle: { ...TEST_POSITION, radiusKm: 20 },
   },
 });
 
@@ -61,7 +58,7 @@ export const createAssetRequest: RequestFactory = async () => ({
     criticality: 'high',
     addressText: 'Kalymnos Drive',
     externalId: 'NTG-104',
-    ...POSITION,
+    ...TEST_POSITION,
   },
 });
 
@@ -111,24 +108,24 @@ export const createTaskRequest: RequestFactory = async (database, client) => {
 
 export const createTransitionRequest: RequestFactory = async database => ({
   recordId: await getId(insertTask(database)),
-  body: {
-    ...createTaskWriteFields(),
+  body: createTaskWriteBody({
     revision: 0,
     fromStatus: 'draft',
     toStatus: 'allocated',
     contractorId: await getId(insertContractor(database)),
     text: 'Keys at the depot',
-  },
+  }),
 });
 
 export const createBulkAllocationRequest: RequestFactory = async database => {
-  const { id, createdAt } = createTaskWriteFields();
   const taskId = await getId(insertTask(database));
   return {
     body: {
       contractorId: await getId(insertContractor(database)),
-      createdAt,
-      transitions: [{ id, taskId, fromStatus: 'draft', revision: 0 }],
+      createdAt: new Date().toISOString(),
+      transitions: [
+        { id: randomUUID(), taskId, fromStatus: 'draft', revision: 0 },
+      ],
     },
   };
 };
@@ -140,17 +137,16 @@ export const createAssigneeRequest: RequestFactory = async (
   recordId: await getId(
     insertTask(database, { status: 'accepted', contractorId }),
   ),
-  body: { ...createTaskWriteFields(), revision: 1, assigneeId },
+  body: createTaskWriteBody({ revision: 1, assigneeId }),
 });
 
 export const createTaskUpdateRequest: RequestFactory = async database => ({
-  body: {
-    ...createTaskWriteFields(),
+  body: createTaskWriteBody({
     taskId: await getId(insertTask(database)),
     revision: 0,
     kind: 'comment',
     text: 'Gate is locked',
-  },
+  }),
 });
 
 export const createAssignmentRequest: RequestFactory = async database => ({

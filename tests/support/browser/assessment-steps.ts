@@ -1,26 +1,21 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import {
-  assessmentInputSchema,
-  type Assessment,
-  type User,
-} from '@standfast/domain';
-import { createAssessment } from '../../../src/backend/services/assessment.service';
-import { createAssessmentBody } from '../api/requests';
-import type { PreviewServer } from './preview-server';
-import { addPhoto, getButton, pressButton } from './steps';
+import { addPhoto, chooseOption, getButton, pressButton } from './steps';
 
-export async function insertAssessment(
-  server: PreviewServer,
-  assessor: User,
-  fields: Record<string, unknown>,
-): Promise<Assessment> {
-  const { record } = await createAssessment(
-    server.dependencies,
-    assessor,
-    assessmentInputSchema.parse(createAssessmentBody(fields)),
-    { sentAt: null, receivedAt: new Date().toISOString() },
-  );
-  return record;
+/** Starts on Asset detail, and leaves the form open. */
+export async function fillRapidAssessment(
+  page: Page,
+  rating: string,
+  damageLevel = '2 · Moderate',
+): Promise<void> {
+  await pressButton(page, 'Rapid assessment');
+  await chooseOption(page, rating);
+  await chooseOption(page, damageLevel);
+}
+
+export async function saveAssessment(page: Page): Promise<void> {
+  await expect(getButton(page, 'Move pin')).toBeVisible();
+  await pressButton(page, 'Save assessment');
+  await pressButton(page, 'Dismiss');
 }
 
 export function getElementSection(page: Page, elementName: string): Locator {

@@ -97,4 +97,4 @@ export const test = baseTest.extend<Fixtures>({
     }),
 });
 
-export { expect, type Phone, type PreviewServer };
+export { expect };

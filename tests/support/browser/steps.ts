@@ -1,13 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { DisplayRating } from '@standfast/domain';
 import { renderJpeg } from '../../../dev/seed/illustrations/renderer';
-
-const EXPECTED_PINS: Record<DisplayRating, { label: string; color: string }> = {
-  unassessed: { label: 'Not assessed', color: 'rgb(100, 116, 139)' },
-  green: { label: 'Safe to use', color: 'rgb(5, 150, 105)' },
-  yellow: { label: 'Restricted use', color: 'rgb(245, 158, 11)' },
-  red: { label: 'Unsafe', color: 'rgb(220, 38, 38)' },
-};
 
 export function getButton(
   page: Page | Locator,
@@ -36,6 +28,13 @@ export async function pressButton(
   name: string | RegExp,
 ): Promise<void> {
   await getButton(page, name).click();
+}
+
+export async function pressFirstButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await getButton(page, name).first().click();
 }
 
 /** A sheet mounts below the screen, where Playwright could press a control that no user can reach. */
@@ -75,13 +74,6 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function openAsset(page: Page, assetName: string): Promise<void> {
-  await openTab(page, 'Assets');
-  await getTextbox(page, 'Search by name or ID').fill(assetName);
-  await page.getByRole('button', { name: assetName }).first().click();
-  await expect(getHeading(page, assetName)).toBeVisible();
-}
-
 /** Presses the button that opens a file dialog, and picks `file` in it. */
 export async function chooseFile(
   page: Page,
@@ -108,30 +100,14 @@ export async function addPhoto(
   });
 }
 
-/** Starts on Asset detail, and leaves the form open. */
-export async function fillRapidAssessment(
-  page: Page,
-  rating: string,
-  damageLevel = '2 · Moderate',
-): Promise<void> {
-  await pressButton(page, 'Rapid assessment');
-  await chooseOption(page, rating);
-  await chooseOption(page, damageLevel);
+export async function scrollToEnd(page: Page): Promise<void> {
+  await page.mouse.move(8, 400);
+  await page.mouse.wheel(0, 10_000);
 }
 
-export async function saveAssessment(page: Page): Promise<void> {
-  await expect(getButton(page, 'Move pin')).toBeVisible();
-  await pressButton(page, 'Save assessment');
-  await pressButton(page, 'Dismiss');
-}
-
-/** Waits for the asset's pin to have the label of `rating`, and checks its colour. */
-export async function expectPin(
-  page: Page,
-  assetName: string,
-  rating: DisplayRating,
-): Promise<void> {
-  const { label, color } = EXPECTED_PINS[rating];
-  const pin = getButton(page, `${assetName}: ${label}`);
-  await expect(pin.locator('> div > div')).toHaveCSS('background-color', color);
+/** Simulates a return to the app, which starts a sync and reloads every query. */
+export async function resumeApp(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
 }

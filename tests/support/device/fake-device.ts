@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import type { Clock } from '@standfast/domain';
 import { Mutex } from 'async-mutex';
 import type { DeviceServices } from '../../../src/mobile/device/device-services';
-import { FakeBackgroundFetch } from './fake-background-fetch';
 import { FakeDeviceClock } from './fake-clock';
 import { FakeConnectivity } from './fake-connectivity';
 import { FakeDocumentPicker } from './fake-document-picker';
@@ -28,10 +27,7 @@ export interface FakeDevice extends DeviceServices {
   geolocation: FakeGeolocation;
   imagePicker: FakeImagePicker;
   systemNotifications: FakeSystemNotifications;
-  backgroundFetch: FakeBackgroundFetch;
   network: FakeNetwork;
-  /** The arguments of `openUrl`, in order. */
-  openedUrls: string[];
   /** Closes the databases and deletes every file. */
   deleteData: () => void;
 }
@@ -51,7 +47,6 @@ export function createFakeDevice({
   const connectivity = new FakeConnectivity();
   const network = createFakeNetwork(serverUrl ?? null, connectivity);
   const sqlDriver = createFakeSqlDriver(join(directory, 'databases'));
-  const openedUrls: string[] = [];
 
   return {
     platform: 'android',
@@ -68,16 +63,13 @@ export function createFakeDevice({
     imagePicker: new FakeImagePicker(directory),
     imageResizer: createFakeImageResizer(directory),
     systemNotifications: new FakeSystemNotifications(),
-    backgroundFetch: new FakeBackgroundFetch(),
+    backgroundFetch: { subscribe: () => () => undefined },
     sessionMutex: new Mutex(),
     MapView: null,
     openSettings: () => Promise.resolve(),
-    async openUrl(url) {
-      openedUrls.push(url);
-    },
+    openUrl: () => Promise.resolve(),
     clock: new FakeDeviceClock(referenceClock),
     network,
-    openedUrls,
     deleteData() {
       sqlDriver.closeConnections();
       rmSync(directory, { recursive: true, force: true });

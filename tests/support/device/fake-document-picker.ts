@@ -6,7 +6,7 @@ import type {
 } from '../../../src/mobile/device/document-picker';
 
 export class FakeDocumentPicker implements DocumentPicker {
-  pickResult: DocumentPickerResult = { status: 'cancelled' };
+  private pickResult: DocumentPickerResult = { status: 'cancelled' };
   saveStatus: SaveStatus = 'saved';
   readonly savedDocuments: CsvDocument[] = [];
 

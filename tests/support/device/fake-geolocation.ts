@@ -3,11 +3,10 @@ import type {
   GpsFix,
   LocationResult,
 } from '../../../src/mobile/device/geolocation';
+import { TEST_POSITION } from '../position';
 
-/** At the default position of a test asset. */
 export const TEST_GPS_FIX: GpsFix = {
-  lat: -12.383,
-  lng: 130.852,
+  ...TEST_POSITION,
   accuracyMetres: 8,
 };
 

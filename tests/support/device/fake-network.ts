@@ -42,8 +42,8 @@ export interface FakeNetwork {
   holdNextRequest: (route: string) => Hold;
   holdNextResponse: (route: string) => Hold;
   /**
-   * Resolves when no request is in flight, apart from held ones. The other fakes that
-   * sync uses complete in microtasks, so no sync run can make progress by then.
+   * Resolves when no request is in flight, apart from held ones. The fake SQL driver and
+   * file stores complete in microtasks, so by then every sync run has finished or is held.
    */
   waitUntilIdle: () => Promise<void>;
 }

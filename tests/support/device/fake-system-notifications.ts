@@ -4,27 +4,20 @@ import type {
   SystemNotifications,
 } from '../../../src/mobile/device/system-notifications';
 
-type PressListener = (notificationId: string) => void;
-
 interface ScheduledNotification extends SystemNotification {
   displayAt: Timestamp;
 }
 
 export class FakeSystemNotifications implements SystemNotifications {
   isGranted = true;
-  permissionRequestCount = 0;
   /** Every notification displayed so far, in order, including repeats and cancelled ones. */
   displayLog: SystemNotification[] = [];
   visibleIds = new Set<string>();
   scheduledById = new Map<string, ScheduledNotification>();
-  private listener: PressListener | null = null;
-  private undeliveredPressIds: string[] = [];
 
   isPermissionGranted = async (): Promise<boolean> => this.isGranted;
 
-  requestPermission = async (): Promise<void> => {
-    this.permissionRequestCount += 1;
-  };
+  requestPermission = async (): Promise<void> => undefined;
 
   displayNotification = async (
     notification: SystemNotification,
@@ -55,13 +48,7 @@ export class FakeSystemNotifications implements SystemNotifications {
     }
   };
 
-  subscribeToPresses = (listener: PressListener): (() => void) => {
-    this.listener = listener;
-    this.undeliveredPressIds.splice(0).forEach(id => listener(id));
-    return () => {
-      this.listener = null;
-    };
-  };
+  subscribeToPresses = (): (() => void) => () => undefined;
 
   /** Simulates the system's timer: displays the scheduled notifications that are due at `now`. */
   async displayDueNotifications(now: Date): Promise<void> {
@@ -70,16 +57,6 @@ export class FakeSystemNotifications implements SystemNotifications {
         this.scheduledById.delete(notification.id);
         await this.displayNotification(notification);
       }
-    }
-  }
-
-  /** A press before the app is mounted simulates a cold start. */
-  pressNotification(id: string): void {
-    this.visibleIds.delete(id);
-    if (this.listener) {
-      this.listener(id);
-    } else {
-      this.undeliveredPressIds = [id];
     }
   }
 }

@@ -11,6 +11,7 @@ import {
   type User,
 } from '@standfast/domain';
 import { TEST_GPS_FIX } from '../device/fake-geolocation';
+import { TEST_POSITION } from '../position';
 
 const TIMESTAMP = '2025-03-02T00:00:00.000Z';
 
@@ -66,8 +67,7 @@ export function createAssetRecord(overrides: Partial<Asset> = {}): Asset {
     category: 'school',
     criticality: 'normal',
     addressText: '',
-    lat: TEST_GPS_FIX.lat,
-    lng: TEST_GPS_FIX.lng,
+    ...TEST_POSITION,
     latestRating: null,
     ratedAt: overrides.latestRating ? TIMESTAMP : null,
     hazards: [],

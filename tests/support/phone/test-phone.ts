@@ -7,7 +7,7 @@ import type {
 import { findAsset } from '../../../src/mobile/database/assets';
 import {
   openAssessmentEditor,
-  type DraftEditor,
+  type AssessmentEditor,
 } from '../../../src/mobile/services/assessments/assessment-editor';
 import {
   createSessionManager,
@@ -116,7 +116,7 @@ export class TestPhone {
     return photos[0];
   }
 
-  async openDraft(target: DraftTarget): Promise<DraftEditor> {
+  async openDraft(target: DraftTarget): Promise<AssessmentEditor> {
     const editor = await openAssessmentEditor(this.session, target);
     assert(editor, `The replica lacks asset ${target.assetId}`);
     return editor;
@@ -126,7 +126,7 @@ export class TestPhone {
   async fillDraft({
     photoCount = 0,
     ...answers
-  }: DraftTarget & AssessmentAnswers): Promise<DraftEditor> {
+  }: DraftTarget & AssessmentAnswers): Promise<AssessmentEditor> {
     const editor = await this.openDraft(answers);
     await editor.setInitialPosition(TEST_GPS_FIX);
     await editor.updateDraft({ rating: 'yellow', damageLevel: 2, ...answers });

@@ -1,13 +1,18 @@
 import {
   addDays,
+  assessmentInputSchema,
   getStartOfDate,
   getTerritoryDate,
+  type Assessment,
   type DisasterEvent,
   type Rating,
+  type User,
 } from '@standfast/domain';
 import type { NewEvent } from '../../../src/backend/models/event.model';
+import { createAssessment } from '../../../src/backend/services/assessment.service';
 import { getTerritory } from '../../../src/backend/services/territory.service';
 import { insertEventAssessments } from '../analysis-records';
+import { createAssessmentBody } from '../api/requests';
 import { insertAssets, insertEvent } from '../records';
 import type { PreviewServer } from './preview-server';
 
@@ -27,8 +32,8 @@ export async function insertAssessedEvent(
   const startDate = addDays(today, 1 - dailyCounts.length);
   const event = await insertEvent(database, { startDate, ...overrides });
 
-  const captureTimes = dailyCounts.flatMap((count, dayIndex) =>
-    Array<string>(count).fill(
+  const captureTimes = dailyCounts.flatMap((assessmentCount, dayIndex) =>
+    Array<string>(assessmentCount).fill(
       getStartOfDate(addDays(startDate, dayIndex), utcOffsetMinutes),
     ),
   );
@@ -46,4 +51,19 @@ export async function insertAssessedEvent(
     })),
   );
   return event;
+}
+
+/** Calls the service, so the asset's rating changes too. */
+export async function insertAssessment(
+  server: PreviewServer,
+  assessor: User,
+  fields: Record<string, unknown>,
+): Promise<Assessment> {
+  const { record } = await createAssessment(
+    server.dependencies,
+    assessor,
+    assessmentInputSchema.parse(createAssessmentBody(fields)),
+    { sentAt: null, receivedAt: new Date().toISOString() },
+  );
+  return record;
 }

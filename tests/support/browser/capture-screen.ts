@@ -25,8 +25,3 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   });
   expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
 }
-
-export async function scrollToEnd(page: Page): Promise<void> {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, 10_000);
-}
