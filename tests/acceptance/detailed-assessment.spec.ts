@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { DEFAULT_PHONE_POSITION } from '../../dev/data/localities';
 import {
   addElementDetails,
@@ -19,13 +20,10 @@ import {
   pressFirstButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import {
-  getServerRating,
-  listServerPhotos,
-} from '../support/phone/server-records';
+import { listServerPhotos } from '../support/phone/server-records';
 import { insertAsset, insertEvent } from '../support/records';
 
-test('a detailed assessment made offline survives a reload, and its action becomes a draft task', async ({
+test('a detailed assessment drafted offline reaches the coordinator after a reload', async ({
   server,
   openPhoneAs,
 }) => {
@@ -59,13 +57,9 @@ test('a detailed assessment made offline survives a reload, and its action becom
   const roof = getElementSection(coordinatorPage, 'Roof');
   await expect(roof).toContainText(/4 · Poor.*Sheets lifted\./);
   await expect(getButton(roof, 'Photo 1 of 1')).toBeVisible();
-  await pressButton(coordinatorPage, 'Create task: Tarp the roof');
-  await expect(
-    getButton(coordinatorPage, /^Tarp the roof.*Draft.*T-0001/),
-  ).toBeVisible();
 });
 
-test('voiding a red from the list warns of the safer rating, then restores the earlier green', async ({
+test('a recommended action becomes a draft task', async ({
   server,
   openPhoneAs,
 }) => {
@@ -73,28 +67,83 @@ test('voiding a red from the list warns of the safer rating, then restores the e
   const { assessor } = await server.insertTestLogins();
   const event = await insertEvent(database);
   const asset = await insertAsset(database);
-  const target = { assetId: asset.id, eventId: event.id };
-  await insertAssessment(server, assessor, { ...target, rating: 'green' });
-  await insertAssessment(server, assessor, { ...target, rating: 'red' });
+  await insertAssessment(server, assessor, {
+    assetId: asset.id,
+    eventId: event.id,
+    type: 'detailed',
+    recommendedActions: ['Tarp the roof'],
+  });
   const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, /^Recommendations to review/);
+  await pressButton(page, new RegExp(asset.name));
 
-  await openAssessmentList(page, event.name);
-  await expect(getButton(page, /Safe to use.*Now: Unsafe/)).toBeVisible();
-  await pressFirstButton(page, `More actions for ${asset.name}`);
-  await pressSheetButton(page, /^Void assessment/);
-  await expect(
-    getVisibleText(page, 'This asset will look safer'),
-  ).toBeVisible();
-  await expect(getHeading(page, 'Safe to use')).toBeVisible();
-  await getTextbox(page, 'Why is it being voided?').fill('Wrong building');
-  await pressButton(page, 'Void assessment');
-  await pressSheetButton(page, 'Void and change rating');
+  await pressButton(page, 'Create task: Tarp the roof');
 
-  await expect(
-    getVisibleText(page, 'Voided by Dana Reid: Wrong building'),
-  ).toBeVisible();
-  await expect(
-    getVisibleText(page, `${event.name} · 1 assessment · 1 voided`),
-  ).toBeVisible();
-  expect(await getServerRating(database, asset.id)).toBe('green');
+  await expect(getButton(page, /^Tarp the roof.*Draft.*T-0001/)).toBeVisible();
+});
+
+test.describe('a red assessment that follows a green one', () => {
+  test.beforeEach(async ({ server }) => {
+    const { database } = server.dependencies;
+    const { assessor } = await server.insertTestLogins();
+    const event = await insertEvent(database, { name: 'Cyclone Marcus' });
+    const asset = await insertAsset(database);
+    const target = { assetId: asset.id, eventId: event.id };
+    await insertAssessment(server, assessor, { ...target, rating: 'green' });
+    await insertAssessment(server, assessor, { ...target, rating: 'red' });
+  });
+
+  async function openVoidForm(page: Page): Promise<void> {
+    await openAssessmentList(page, 'Cyclone Marcus');
+    await pressFirstButton(page, /^More actions for/);
+    await pressSheetButton(page, /^Void assessment/);
+  }
+
+  test('marks the green one in the list as now unsafe', async ({
+    openPhoneAs,
+  }) => {
+    const { page } = await openPhoneAs('coordinator');
+
+    await openAssessmentList(page, 'Cyclone Marcus');
+
+    await expect(getButton(page, /Safe to use.*Now: Unsafe/)).toBeVisible();
+  });
+
+  test('warns of the safer rating before it is voided', async ({
+    openPhoneAs,
+  }) => {
+    const { page } = await openPhoneAs('coordinator');
+
+    await openVoidForm(page);
+
+    await expect(
+      getVisibleText(page, 'This asset will look safer'),
+    ).toBeVisible();
+    await expect(getHeading(page, 'Safe to use')).toBeVisible();
+  });
+
+  test('no longer counts once it is voided', async ({
+    server,
+    openPhoneAs,
+  }) => {
+    const { page } = await openPhoneAs('coordinator');
+    await openVoidForm(page);
+
+    await getTextbox(page, 'Why is it being voided?').fill('Wrong building');
+    await pressButton(page, 'Void assessment');
+    await pressSheetButton(page, 'Void and change rating');
+
+    await expect(
+      getVisibleText(page, 'Voided by Dana Reid: Wrong building'),
+    ).toBeVisible();
+    await expect(
+      getVisibleText(page, 'Cyclone Marcus · 1 assessment · 1 voided'),
+    ).toBeVisible();
+    expect(
+      await server.dependencies.database
+        .selectFrom('assets')
+        .select('latestRating')
+        .execute(),
+    ).toEqual([{ latestRating: 'green' }]);
+  });
 });

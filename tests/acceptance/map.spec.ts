@@ -66,7 +66,19 @@ test.describe('map filters', () => {
     });
   }
 
-  test('Event hides the pins outside its area, and shows an older green as grey', async ({
+  test('Event hides the pins outside its area', async ({ openPhoneAs }) => {
+    const { page } = await openPhoneAs('assessor');
+    await openTab(page, 'Map');
+    await expectPin(page, 'Bridge', 'unassessed');
+
+    await pressButton(page, 'Event');
+    await chooseOption(page, /^Cyclone Marcus/);
+
+    await expect(getVisibleText(page, '2 assets')).toBeVisible();
+    await expect(getButton(page, /^Bridge:/)).toBeHidden();
+  });
+
+  test('Event turns an older green grey, but not an older red', async ({
     openPhoneAs,
   }) => {
     const { page } = await openPhoneAs('assessor');
@@ -78,7 +90,5 @@ test.describe('map filters', () => {
 
     await expectPin(page, 'School', 'unassessed');
     await expectPin(page, 'Clinic', 'red');
-    await expect(getVisibleText(page, '2 assets')).toBeVisible();
-    await expect(getButton(page, /^Bridge:/)).toBeHidden();
   });
 });

@@ -23,18 +23,18 @@ const ASSET_NAME = 'Karama Health Clinic';
 const ALERT_TITLE = `${ASSET_NAME} rated unsafe`;
 const TASK_TITLE = `Make safe: ${ASSET_NAME}`;
 
-async function insertCriticalAsset(server: PreviewServer) {
-  const { database } = server.dependencies;
-  const { coordinator } = await server.insertTestLogins();
-  await insertEvent(database, { createdBy: coordinator.id });
+async function insertEventAndCriticalAsset({
+  dependencies: { database },
+}: PreviewServer): Promise<void> {
+  const { id: createdBy } = await insertUser(database, { role: 'admin' });
+  await insertEvent(database, { createdBy });
   await insertAsset(database, {
     ...DEFAULT_PHONE_POSITION,
     name: ASSET_NAME,
     category: 'clinic',
     criticality: 'critical',
-    createdBy: coordinator.id,
+    createdBy,
   });
-  return { coordinator };
 }
 
 async function fillRedAssessment(page: Page): Promise<void> {
@@ -50,7 +50,8 @@ test('a red rating on a critical asset creates an urgent draft task and a push',
   server,
   openPhoneAs,
 }) => {
-  const { coordinator } = await insertCriticalAsset(server);
+  const { coordinator } = await server.insertTestLogins();
+  await insertEventAndCriticalAsset(server);
   const otherCoordinator = await insertUser(server.dependencies.database);
   const assessor = await openPhoneAs('assessor');
 
@@ -71,7 +72,8 @@ test('tapping the alert opens the task and marks the notification read', async (
   server,
   openPhoneAs,
 }) => {
-  await insertCriticalAsset(server);
+  await server.insertTestLogins();
+  await insertEventAndCriticalAsset(server);
   const assessor = await openPhoneAs('assessor');
   const { page } = await openPhoneAs('coordinator');
   await fillRedAssessment(assessor.page);

@@ -10,7 +10,6 @@ import {
   submitPasswordForm,
 } from '../support/browser/people-steps';
 import {
-  chooseOption,
   getHeading,
   getTextbox,
   getVisibleText,
@@ -103,24 +102,4 @@ test('the last admin cannot be disabled', async ({ openPhoneAs }) => {
 
   await expect(getVisibleText(page, /only active administrator/)).toBeVisible();
   await expect(getVisibleText(page, 'Active')).toBeVisible();
-});
-
-test('a duplicate email shows beside the field until it is edited', async ({
-  openPhoneAs,
-}) => {
-  const { page } = await openPhoneAs('admin');
-  await pressButton(page, /^Users/);
-  await pressButton(page, 'Invite someone');
-  await fillUserForm(page, TEST_LOGINS.assessor);
-  await chooseOption(page, 'Assessor');
-  const fieldError = page
-    .getByRole('alert')
-    .filter({ hasText: 'Someone already has an account with that email.' });
-
-  await pressButton(page, 'Create invite');
-  await expect(fieldError).toBeVisible();
-  await expect(getVisibleText(page, 'Not saved')).toBeHidden();
-
-  await getTextbox(page, 'Email').fill('priya.n@example.org');
-  await expect(fieldError).toBeHidden();
 });

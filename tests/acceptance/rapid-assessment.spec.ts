@@ -51,13 +51,10 @@ test.beforeEach(async ({ server }) => {
   await insertAsset(database, { name: ASSET_NAME, ...DEFAULT_PHONE_POSITION });
 });
 
-test('an offline assessment with 2 photos is 3 queued items, and turns the pin yellow for the coordinator after reconnecting', async ({
+test('an offline assessment with 2 photos waits as 3 queued items until the phone reconnects', async ({
   server,
   openPhoneAs,
 }) => {
-  const { page: coordinatorPage } = await openPhoneAs('coordinator');
-  await openTab(coordinatorPage, 'Map');
-  await expectPin(coordinatorPage, ASSET_NAME, 'unassessed');
   const { page, setDeviceSettings } = await openPhoneAs('assessor');
 
   await setDeviceSettings({ hasSignal: false });
@@ -70,6 +67,18 @@ test('an offline assessment with 2 photos is 3 queued items, and turns the pin y
   expect(await listServerPhotos(server.dependencies.database)).toHaveLength(2);
   await openTab(page, 'Map');
   await expectPin(page, ASSET_NAME, 'yellow');
+});
+
+test('an assessment turns the pin yellow on the coordinator’s open map', async ({
+  openPhoneAs,
+}) => {
+  const { page: coordinatorPage } = await openPhoneAs('coordinator');
+  await openTab(coordinatorPage, 'Map');
+  await expectPin(coordinatorPage, ASSET_NAME, 'unassessed');
+  const { page } = await openPhoneAs('assessor');
+  await fillYellowAssessment(page, []);
+  await saveAndOpenProfile(page);
+  await expectEmptyQueue(page);
 
   await openTab(coordinatorPage, 'Profile');
   await pressButton(coordinatorPage, 'Sync now');

@@ -18,11 +18,11 @@ import { insertAsset, insertContractor, insertTask } from '../support/records';
 /** For a server that has one task. */
 async function expectStoredStatus(
   { dependencies: { database } }: PreviewServer,
-  status: TaskStatus,
+  expectedStatus: TaskStatus,
 ): Promise<void> {
   await expect
     .poll(() => database.selectFrom('tasks').select('status').execute())
-    .toEqual([{ status }]);
+    .toEqual([{ status: expectedStatus }]);
 }
 
 test('a lead is notified of a task that a coordinator creates and allocates', async ({

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { MAX_FAILURES_PER_ACCOUNT } from '../../src/backend/security/attempt-limits';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -35,6 +36,20 @@ test('sign in', async ({ server, openPhone }) => {
   await signIn(TEST_LOGINS.assessor.email);
   await expect(getVisibleText(page, 'No connection')).toBeVisible();
   await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('too many sign-in attempts', async ({ server, request, openPhone }) => {
+  await server.insertTestLogins();
+  const { email } = TEST_LOGINS.coordinator;
+  for (let index = 0; index < MAX_FAILURES_PER_ACCOUNT; index += 1) {
+    await request.post(`${server.url}/auth/login`, {
+      data: { email, password: 'wrong-password' },
+    });
+  }
+  const { page, signIn } = await openPhone();
+  await signIn(email);
+  await expect(getVisibleText(page, 'Too many attempts')).toBeVisible();
+  await captureScreen(page, 'sign-in-too-many-attempts');
 });
 
 test('expired sign-in', async ({ server, openPhoneAs }) => {

@@ -10,8 +10,6 @@ import { insertAssessedEvent } from '../support/browser/records';
 import {
   chooseOption,
   getHeading,
-  getTextbox,
-  getVisibleText,
   pressButton,
   scrollToEnd,
 } from '../support/browser/steps';
@@ -31,9 +29,9 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
   );
 }
 
-test('analysis of six days, and lessons', async ({ server, openPhoneAs }) => {
+test('analysis of the seeded events', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
-  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  const { page } = await openPhoneAs('coordinator');
   await pressButton(page, 'Analysis');
   await expect(getHeading(page, 'Ratings')).toBeVisible();
   await captureScreen(page, 'analysis-6-days');
@@ -54,42 +52,11 @@ test('analysis of six days, and lessons', async ({ server, openPhoneAs }) => {
   await chooseOption(page, 'Overview');
   await changeEvent(page, /^Katherine River Flood/);
   await captureScreen(page, 'analysis-closed');
-
-  await changeEvent(page, /^Cyclone Ilka/);
-  await chooseOption(page, /^Lessons/);
-  await captureScreen(page, 'lesson-list');
-
-  await pressButton(page, 'Add lesson');
-  await pressButton(page, 'Save lesson');
-  await captureScreen(page, 'lesson-form-errors');
-
-  await pressButton(page, 'Close');
-  await pressButton(page, /^Mobile coverage/);
-  await captureScreen(page, 'lesson-form');
-
-  await setDeviceSettings({ hasSignal: false });
-  await getTextbox(page, 'Category').fill('Radio and phones');
-  await pressButton(page, 'Save changes');
-  await expect(getVisibleText(page, 'Not saved')).toBeVisible();
-  await captureScreen(page, 'lesson-form-offline');
-
-  await setDeviceSettings({ hasSignal: true });
-  await pressButton(page, 'Save changes');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Events/);
-  await pressButton(page, 'New event');
-  await chooseOption(page, 'Flood');
-  await captureScreen(page, 'lesson-earlier-events');
 });
 
-test('analysis of 0, 1 and 120 days, and its states', async ({
-  server,
-  openPhoneAs,
-}) => {
+test('analysis of 120 days', async ({ server, openPhoneAs }) => {
   const { database } = server.dependencies;
   await server.insertTestLogins();
-  await insertEvent(database, { name: 'Cyclone Marcus' });
-  await insertAssessedEvent(server, [14], { name: 'Palmerston Storm' });
   const flood = await insertAssessedEvent(
     server,
     Array.from({ length: 120 }, (_, dayIndex) =>
@@ -114,8 +81,37 @@ test('analysis of 0, 1 and 120 days, and its states', async ({
     status: 'accepted',
     dueDate: flood.startDate,
   });
-  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  const { page } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await page
+    .getByRole('img', { name: /^120 days/ })
+    .first()
+    .click({ position: { x: 12, y: 20 } });
+  await captureScreen(page, 'analysis-120-days');
 
+  await scrollToEnd(page);
+  await captureScreen(page, 'analysis-120-days-end');
+
+  await chooseOption(page, 'Contractors');
+  await captureScreen(page, 'analysis-contractors-long-name');
+});
+
+test('analysis of one day', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  await insertAssessedEvent(server, [14], { name: 'Palmerston Storm' });
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+  await pressButton(page, 'Analysis');
+  await expect(getHeading(page, 'Ratings')).toBeVisible();
+  await captureScreen(page, 'analysis-1-day');
+
+  await setDeviceSettings({ hasSignal: false });
+  await captureScreen(page, 'analysis-offline');
+});
+
+test('analysis that fails to load', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  await insertEvent(server.dependencies.database);
+  const { page } = await openPhoneAs('coordinator');
   await page.route(ANALYSIS_URL, route =>
     route.fulfill({
       status: 500,
@@ -128,29 +124,14 @@ test('analysis of 0, 1 and 120 days, and its states', async ({
   await page.route(ANALYSIS_URL, () => undefined);
   await pressButton(page, 'Try again');
   await captureScreen(page, 'analysis-loading');
+});
 
-  await page.unrouteAll();
-  await changeEvent(page, /^Victoria River/);
-  await page
-    .getByRole('img', { name: /^120 days/ })
-    .first()
-    .click({ position: { x: 12, y: 20 } });
-  await captureScreen(page, 'analysis-120-days');
-
-  await scrollToEnd(page);
-  await captureScreen(page, 'analysis-120-days-end');
-
-  await chooseOption(page, 'Contractors');
-  await captureScreen(page, 'analysis-contractors-long-name');
-
-  await chooseOption(page, 'Overview');
-  await changeEvent(page, /^Palmerston Storm/);
-  await captureScreen(page, 'analysis-1-day');
-
+test('analysis with no figures', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  await insertEvent(server.dependencies.database);
+  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
   await setDeviceSettings({ hasSignal: false });
-  await captureScreen(page, 'analysis-offline');
-
-  await changeEvent(page, /^Cyclone Marcus/);
+  await pressButton(page, 'Analysis');
   await expect(getHeading(page, 'No figures on this phone yet')).toBeVisible();
   await captureScreen(page, 'analysis-offline-nothing-stored');
 

@@ -113,22 +113,3 @@ test('asset form and archiving', async ({ server, openPhoneAs }) => {
   await pressSheetButton(page, 'Archive asset');
   await captureScreen(page, 'asset-detail-archived');
 });
-
-test('an asset that was last rated safe before the event', async ({
-  server,
-  openPhoneAs,
-}) => {
-  const { events } = await server.insertSeed();
-  const asset = await server.dependencies.database
-    .selectFrom('assets')
-    .select('name')
-    .where('ratedAt', '>', events.storm.startDate)
-    .orderBy('ratedAt')
-    .executeTakeFirstOrThrow();
-  const { page } = await openPhoneAs('assessor');
-  await openAsset(page, asset.name);
-  await expect(
-    getHeading(page, 'Not checked since Cyclone Ilka'),
-  ).toBeVisible();
-  await captureScreen(page, 'asset-detail-not-checked');
-});

@@ -5,19 +5,18 @@ import {
   chooseCondition,
   getElementSection,
   openAssessmentList,
-  saveAssessment,
 } from '../support/browser/assessment-steps';
 import { openAsset } from '../support/browser/asset-steps';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import { LONG_NAMES } from '../support/browser/long-names';
+import { insertAssessment } from '../support/browser/records';
 import {
   chooseOption,
   getButton,
   getHeading,
   getTextbox,
   getVisibleText,
-  openTab,
   pressButton,
   pressFirstButton,
   pressSheetButton,
@@ -29,22 +28,15 @@ function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());
 }
 
-test('detailed form, its recommendations and its voiding', async ({
-  server,
-  openPhoneAs,
-}) => {
+test('detailed form', async ({ server, openPhoneAs }) => {
   const { database } = server.dependencies;
   await server.insertTestLogins();
-  const event = await insertEvent(database);
+  await insertEvent(database);
   await insertAsset(database, {
     name: LONG_NAMES.asset,
     ...DEFAULT_PHONE_POSITION,
   });
-  const { page, setDeviceSettings } = await openPhoneAs('coordinator');
-  await openAssessmentList(page, event.name);
-  await captureScreen(page, 'assessment-list-empty');
-
-  await page.goto('/');
+  const { page } = await openPhoneAs('coordinator');
   await openAsset(page, LONG_NAMES.asset);
   await captureScreen(page, 'asset-detail-assessment-actions');
 
@@ -81,44 +73,75 @@ test('detailed form, its recommendations and its voiding', async ({
 
   await pressButton(page, 'Close');
   await captureScreen(page, 'asset-detail-detailed-draft');
+});
 
-  await pressButton(page, 'Continue detailed assessment');
-  await saveAssessment(page);
-  await pressButton(page, 'Back');
-  await openTab(page, 'Home');
-  await pressButton(page, /^Recommendations to review/);
-  await pressButton(page, 'Create task: Tarp the roof');
-  await captureScreen(page, 'recommendations-task-created');
+test.describe('a detailed red assessment', () => {
+  test.beforeEach(async ({ server }) => {
+    const { database } = server.dependencies;
+    const { assessor } = await server.insertTestLogins();
+    const event = await insertEvent(database, { name: 'Cyclone Marcus' });
+    const asset = await insertAsset(database, { name: LONG_NAMES.asset });
+    await insertAssessment(server, assessor, {
+      assetId: asset.id,
+      eventId: event.id,
+      type: 'detailed',
+      rating: 'red',
+      damageLevel: 3,
+      hazards: ['liveWires'],
+      estCost: 12_500.5,
+      recommendedActions: [
+        'Tarp the roof',
+        'Replace the ceiling and insulation in the east wing',
+      ],
+    });
+  });
 
-  await pressButton(page, 'Dismiss');
-  await pressButton(page, 'Finish review');
-  await captureScreen(page, 'recommendations-finish');
+  test('recommendations', async ({ openPhoneAs }) => {
+    const { page } = await openPhoneAs('coordinator');
+    await pressButton(page, /^Recommendations to review/);
+    await pressButton(page, 'Create task: Tarp the roof');
+    await captureScreen(page, 'recommendations-task-created');
 
-  await pressSheetButton(page, 'Finish review');
-  await expect(getHeading(page, 'Nothing to review')).toBeVisible();
-  await captureScreen(page, 'recommendations-empty');
+    await pressButton(page, 'Dismiss');
+    await pressButton(page, 'Finish review');
+    await captureScreen(page, 'recommendations-finish');
 
-  await pressButton(page, 'Back');
+    await pressSheetButton(page, 'Finish review');
+    await expect(getHeading(page, 'Nothing to review')).toBeVisible();
+    await captureScreen(page, 'recommendations-empty');
+  });
+
+  test('void form', async ({ openPhoneAs }) => {
+    const { page, setDeviceSettings } = await openPhoneAs('coordinator');
+    await openAssessmentList(page, 'Cyclone Marcus');
+    await pressButton(page, /^More actions for/);
+    await captureScreen(page, 'assessment-list-menu');
+
+    await pressSheetButton(page, /^Void assessment/);
+    await captureScreen(page, 'void-form');
+
+    await pressButton(page, 'Void assessment');
+    await captureScreen(page, 'void-form-error');
+
+    await getTextbox(page, 'Why is it being voided?').fill(
+      'It is of the building next door.',
+    );
+    await setDeviceSettings({ hasSignal: false });
+    await pressButton(page, 'Void assessment');
+    await captureScreen(page, 'void-form-safer-rating');
+
+    await pressSheetButton(page, 'Void and change rating');
+    await expect(getVisibleText(page, 'Not saved')).toBeVisible();
+    await captureScreen(page, 'void-form-offline');
+  });
+});
+
+test('empty assessment list', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  const event = await insertEvent(server.dependencies.database);
+  const { page } = await openPhoneAs('coordinator');
   await openAssessmentList(page, event.name);
-  await pressButton(page, /^More actions for/);
-  await captureScreen(page, 'assessment-list-menu');
-
-  await pressSheetButton(page, /^Void assessment/);
-  await captureScreen(page, 'void-form');
-
-  await pressButton(page, 'Void assessment');
-  await captureScreen(page, 'void-form-error');
-
-  await getTextbox(page, 'Why is it being voided?').fill(
-    'It is of the building next door.',
-  );
-  await setDeviceSettings({ hasSignal: false });
-  await pressButton(page, 'Void assessment');
-  await captureScreen(page, 'void-form-safer-rating');
-
-  await pressSheetButton(page, 'Void and change rating');
-  await expect(getVisibleText(page, 'Not saved')).toBeVisible();
-  await captureScreen(page, 'void-form-offline');
+  await captureScreen(page, 'assessment-list-empty');
 });
 
 test('assessment list and read view', async ({ server, openPhoneAs }) => {

@@ -9,8 +9,9 @@ import {
   scrollToEnd,
 } from '../support/browser/steps';
 import { insertNotification } from '../support/notification-records';
+import { HOUR_MS } from '../support/time';
 
-const NOTIFICATION_INTERVAL_MS = 9 * 60 * 60 * 1000;
+const NOTIFICATION_INTERVAL_MS = 9 * HOUR_MS;
 
 test('inbox with every kind of notification', async ({
   server,

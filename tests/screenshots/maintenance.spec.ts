@@ -15,7 +15,7 @@ import { openTask } from '../support/browser/task-steps';
 import { insertSchedule } from '../support/maintenance-records';
 import { insertAsset, insertContractor } from '../support/records';
 
-test('schedules and their tasks', async ({ server, openPhoneAs }) => {
+test('schedule list and form', async ({ server, openPhoneAs }) => {
   await server.insertSeed();
   const { page, setDeviceSettings } = await openPhoneAs('admin');
   await openAsset(page, 'Karama Health Clinic');
@@ -59,26 +59,32 @@ test('schedules and their tasks', async ({ server, openPhoneAs }) => {
   await setDeviceSettings({ hasSignal: false });
   await pressButton(page, 'Create schedule');
   await captureScreen(page, 'maintenance-form-offline');
-
-  const lead = await openPhoneAs('contractorLead');
-  await pressButton(lead.page, /^Inbox/);
-  await captureScreen(lead.page, 'maintenance-inbox');
-
-  await pressButton(lead.page, 'Back');
-  await openTask(lead.page, 'Clear gutters');
-  await captureScreen(lead.page, 'maintenance-task-offer');
 });
 
-test('no schedules, long names and a disabled firm', async ({
+test('a maintenance task for a lead', async ({ server, openPhoneAs }) => {
+  await server.insertSeed();
+  const { page } = await openPhoneAs('contractorLead');
+  await pressButton(page, /^Inbox/);
+  await captureScreen(page, 'maintenance-inbox');
+
+  await pressButton(page, 'Back');
+  await openTask(page, 'Clear gutters');
+  await captureScreen(page, 'maintenance-task-offer');
+});
+
+test('no schedules', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
+  const { page } = await openPhoneAs('admin');
+  await pressButton(page, /^Maintenance/);
+  await captureScreen(page, 'maintenance-list-empty');
+});
+
+test('schedules with a disabled firm or an archived asset', async ({
   server,
   openPhoneAs,
 }) => {
   const { database } = server.dependencies;
   await server.insertTestLogins();
-  const { page, setDeviceSettings } = await openPhoneAs('admin');
-  await pressButton(page, /^Maintenance/);
-  await captureScreen(page, 'maintenance-list-empty');
-
   const contractor = await insertContractor(database, {
     name: LONG_NAMES.contractor,
     active: false,
@@ -94,7 +100,7 @@ test('no schedules, long names and a disabled firm', async ({
   const archivedAsset = await insertAsset(database, { archived: true });
   await insertSchedule(database, { assetId: archivedAsset.id });
   await processDailyJobs(server.dependencies);
-  await page.goto('/');
+  const { page, setDeviceSettings } = await openPhoneAs('admin');
   await openTask(page, 'T-0001');
   await scrollToEnd(page);
   await captureScreen(page, 'maintenance-task-draft');

@@ -38,16 +38,16 @@ test('map with location denied', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'map-territory');
 });
 
-test('map with no assets, then two at one position', async ({
-  server,
-  openPhoneAs,
-}) => {
+test('map with no assets', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();
-  const { page, setDeviceSettings } = await openPhoneAs('assessor');
+  const { page } = await openPhoneAs('assessor');
   await openTab(page, 'Map');
   await expect(getVisibleText(page, 'No assets yet')).toBeVisible();
   await captureScreen(page, 'map-empty');
+});
 
+test('two assets at one position', async ({ server, openPhoneAs }) => {
+  await server.insertTestLogins();
   await insertAsset(server.dependencies.database, {
     name: 'Nightcliff Primary School',
   });
@@ -55,8 +55,7 @@ test('map with no assets, then two at one position', async ({
     name: 'Nightcliff Cyclone Shelter',
   });
   // Without a fix, the map stays on the territory and so shows the assets.
-  await setDeviceSettings({ isLocationGranted: false });
-  await page.reload();
+  const { page } = await openPhoneAs('assessor', { isLocationGranted: false });
   await openTab(page, 'Map');
   await pressButton(page, 'Hide this notice');
   await pressButton(page, /^2 assets/);

@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import { LONG_NAMES } from '../support/browser/long-names';
@@ -41,6 +41,16 @@ const WORKBOOK = createWorkbook({
   Notes: [['Updated each March']],
 });
 
+/** Holds the request that saves an import. Returns the function that releases it. */
+async function holdImportRequest(page: Page): Promise<() => Promise<void>> {
+  const heldRoutes: Route[] = [];
+  await page.route(/dryRun=false/, route => heldRoutes.push(route));
+  return async () => {
+    await expect.poll(() => heldRoutes).toHaveLength(1);
+    await heldRoutes[0].continue();
+  };
+}
+
 test('import steps', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();
   await insertAsset(server.dependencies.database, {
@@ -73,12 +83,10 @@ test('import steps', async ({ server, openPhoneAs }) => {
   await captureScreen(page, 'import-preview-offline');
 
   await setDeviceSettings({ hasSignal: true });
-  const pendingRoutes: Route[] = [];
-  await page.route(/dryRun=false/, route => pendingRoutes.push(route));
+  const releaseImport = await holdImportRequest(page);
   await pressButton(page, 'Import 1,203 assets');
   await captureScreen(page, 'import-progress');
-  await expect.poll(() => pendingRoutes.length).toBe(1);
-  await pendingRoutes[0].continue();
+  await releaseImport();
   await expect(getHeading(page, 'Import finished')).toBeVisible();
   await captureScreen(page, 'import-result');
 
@@ -137,12 +145,10 @@ test('import problems', async ({ server, openPhoneAs }) => {
   await expect(getButton(page, 'Import 1 asset')).toBeVisible();
   await captureScreen(page, 'import-problem-conflicting-id');
 
-  const pendingRoutes: Route[] = [];
-  await page.route(/dryRun=false/, route => pendingRoutes.push(route));
+  const releaseImport = await holdImportRequest(page);
   await pressButton(page, 'Import 1 asset');
   await pressButton(page, 'Close');
-  await expect.poll(() => pendingRoutes.length).toBe(1);
-  await pendingRoutes[0].continue();
+  await releaseImport();
   await expect(getVisibleText(page, 'Import finished')).toBeVisible();
   await captureScreen(page, 'import-toast-after-leaving');
 });

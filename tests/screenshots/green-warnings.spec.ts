@@ -1,7 +1,12 @@
 import { openAsset } from '../support/browser/asset-steps';
 import { captureScreen } from '../support/browser/capture-screen';
-import { test } from '../support/browser/fixtures';
-import { getButton, pressButton, scrollToEnd } from '../support/browser/steps';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  getButton,
+  getHeading,
+  pressButton,
+  scrollToEnd,
+} from '../support/browser/steps';
 import { insertAsset } from '../support/records';
 
 test("an earlier event's green assessments", async ({
@@ -36,4 +41,23 @@ test('a green asset that keeps earlier restrictions', async ({
   const { page } = await openPhoneAs('coordinator');
   await openAsset(page, asset.name);
   await captureScreen(page, 'asset-detail-green-with-restrictions');
+});
+
+test('an asset that was last rated safe before the event', async ({
+  server,
+  openPhoneAs,
+}) => {
+  const { events } = await server.insertSeed();
+  const asset = await server.dependencies.database
+    .selectFrom('assets')
+    .select('name')
+    .where('ratedAt', '>', events.storm.startDate)
+    .orderBy('ratedAt')
+    .executeTakeFirstOrThrow();
+  const { page } = await openPhoneAs('assessor');
+  await openAsset(page, asset.name);
+  await expect(
+    getHeading(page, 'Not checked since Cyclone Ilka'),
+  ).toBeVisible();
+  await captureScreen(page, 'asset-detail-not-checked');
 });
