@@ -4,6 +4,7 @@ import type { AppConfig } from '../../src/backend/config/config';
 import { createDependencies } from '../../src/backend/create-dependencies';
 import type { Database } from '../../src/backend/database/database';
 import type { Dependencies } from '../../src/backend/dependencies';
+import { createLogger } from '../../src/backend/logger';
 import { queryDatabaseServer } from './database-server';
 import { getDatabaseName } from './database-url';
 
@@ -69,7 +70,10 @@ export async function prepareDatabase(
   insertData: InsertData,
 ): Promise<void> {
   await createDatabaseIfMissing(config.databaseUrl);
-  const dependencies = await createDependencies(config);
+  const dependencies = await createDependencies(config, {
+    // At 'info', every seeded account's sign-in would be printed.
+    logger: createLogger().child({}, { level: 'warn' }),
+  });
   try {
     await seedIfEmpty(dependencies, insertData);
   } finally {

@@ -16,16 +16,14 @@ export function postTransition(
   toStatus: TaskStatus,
   fields: Fields = {},
 ): supertest.Test {
-  return client
-    .post(`/tasks/${id}/transition`)
-    .send(
-      createTaskWriteBody({
-        fromStatus: status,
-        toStatus,
-        revision,
-        ...fields,
-      }),
-    );
+  return client.post(`/tasks/${id}/transition`).send(
+    createTaskWriteBody({
+      fromStatus: status,
+      toStatus,
+      revision,
+      ...fields,
+    }),
+  );
 }
 
 /** Expects the transition to succeed, and returns the task. */
