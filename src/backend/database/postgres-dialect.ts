@@ -5,12 +5,10 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
   type Dialect,
-  type PostgresCursor,
   type PostgresPoolClient,
   type TransactionSettings,
 } from 'kysely';
 import type pg from 'pg';
-import Cursor from 'pg-cursor';
 
 /** The comment with which `prepareQuery` starts a statement. */
 const STATEMENT_NAME_PATTERN = /^\/\* (\w+) \*\//;
@@ -40,43 +38,11 @@ class FeedLockingDriver extends PostgresDriver {
   }
 }
 
-/**
- * When the connection is lost, pg-cursor's `read` and `close` can wait forever
- * for PostgreSQL's reply, and `client` would never return to the pool.
- */
-function openCursor(
-  client: pg.PoolClient,
-  cursor: Cursor<unknown>,
-): PostgresCursor<unknown> {
-  client.query(cursor);
-  return {
-    read: rowCount =>
-      new Promise((resolve, reject) => {
-        client.once('error', reject);
-        cursor
-          .read(rowCount)
-          .finally(() => client.off('error', reject))
-          .then(resolve, reject);
-      }),
-    close: () => {
-      // pg holds the client's next query until the cursor has closed.
-      void cursor.close();
-      return Promise.resolve();
-    },
-  };
-}
-
-function adaptClient(client: pg.PoolClient): PostgresPoolClient {
-  function sendQuery(
-    query: string | Cursor<unknown>,
-    values: unknown[],
-  ): unknown {
-    if (typeof query !== 'string') {
-      return openCursor(client, query);
-    }
-    // pg prepares a statement that has a name, which Kysely has no way to pass.
-    const name = STATEMENT_NAME_PATTERN.exec(query)?.[1];
-    return client.query(name ? { name, text: query } : query, values);
+/** pg prepares a statement that has a name, which Kysely has no way to pass. */
+function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
+  function sendQuery(text: string, values: unknown[]): unknown {
+    const name = STATEMENT_NAME_PATTERN.exec(text)?.[1];
+    return client.query(name ? { name, text } : text, values);
   }
   return {
     query: sendQuery as PostgresPoolClient['query'],
@@ -89,9 +55,8 @@ export function createPostgresDialect(pool: pg.Pool): Dialect {
     createAdapter: () => new PostgresAdapter(),
     createDriver: () =>
       new FeedLockingDriver({
-        cursor: Cursor,
         pool: {
-          connect: () => pool.connect().then(adaptClient),
+          connect: () => pool.connect().then(addStatementNames),
           end: () => pool.end(),
         },
       }),

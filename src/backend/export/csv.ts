@@ -17,20 +17,25 @@ export type CsvColumn<Row> =
   | { header: string; getTime: (row: Row) => Timestamp | null };
 
 /** papaparse escapes only strings, so a negative number stays a number. */
-function formatLine(cells: CellValue[]): string {
-  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function formatLines(rows: CellValue[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
+/** Returns a whole file, or the start of one. */
 export function formatCsvRows(rows: CellValue[][]): Buffer {
-  return Buffer.from(BYTE_ORDER_MARK + rows.map(formatLine).join(''));
+  return Buffer.from(BYTE_ORDER_MARK + formatLines(rows));
+}
+
+interface CsvFormatter<Row> {
+  header: Buffer;
+  formatRows: (rows: Row[]) => Buffer;
 }
 
 /** Times are in `timeZone`, which their headers name. */
-export async function formatCsv<Row>(
+export function createCsvFormatter<Row>(
   columns: CsvColumn<Row>[],
-  rows: AsyncIterable<Row>,
   timeZone: string,
-): Promise<Buffer> {
+): CsvFormatter<Row> {
   // This locale's short format is YYYY-MM-DD HH:mm, which Excel parses in every region.
   const timeFormat = new Intl.DateTimeFormat('sv-SE', {
     timeZone,
@@ -49,10 +54,13 @@ export async function formatCsv<Row>(
   const headers = columns.map(column =>
     'getTime' in column ? `${column.header} (${timeZone})` : column.header,
   );
-  const lines = [formatCsvRows([headers])];
-  for await (const row of rows) {
-    const cells = columns.map(column => getCellValue(column, row));
-    lines.push(Buffer.from(formatLine(cells)));
-  }
-  return Buffer.concat(lines);
+  return {
+    header: formatCsvRows([headers]),
+    formatRows(rows) {
+      const cells = rows.map(row =>
+        columns.map(column => getCellValue(column, row)),
+      );
+      return Buffer.from(formatLines(cells));
+    },
+  };
 }

@@ -8,12 +8,9 @@ import type {
   TaskExportFilter,
   Timestamp,
 } from '@standfast/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../database/database';
 import { WORK_EVENT_IDS_SELECT } from './event-work';
-
-/** Other requests are served between batches, and only one batch of rows is in memory. */
-const BATCH_SIZE = 500;
 
 export interface ExportedAsset extends Asset {
   registerName: string | null;
@@ -53,10 +50,10 @@ const ASSET_REFERENCE_COLUMNS = [
   'assets.addressText',
 ] as const;
 
-export function streamExportedAssets(
+export function selectExportedAssets(
   database: Database,
   filter: AssetExportFilter,
-): AsyncIterable<ExportedAsset> {
+): Expression<ExportedAsset> {
   return database
     .selectFrom('assets')
     .selectAll()
@@ -68,15 +65,14 @@ export function streamExportedAssets(
       'in',
       filter.rating,
     )
-    .orderBy(sql`length(code), code`)
-    .stream(BATCH_SIZE);
+    .orderBy(sql`length(code), code`);
 }
 
-export function streamExportedAssessments(
+export function selectExportedAssessments(
   database: Database,
   eventId: string,
   filter: AssessmentExportFilter,
-): AsyncIterable<ExportedAssessment> {
+): Expression<ExportedAssessment> {
   return database
     .selectFrom('assessments')
     .innerJoin('assets', 'assets.id', 'assessments.assetId')
@@ -92,15 +88,14 @@ export function streamExportedAssessments(
     .where('assessments.type', 'in', filter.type)
     .where('assessments.rating', 'in', filter.rating)
     .orderBy('assessments.capturedAt')
-    .orderBy('assessments.id')
-    .stream(BATCH_SIZE);
+    .orderBy('assessments.id');
 }
 
-export function streamExportedTasks(
+export function selectExportedTasks(
   database: Database,
   eventId: string,
   filter: TaskExportFilter,
-): AsyncIterable<ExportedTask> {
+): Expression<ExportedTask> {
   return database
     .selectFrom('tasks')
     .innerJoin('assets', 'assets.id', 'tasks.assetId')
@@ -133,14 +128,13 @@ export function streamExportedTasks(
     .where('tasks.eventId', '=', eventId)
     .where('tasks.status', 'in', filter.status)
     .where('tasks.priority', 'in', filter.priority)
-    .orderBy(sql`length(tasks.code), tasks.code`)
-    .stream(BATCH_SIZE);
+    .orderBy(sql`length(tasks.code), tasks.code`);
 }
 
-export function streamExportedLessons(
+export function selectExportedLessons(
   database: Database,
   eventId: string,
-): AsyncIterable<ExportedLesson> {
+): Expression<ExportedLesson> {
   return database
     .selectFrom('lessons')
     .innerJoin('users', 'users.id', 'lessons.authorId')
@@ -148,6 +142,5 @@ export function streamExportedLessons(
     .select('users.displayName as authorName')
     .where('lessons.eventId', '=', eventId)
     .orderBy('lessons.createdAt')
-    .orderBy('lessons.id')
-    .stream(BATCH_SIZE);
+    .orderBy('lessons.id');
 }

@@ -4,9 +4,15 @@ import type {
   ExportKind,
   TaskExportFilter,
 } from '@standfast/domain';
+import type { Expression } from 'kysely';
+import { mapBatches } from '../database/map-batches';
 import type { Dependencies } from '../dependencies';
 import { listAssetCsvColumns } from '../export/asset-columns';
-import { formatCsv, type CsvColumn, type CsvFile } from '../export/csv';
+import {
+  createCsvFormatter,
+  type CsvColumn,
+  type CsvFile,
+} from '../export/csv';
 import {
   ASSESSMENT_CSV_COLUMNS,
   LESSON_CSV_COLUMNS,
@@ -14,10 +20,10 @@ import {
 } from '../export/event-columns';
 import { selectEvents } from '../models/event.model';
 import {
-  streamExportedAssessments,
-  streamExportedAssets,
-  streamExportedLessons,
-  streamExportedTasks,
+  selectExportedAssessments,
+  selectExportedAssets,
+  selectExportedLessons,
+  selectExportedTasks,
 } from '../models/export.model';
 import { getEvent } from './event.service';
 import { getTerritory, getToday } from './territory.service';
@@ -26,21 +32,23 @@ interface CsvExport<Row> {
   kind: ExportKind;
   eventName?: string;
   columns: CsvColumn<Row>[];
-  rows: AsyncIterable<Row>;
+  query: Expression<Row>;
 }
 
 /** The file has a name such as `standfast-cyclone-ilka-tasks-2025-03-10.csv`. */
 async function createCsvFile<Row>(
   dependencies: Dependencies,
-  { kind, eventName = '', columns, rows }: CsvExport<Row>,
+  { kind, eventName = '', columns, query }: CsvExport<Row>,
 ): Promise<CsvFile> {
   const { timeZone } = dependencies.config.territory;
   const baseName = `standfast ${eventName} ${kind} ${getToday(dependencies)}`
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '-');
+  const { header, formatRows } = createCsvFormatter(columns, timeZone);
+  const chunks = await mapBatches(dependencies.database, query, formatRows);
   return {
     name: `${baseName}.csv`,
-    content: await formatCsv(columns, rows, timeZone),
+    content: Buffer.concat([header, ...chunks]),
   };
 }
 
@@ -53,7 +61,7 @@ export async function exportAssets(
   return createCsvFile(dependencies, {
     kind: 'assets',
     columns: listAssetCsvColumns(events, utcOffsetMinutes),
-    rows: streamExportedAssets(dependencies.database, filter),
+    query: selectExportedAssets(dependencies.database, filter),
   });
 }
 
@@ -67,7 +75,7 @@ export async function exportAssessments(
     kind: 'assessments',
     eventName: event.name,
     columns: ASSESSMENT_CSV_COLUMNS,
-    rows: streamExportedAssessments(dependencies.database, eventId, filter),
+    query: selectExportedAssessments(dependencies.database, eventId, filter),
   });
 }
 
@@ -81,7 +89,7 @@ export async function exportTasks(
     kind: 'tasks',
     eventName: event.name,
     columns: listTaskCsvColumns(getToday(dependencies)),
-    rows: streamExportedTasks(dependencies.database, eventId, filter),
+    query: selectExportedTasks(dependencies.database, eventId, filter),
   });
 }
 
@@ -94,6 +102,6 @@ export async function exportLessons(
     kind: 'lessons',
     eventName: event.name,
     columns: LESSON_CSV_COLUMNS,
-    rows: streamExportedLessons(dependencies.database, eventId),
+    query: selectExportedLessons(dependencies.database, eventId),
   });
 }
