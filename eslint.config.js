@@ -113,7 +113,7 @@ export default defineConfig(
     createLayerPattern('routes', 'middleware'),
   ),
   restrictImports(
-    'src/backend/models/**',
+    'src/backend/{analysis,export,feed,import,models,notifications,tasks}/**',
     MOBILE_CODE,
     createLayerPattern('routes', 'middleware', 'services'),
   ),

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { insertUser } from '../../tests/support/records';
+import { insertUser } from '../../tests/support/records/core-records';
 import {
   createTestServer,
   type TestServer,

@@ -6,7 +6,7 @@ import {
   type User,
 } from '@standfast/domain';
 import type { Dependencies } from '../../src/backend/dependencies';
-import { getTerritory } from '../../src/backend/services/territory.service';
+import { getTerritory } from '../../src/backend/territory';
 import { NEARBY_ASSET_NAME } from './asset-register';
 import { seedAssets } from './assets';
 import { seedAssignments } from './assignments';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
 import { it } from '../../tests/support/fixtures/api-fixtures';
-import { TEST_PASSWORD } from '../../tests/support/records';
+import { TEST_PASSWORD } from '../../tests/support/records/core-records';
 import { createLogger } from './logger';
 import { computeDigest } from './security/digest';
 import { createInvite } from './services/invite.service';

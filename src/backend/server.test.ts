@@ -10,7 +10,7 @@ import {
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../tests/support/database-locks';
+} from '../../tests/support/database/locks';
 import { it } from '../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../tests/support/images';
 import { listPhotoFiles } from '../../tests/support/server-data';

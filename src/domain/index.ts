@@ -35,4 +35,5 @@ export * from './rules/safety-status';
 export * from './rules/service-history';
 export * from './rules/task-status';
 export * from './rules/task-transitions';
+export * from './rules/user-status';
 export * from './rules/warnings';

@@ -1,8 +1,4 @@
 import type { Page } from '@playwright/test';
-import {
-  createCompletionSteps,
-  insertTaskWithHistory,
-} from '../support/analysis-records';
 import { expect, test } from '../support/browser/fixtures';
 import { insertAssessedEvent } from '../support/browser/records';
 import {
@@ -10,7 +6,15 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/browser/steps';
-import { insertContractor, insertEvent, insertTask } from '../support/records';
+import {
+  createCompletionSteps,
+  insertTaskWithHistory,
+} from '../support/records/analysis-records';
+import {
+  insertContractor,
+  insertEvent,
+  insertTask,
+} from '../support/records/core-records';
 import { getDarwinTime } from '../support/time';
 
 async function expectListCount(
@@ -20,10 +24,7 @@ async function expectListCount(
 ): Promise<void> {
   await pressButton(page, barName);
   await expect(
-    getVisibleText(
-      page,
-      new RegExp(`\\b${expectedCount} (found|assessments)$`),
-    ),
+    getVisibleText(page, new RegExp(`\\b${expectedCount} found$`)),
   ).toBeVisible();
   await pressButton(page, 'Back');
 }

@@ -11,7 +11,7 @@ import {
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
 
 async function getDistancePixels(
   first: Locator,

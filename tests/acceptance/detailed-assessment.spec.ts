@@ -20,8 +20,8 @@ import {
   pressFirstButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import { listServerPhotos } from '../support/phone/server-records';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
+import { listServerPhotos } from '../support/records/server-queries';
 
 test('a detailed assessment drafted offline reaches the coordinator after a reload', async ({
   server,
@@ -43,7 +43,7 @@ test('a detailed assessment drafted offline reaches the coordinator after a relo
   await getTextbox(page, 'Estimated repair cost').fill('12 500');
   await getTextbox(page, 'Action 1').fill('Tarp the roof');
   await pressButton(page, 'Close');
-  await expect(getButton(page, 'Continue detailed assessment')).toBeVisible();
+  await expect(getButton(page, 'Continue detailed draft')).toBeVisible();
 
   await page.goto('/');
   await pressButton(page, /Detailed assessment · /);

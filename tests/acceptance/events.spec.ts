@@ -9,7 +9,7 @@ import {
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 async function fillFirstEvent(page: Page): Promise<void> {
   await pressButton(page, /^Create the first event/);

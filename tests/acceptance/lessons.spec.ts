@@ -7,7 +7,7 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/browser/steps';
-import { insertEvent } from '../support/records';
+import { insertEvent } from '../support/records/core-records';
 
 /** Starts on Home, and ends on the picked event's lessons. */
 async function addLesson(page: Page, text: string): Promise<void> {

@@ -9,8 +9,8 @@ import {
   pressButton,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
-import { insertSchedule } from '../support/maintenance-records';
-import { insertAsset, insertTask } from '../support/records';
+import { insertAsset, insertTask } from '../support/records/core-records';
+import { insertSchedule } from '../support/records/maintenance-records';
 import { getDarwinTime } from '../support/time';
 
 test.use({ startTime: getDarwinTime('2025-08-20', '09:00') });

@@ -9,7 +9,7 @@ import {
   pressButton,
   pressSheetButton,
 } from '../support/browser/steps';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 test.describe('map filters', () => {
   const { lat, lng } = DEFAULT_PHONE_POSITION;

@@ -16,8 +16,12 @@ import {
   openTab,
   pressButton,
 } from '../support/browser/steps';
-import { insertNotification } from '../support/notification-records';
-import { insertAsset, insertEvent, insertUser } from '../support/records';
+import {
+  insertAsset,
+  insertEvent,
+  insertUser,
+} from '../support/records/core-records';
+import { insertNotification } from '../support/records/notification-records';
 
 const ASSET_NAME = 'Karama Health Clinic';
 const ALERT_TITLE = `${ASSET_NAME} rated unsafe`;
@@ -123,7 +127,7 @@ test('saving a form that a notification reopened also closes the form beneath it
   });
   await pressButton(page, `${asset.name} to assess`);
   await pressButton(page, new RegExp(asset.code));
-  await pressButton(page, 'Continue rapid assessment');
+  await pressButton(page, 'Continue rapid draft');
 
   await saveAssessment(page);
   await pressButton(page, 'Back');

@@ -17,8 +17,8 @@ import {
   pressButton,
 } from '../support/browser/steps';
 import { createJpeg } from '../support/images';
-import { listServerPhotos } from '../support/phone/server-records';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
+import { listServerPhotos } from '../support/records/server-queries';
 
 const ASSET_NAME = 'Malak Primary School';
 
@@ -94,7 +94,7 @@ test('a draft keeps its answers, photo and position across a reload', async ({
   await getTextbox(page, 'Note').fill('Roof sheets lifted.');
   await expect(getVisibleText(page, /^Location captured/)).toBeVisible();
   await pressButton(page, 'Close');
-  await expect(getButton(page, 'Continue rapid assessment')).toBeVisible();
+  await expect(getButton(page, 'Continue rapid draft')).toBeVisible();
   await setDeviceSettings({ hasSignal: false, gpsQuality: 'none' });
 
   await page.goto('/');

@@ -11,7 +11,7 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/browser/steps';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
 
 const REGISTER = [
   'Remote clinics, March 2025',

@@ -13,7 +13,11 @@ import {
   pressSheetButton,
 } from '../support/browser/steps';
 import { getStatusStep, openTask } from '../support/browser/task-steps';
-import { insertAsset, insertContractor, insertTask } from '../support/records';
+import {
+  insertAsset,
+  insertContractor,
+  insertTask,
+} from '../support/records/core-records';
 
 /** For a server that has one task. */
 async function expectStoredStatus(

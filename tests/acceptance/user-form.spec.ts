@@ -7,7 +7,7 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/browser/steps';
-import { insertUser, TEST_PASSWORD } from '../support/records';
+import { insertUser, TEST_PASSWORD } from '../support/records/core-records';
 
 test('the user form selects the first firm once it is added', async ({
   server,

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { updateUser } from '../../src/backend/models/user.model';
 import { MAX_FAILURES_PER_ACCOUNT } from '../../src/backend/security/attempt-limits';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
@@ -8,7 +9,7 @@ import {
   pressButton,
   resumeApp,
 } from '../support/browser/steps';
-import { insertAssets, updateUser } from '../support/records';
+import { insertAssets } from '../support/records/core-records';
 
 test('sign in', async ({ server, openPhone }) => {
   const users = await server.insertTestLogins();

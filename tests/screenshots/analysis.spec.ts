@@ -1,8 +1,4 @@
 import type { Page } from '@playwright/test';
-import {
-  createCompletionSteps,
-  insertTaskWithHistory,
-} from '../support/analysis-records';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import { LONG_NAMES } from '../support/browser/long-names';
@@ -13,7 +9,15 @@ import {
   pressButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertContractor, insertEvent, insertTask } from '../support/records';
+import {
+  createCompletionSteps,
+  insertTaskWithHistory,
+} from '../support/records/analysis-records';
+import {
+  insertContractor,
+  insertEvent,
+  insertTask,
+} from '../support/records/core-records';
 
 const ANALYSIS_URL = '**/events/*/analysis';
 

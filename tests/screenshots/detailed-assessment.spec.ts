@@ -22,7 +22,7 @@ import {
   pressSheetButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());

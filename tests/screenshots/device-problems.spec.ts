@@ -9,7 +9,7 @@ import {
   pressButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 const ASSET_NAME = 'Malak Primary School';
 

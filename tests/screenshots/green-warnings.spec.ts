@@ -7,7 +7,7 @@ import {
   pressButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
 
 test("an earlier event's green assessments", async ({
   server,

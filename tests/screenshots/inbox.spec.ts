@@ -1,5 +1,5 @@
 import { TASK_NOTIFICATION_KINDS } from '@standfast/domain';
-import { formatNotification } from '../../src/backend/services/notification-text';
+import { formatNotification } from '../../src/backend/notifications/notification-text';
 import { captureScreen } from '../support/browser/capture-screen';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -8,7 +8,7 @@ import {
   pressButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertNotification } from '../support/notification-records';
+import { insertNotification } from '../support/records/notification-records';
 import { HOUR_MS } from '../support/time';
 
 const NOTIFICATION_INTERVAL_MS = 9 * HOUR_MS;

@@ -8,7 +8,7 @@ import {
   pressButton,
   resumeApp,
 } from '../support/browser/steps';
-import { insertAsset, insertEvent } from '../support/records';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 const READ_ERROR_TITLE = 'Can’t read this phone’s data';
 

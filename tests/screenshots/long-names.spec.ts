@@ -16,7 +16,11 @@ import {
   scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
-import { insertAsset, insertEvent, insertTask } from '../support/records';
+import {
+  insertAsset,
+  insertEvent,
+  insertTask,
+} from '../support/records/core-records';
 
 test.beforeEach(async ({ server }) => {
   const { database } = server.dependencies;

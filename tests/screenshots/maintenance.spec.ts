@@ -12,8 +12,8 @@ import {
   scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
-import { insertSchedule } from '../support/maintenance-records';
-import { insertAsset, insertContractor } from '../support/records';
+import { insertAsset, insertContractor } from '../support/records/core-records';
+import { insertSchedule } from '../support/records/maintenance-records';
 
 test('schedule list and form', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

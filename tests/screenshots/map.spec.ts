@@ -7,7 +7,7 @@ import {
   openTab,
   pressButton,
 } from '../support/browser/steps';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
 
 test('map', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

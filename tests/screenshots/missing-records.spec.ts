@@ -11,8 +11,8 @@ import {
   pressButton,
   resumeApp,
 } from '../support/browser/steps';
-import { backUpDatabase } from '../support/database-backup';
-import { insertAsset, insertEvent } from '../support/records';
+import { backUpDatabase } from '../support/database/backup';
+import { insertAsset, insertEvent } from '../support/records/core-records';
 
 async function syncUntilRecordIsMissing(page: Page): Promise<void> {
   await resumeApp(page);

@@ -18,7 +18,7 @@ import {
   pressSheetButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertUser, TEST_PASSWORD } from '../support/records';
+import { insertUser, TEST_PASSWORD } from '../support/records/core-records';
 
 test('contractor list and detail', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

@@ -17,7 +17,7 @@ import {
   pressSheetButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertEvent } from '../support/records';
+import { insertEvent } from '../support/records/core-records';
 
 test('rapid assessment offline, and the queue', async ({
   server,

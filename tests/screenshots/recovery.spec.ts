@@ -15,9 +15,9 @@ import {
   pressButton,
   resumeApp,
 } from '../support/browser/steps';
-import { backUpDatabase } from '../support/database-backup';
-import { getServerRating } from '../support/phone/server-records';
-import { insertAsset, insertEvent } from '../support/records';
+import { backUpDatabase } from '../support/database/backup';
+import { insertAsset, insertEvent } from '../support/records/core-records';
+import { getServerRating } from '../support/records/server-queries';
 
 test('a render error', async ({ server, openPhoneAs }) => {
   await server.insertTestLogins();

@@ -16,7 +16,7 @@ import {
   pressSheetButton,
   scrollToEnd,
 } from '../support/browser/steps';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
 import { createWorkbook } from '../support/workbooks';
 
 const FILE_NAME = 'Top End public buildings 2025.xlsx';

@@ -13,7 +13,7 @@ import {
   scrollToEnd,
 } from '../support/browser/steps';
 import { openTask } from '../support/browser/task-steps';
-import { insertTask } from '../support/records';
+import { insertTask } from '../support/records/core-records';
 
 test('task list', async ({ server, openPhoneAs }) => {
   await server.insertSeed();

@@ -11,8 +11,8 @@ import {
   startServer,
   type RunningServer,
 } from '../../src/backend/start-server';
+import { createTestDatabase } from './database/test-database';
 import { FakeServerClock } from './fake-server-clock';
-import { createTestDatabase } from './test-database';
 
 export interface TestServer extends RunningServer {
   clock: FakeServerClock;

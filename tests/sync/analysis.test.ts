@@ -16,20 +16,20 @@ import {
 } from '../../src/mobile/services/analysis/asset-groups';
 import { downloadAnalysis } from '../../src/mobile/services/analysis/download-analysis';
 import { NetworkError } from '../../src/mobile/services/api/request-errors';
+import { respondAsCaptivePortal } from '../support/device/network-faults';
+import { it as syncIt } from '../support/fixtures/sync-fixtures';
+import { TEST_TERRITORY } from '../support/phone/replica-records';
 import {
   createVoidFields,
   getEventTime,
   insertEventAssessments,
-} from '../support/analysis-records';
-import { respondAsCaptivePortal } from '../support/device/network-faults';
-import { it as syncIt } from '../support/fixtures/sync-fixtures';
-import { TEST_TERRITORY } from '../support/phone/replica-records';
+} from '../support/records/analysis-records';
 import {
   insertAsset,
   insertAssets,
   insertEvent,
   insertTask,
-} from '../support/records';
+} from '../support/records/core-records';
 
 const KATHERINE = { lat: -14.465, lng: 132.264 };
 const HOURS_PER_DAY = 24;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { updateUser } from '../../src/backend/models/user.model';
 import { listAssessorProgress } from '../../src/mobile/database/assessment-assignments';
 import type { AssetFilter } from '../../src/mobile/database/asset-filter';
 import { listAssets } from '../../src/mobile/database/assets';
@@ -9,8 +10,7 @@ import {
   insertAsset,
   insertEvent,
   insertUser,
-  updateUser,
-} from '../support/records';
+} from '../support/records/core-records';
 
 const it = syncIt
   .extend('assignAssets', ({ coordinator, assessor, event, phone }) => {

@@ -5,11 +5,11 @@ import {
 } from '../../src/mobile/services/sync/background-sync';
 import { dropRequest } from '../support/device/network-faults';
 import { it } from '../support/fixtures/sync-fixtures';
-import { insertNotification } from '../support/notification-records';
+import { insertNotification } from '../support/records/notification-records';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
+} from '../support/records/server-queries';
 
 const UPLOAD_ROUTE = 'POST /photos';
 

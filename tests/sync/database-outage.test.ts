@@ -1,12 +1,12 @@
 import { describe, expect } from 'vitest';
 import { listRecords } from '../../src/mobile/database/replica';
 import { it } from '../support/fixtures/database-proxy-fixtures';
+import type { TestPhone } from '../support/phone/test-phone';
+import { insertUser } from '../support/records/core-records';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import type { TestPhone } from '../support/phone/test-phone';
-import { insertUser } from '../support/records';
+} from '../support/records/server-queries';
 
 const PHONE_COUNT = 6;
 const ASSESSMENTS_PER_PHONE = 4;

@@ -11,11 +11,11 @@ import {
 } from '../../src/mobile/services/assessments/recommendations';
 import { voidAssessment } from '../../src/mobile/services/assessments/void-assessment';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
+import { insertAsset } from '../support/records/core-records';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { insertAsset } from '../support/records';
+} from '../support/records/server-queries';
 
 const FIRST_PAGE = { offset: 0, limit: 10 };
 

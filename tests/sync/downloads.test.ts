@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { updateGeneration } from '../../src/backend/models/generation.model';
-import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { updateUser } from '../../src/backend/models/user.model';
+import { listAssessmentDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listAssetPins } from '../../src/mobile/database/assets';
-import { backUpDatabase } from '../support/database-backup';
+import { backUpDatabase } from '../support/database/backup';
 import {
   createHold,
   dropRequest,
@@ -11,15 +12,14 @@ import {
   type Hold,
 } from '../support/device/network-faults';
 import { it } from '../support/fixtures/sync-fixtures';
-import { listServerAssessments } from '../support/phone/server-records';
 import { injectSqlFault } from '../support/phone/sql-faults';
 import type { TestPhone } from '../support/phone/test-phone';
 import {
   insertAsset,
   insertAssets,
   insertContractor,
-  updateUser,
-} from '../support/records';
+} from '../support/records/core-records';
+import { listServerAssessments } from '../support/records/server-queries';
 
 const FEED_ROUTE = 'GET /sync/changes';
 /** A page holds 2,500 records. */
@@ -240,7 +240,7 @@ describe('unsent work', () => {
   async function expectUnsentWork(phone: TestPhone): Promise<void> {
     expect(getSyncState(phone).errorCode).toBeNull();
     expect(await phone.listQueue()).toHaveLength(2);
-    expect(await listDrafts(phone.session.database)).toHaveLength(1);
+    expect(await listAssessmentDrafts(phone.session.database)).toHaveLength(1);
     expect(phone.device.documentFiles.listFiles()).toHaveLength(2);
   }
 

@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
 import { it } from '../support/fixtures/sync-fixtures';
-import { listServerAssessments } from '../support/phone/server-records';
+import { listServerAssessments } from '../support/records/server-queries';
 
 const FAULT = new Error('injected fault');
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { expect } from 'vitest';
 import type { QueueEntry } from '../../src/mobile/services/sync/queue-entries';
-import { installCommitLock } from '../support/database-locks';
+import { installCommitLock } from '../support/database/locks';
 import { it } from '../support/fixtures/sync-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { recordConflictNotices, replaceUser } from './simulation/fault-steps';

@@ -18,7 +18,11 @@ import { countTasks, listTasks } from '../../src/mobile/database/tasks';
 import { TEST_GPS_FIX } from '../support/device/fake-geolocation';
 import { it as syncIt } from '../support/fixtures/task-sync-fixtures';
 import { performTaskAction } from '../support/phone/task-steps';
-import { insertAsset, insertAssignment, insertTask } from '../support/records';
+import {
+  insertAsset,
+  insertAssignment,
+  insertTask,
+} from '../support/records/core-records';
 
 // Each filter can change the index that a list reads, so every combination runs here.
 

@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, vi } from 'vitest';
 import { updateGeneration } from '../../src/backend/models/generation.model';
+import { updateUser } from '../../src/backend/models/user.model';
 import {
   findUnopenedNotification,
   listInboxEntries,
   listUnreadIds,
 } from '../../src/mobile/database/notifications';
-import { countUnsentWork } from '../../src/mobile/services/session/local-data';
 import { markNotificationsRead } from '../../src/mobile/services/notifications/read-marks';
+import { countUnsentWork } from '../../src/mobile/services/session/local-data';
 import { respondWithError } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
-import { insertNotification } from '../support/notification-records';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertAsset, updateUser } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
+import { insertNotification } from '../support/records/notification-records';
 import { DAY_MS, MINUTE_MS } from '../support/time';
 
 const READ_ROUTE = 'POST /notifications/read';

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { listAssessmentDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listAssetAssessments } from '../../src/mobile/database/assessments';
 import { TEST_GPS_FIX } from '../support/device/fake-geolocation';
 import { loseResponse } from '../support/device/network-faults';
@@ -7,7 +7,7 @@ import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
+} from '../support/records/server-queries';
 import { listPhotoFiles } from '../support/server-data';
 
 describe('an assessment saved offline', () => {
@@ -210,7 +210,7 @@ describe('an incoming sync', () => {
 
     expect(await phone.getRating(target.assetId)).toBe('red');
     expect(editor.store.getState().draft).toEqual(expectedDraft);
-    expect(await listDrafts(phone.session.database)).toMatchObject([
+    expect(await listAssessmentDrafts(phone.session.database)).toMatchObject([
       { draft: expectedDraft },
     ]);
   });

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { it } from '../support/fixtures/sync-fixtures';
-import { getAsset } from '../support/records';
+import { getAsset } from '../support/records/core-records';
 import { DAY_MS, MINUTE_MS } from '../support/time';
 
 it('keeps a red made after the rating of a green draft that is saved later', async ({

@@ -7,13 +7,13 @@ import { createSignedInClient } from '../support/api/requests';
 import { changeStatus, postTaskPhoto } from '../support/api/task-requests';
 import { respondWithError } from '../support/device/network-faults';
 import { it as taskIt } from '../support/fixtures/task-sync-fixtures';
-import { listServerPhotos } from '../support/phone/server-records';
 import {
   fillTaskNote,
   getPhoneTask,
   performTaskAction,
   saveTaskNote,
 } from '../support/phone/task-steps';
+import { listServerPhotos } from '../support/records/server-queries';
 
 const it = taskIt.extend(
   'startedTask',

@@ -8,7 +8,7 @@ import { it as taskIt } from '../support/fixtures/task-sync-fixtures';
 import { TEST_TERRITORY } from '../support/phone/replica-records';
 import { fillTaskNote, saveTaskNote } from '../support/phone/task-steps';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertTask, insertUser } from '../support/records';
+import { insertTask, insertUser } from '../support/records/core-records';
 import { getDarwinTime } from '../support/time';
 
 const TASK_ID = randomUUID();

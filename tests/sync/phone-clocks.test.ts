@@ -4,7 +4,7 @@ import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
   getServerRating,
   listServerAssessments,
-} from '../support/phone/server-records';
+} from '../support/records/server-queries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 const it = syncIt.extend('getRatings', ({ phone, asset, database }) => {

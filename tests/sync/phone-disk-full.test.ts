@@ -1,18 +1,18 @@
 import { MAX_NOTE_LENGTH } from '@standfast/domain';
 import { describe, expect, vi } from 'vitest';
-import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { listAssessmentDrafts } from '../../src/mobile/database/assessment-drafts';
 import { listRecords } from '../../src/mobile/database/replica';
 import { getAccount } from '../../src/mobile/services/session/account';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
 import {
-  listServerAssessments,
-  listServerPhotos,
-} from '../support/phone/server-records';
-import {
   limitDatabaseSize,
   rejectAllWrites,
 } from '../support/phone/sql-faults';
-import { insertAsset, insertAssets } from '../support/records';
+import { insertAsset, insertAssets } from '../support/records/core-records';
+import {
+  listServerAssessments,
+  listServerPhotos,
+} from '../support/records/server-queries';
 import { HOUR_MS } from '../support/time';
 
 const DISK_FULL_ERROR = new Error('ENOSPC: no space left on device');
@@ -54,7 +54,7 @@ describe('when SQLite cannot grow', () => {
 
     await phone.restartApp();
     expect(await phone.listQueue()).toEqual([]);
-    expect(await listDrafts(phone.session.database)).toMatchObject([
+    expect(await listAssessmentDrafts(phone.session.database)).toMatchObject([
       { draft: { note: LONG_NOTE } },
     ]);
     expect(phone.device.documentFiles.listFiles()).toHaveLength(1);

@@ -8,11 +8,11 @@ import {
 } from '../support/device/network-faults';
 import { it } from '../support/fixtures/sync-fixtures';
 import { createJpeg } from '../support/images';
+import { insertAsset } from '../support/records/core-records';
 import {
   getServerRating,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { insertAsset } from '../support/records';
+} from '../support/records/server-queries';
 import { DAY_MS, HOUR_MS } from '../support/time';
 
 describe('a queued photo', () => {

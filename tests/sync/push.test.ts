@@ -2,8 +2,8 @@ import type { PushMessage } from '@standfast/domain';
 import { expect, vi } from 'vitest';
 import { FakeWebSocket } from '../support/device/fake-web-socket';
 import { it } from '../support/fixtures/sync-fixtures';
-import { insertNotification } from '../support/notification-records';
 import type { TestPhone } from '../support/phone/test-phone';
+import { insertNotification } from '../support/records/notification-records';
 
 async function openSocket(phone: TestPhone): Promise<FakeWebSocket> {
   const socket = new FakeWebSocket();

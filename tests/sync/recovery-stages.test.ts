@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { listAssetPins } from '../../src/mobile/database/assets';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
-import { insertTask } from '../support/records';
+import { insertTask } from '../support/records/core-records';
 
 const BEFORE_THE_RATING = '2025-03-01T00:00:00.000Z';
 

@@ -5,11 +5,11 @@ import {
 } from '../../src/mobile/services/sync/queue-actions';
 import { respondWithError } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
+import { insertEvent } from '../support/records/core-records';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { insertEvent } from '../support/records';
+} from '../support/records/server-queries';
 import { HOUR_MS, MINUTE_MS } from '../support/time';
 
 const it = syncIt

@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
-import { backUpDatabase } from '../support/database-backup';
+import { backUpDatabase } from '../support/database/backup';
 import { it } from '../support/fixtures/sync-fixtures';
-import { listServerPhotos } from '../support/phone/server-records';
-import { insertUser, TEST_PASSWORD } from '../support/records';
+import { insertUser, TEST_PASSWORD } from '../support/records/core-records';
+import { listServerPhotos } from '../support/records/server-queries';
 
 describe('work that a restore lost is sent at the next sign-in', () => {
   it('of a user who had signed out', async ({

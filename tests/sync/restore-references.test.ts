@@ -1,13 +1,17 @@
 import { assert, describe, expect } from 'vitest';
 import { retryFailedItem } from '../../src/mobile/services/sync/queue-actions';
-import { backUpDatabase } from '../support/database-backup';
+import { backUpDatabase } from '../support/database/backup';
 import { it } from '../support/fixtures/sync-fixtures';
+import { saveTaskNote } from '../support/phone/task-steps';
+import {
+  insertAsset,
+  insertEvent,
+  insertTask,
+} from '../support/records/core-records';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { saveTaskNote } from '../support/phone/task-steps';
-import { insertAsset, insertEvent, insertTask } from '../support/records';
+} from '../support/records/server-queries';
 import { DAY_MS } from '../support/time';
 
 describe.for([

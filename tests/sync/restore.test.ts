@@ -1,15 +1,16 @@
 import { describe, expect } from 'vitest';
+import { updateUser } from '../../src/backend/models/user.model';
 import { allocateTasks } from '../../src/mobile/services/tasks/bulk-allocation';
-import { backUpDatabase } from '../support/database-backup';
+import { backUpDatabase } from '../support/database/backup';
 import { dropRequest } from '../support/device/network-faults';
 import { it } from '../support/fixtures/task-sync-fixtures';
+import { performTaskAction } from '../support/phone/task-steps';
+import { insertTask } from '../support/records/core-records';
 import {
   getServerRating,
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { performTaskAction } from '../support/phone/task-steps';
-import { insertTask, updateUser } from '../support/records';
+} from '../support/records/server-queries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 describe('after a restore from a backup, a phone', () => {

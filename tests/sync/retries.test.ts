@@ -5,8 +5,8 @@ import {
   respondWithError,
 } from '../support/device/network-faults';
 import { it } from '../support/fixtures/sync-fixtures';
-import { listServerAssessments } from '../support/phone/server-records';
-import { insertAsset } from '../support/records';
+import { insertAsset } from '../support/records/core-records';
+import { listServerAssessments } from '../support/records/server-queries';
 
 const ASSESSMENT_ROUTE = 'POST /assessments';
 const EXPECTED_DELAYS_MS = [5_000, 30_000, 120_000, 600_000, 600_000];

@@ -6,10 +6,10 @@ import {
 } from '../../src/mobile/database/schedules';
 import { listTasks } from '../../src/mobile/database/tasks';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
-import { insertSchedule } from '../support/maintenance-records';
 import { performTaskAction } from '../support/phone/task-steps';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertAsset, insertTask } from '../support/records';
+import { insertAsset, insertTask } from '../support/records/core-records';
+import { insertSchedule } from '../support/records/maintenance-records';
 
 const TODAY = '2025-08-20';
 const FIRST_PAGE = { offset: 0, limit: 10 };

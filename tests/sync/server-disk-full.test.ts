@@ -6,7 +6,7 @@ import { createJpeg } from '../support/images';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
+} from '../support/records/server-queries';
 import { listPhotoFiles } from '../support/server-data';
 
 const DISK_FULL_ERROR = Object.assign(new Error('no space left on device'), {

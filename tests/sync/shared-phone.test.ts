@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { listDrafts } from '../../src/mobile/database/assessment-drafts';
+import { listAssessmentDrafts } from '../../src/mobile/database/assessment-drafts';
 import { openUserDatabase } from '../../src/mobile/database/open-database';
 import { listQueueItems } from '../../src/mobile/database/queue';
 import { listRecords } from '../../src/mobile/database/replica';
@@ -14,7 +14,7 @@ import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
+} from '../support/records/server-queries';
 
 describe('the unsent work of the previous user', () => {
   it.beforeEach(async ({ phone, saveAssessment, target, coordinator }) => {
@@ -28,7 +28,7 @@ describe('the unsent work of the previous user', () => {
 
   it('is not shown to the next user', async ({ phone, asset }) => {
     expect(await phone.listQueue()).toEqual([]);
-    expect(await listDrafts(phone.session.database)).toEqual([]);
+    expect(await listAssessmentDrafts(phone.session.database)).toEqual([]);
     expect(await phone.getRating(asset.id)).toBeNull();
   });
 
@@ -129,7 +129,7 @@ describe('signing out', () => {
     await phone.signOut();
     await phone.signIn(assessor.user);
 
-    expect(await listDrafts(phone.session.database)).toMatchObject([
+    expect(await listAssessmentDrafts(phone.session.database)).toMatchObject([
       { draft: { note: 'Roof sheets lifted.' } },
     ]);
   });

@@ -17,7 +17,7 @@ import {
   respondAsCaptivePortal,
 } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/sync-fixtures';
-import { insertAsset, insertTask } from '../support/records';
+import { insertAsset, insertTask } from '../support/records/core-records';
 
 const ALL_ASSETS = { kind: 'assets', filter: {} } as const;
 

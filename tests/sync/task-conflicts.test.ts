@@ -2,7 +2,6 @@ import { describe, expect } from 'vitest';
 import { listTaskConflicts } from '../../src/mobile/database/task-conflicts';
 import { respondWithError } from '../support/device/network-faults';
 import { it } from '../support/fixtures/task-sync-fixtures';
-import { listServerPhotos } from '../support/phone/server-records';
 import {
   assignTask,
   fillTaskNote,
@@ -10,6 +9,7 @@ import {
   performTaskAction,
   saveTaskNote,
 } from '../support/phone/task-steps';
+import { listServerPhotos } from '../support/records/server-queries';
 
 describe('a completion queued for a task that was cancelled meanwhile', () => {
   it.beforeEach(async ({ phones: { leadPhone, coordinatorPhone, taskId } }) => {

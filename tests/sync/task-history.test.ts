@@ -7,7 +7,7 @@ import { dropRequest, loseResponse } from '../support/device/network-faults';
 import { it as taskIt } from '../support/fixtures/task-sync-fixtures';
 import { TEST_TERRITORY } from '../support/phone/replica-records';
 import { saveTaskNote } from '../support/phone/task-steps';
-import { insertTask } from '../support/records';
+import { insertTask } from '../support/records/core-records';
 
 const { utcOffsetMinutes } = TEST_TERRITORY;
 const COMMENT = {

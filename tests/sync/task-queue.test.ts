@@ -18,7 +18,7 @@ import {
   saveTaskNote,
 } from '../support/phone/task-steps';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertUser } from '../support/records';
+import { insertUser } from '../support/records/core-records';
 
 async function completeTaskOffline(phone: TestPhone, taskId: string) {
   phone.disconnect();

@@ -4,9 +4,9 @@ import { SMALL_JPEG } from '../support/api/requests';
 import { postTaskPhoto } from '../support/api/task-requests';
 import { respondWithError } from '../support/device/network-faults';
 import { it as syncIt } from '../support/fixtures/task-sync-fixtures';
-import { listServerPhotos } from '../support/phone/server-records';
 import type { TestPhone } from '../support/phone/test-phone';
-import { insertAssignment, insertTask } from '../support/records';
+import { insertAssignment, insertTask } from '../support/records/core-records';
+import { listServerPhotos } from '../support/records/server-queries';
 
 const it = syncIt
   /** Two photos of an assessment of `asset`, newest first. */

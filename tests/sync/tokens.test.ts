@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { updateUser } from '../../src/backend/models/user.model';
 import {
   loseResponse,
   respondAsCaptivePortal,
@@ -7,8 +8,7 @@ import { it } from '../support/fixtures/sync-fixtures';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { updateUser } from '../support/records';
+} from '../support/records/server-queries';
 import { DAY_MS, HOUR_MS } from '../support/time';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';

@@ -1,10 +1,10 @@
 import { expect } from 'vitest';
 import { it } from '../support/fixtures/task-sync-fixtures';
+import { performTaskAction, saveTaskNote } from '../support/phone/task-steps';
 import {
   listServerAssessments,
   listServerPhotos,
-} from '../support/phone/server-records';
-import { performTaskAction, saveTaskNote } from '../support/phone/task-steps';
+} from '../support/records/server-queries';
 import { DAY_MS } from '../support/time';
 
 it('sends 7 days of assessments and photos, each with its time of capture', async ({

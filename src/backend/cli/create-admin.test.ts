@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
 import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
-import { insertUser } from '../../../tests/support/records';
+import { insertUser } from '../../../tests/support/records/core-records';
 
 const INVITE_URL_AS_LAST_LINE = /\nhttps:\/\/standfast\.test\/invite#(\S+)\n$/;
 

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { fetchTasks } from '../../../tests/support/api/task-requests';
 import { spawnBackendProcess } from '../../../tests/support/backend-process';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
-import { insertSchedule } from '../../../tests/support/maintenance-records';
+import { insertSchedule } from '../../../tests/support/records/maintenance-records';
 
 describe('process-daily-jobs', () => {
   it('runs the jobs once and exits with 0', async ({

@@ -9,9 +9,9 @@ import {
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished } from 'vitest';
+import { createTestDatabase } from '../../../tests/support/database/test-database';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { createJpeg } from '../../../tests/support/images';
-import { createTestDatabase } from '../../../tests/support/test-database';
 import { getGeneration } from '../models/generation.model';
 import { createDatabase, createPool } from './database';
 import { migrateDatabase } from './migrate';

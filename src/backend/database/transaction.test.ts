@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { openTransaction } from '../../../tests/support/database-locks';
+import { openTransaction } from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
 import { getMaxCommittedSequence } from '../models/change-feed.model';
 import { runInTransaction } from './transaction';

@@ -1,7 +1,7 @@
 import type { ChangePage, Changes } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
-import { encodeCursor, type ChangeCursor } from '../services/change-cursor';
-import { getTerritory } from '../services/territory.service';
+import { getTerritory } from '../territory';
+import { encodeCursor, type ChangeCursor } from './change-cursor';
 
 const EMPTY_CHANGES: Changes = {
   users: [],

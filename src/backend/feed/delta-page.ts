@@ -8,8 +8,8 @@ import {
   getMaxCommittedSequence,
   listChanges,
 } from '../models/change-feed.model';
-import type { ChangeCursor } from '../services/change-cursor';
-import { getTerritory } from '../services/territory.service';
+import { getTerritory } from '../territory';
+import type { ChangeCursor } from './change-cursor';
 import { createPage, type PagePlan } from './change-page';
 
 const PAGE_SIZE = 2500;

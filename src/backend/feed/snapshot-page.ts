@@ -10,7 +10,7 @@ import {
   getSnapshotFingerprint,
   listSnapshotRecords,
 } from '../models/contractor-snapshot.model';
-import type { ChangeCursor } from '../services/change-cursor';
+import type { ChangeCursor } from './change-cursor';
 import { createPage } from './change-page';
 
 /** Returns every record that `reader` can see, or none while `cursor.fingerprint` still matches. */

@@ -5,7 +5,7 @@ import {
   fetchTasks,
 } from '../../../tests/support/api/task-requests';
 import { it } from '../../../tests/support/fixtures/job-fixtures';
-import { insertSchedule } from '../../../tests/support/maintenance-records';
+import { insertSchedule } from '../../../tests/support/records/maintenance-records';
 import { createMaintenanceTasks } from './maintenance-tasks';
 
 describe("a default firm's lead", () => {

@@ -6,9 +6,9 @@ import {
   listBlockedConnections,
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it as jobIt } from '../../../tests/support/fixtures/job-fixtures';
-import { insertSchedule } from '../../../tests/support/maintenance-records';
+import { insertSchedule } from '../../../tests/support/records/maintenance-records';
 import { loadConfig } from '../config/config';
 import { runWithAdvisoryLock } from '../database/advisory-lock';
 import { lockAsset } from '../models/asset.model';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@standfast/domain';
 import { runWithAdvisoryLock } from '../database/advisory-lock';
 import type { Dependencies } from '../dependencies';
-import { getToday } from '../services/territory.service';
+import { getToday } from '../territory';
 import { sendAllocationNotifications } from './allocation-notifications';
 import { createMaintenanceTasks } from './maintenance-tasks';
 import { sendOverdueDigests } from './overdue-digests';

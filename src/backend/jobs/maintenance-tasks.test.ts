@@ -8,14 +8,14 @@ import {
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/job-fixtures';
-import { insertSchedule } from '../../../tests/support/maintenance-records';
 import {
   insertAsset,
   insertContractor,
   insertTask,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
+import { insertSchedule } from '../../../tests/support/records/maintenance-records';
 import {
   findSchedule,
   updateSchedule,

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 import { pullNotifications } from '../../../tests/support/api/requests';
 import { it } from '../../../tests/support/fixtures/job-fixtures';
-import { insertUser, updateUser } from '../../../tests/support/records';
+import { insertUser } from '../../../tests/support/records/core-records';
+import { updateUser } from '../models/user.model';
 
 const DUE_ON_19_AUGUST = { dueDate: '2025-08-19' };
 

@@ -14,7 +14,7 @@ import {
   runWithNotifications,
   type OutgoingNotification,
 } from '../notifications/notification-delivery';
-import { formatOverdueDigest } from '../services/notification-text';
+import { formatOverdueDigest } from '../notifications/notification-text';
 
 /** Returns null when `recipient` can read no overdue task. */
 async function composeDigest(

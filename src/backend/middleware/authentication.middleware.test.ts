@@ -2,8 +2,8 @@ import { decodeJwt, SignJWT } from 'jose';
 import { describe } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { updateUser } from '../../../tests/support/records';
 import { MINUTE_MS } from '../../../tests/support/time';
+import { updateUser } from '../models/user.model';
 
 describe('an access token', () => {
   it('expires after 15 minutes', async ({ server, admin }) => {

@@ -6,8 +6,8 @@ import {
   listRecipientIds,
   type RecipientGroup,
 } from '../models/recipient.model';
-import { formatNotification } from '../services/notification-text';
 import type { OutgoingNotification } from './notification-delivery';
+import { formatNotification } from './notification-text';
 
 const RECIPIENT_GROUPS: Record<TaskNotificationKind, RecipientGroup[]> = {
   redRating: ['coordinators'],

@@ -10,11 +10,11 @@ import {
   waitForServerUrl,
 } from '../../../tests/support/backend-process';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { updateUser } from '../../../tests/support/records';
 import type { TestServer } from '../../../tests/support/test-server';
 import { HOUR_MS } from '../../../tests/support/time';
 import { createApp } from '../app';
 import { startHttpServer } from '../http-server';
+import { updateUser } from '../models/user.model';
 import { publishRecipients, PUSH_APPLICATION_NAME } from './push-channel';
 import type { PushTimings } from './push-connection';
 import { startPushServer } from './push-server';

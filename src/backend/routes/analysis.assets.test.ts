@@ -1,14 +1,14 @@
 import { createRatingCounts } from '@standfast/domain';
 import { describe, expect } from 'vitest';
-import { getEventTime } from '../../../tests/support/analysis-records';
 import { it as analysisIt } from '../../../tests/support/fixtures/analysis-fixtures';
+import { getEventTime } from '../../../tests/support/records/analysis-records';
 import {
   insertAsset,
   insertAssets,
   insertAssignment,
   insertEvent,
   insertTask,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 
 const KATHERINE = { lat: -14.465, lng: 132.264 };
 

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import {
-  createCompletionSteps,
-  getEventTime,
-  REOPENED_STEPS,
-} from '../../../tests/support/analysis-records';
 import { createSignedInClient } from '../../../tests/support/api/requests';
 import {
   changeStatus,
   postTaskPhoto,
 } from '../../../tests/support/api/task-requests';
 import { it } from '../../../tests/support/fixtures/analysis-fixtures';
+import {
+  createCompletionSteps,
+  getEventTime,
+  REOPENED_STEPS,
+} from '../../../tests/support/records/analysis-records';
 import { insertTaskUpdate } from '../models/task-update.model';
 
 describe('medianCompletionDays', () => {

@@ -1,7 +1,7 @@
 import { describe, expect, vi } from 'vitest';
-import { createVoidFields } from '../../../tests/support/analysis-records';
 import { it } from '../../../tests/support/fixtures/analysis-fixtures';
-import { insertEvent } from '../../../tests/support/records';
+import { createVoidFields } from '../../../tests/support/records/analysis-records';
+import { insertEvent } from '../../../tests/support/records/core-records';
 
 describe('GET /events/:id/analysis', () => {
   it('returns null medians for an event without records', async ({

@@ -1,11 +1,14 @@
 import { describe, expect } from 'vitest';
+import { it } from '../../../tests/support/fixtures/analysis-fixtures';
 import {
   createCompletionSteps,
   insertTaskWithHistory,
   REOPENED_STEPS,
-} from '../../../tests/support/analysis-records';
-import { it } from '../../../tests/support/fixtures/analysis-fixtures';
-import { insertEvent, insertTask } from '../../../tests/support/records';
+} from '../../../tests/support/records/analysis-records';
+import {
+  insertEvent,
+  insertTask,
+} from '../../../tests/support/records/core-records';
 
 describe('task counts', () => {
   it('have an entry for every status', async ({

@@ -9,7 +9,7 @@ import {
   insertAssets,
   insertTask,
   insertUser,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 
 const it = apiIt.extend(
   'postAssignment',

@@ -7,12 +7,12 @@ import { createAssessmentBody } from '../../../tests/support/api/requests';
 import {
   openTransaction,
   waitForBlockedConnections,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import {
   createTimestamp,
   it,
 } from '../../../tests/support/fixtures/rating-fixtures';
-import { getAsset } from '../../../tests/support/records';
+import { getAsset } from '../../../tests/support/records/core-records';
 import { lockAsset } from '../models/asset.model';
 
 const NOW = createTimestamp('12:00');

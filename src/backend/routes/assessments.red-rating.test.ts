@@ -9,7 +9,10 @@ import {
   fetchTasks,
 } from '../../../tests/support/api/task-requests';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { insertAsset, insertEvent } from '../../../tests/support/records';
+import {
+  insertAsset,
+  insertEvent,
+} from '../../../tests/support/records/core-records';
 
 const it = baseIt.extend(
   'postRedRating',

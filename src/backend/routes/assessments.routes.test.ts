@@ -5,9 +5,12 @@ import { expectError } from '../../../tests/support/api/assertions';
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { getAsset, insertAsset } from '../../../tests/support/records';
+import {
+  getAsset,
+  insertAsset,
+} from '../../../tests/support/records/core-records';
 import { listRatingEvidence } from '../models/assessment.model';
 import { updateEvent } from '../models/event.model';
 

@@ -5,7 +5,7 @@ import { SMALL_JPEG } from '../../../tests/support/api/requests';
 import {
   openTransaction,
   waitForBlockedConnections,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import {
   createTimestamp,
   it,

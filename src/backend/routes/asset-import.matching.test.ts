@@ -3,9 +3,12 @@ import { createRegisterLines } from '../../../tests/support/csv';
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/import-fixtures';
-import { getAsset, insertAsset } from '../../../tests/support/records';
+import {
+  getAsset,
+  insertAsset,
+} from '../../../tests/support/records/core-records';
 import { updateAsset } from '../models/asset.model';
 
 const HEADER = 'ID,Name,Latitude,Longitude';

@@ -4,7 +4,10 @@ import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { insertAsset, insertAssets } from '../../../tests/support/records';
+import {
+  insertAsset,
+  insertAssets,
+} from '../../../tests/support/records/core-records';
 
 const ASSET_BODY = {
   id: randomUUID(),

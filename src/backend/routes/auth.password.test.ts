@@ -5,7 +5,7 @@ import {
   type SignedInClient,
 } from '../../../tests/support/api/requests';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { TEST_PASSWORD } from '../../../tests/support/records';
+import { TEST_PASSWORD } from '../../../tests/support/records/core-records';
 
 const NEW_PASSWORD = 'new-test-password';
 

@@ -5,9 +5,9 @@ import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
 import {
   insertContractor,
   insertUser,
-  updateUser,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 import { DAY_MS } from '../../../tests/support/time';
+import { updateUser } from '../models/user.model';
 
 const it = baseIt.extend(
   'postRefresh',

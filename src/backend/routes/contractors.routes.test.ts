@@ -6,9 +6,12 @@ import { postTransition } from '../../../tests/support/api/task-requests';
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
-import { insertContractor, insertTask } from '../../../tests/support/records';
+import {
+  insertContractor,
+  insertTask,
+} from '../../../tests/support/records/core-records';
 import { updateContractor } from '../models/contractor.model';
 import { lockActiveContractor } from '../services/contractor.service';
 

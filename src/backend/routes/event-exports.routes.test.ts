@@ -3,7 +3,10 @@ import type { TaskStatus } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { parseCsv } from '../../../tests/support/csv';
 import { it as apiIt } from '../../../tests/support/fixtures/api-fixtures';
-import { insertEvent, insertTask } from '../../../tests/support/records';
+import {
+  insertEvent,
+  insertTask,
+} from '../../../tests/support/records/core-records';
 import { insertTaskUpdate } from '../models/task-update.model';
 
 const it = apiIt

@@ -3,7 +3,7 @@ import { eventSchema } from '@standfast/domain';
 import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { insertEvent } from '../../../tests/support/records';
+import { insertEvent } from '../../../tests/support/records/core-records';
 
 const EVENT_BODY = {
   id: randomUUID(),

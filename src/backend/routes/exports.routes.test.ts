@@ -7,13 +7,13 @@ import {
   listBlockedConnections,
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/import-fixtures';
 import {
   insertAsset,
   insertAssets,
   insertEvent,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 import type { NewAsset } from '../models/asset.model';
 
 const PATH = '/exports/assets.csv';

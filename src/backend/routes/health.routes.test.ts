@@ -2,8 +2,8 @@ import { pino } from 'pino';
 import supertest from 'supertest';
 import { describe, onTestFinished } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
+import { createTestDatabase } from '../../../tests/support/database/test-database';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { createTestDatabase } from '../../../tests/support/test-database';
 import { createTestServer } from '../../../tests/support/test-server';
 
 describe('GET /health', () => {

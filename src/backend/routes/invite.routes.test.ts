@@ -2,8 +2,9 @@ import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { postLogin } from '../../../tests/support/api/requests';
 import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
-import { TEST_PASSWORD, updateUser } from '../../../tests/support/records';
+import { TEST_PASSWORD } from '../../../tests/support/records/core-records';
 import { DAY_MS } from '../../../tests/support/time';
+import { updateUser } from '../models/user.model';
 import { createInvite } from '../services/invite.service';
 
 const NEW_PASSWORD = 'new-test-password';

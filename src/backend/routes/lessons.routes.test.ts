@@ -7,7 +7,10 @@ import {
   pullChangePage,
 } from '../../../tests/support/api/requests';
 import { it as apiIt } from '../../../tests/support/fixtures/api-fixtures';
-import { insertEvent, insertTask } from '../../../tests/support/records';
+import {
+  insertEvent,
+  insertTask,
+} from '../../../tests/support/records/core-records';
 
 const LESSON_FIELDS = {
   category: 'Supplies',

@@ -3,12 +3,12 @@ import { describe, expect } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { pullChangePage } from '../../../tests/support/api/requests';
 import { it as apiIt } from '../../../tests/support/fixtures/api-fixtures';
-import { insertSchedule } from '../../../tests/support/maintenance-records';
 import {
   insertAsset,
   insertContractor,
   insertTask,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
+import { insertSchedule } from '../../../tests/support/records/maintenance-records';
 
 const ROUTE = '/maintenance-schedules';
 

@@ -9,7 +9,8 @@ import {
   postTaskPhoto,
 } from '../../../tests/support/api/task-requests';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { insertAsset, updateUser } from '../../../tests/support/records';
+import { insertAsset } from '../../../tests/support/records/core-records';
+import { updateUser } from '../models/user.model';
 
 /** Two coordinators and leads, so that one can act and the other be notified. */
 const it = baseIt

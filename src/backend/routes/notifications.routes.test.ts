@@ -5,7 +5,7 @@ import {
 } from '../../../tests/support/api/requests';
 import { changeStatus } from '../../../tests/support/api/task-requests';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { updateUser } from '../../../tests/support/records';
+import { updateUser } from '../models/user.model';
 
 const it = baseIt
   .extend(

@@ -5,9 +5,9 @@ import { pullChangePage } from '../../../tests/support/api/requests';
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { insertAsset } from '../../../tests/support/records';
+import { insertAsset } from '../../../tests/support/records/core-records';
 import * as changeFeedModel from '../models/change-feed.model';
 
 const WRITER_COUNT = 8;

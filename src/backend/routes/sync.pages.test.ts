@@ -5,7 +5,10 @@ import {
   pullChangePage,
 } from '../../../tests/support/api/requests';
 import { it } from '../../../tests/support/fixtures/api-fixtures';
-import { insertAssets, insertEvent } from '../../../tests/support/records';
+import {
+  insertAssets,
+  insertEvent,
+} from '../../../tests/support/records/core-records';
 import { updateAsset } from '../models/asset.model';
 import { insertNotifications } from '../models/notification.model';
 

@@ -8,10 +8,10 @@ import { createJpeg } from '../../../tests/support/images';
 import {
   insertContractor,
   insertUser,
-  updateUser,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 import { updateAsset } from '../models/asset.model';
 import { updateGeneration } from '../models/generation.model';
+import { updateUser } from '../models/user.model';
 
 describe('GET /sync/changes for a government user', () => {
   it('sends the whole register in a first download', async ({

@@ -11,7 +11,7 @@ import {
   fetchTasks,
 } from '../../../tests/support/api/task-requests';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { insertTask } from '../../../tests/support/records';
+import { insertTask } from '../../../tests/support/records/core-records';
 
 function createAllocationBody({ user }: SignedInClient, tasks: Task[]) {
   return {

@@ -9,9 +9,9 @@ import {
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
-import { updateUser } from '../../../tests/support/records';
+import { updateUser } from '../models/user.model';
 
 describe('POST /tasks/:id/assignee', () => {
   it('assigns the task and records an update', async ({

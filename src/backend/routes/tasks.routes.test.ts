@@ -5,7 +5,7 @@ import { expectError } from '../../../tests/support/api/assertions';
 import { SMALL_JPEG } from '../../../tests/support/api/requests';
 import { postTaskPhoto } from '../../../tests/support/api/task-requests';
 import { it as baseIt } from '../../../tests/support/fixtures/task-fixtures';
-import { insertAsset } from '../../../tests/support/records';
+import { insertAsset } from '../../../tests/support/records/core-records';
 
 const it = baseIt.extend('postTask', ({ coordinator, asset }) => {
   return (fields = {}, client = coordinator) =>

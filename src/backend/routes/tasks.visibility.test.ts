@@ -13,7 +13,10 @@ import {
   postTaskUpdate,
 } from '../../../tests/support/api/task-requests';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
-import { insertAsset, insertTask } from '../../../tests/support/records';
+import {
+  insertAsset,
+  insertTask,
+} from '../../../tests/support/records/core-records';
 import { DAY_MS } from '../../../tests/support/time';
 
 describe('task visibility', () => {

@@ -8,9 +8,10 @@ import {
 import {
   openTransaction,
   runUntilBlocked,
-} from '../../../tests/support/database-locks';
+} from '../../../tests/support/database/locks';
 import { it } from '../../../tests/support/fixtures/task-fixtures';
-import { insertUser, updateUser } from '../../../tests/support/records';
+import { insertUser } from '../../../tests/support/records/core-records';
+import { updateUser } from '../models/user.model';
 
 function patchUser(
   client: SignedInClient,

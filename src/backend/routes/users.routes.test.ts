@@ -7,7 +7,7 @@ import {
   insertContractor,
   insertUser,
   TEST_PASSWORD,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 
 function createUserBody(fields = {}) {
   return {

@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { expectError } from '../../../tests/support/api/assertions';
 import { postLogin } from '../../../tests/support/api/requests';
 import { it as baseIt } from '../../../tests/support/fixtures/api-fixtures';
-import { insertUser } from '../../../tests/support/records';
+import { insertUser } from '../../../tests/support/records/core-records';
 import { createTestServer } from '../../../tests/support/test-server';
 import { MINUTE_MS } from '../../../tests/support/time';
 import {

@@ -4,8 +4,8 @@ import { analyseTasks } from '../analysis/task-analysis';
 import { runInSnapshot } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { sumRepairEstimates } from '../models/asset-analysis.model';
+import { getToday } from '../territory';
 import { getEvent } from './event.service';
-import { getToday } from './territory.service';
 
 export async function getEventAnalysis(
   dependencies: Dependencies,

@@ -1,10 +1,10 @@
 import { isContractorRole, type User } from '@standfast/domain';
 import type { Dependencies } from '../dependencies';
+import { resolveCursor } from '../feed/change-cursor';
 import type { PagePlan } from '../feed/change-page';
 import { planDeltaPage } from '../feed/delta-page';
 import { readSnapshotPage } from '../feed/snapshot-page';
 import { getGeneration } from '../models/generation.model';
-import { resolveCursor } from './change-cursor';
 
 /** Reads no record, so that the caller can look for the page in its cache first. */
 export async function planChangePage(

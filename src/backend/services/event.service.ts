@@ -17,7 +17,7 @@ import {
   updateEvent,
   type EventChanges,
 } from '../models/event.model';
-import { getToday } from './territory.service';
+import { getToday } from '../territory';
 
 export function listEvents(
   { database }: Dependencies,

@@ -25,8 +25,8 @@ import {
   selectExportedLessons,
   selectExportedTasks,
 } from '../models/export.model';
+import { getTerritory, getToday } from '../territory';
 import { getEvent } from './event.service';
-import { getTerritory, getToday } from './territory.service';
 
 interface CsvExport<Row> {
   kind: ExportKind;

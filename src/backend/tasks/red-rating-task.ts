@@ -13,7 +13,7 @@ import { insertTaskUpdate } from '../models/task-update.model';
 import { insertDraftTask, lockRedRatingDraft } from '../models/task.model';
 import type { OutgoingNotification } from '../notifications/notification-delivery';
 import { composeTaskNotification } from '../notifications/task-notification';
-import { getToday } from '../services/territory.service';
+import { getToday } from '../territory';
 import { truncateText } from '../truncate-text';
 
 // Firms read both texts, so neither quotes the assessment.

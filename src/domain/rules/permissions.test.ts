@@ -16,7 +16,6 @@ describe('hasPermission', () => {
     ['createAssessments', ['coordinator', 'assessor']],
     ['voidAssessments', ['coordinator']],
     ['analyseEvents', ['coordinator']],
-    ['readRegister', ['admin', 'coordinator', 'assessor']],
   ] as const)('grants %s to %j', ([permission, expectedRoles]) => {
     expect(ROLES.filter(role => hasPermission(role, permission))).toEqual(
       expectedRoles,

@@ -18,7 +18,6 @@ const ROLES_BY_PERMISSION = {
   /** Analysis, lessons and exports. */
   analyseEvents: ['coordinator'],
   /** Every asset, assessment, task, schedule, firm and user. */
-  readRegister: ['admin', 'coordinator', 'assessor'],
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;

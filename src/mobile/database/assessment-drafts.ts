@@ -9,23 +9,13 @@ import type {
   Timestamp,
   Warnings,
 } from '@standfast/domain';
+import type { LocalPhoto } from './photos';
 import type { AssessmentPayload } from './queue-item';
 import type { LocalDatabase } from './tables';
 
 export interface CapturedPosition extends Position {
   /** Null for a position entered by hand. */
   accuracyMetres: number | null;
-}
-
-/** A photo whose file is in the documents directory. */
-export interface LocalPhoto {
-  id: string;
-  width: number;
-  height: number;
-  byteCount: number;
-  takenAt: Timestamp;
-  /** In a detailed assessment: the element that the photo shows. */
-  element?: BuildingElement;
 }
 
 export interface ElementDraft {
@@ -115,7 +105,7 @@ export interface DraftSummary {
 }
 
 /** Most recently edited first. */
-export async function listDrafts(
+export async function listAssessmentDrafts(
   database: LocalDatabase,
 ): Promise<DraftSummary[]> {
   const rows = await database

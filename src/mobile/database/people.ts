@@ -1,10 +1,8 @@
-import type { Contractor, Role, User } from '@standfast/domain';
+import type { Contractor, Role, User, UserStatus } from '@standfast/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { joinConditions } from './conditions';
 import { buildSearchConditions, buildSearchText } from './search-terms';
 import type { LocalDatabase, PageRange } from './tables';
-
-export type UserStatus = 'active' | 'invited' | 'disabled';
 
 /** An omitted field or an empty list matches every user. */
 export interface UserFilter {

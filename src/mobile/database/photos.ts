@@ -1,7 +1,18 @@
-import type { Photo } from '@standfast/domain';
+import type { BuildingElement, Photo, Timestamp } from '@standfast/domain';
 import { listQueueItems } from './queue';
 import { OVERLAID_STATUSES, type QueueItemStatus } from './queue-item';
 import type { LocalDatabase } from './tables';
+
+/** A photo whose file is in the documents directory. */
+export interface LocalPhoto {
+  id: string;
+  width: number;
+  height: number;
+  byteCount: number;
+  takenAt: Timestamp;
+  /** In a detailed assessment: the element that the photo shows. */
+  element?: BuildingElement;
+}
 
 /** What it takes to display a photo. */
 export type PhotoSummary = Pick<Photo, 'id' | 'width' | 'height' | 'takenAt'>;

@@ -1,5 +1,5 @@
 import type { Timestamp } from '@standfast/domain';
-import type { LocalPhoto } from './assessment-drafts';
+import type { LocalPhoto } from './photos';
 import type { TaskReference } from './queue-item';
 import type { LocalDatabase } from './tables';
 

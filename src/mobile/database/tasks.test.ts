@@ -7,7 +7,7 @@ import {
   insertContractor,
   insertEvent,
   insertTask,
-} from '../../../tests/support/records';
+} from '../../../tests/support/records/core-records';
 import { listWorkEventIds } from './assets';
 import {
   countOpenTasksByAsset,

@@ -10,7 +10,7 @@ import type {
   ElementDraft,
 } from '../database/assessment-drafts';
 import { describeIssue } from '../locales/error-text';
-import { formatCost } from '../locales/format-cost';
+import { formatCost } from '../locales/formatters';
 import {
   openAssessmentEditor,
   type AssessmentEditor,

@@ -10,7 +10,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { listDrafts, type DraftSummary } from '../database/assessment-drafts';
+import {
+  listAssessmentDrafts,
+  type DraftSummary,
+} from '../database/assessment-drafts';
 import type { AssessmentFilter } from '../database/assessment-filter';
 import {
   countAssessments,
@@ -103,12 +106,14 @@ export function useVoidAssessment(
   );
 }
 
-export function useDrafts(): UseQueryResult<DraftSummary[]> {
-  return useLocalQuery(['drafts'], ({ database }) => listDrafts(database));
+export function useAssessmentDrafts(): UseQueryResult<DraftSummary[]> {
+  return useLocalQuery(['drafts'], ({ database }) =>
+    listAssessmentDrafts(database),
+  );
 }
 
 export function useDraftTypes(assetId: string): AssessmentType[] {
-  const { data: drafts = [] } = useDrafts();
+  const { data: drafts = [] } = useAssessmentDrafts();
   return drafts
     .filter(({ draft }) => draft.assetId === assetId)
     .map(({ draft }) => draft.type);

@@ -1,11 +1,4 @@
-import type {
-  Asset,
-  DisasterEvent,
-  Invitation,
-  PasswordChangeInput,
-  User,
-  UserFields,
-} from '@standfast/domain';
+import type { Asset, DisasterEvent } from '@standfast/domain';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
@@ -17,8 +10,6 @@ import {
   type OnlineCollectionName,
   type RecordActions,
 } from '../services/api/online-writes';
-import { changePassword } from '../services/people/change-password';
-import { inviteUser, renewInvite } from '../services/people/invitations';
 import { useAction, useFormAction } from './actions';
 
 /** Edits `record`, or creates one when it is null. Every attempt uses the same id. */
@@ -60,26 +51,4 @@ export function useSetActive<
   return useAction((session, active: boolean) =>
     updateRecord(session, collectionName, id, { active }),
   );
-}
-
-/** Creates a user. Every attempt uses the same id. */
-export function useInviteUser(): UseMutationResult<
-  Invitation,
-  Error,
-  UserFields
-> {
-  const [id] = useState(() => createUuid());
-  return useFormAction((session, fields) => inviteUser(session, id, fields));
-}
-
-export function useRenewInvite(): UseMutationResult<Invitation, Error, string> {
-  return useAction(renewInvite);
-}
-
-export function useChangePassword(): UseMutationResult<
-  User,
-  Error,
-  PasswordChangeInput
-> {
-  return useFormAction(changePassword);
 }

@@ -1,9 +1,18 @@
-import type { Contractor, User } from '@standfast/domain';
+import type {
+  Contractor,
+  Invitation,
+  PasswordChangeInput,
+  User,
+  UserFields,
+} from '@standfast/domain';
 import {
   keepPreviousData,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { listRecords } from '../database/replica';
 import {
   countUsers,
@@ -11,6 +20,9 @@ import {
   searchUsers,
   type UserFilter,
 } from '../database/people';
+import { changePassword } from '../services/people/change-password';
+import { inviteUser, renewInvite } from '../services/people/invitations';
+import { useAction, useFormAction } from './actions';
 import { useLocalPages, useLocalQuery } from './local-queries';
 
 /** Uses one collator: on Hermes, `localeCompare` creates one for every comparison. */
@@ -63,4 +75,26 @@ export function useContractorPages(
   return useLocalPages(['contractorPages', searchText], ({ database }, range) =>
     searchContractors(database, searchText, range),
   );
+}
+
+/** Creates a user. Every attempt uses the same id. */
+export function useInviteUser(): UseMutationResult<
+  Invitation,
+  Error,
+  UserFields
+> {
+  const [id] = useState(() => createUuid());
+  return useFormAction((session, fields) => inviteUser(session, id, fields));
+}
+
+export function useRenewInvite(): UseMutationResult<Invitation, Error, string> {
+  return useAction(renewInvite);
+}
+
+export function useChangePassword(): UseMutationResult<
+  User,
+  Error,
+  PasswordChangeInput
+> {
+  return useFormAction(changePassword);
 }

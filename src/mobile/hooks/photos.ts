@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useSession } from '../contexts/SessionContext';
-import type { LocalPhoto } from '../database/assessment-drafts';
+import type { LocalPhoto } from '../database/photos';
 import {
   capturePhotos,
   type PhotoFailure,

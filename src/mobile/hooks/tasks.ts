@@ -76,7 +76,7 @@ export function useTaskGroupCounts(
   );
 }
 
-export function useWorkloads(
+function useWorkloads(
   column: Parameters<typeof getWorkloads>[1],
 ): UseQueryResult<Workloads> {
   const { today } = useTerritoryCalendar();
@@ -87,6 +87,10 @@ export function useWorkloads(
 
 export function useContractorWorkloads(): UseQueryResult<Workloads> {
   return useWorkloads('contractor_id');
+}
+
+export function useAssigneeWorkloads(): UseQueryResult<Workloads> {
+  return useWorkloads('assignee_id');
 }
 
 export function useTaskActivity(task: Task): UseQueryResult<TaskActivity> {

@@ -10,7 +10,7 @@ import supertest from 'supertest';
 import type { NewUser } from '../../../src/backend/models/user.model';
 import { createJpeg } from '../images';
 import { TEST_POSITION } from '../position';
-import { insertUser, TEST_PASSWORD } from '../records';
+import { insertUser, TEST_PASSWORD } from '../records/core-records';
 import type { TestServer } from '../test-server';
 
 export const SMALL_JPEG = await createJpeg({ width: 16, height: 12 });

@@ -8,7 +8,7 @@ import {
   insertTask,
   insertUser,
   TEST_PASSWORD,
-} from '../records';
+} from '../records/core-records';
 import { createAssessmentBody, postPhoto, SMALL_JPEG } from './requests';
 import { createTaskWriteBody } from './task-requests';
 import type { RequestFactory } from './write-requests';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@standfast/domain';
-import { TEST_PASSWORD } from '../records';
+import { TEST_PASSWORD } from '../records/core-records';
 import {
   createAcceptanceRequest,
   createAssessmentRequest,

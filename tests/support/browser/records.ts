@@ -10,10 +10,10 @@ import {
 } from '@standfast/domain';
 import type { NewEvent } from '../../../src/backend/models/event.model';
 import { createAssessment } from '../../../src/backend/services/assessment.service';
-import { getTerritory } from '../../../src/backend/services/territory.service';
-import { insertEventAssessments } from '../analysis-records';
+import { getTerritory } from '../../../src/backend/territory';
 import { createAssessmentBody } from '../api/requests';
-import { insertAssets, insertEvent } from '../records';
+import { insertEventAssessments } from '../records/analysis-records';
+import { insertAssets, insertEvent } from '../records/core-records';
 import type { PreviewServer } from './preview-server';
 
 const RATING_CYCLE: Rating[] = ['red', 'green', 'yellow', 'green', 'green'];

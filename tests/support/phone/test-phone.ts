@@ -1,20 +1,12 @@
 import assert from 'node:assert/strict';
 import type { Asset, Rating, User } from '@standfast/domain';
-import type {
-  AssessmentDraft,
-  LocalPhoto,
-} from '../../../src/mobile/database/assessment-drafts';
+import type { AssessmentDraft } from '../../../src/mobile/database/assessment-drafts';
 import { findAsset } from '../../../src/mobile/database/assets';
+import type { LocalPhoto } from '../../../src/mobile/database/photos';
 import {
   openAssessmentEditor,
   type AssessmentEditor,
 } from '../../../src/mobile/services/assessments/assessment-editor';
-import {
-  createSessionManager,
-  type SessionManager,
-  type SessionState,
-} from '../../../src/mobile/services/session/session-manager';
-import type { UserSession } from '../../../src/mobile/services/session/user-session';
 import {
   capturePhotos,
   type PhotoFailure,
@@ -22,12 +14,18 @@ import {
 } from '../../../src/mobile/services/photos/capture-photos';
 import { getLocalPhotoPath } from '../../../src/mobile/services/photos/photo-files';
 import {
+  createSessionManager,
+  type SessionManager,
+  type SessionState,
+} from '../../../src/mobile/services/session/session-manager';
+import type { UserSession } from '../../../src/mobile/services/session/user-session';
+import {
   listQueueEntries,
   type QueueEntry,
 } from '../../../src/mobile/services/sync/queue-entries';
 import { createFakeDevice, type FakeDevice } from '../device/fake-device';
 import { TEST_GPS_FIX } from '../device/fake-geolocation';
-import { TEST_PASSWORD } from '../records';
+import { TEST_PASSWORD } from '../records/core-records';
 import type { TestServer } from '../test-server';
 
 type DraftTarget = Pick<AssessmentDraft, 'assetId' | 'eventId'>;

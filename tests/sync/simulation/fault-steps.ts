@@ -10,7 +10,7 @@ import {
   holdCommits,
   listBlockedConnections,
   runUntilBlocked,
-} from '../../support/database-locks';
+} from '../../support/database/locks';
 import type { TestPhone } from '../../support/phone/test-phone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/time';
 import {

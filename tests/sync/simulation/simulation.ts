@@ -10,7 +10,7 @@ import {
   insertEvent,
   insertTask,
   insertUser,
-} from '../../support/records';
+} from '../../support/records/core-records';
 import type { TestServer } from '../../support/test-server';
 
 const RANDOM_PHONE_COUNT = 2;

@@ -9,7 +9,7 @@ import {
   type Task,
   type TaskAction,
 } from '@standfast/domain';
-import type { LocalPhoto } from '../../../src/mobile/database/assessment-drafts';
+import type { LocalPhoto } from '../../../src/mobile/database/photos';
 import { findTask } from '../../../src/mobile/database/tasks';
 import { retryFailedItem } from '../../../src/mobile/services/sync/queue-actions';
 import {

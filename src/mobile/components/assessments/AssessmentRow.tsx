@@ -5,9 +5,9 @@ import { sizes } from '../../config/theme';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';
-import { formatCost } from '../../locales/format-cost';
 import {
   capitaliseText,
+  formatCost,
   formatTimestamp,
   joinDetails,
 } from '../../locales/formatters';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTerritoryCalendar } from '../../hooks/account';
-import { useDrafts } from '../../hooks/assessments';
+import { useAssessmentDrafts } from '../../hooks/assessments';
 import { useTaskDrafts } from '../../hooks/tasks';
 import { formatTimestamp, joinDetails } from '../../locales/formatters';
 import { ASSESSMENT_FORM_ROUTES } from '../../navigation/assessment-form-routes';
@@ -15,7 +15,7 @@ export function DraftsSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const calendar = useTerritoryCalendar();
-  const { data: drafts = [] } = useDrafts();
+  const { data: drafts = [] } = useAssessmentDrafts();
   const { data: taskDrafts = [] } = useTaskDrafts();
 
   if (drafts.length + taskDrafts.length === 0) {

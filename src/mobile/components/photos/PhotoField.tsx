@@ -8,7 +8,7 @@ import {
   radii,
   spacing,
 } from '../../config/theme';
-import type { LocalPhoto } from '../../database/assessment-drafts';
+import type { LocalPhoto } from '../../database/photos';
 import type { PhotoCapture } from '../../hooks/photos';
 import { joinDetails } from '../../locales/formatters';
 import { AppText } from '../AppText';

@@ -12,8 +12,11 @@ import { RATING_TONES, spacing } from '../../config/theme';
 import type { PendingReview } from '../../database/recommendations';
 import { useTerritoryCalendar } from '../../hooks/account';
 import { useUserName } from '../../hooks/local-queries';
-import { formatCost } from '../../locales/format-cost';
-import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import {
+  formatCost,
+  formatTimestamp,
+  joinDetails,
+} from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { RecommendedActionRow } from './RecommendedActionRow';
 

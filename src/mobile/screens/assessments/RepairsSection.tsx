@@ -10,7 +10,7 @@ import { spacing } from '../../config/theme';
 import type { AssessmentEntry } from '../../database/assessments';
 import { useHasPermission } from '../../hooks/account';
 import { useAssessmentTasks } from '../../hooks/recommendations';
-import { formatCost } from '../../locales/format-cost';
+import { formatCost } from '../../locales/formatters';
 import { RecommendedActionRow } from './RecommendedActionRow';
 
 /** The estimated cost and the recommended actions, where the assessment has them. */

@@ -1,4 +1,4 @@
-import type { Asset } from '@standfast/domain';
+import { isContractorRole, type Asset } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetLoader } from '../../components/assets/AssetLoader';
@@ -14,6 +14,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SiteWarnings } from '../../components/ratings/SiteWarnings';
 import { SyncNotice } from '../../components/sync/SyncNotice';
+import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { useAssetCount } from '../../hooks/assets';
 import { useRecentFix } from '../../hooks/location';
@@ -36,7 +37,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
   const recentFix = useRecentFix();
   const canManageAssets = useHasPermission('manageAssets');
   const canCreateAssessments = useHasPermission('createAssessments');
-  const canReadRegister = useHasPermission('readRegister');
+  const isGovernmentUser = !isContractorRole(useAccount().user.role);
   const isReadyToReassess =
     useAssetCount({ assetIds: [asset.id], recoveryStage: 'readyToReassess' }) >
     0;
@@ -69,7 +70,7 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
           restrictions={asset.restrictions}
         />
         <SyncNotice concern="staleRatings" />
-        {canReadRegister && isReadyToReassess && (
+        {isGovernmentUser && isReadyToReassess && (
           <Notice
             tone="violet"
             icon="home-search-outline"
@@ -93,8 +94,8 @@ function AssetDetail({ asset }: { asset: Asset }): ReactNode {
         </ListCard>
         <AssetAssignmentCard asset={asset} />
         <AssetTasksSection asset={asset} />
-        {canReadRegister && <AssetHistory assetId={asset.id} />}
-        {canReadRegister && <AssetSchedulesSection asset={asset} />}
+        {isGovernmentUser && <AssetHistory assetId={asset.id} />}
+        {isGovernmentUser && <AssetSchedulesSection asset={asset} />}
         <Section title={t('common.details')}>
           <ListCard>
             <DetailRow label={t('assets.category')} value={category} />

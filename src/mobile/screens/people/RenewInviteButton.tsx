@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetState } from '../../components/sheets/useSheetState';
-import { useRenewInvite } from '../../hooks/online-writes';
+import { useRenewInvite } from '../../hooks/people';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function RenewInviteButton({ user }: { user: User }): ReactNode {

@@ -1,5 +1,6 @@
 import {
   getTerritoryDate,
+  getUserStatus,
   isContractorRole,
   type User,
 } from '@standfast/domain';
@@ -24,7 +25,6 @@ import { formatDate } from '../../locales/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { PhoneRow } from './PhoneRow';
 import { RenewInviteButton } from './RenewInviteButton';
-import { getUserStatus } from './user-status';
 import { UserAccessNotice } from './UserAccessNotice';
 import { UserMenu } from './UserMenu';
 import { WorkloadCard } from './WorkloadCard';

@@ -1,4 +1,4 @@
-import type { Contractor, User } from '@standfast/domain';
+import { getUserStatus, type Contractor, type User } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '../../components/CallButton';
@@ -9,7 +9,6 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useHasPermission } from '../../hooks/account';
 import { joinDetails } from '../../locales/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { getUserStatus } from './user-status';
 import { ROLE_STYLES, STATUS_STYLES } from './user-styles';
 
 interface UserRowProps {

@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
 import { OnlineFormScreen } from '../../components/forms/OnlineFormScreen';
 import { useValidatedForm } from '../../hooks/forms';
-import { useChangePassword } from '../../hooks/online-writes';
+import { useChangePassword } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function PasswordFormScreen({

@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import type { SheetState } from '../../components/sheets/useSheetState';
 import { useUsers } from '../../hooks/people';
 import { useQueueAssignment } from '../../hooks/task-actions';
-import { useWorkloads } from '../../hooks/tasks';
+import { useAssigneeWorkloads } from '../../hooks/tasks';
 import { joinDetails } from '../../locales/formatters';
 
 export function AssignSheet({
@@ -17,7 +17,7 @@ export function AssignSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { data: users = [] } = useUsers();
-  const { data: workloads = {} } = useWorkloads('assignee_id');
+  const { data: workloads = {} } = useAssigneeWorkloads();
   const queueAssignment = useQueueAssignment();
 
   function assignTask(assigneeId: string | null): void {

@@ -5,7 +5,7 @@ import {
   injectSqlFault,
   SQL_FAULT_MESSAGE,
 } from '../../../../tests/support/phone/sql-faults';
-import { listDrafts } from '../../database/assessment-drafts';
+import { listAssessmentDrafts } from '../../database/assessment-drafts';
 
 describe('setInitialPosition', () => {
   it('does not store an untouched draft', async ({
@@ -17,7 +17,7 @@ describe('setInitialPosition', () => {
 
     await editor.setInitialPosition(TEST_GPS_FIX);
 
-    expect(await listDrafts(database)).toEqual([]);
+    expect(await listAssessmentDrafts(database)).toEqual([]);
   });
 
   it('keeps a pin that was placed while GPS was searching', async ({
@@ -52,7 +52,7 @@ describe('updateDraft', () => {
 
     await editor.updateDraft({ rating: 'red' });
 
-    expect(await listDrafts(database)).toMatchObject([
+    expect(await listAssessmentDrafts(database)).toMatchObject([
       { draft: { note: 'Roof sheets lifted.', rating: 'red' } },
     ]);
   });
@@ -67,7 +67,7 @@ describe('updateDraft', () => {
         editor.updateDraft({ note: 'Late change' }),
       ]);
 
-      expect(await listDrafts(database)).toEqual([]);
+      expect(await listAssessmentDrafts(database)).toEqual([]);
     },
   );
 });
@@ -128,7 +128,7 @@ describe('submitDraft', () => {
 
       await expect(editor.submitDraft()).rejects.toThrow(SQL_FAULT_MESSAGE);
 
-      expect(await listDrafts(database)).toHaveLength(1);
+      expect(await listAssessmentDrafts(database)).toHaveLength(1);
       expect(await phone.listQueue()).toEqual([]);
     },
   );

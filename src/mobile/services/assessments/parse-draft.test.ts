@@ -4,10 +4,8 @@ import {
   createAssetRecord,
   createEventRecord,
 } from '../../../../tests/support/phone/replica-records';
-import type {
-  AssessmentDraft,
-  LocalPhoto,
-} from '../../database/assessment-drafts';
+import type { AssessmentDraft } from '../../database/assessment-drafts';
+import type { LocalPhoto } from '../../database/photos';
 import { createDraft } from './drafts';
 import { parseDraft } from './parse-draft';
 

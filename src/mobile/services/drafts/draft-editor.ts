@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { LocalPhoto } from '../../database/assessment-drafts';
+import type { LocalPhoto } from '../../database/photos';
 import type { LocalDatabase } from '../../database/tables';
 import { deleteLocalPhotos } from '../photos/photo-files';
 import type { UserSession } from '../session/user-session';

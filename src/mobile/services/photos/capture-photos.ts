@@ -4,7 +4,7 @@ import {
   PHOTO_QUALITY_PERCENT,
 } from '@standfast/domain';
 import { v4 as createUuid } from 'uuid';
-import type { LocalPhoto } from '../../database/assessment-drafts';
+import type { LocalPhoto } from '../../database/photos';
 import type { LocalImage } from '../../device/images';
 import type { SessionResources } from '../session/session-resources';
 import { deleteLocalPhotos, getLocalPhotoPath } from './photo-files';

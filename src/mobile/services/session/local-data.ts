@@ -1,4 +1,4 @@
-import { listDrafts } from '../../database/assessment-drafts';
+import { listAssessmentDrafts } from '../../database/assessment-drafts';
 import { deleteDownloadedData } from '../../database/downloaded-data';
 import {
   getDatabaseFileName,
@@ -15,7 +15,7 @@ export async function countUnsentWork({
   database,
 }: Pick<SessionResources, 'database'>): Promise<number> {
   const items = await listQueueItems(database, { statuses: UNSENT_STATUSES });
-  const drafts = await listDrafts(database);
+  const drafts = await listAssessmentDrafts(database);
   const taskDrafts = await listTaskDrafts(database);
   return items.length + drafts.length + taskDrafts.length;
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { getDatabaseUrl } from '../../dev/backend/database-url';
+import { getDatabaseUrl } from '../../../dev/backend/database-url';
 
 const DEFAULT_POSTGRESQL_PORT = 5432;
 

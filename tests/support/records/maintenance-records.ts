@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getDayOfMonth, type MaintenanceSchedule } from '@standfast/domain';
-import type { Database } from '../../src/backend/database/database';
+import type { Database } from '../../../src/backend/database/database';
 import {
   SCHEDULE_COLUMNS,
   type NewSchedule,
-} from '../../src/backend/models/maintenance-schedule.model';
-import { insertAsset, insertUser } from './records';
+} from '../../../src/backend/models/maintenance-schedule.model';
+import { insertAsset, insertUser } from './core-records';
 
 /** Defaults to every 6 months from 2025-08-31, with no firm. Inserts an asset unless given one. */
 export async function insertSchedule(

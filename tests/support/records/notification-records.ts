@@ -1,5 +1,5 @@
 import type { User, UserNotification } from '@standfast/domain';
-import type { Database } from '../../src/backend/database/database';
+import type { Database } from '../../../src/backend/database/database';
 
 /** Defaults to an unread red rating with no task. Returns its id, and sends no push. */
 export async function insertNotification(

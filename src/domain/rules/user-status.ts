@@ -1,5 +1,6 @@
-import type { User } from '@standfast/domain';
-import type { UserStatus } from '../../database/people';
+import type { User } from '../contracts/user';
+
+export type UserStatus = 'active' | 'invited' | 'disabled';
 
 export function getUserStatus({ active, hasJoined }: User): UserStatus {
   if (!active) {

@@ -6,7 +6,7 @@ import {
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
-import type { Dependencies } from '../dependencies';
+import type { Dependencies } from './dependencies';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);

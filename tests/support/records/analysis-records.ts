@@ -6,11 +6,11 @@ import type {
   Timestamp,
 } from '@standfast/domain';
 import type { Insertable } from 'kysely';
-import type { Database } from '../../src/backend/database/database';
-import type { Tables } from '../../src/backend/database/tables';
-import { TEST_POSITION } from './position';
-import { insertTask } from './records';
-import { DAY_MS } from './time';
+import type { Database } from '../../../src/backend/database/database';
+import type { Tables } from '../../../src/backend/database/tables';
+import { TEST_POSITION } from '../position';
+import { DAY_MS } from '../time';
+import { insertTask } from './core-records';
 
 type AssessmentRow = Insertable<Tables['assessments']>;
 export type AssessmentFields = Pick<AssessmentRow, 'assetId'> &

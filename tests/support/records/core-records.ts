@@ -8,16 +8,14 @@ import {
   type DisasterEvent,
   type Task,
 } from '@standfast/domain';
-import type { Database } from '../../src/backend/database/database';
-import * as assetModel from '../../src/backend/models/asset.model';
-import * as contractorModel from '../../src/backend/models/contractor.model';
-import * as eventModel from '../../src/backend/models/event.model';
-import { recordAllocation } from '../../src/backend/models/task-allocation.model';
-import * as taskModel from '../../src/backend/models/task.model';
-import * as userModel from '../../src/backend/models/user.model';
-import { TEST_POSITION } from './position';
-
-export { updateUser } from '../../src/backend/models/user.model';
+import type { Database } from '../../../src/backend/database/database';
+import * as assetModel from '../../../src/backend/models/asset.model';
+import * as contractorModel from '../../../src/backend/models/contractor.model';
+import * as eventModel from '../../../src/backend/models/event.model';
+import { recordAllocation } from '../../../src/backend/models/task-allocation.model';
+import * as taskModel from '../../../src/backend/models/task.model';
+import * as userModel from '../../../src/backend/models/user.model';
+import { TEST_POSITION } from '../position';
 
 export const TEST_PASSWORD = 'correct-test-password';
 

@@ -1,7 +1,7 @@
 import { sql, type ControlledTransaction } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
-import type { Database } from '../../src/backend/database/database';
-import type { Tables } from '../../src/backend/database/tables';
+import type { Database } from '../../../src/backend/database/database';
+import type { Tables } from '../../../src/backend/database/tables';
 
 /** The transaction stays open until the test commits it or finishes. */
 export async function openTransaction(

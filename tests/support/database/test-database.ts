@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { queryDatabaseServer } from '../../dev/backend/database-server';
+import { queryDatabaseServer } from '../../../dev/backend/database-server';
 import {
   getDatabaseUrl,
   replaceDatabaseName,
-} from '../../dev/backend/database-url';
+} from '../../../dev/backend/database-url';
 
 export interface TestDatabase {
   url: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Database } from '../../src/backend/database/database';
-import { updateGeneration } from '../../src/backend/models/generation.model';
-import { deleteTableRows } from './server-data';
+import type { Database } from '../../../src/backend/database/database';
+import { updateGeneration } from '../../../src/backend/models/generation.model';
+import { deleteTableRows } from '../server-data';
 
 interface TableBackup {
   tableName: string;

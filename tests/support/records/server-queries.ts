@@ -1,6 +1,6 @@
 import type { Rating } from '@standfast/domain';
 import type { Database } from '../../../src/backend/database/database';
-import { getAsset } from '../records';
+import { getAsset } from './core-records';
 
 export function listServerAssessments(database: Database) {
   return database
