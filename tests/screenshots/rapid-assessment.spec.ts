@@ -49,6 +49,14 @@ test('rapid assessment offline, and the queue', async ({
   await pressButton(page, 'Discard draft');
   await captureScreen(page, 'rapid-form-discard');
 
+  await pressSheetButton(page, 'Keep editing');
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Gallery'),
+  ]);
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'rapid-form-adding-photos');
+
   await page.goto('/');
   await expect(getVisibleText(page, 'Drafts to finish')).toBeVisible();
   await scrollToEnd(page);

@@ -7,6 +7,7 @@ import { ErrorNotice } from '../ErrorNotice';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormScreen } from '../forms/FormScreen';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import { usePreventCloseDuringCapture } from './usePreventCloseDuringCapture';
 import { useRemoveCoveredForm } from './useRemoveCoveredForm';
 
 interface DraftFormScreenProps<Draft> {
@@ -14,6 +15,7 @@ interface DraftFormScreenProps<Draft> {
   /** The name of the asset or task that the draft is about. */
   subject: string;
   editor: DraftEditor<Draft>;
+  isCapturing: boolean;
   submitCount: number;
   footer: ReactNode;
 }
@@ -22,6 +24,7 @@ interface DraftFormScreenProps<Draft> {
 export function DraftFormScreen<Draft>({
   subject,
   editor,
+  isCapturing,
   footer,
   children,
   ...formProps
@@ -31,6 +34,7 @@ export function DraftFormScreen<Draft>({
   useRemoveCoveredForm(
     useStore(editor.store, state => state.isClosed ?? false),
   );
+  usePreventCloseDuringCapture(isCapturing);
   const hasFailed = autosaveStatus === 'failed';
   return (
     <FormScreen
@@ -40,7 +44,8 @@ export function DraftFormScreen<Draft>({
         autosaveStatus === 'saved' && t('drafts.savedInline'),
       )}
       trailing={
-        autosaveStatus !== 'untouched' && <DiscardDraftButton editor={editor} />
+        autosaveStatus !== 'untouched' &&
+        !isCapturing && <DiscardDraftButton editor={editor} />
       }
       footer={
         <>

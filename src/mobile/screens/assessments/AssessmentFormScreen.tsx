@@ -78,6 +78,7 @@ function AssessmentForm({
       title={t(`assessment.types.${draft.type}.label`)}
       subject={asset.name}
       editor={editor}
+      isCapturing={capture.isCapturing}
       submitCount={submitCount}
       footer={
         <>

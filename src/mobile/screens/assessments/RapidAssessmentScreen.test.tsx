@@ -11,6 +11,7 @@ import {
   renderAssetDetail,
 } from '../../../../tests/support/phone/app-steps';
 import type { LocationResult } from '../../device/geolocation';
+import type { ImagePickerResult } from '../../device/images';
 
 async function placePin(): Promise<void> {
   await pressElement('button', 'Place pin');
@@ -105,6 +106,25 @@ it('keeps later edits when a GPS fix arrives for a form that was closed', async 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue(
     'Wall cracked.',
   );
+});
+
+it('stays open until a photo has been added', async () => {
+  const { imagePicker } = await renderAssetDetail();
+  const images = [await imagePicker.createImage()];
+  let resolveSelection: (result: ImagePickerResult) => void;
+  imagePicker.pickFromGallery = () =>
+    new Promise(resolve => {
+      resolveSelection = resolve;
+    });
+  await pressElement('button', 'Rapid assessment');
+  await pressElement('button', 'Gallery');
+
+  await pressElement('button', 'Close');
+  await act(async () => resolveSelection({ status: 'picked', images }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Photo 1 of 1' }),
+  ).toBeOnTheScreen();
 });
 
 describe('when the camera is denied', () => {

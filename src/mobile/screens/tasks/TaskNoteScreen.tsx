@@ -82,6 +82,7 @@ function TaskNoteForm({
       title={t(`taskNote.${purpose}.title`)}
       subject={draft.task.title}
       editor={editor}
+      isCapturing={capture.isCapturing}
       submitCount={submitCount}
       footer={
         <Button
