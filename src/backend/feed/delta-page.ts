@@ -4,6 +4,7 @@ import { runInSnapshot } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import {
   countChangesByCollection,
+  countLaterChanges,
   findNextPageStart,
   getMaxCommittedSequence,
   listChanges,
@@ -76,22 +77,15 @@ async function readBoundedPage(
   endSequence: number,
 ): Promise<ChangePage> {
   const { database } = dependencies;
-  const changes = await runInSnapshot(database, snapshot =>
-    listChanges(snapshot, reader, {
-      afterSequence: cursor.sequence,
-      endSequence,
-    }),
-  );
-  const remainingCounts = await countChangesByCollection(database, reader, {
-    afterSequence: endSequence,
-  });
+  const range = { afterSequence: cursor.sequence, endSequence };
+  const [changes, remainingCount] = await Promise.all([
+    runInSnapshot(database, snapshot => listChanges(snapshot, reader, range)),
+    countLaterChanges(database, reader, endSequence),
+  ]);
   return {
     ...createPage(dependencies, changes, { ...cursor, sequence: endSequence }),
     hasMore: true,
-    remainingCount: Object.values(remainingCounts).reduce(
-      (sum, changeCount) => sum + changeCount,
-      0,
-    ),
+    remainingCount,
   };
 }
 

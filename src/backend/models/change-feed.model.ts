@@ -77,6 +77,19 @@ export async function findNextPageStart(
   return row?.changeSequence;
 }
 
+export async function countLaterChanges(
+  database: Database,
+  reader: Reader,
+  afterSequence: number,
+): Promise<number> {
+  const { changeCount } = await database
+    .selectFrom(selectAllSequences(reader))
+    .select(database.fn.countAll<number>().as('changeCount'))
+    .where('changeSequence', '>', afterSequence)
+    .executeTakeFirstOrThrow();
+  return changeCount;
+}
+
 /** Counts a government user's rows in the range. A collection without any has no entry. */
 export async function countChangesByCollection(
   database: Database,

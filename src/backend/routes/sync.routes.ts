@@ -6,7 +6,7 @@ import { createPageCache } from '../feed/page-cache';
 import { getActor } from '../middleware/authentication.middleware';
 import { planChangePage } from '../services/change-feed.service';
 
-/** Fewer than the pool's connections, so that writes never queue behind hundreds of downloads. */
+/** Each uses up to two of the pool's ten connections, so writes never queue behind downloads. */
 const MAX_CONCURRENT_PAGE_READS = 3;
 
 export function createSyncRouter(dependencies: Dependencies): Router {
