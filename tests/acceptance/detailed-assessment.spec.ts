@@ -106,7 +106,9 @@ test.describe('a red assessment that follows a green one', () => {
 
     await openAssessmentList(page, 'Cyclone Marcus');
 
-    await expect(getButton(page, /Safe to use.*Now: Unsafe/)).toBeVisible();
+    await expect(
+      getButton(page, /Now: Unsafe.*Had rated it Safe to use/),
+    ).toBeVisible();
   });
 
   test('warns of the safer rating before it is voided', async ({

@@ -38,6 +38,7 @@ test('contractor list and detail', async ({ server, openPhoneAs }) => {
   await pressButton(page, 'Back');
   await setDeviceSettings({ hasSignal: false });
   await getTextbox(page, 'Search by name or trade').fill('Thatching');
+  await expect(getVisibleText(page, 'No firms match')).toBeVisible();
   await captureScreen(page, 'contractor-list-no-match-offline');
 });
 

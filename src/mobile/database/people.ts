@@ -61,20 +61,36 @@ export async function countUsers(
   return userCount;
 }
 
-/** In name order, with disabled firms last. Searches the name and trades. */
+function buildContractorCondition(searchText: string): RawBuilder<boolean> {
+  const nameAndTrades = buildSearchText([
+    sql`record ->> '$.name'`,
+    sql`record ->> '$.trades'`,
+  ]);
+  return joinConditions(buildSearchConditions(nameAndTrades, searchText));
+}
+
+/** In name order, with disabled firms last. */
 export async function searchContractors(
   database: LocalDatabase,
   searchText: string,
   { offset, limit }: PageRange,
 ): Promise<Contractor[]> {
-  const conditions = buildSearchConditions(
-    buildSearchText([sql`record ->> '$.name'`, sql`record ->> '$.trades'`]),
-    searchText,
-  );
   const { rows } = await sql<{ record: string }>`
-    select record from contractors where ${joinConditions(conditions)}
+    select record from contractors where ${buildContractorCondition(searchText)}
     order by record ->> '$.active' desc, lower(record ->> '$.name'), id
     limit ${limit} offset ${offset}
   `.execute(database);
   return rows.map(row => JSON.parse(row.record) as Contractor);
+}
+
+export async function countContractors(
+  database: LocalDatabase,
+  searchText: string,
+): Promise<number> {
+  const { contractorCount } = await database
+    .selectFrom('contractors')
+    .select(sql<number>`count(*)`.as('contractorCount'))
+    .where(buildContractorCondition(searchText))
+    .executeTakeFirstOrThrow();
+  return contractorCount;
 }

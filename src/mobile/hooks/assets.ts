@@ -128,5 +128,13 @@ export function useCurrentRating(asset: DisplayedAsset): CurrentRating {
     };
   }
   const rating = asset.rating ?? asset.latestRating ?? 'unassessed';
+  // A green asset keeps the restrictions that had not synced to its assessor's phone.
+  if (rating === 'green' && asset.restrictions !== '') {
+    return {
+      rating: 'yellow',
+      label: t('assets.restrictionsApply'),
+      isOutdated: false,
+    };
+  }
   return { rating, label: t(`ratings.${rating}.label`), isOutdated: false };
 }

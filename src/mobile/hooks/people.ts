@@ -15,6 +15,7 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { listRecords } from '../database/replica';
 import {
+  countContractors,
   countUsers,
   searchContractors,
   searchUsers,
@@ -65,6 +66,14 @@ export function useUserCount(filter: UserFilter): UseQueryResult<number> {
   return useLocalQuery(
     ['userCount', filter],
     ({ database }) => countUsers(database, filter),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useContractorCount(searchText: string): UseQueryResult<number> {
+  return useLocalQuery(
+    ['contractorCount', searchText],
+    ({ database }) => countContractors(database, searchText),
     { placeholderData: keepPreviousData },
   );
 }

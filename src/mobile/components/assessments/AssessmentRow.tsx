@@ -19,7 +19,7 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Pill } from '../Pill';
 import { RatingPill } from '../ratings/RatingPill';
 import { getSyncFlags } from '../sync/sync-flags';
-import { CurrentRatingPill } from './CurrentRatingPill';
+import { ListedRating, PastRating } from './ListedRating';
 
 interface AssessmentProps {
   assessment: AssessmentEntry;
@@ -38,18 +38,13 @@ function AssessmentTile({
   );
 }
 
-/** The rating is plain text, so that its colour cannot be read as the asset's state. */
 function VoidSummary({ assessment }: AssessmentProps): ReactNode {
   const { t } = useTranslation();
   const name = useUserName(assessment.voidedBy);
   return (
     <>
       <Pill tone="grey" icon="cancel" label={t('voiding.voided')} />
-      <AppText variant="caption">
-        {t('voiding.wasRated', {
-          rating: t(`ratings.${assessment.rating}.label`),
-        })}
-      </AppText>
+      <PastRating rating={assessment.rating} />
       <AppText variant="caption" numberOfLines={3} style={styles.fullWidth}>
         {t('voiding.summary', { name, reason: assessment.voidReason })}
       </AppText>
@@ -57,7 +52,10 @@ function VoidSummary({ assessment }: AssessmentProps): ReactNode {
   );
 }
 
-function FindingsSummary({ assessment }: AssessmentProps): ReactNode {
+function FindingsSummary({
+  assessment,
+  hasAssetName,
+}: AssessmentProps & { hasAssetName: boolean }): ReactNode {
   const { t } = useTranslation();
   const { rating, photos, estCost } = assessment;
   const details = joinDetails(
@@ -66,7 +64,11 @@ function FindingsSummary({ assessment }: AssessmentProps): ReactNode {
   );
   return (
     <>
-      <RatingPill rating={rating} />
+      {hasAssetName ? (
+        <ListedRating assessment={assessment} />
+      ) : (
+        <RatingPill rating={rating} />
+      )}
       {getSyncFlags(t, assessment).map(flag => (
         <Pill key={flag.label} {...flag} />
       ))}
@@ -111,11 +113,13 @@ export function AssessmentRow({
       }
     >
       {voidedAt === null ? (
-        <FindingsSummary assessment={assessment} />
+        <FindingsSummary
+          assessment={assessment}
+          hasAssetName={assetName !== undefined}
+        />
       ) : (
         <VoidSummary assessment={assessment} />
       )}
-      {assetName !== undefined && <CurrentRatingPill assessment={assessment} />}
     </ListRow>
   );
 }

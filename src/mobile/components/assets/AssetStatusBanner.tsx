@@ -5,13 +5,17 @@ import { useTerritoryCalendar } from '../../hooks/account';
 import { useAssetAssessments } from '../../hooks/assessments';
 import { useCurrentRating } from '../../hooks/assets';
 import { useUserName } from '../../hooks/local-queries';
-import { formatTimestamp, joinDetails } from '../../locales/formatters';
+import {
+  capitaliseText,
+  formatTimestamp,
+  joinDetails,
+} from '../../locales/formatters';
 import { RatingBanner } from '../ratings/RatingBanner';
 
 export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const calendar = useTerritoryCalendar();
-  const { label, isOutdated } = useCurrentRating(asset);
+  const { rating, label, isOutdated } = useCurrentRating(asset);
   const { latestRating, ratedAt } = asset;
   const source = useAssetAssessments(asset.id).data?.find(
     assessment =>
@@ -39,15 +43,15 @@ export function AssetStatusBanner({ asset }: { asset: Asset }): ReactNode {
       />
     );
   }
-  // A green asset can have restrictions: those that had not synced to its assessor's phone.
   const advice =
-    latestRating === 'green' && asset.restrictions !== ''
-      ? t('assets.earlierRestrictions')
-      : t(`ratings.${latestRating}.advice`);
+    rating === latestRating
+      ? t(`ratings.${rating}.advice`)
+      : t('assets.ratedWithoutRestrictions');
   return (
     <RatingBanner
-      rating={latestRating}
-      details={`${advice}\n${joinDetails(assessorName, time)}`}
+      rating={rating}
+      title={label}
+      details={`${advice}\n${capitaliseText(joinDetails(assessorName, time))}`}
     />
   );
 }

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CurrentRatingPill } from '../../components/assessments/CurrentRatingPill';
+import { ListedRating } from '../../components/assessments/ListedRating';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { RatingPill } from '../../components/ratings/RatingPill';
 import { RATING_TONES, spacing } from '../../config/theme';
 import type { PendingReview } from '../../database/recommendations';
 import { useTerritoryCalendar } from '../../hooks/account';
@@ -51,8 +50,7 @@ export function PendingReviewCard({
           navigation.navigate('AssessmentDetail', { assetId, assessmentId: id })
         }
       >
-        <RatingPill rating={rating} />
-        <CurrentRatingPill assessment={review} />
+        <ListedRating assessment={review} />
         {estCost !== null && (
           <AppText variant="caption">
             {t('assessment.cost.summary', { cost: formatCost(estCost) })}

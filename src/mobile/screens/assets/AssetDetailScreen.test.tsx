@@ -4,6 +4,7 @@ import {
   openAsset,
   pressElement,
   renderApp,
+  renderAssetDetail,
 } from '../../../../tests/support/phone/app-steps';
 import {
   createAssessmentRecord,
@@ -148,4 +149,13 @@ describe('a voided green assessment', () => {
     await screen.findByLabelText('Title');
     expect(screen.queryByText('Assessment photos')).not.toBeOnTheScreen();
   });
+});
+
+it('does not head a green asset that keeps restrictions "Safe to use"', async () => {
+  await renderAssetDetail({ latestRating: 'green', restrictions: 'No entry' });
+
+  expect(
+    await screen.findByRole('heading', { name: 'Restrictions still apply' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Safe to use')).not.toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
 import type { MaintenanceSchedule } from '@standfast/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { spacing } from '../../config/theme';
 import { useSetActive } from '../../hooks/online-writes';
 
 /** Pausing and resuming apply at once, and leave the form's unsaved input as it is. */
@@ -25,6 +27,7 @@ export function ScheduleStatusCard({
             variant="secondary"
             icon={active ? 'pause' : 'play'}
             label={t(active ? 'schedules.pause' : 'schedules.resume')}
+            style={styles.button}
             isBusy={setActive.isPending}
             onPress={() => setActive.mutate(!active)}
           />
@@ -33,3 +36,7 @@ export function ScheduleStatusCard({
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingRight: spacing.md },
+});

@@ -2,6 +2,7 @@ import { hasActiveLead } from '@standfast/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { hasCriteria } from '../../components/filters/has-criteria';
 import { SearchField } from '../../components/filters/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/layout/PagedList';
@@ -9,8 +10,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import {
+  useContractorCount,
   useContractorPages,
-  useContractors,
   useUsers,
 } from '../../hooks/people';
 import { useContractorWorkloads } from '../../hooks/tasks';
@@ -23,7 +24,8 @@ export function ContractorListScreen({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const contractorsQuery = useContractorPages(searchText);
-  const contractorCount = useContractors().data?.length;
+  const { data: contractorCount } = useContractorCount(searchText);
+  const isSearching = hasCriteria({ searchText });
   const { data: users } = useUsers();
   const { data: workloads } = useContractorWorkloads();
 
@@ -38,7 +40,9 @@ export function ContractorListScreen({
         subtitle={
           contractorCount === undefined
             ? t('common.loading')
-            : t('contractors.count', { count: contractorCount })
+            : t(isSearching ? 'common.foundCount' : 'contractors.count', {
+                count: contractorCount,
+              })
         }
         trailing={
           <IconButton
@@ -69,7 +73,7 @@ export function ContractorListScreen({
         )}
         notices={<SyncNotice concern="lastSync" />}
         emptyState={
-          contractorCount ? (
+          isSearching ? (
             <EmptyState
               icon="magnify"
               title={t('contractors.noMatches.title')}
