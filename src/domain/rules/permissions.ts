@@ -17,7 +17,6 @@ const ROLES_BY_PERMISSION = {
   voidAssessments: ['coordinator'],
   /** Analysis, lessons and exports. */
   analyseEvents: ['coordinator'],
-  /** Every asset, assessment, task, schedule, firm and user. */
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;
