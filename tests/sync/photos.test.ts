@@ -13,7 +13,7 @@ import {
   getServerRating,
   listServerPhotos,
 } from '../support/records/server-queries';
-import { DAY_MS, HOUR_MS } from '../support/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time';
 
 describe('a queued photo', () => {
   it('is rejected over 15 MB, and keeps its file', async ({
@@ -75,7 +75,8 @@ describe('a queued photo', () => {
     saveAssessment,
     server,
   }) => {
-    server.clock.setTime(new Date());
+    // The phone's `serverClock` stays at the time of its sign-in.
+    server.clock.advanceTime(10 * MINUTE_MS);
     await saveAssessment({ photoCount: 1 });
 
     server.clock.advanceTime(7 * DAY_MS);

@@ -15,6 +15,8 @@ import type { UserSession } from '../session/user-session';
 import { commitQueueChange } from './commit-queue-change';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+/** `serverClock` can date a confirmation this much too early. */
+const MAX_SERVER_CLOCK_LAG_MS = 15 * 60 * 1000;
 
 async function deleteItemsWithFiles(
   session: SessionResources,
@@ -67,7 +69,9 @@ export async function deleteExpiredItems(
   session: SessionResources,
 ): Promise<void> {
   const cutoff = new Date(
-    session.serverClock.now().getTime() - RETENTION_MS,
+    session.serverClock.now().getTime() -
+      RETENTION_MS -
+      MAX_SERVER_CLOCK_LAG_MS,
   ).toISOString();
   const items = await listQueueItems(session.database, {
     statuses: ['replicated'],
