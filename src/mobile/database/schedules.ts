@@ -39,12 +39,14 @@ export interface ListedSchedule extends MaintenanceSchedule {
   group: ScheduleGroup;
 }
 
-function buildFromClause({
+const FROM_SCHEDULES = sql`from maintenance_schedules as schedule join assets on assets.id = schedule.asset_id`;
+
+function buildScheduleCondition({
   searchText,
   assetId,
   active,
-}: ScheduleFilter): RawBuilder<unknown> {
-  const condition = joinConditions([
+}: ScheduleFilter): RawBuilder<boolean> {
+  return joinConditions([
     ...buildSearchConditions(
       sql`schedule.search_text || ' ' || assets.search_text`,
       searchText,
@@ -52,13 +54,6 @@ function buildFromClause({
     assetId && sql`schedule.asset_id = ${assetId}`,
     active !== undefined && sql`schedule.active = ${Number(active)}`,
   ]);
-  return sql`
-    from maintenance_schedules as schedule
-    join assets on assets.id = schedule.asset_id
-    left join tasks as task on task.rowid = (
-      select rowid from tasks where schedule_id = schedule.id and closed_at is null
-    )
-    where ${condition}`;
 }
 
 function parseOpenTask(record: string, overlay: TaskOverlay): Task | null {
@@ -88,7 +83,11 @@ export async function listSchedules(
       when task.id is not null then 'hasOpenTask'
       when next_due <= ${addDays(today, DUE_SOON_DAY_COUNT)} then 'dueSoon'
       else 'later' end as schedule_group
-    ${buildFromClause(filter)}
+    ${FROM_SCHEDULES}
+    left join tasks as task on task.rowid = (
+      select rowid from tasks where schedule_id = schedule.id and closed_at is null
+    )
+    where ${buildScheduleCondition(filter)}
     order by
       ${buildValueIndex(sql`schedule_group`, SCHEDULE_GROUPS)},
       coalesce(task.due_date, next_due),
@@ -113,7 +112,7 @@ export async function countSchedules(
   filter: ScheduleFilter,
 ): Promise<number> {
   const { rows } = await sql<{ schedule_count: number }>`
-    select count(*) as schedule_count ${buildFromClause(filter)}
+    select count(*) as schedule_count ${FROM_SCHEDULES} where ${buildScheduleCondition(filter)}
   `.execute(database);
   return rows[0]?.schedule_count ?? 0;
 }
