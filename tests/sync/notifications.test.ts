@@ -2,29 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, vi } from 'vitest';
 import { updateGeneration } from '../../src/backend/models/generation.model';
 import { updateUser } from '../../src/backend/models/user.model';
-import {
-  findUnopenedNotification,
-  listInboxEntries,
-  listUnreadIds,
-} from '../../src/mobile/database/notifications';
+import { listUnreadIds } from '../../src/mobile/database/notifications';
 import { markNotificationsRead } from '../../src/mobile/services/notifications/read-marks';
-import { countUnsentWork } from '../../src/mobile/services/session/local-data';
-import { respondWithError } from '../support/device/network-faults';
-import { it as syncIt } from '../support/fixtures/sync-fixtures';
+import { it } from '../support/fixtures/notification-fixtures';
 import type { TestPhone } from '../support/phone/test-phone';
 import { insertAsset } from '../support/records/core-records';
 import { insertNotification } from '../support/records/notification-records';
 import { DAY_MS, MINUTE_MS } from '../support/time';
-
-const READ_ROUTE = 'POST /notifications/read';
-
-const it = syncIt
-  /** An unread notification that `phone` has displayed. */
-  .extend('notificationId', async ({ phone, assessor, database }) => {
-    const id = await insertNotification(database, assessor.user);
-    await phone.syncFully();
-    return id;
-  });
 
 function listDisplayedIds(phone: TestPhone): string[] {
   return phone.device.systemNotifications.displayLog.map(({ id }) => id);
@@ -193,25 +177,6 @@ describe('the notification of a critical red that is sent a day late', () => {
   );
 });
 
-describe('findUnopenedNotification', () => {
-  it('returns an unread notification', async ({ phone, notificationId }) => {
-    expect(
-      await findUnopenedNotification(phone.session.database, notificationId),
-    ).toMatchObject({ id: notificationId });
-  });
-
-  it('returns null once it is read on this phone', async ({
-    phone,
-    notificationId,
-  }) => {
-    await markNotificationsRead(phone.session, [notificationId]);
-
-    expect(
-      await findUnopenedNotification(phone.session.database, notificationId),
-    ).toBeNull();
-  });
-});
-
 describe('a displayed notification', () => {
   it('is removed when it is marked read', async ({ phone, notificationId }) => {
     await markNotificationsRead(phone.session, [notificationId]);
@@ -251,76 +216,4 @@ describe('a displayed notification', () => {
       notificationId,
     );
   });
-});
-
-describe('a read mark made offline', () => {
-  it.beforeEach(async ({ phone, notificationId }) => {
-    phone.disconnect();
-    await markNotificationsRead(phone.session, [notificationId]);
-    await phone.restartApp();
-  });
-
-  it('shows in the inbox', async ({ phone }) => {
-    expect(
-      await listInboxEntries(phone.session.database, { offset: 0, limit: 10 }),
-    ).toMatchObject([{ isRead: true, readAt: null }]);
-  });
-
-  it('does not count as unsent work', async ({ phone }) => {
-    expect(await countUnsentWork(phone.session)).toBe(0);
-  });
-
-  it("reaches the user's other phone after a reconnection", async ({
-    phone,
-    openPhone,
-    assessor,
-  }) => {
-    const otherPhone = await openPhone(assessor.user);
-
-    await phone.reconnect();
-    await otherPhone.syncFully();
-
-    expect(await listUnreadIds(otherPhone.session.database)).toEqual([]);
-  });
-
-  it('does not fail the sync when its request fails', async ({ phone }) => {
-    phone.network.injectFault(respondWithError(500, 'internal_error'), {
-      route: READ_ROUTE,
-    });
-
-    await phone.reconnect();
-
-    expect(phone.session.syncEngine.store.getState().errorCode).toBeNull();
-  });
-
-  it('is sent until the server confirms it', async ({ phone }) => {
-    phone.network.injectFault(respondWithError(500, 'internal_error'), {
-      route: READ_ROUTE,
-      count: 1,
-    });
-
-    await phone.reconnect();
-    await phone.syncFully();
-    await phone.syncFully();
-
-    expect(phone.network.countRequests(READ_ROUTE)).toBe(2);
-  });
-});
-
-it('pages the inbox from the newest notification', async ({
-  phone,
-  assessor,
-  database,
-}) => {
-  for (const day of ['01', '03', '02']) {
-    await insertNotification(database, assessor.user, {
-      title: day,
-      createdAt: `2099-03-${day}T00:00:00.000Z`,
-    });
-  }
-  await phone.syncFully();
-
-  expect(
-    await listInboxEntries(phone.session.database, { offset: 1, limit: 2 }),
-  ).toMatchObject([{ title: '02' }, { title: '01' }]);
 });

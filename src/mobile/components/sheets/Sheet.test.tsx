@@ -1,26 +1,11 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
-import { Button } from '../Button';
-import { Sheet } from './Sheet';
-import { useSheetState } from './useSheetState';
+import { ScreenWithSheet } from '../../../../tests/support/phone/ScreenWithSheet';
 
 // The real modal animates only after a native layout, which the test renderer lacks.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
 const closeModal = jest.spyOn(BottomSheetModal.prototype, 'close');
-
-function ScreenWithSheet(): ReactNode {
-  const sheet = useSheetState();
-  return (
-    <>
-      <Button label="Open" onPress={sheet.openSheet} />
-      <Sheet state={sheet} title="Options">
-        <Button label="Close" onPress={sheet.closeSheet} />
-      </Sheet>
-    </>
-  );
-}
 
 /** Calls the modal's `onChange` with the index of its open position. */
 function finishOpeningAnimation(): void {

@@ -1,23 +1,8 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { ScreenWithSheet } from '../../../../tests/support/phone/ScreenWithSheet';
 import { createI18n } from '../../locales/i18n';
-import { Button } from '../Button';
-import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
-import { useSheetState } from './useSheetState';
-
-function ScreenWithSheet(): ReactNode {
-  const sheet = useSheetState();
-  return (
-    <>
-      <Button label="Open" onPress={sheet.openSheet} />
-      <Sheet state={sheet} title="Options">
-        <Button label="Close" onPress={sheet.closeSheet} />
-      </Sheet>
-    </>
-  );
-}
 
 beforeEach(async () => {
   render(
